@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { CUSTOMER_ROLES, INTERN_YEAR, MAX_NAME_LENGTH, ROLES } from '../accounts';
+import { cleanTyped } from '../digits';
+import { parseIdentifier } from '../identifier';
+import { LANGUAGES } from '../language';
+import { instant, parsedText, text, uuid } from './fields';
+import type { RouteTable } from './route';
+
+export const identifier = parsedText(parseIdentifier).describe(
+  'An Egyptian mobile number or an e-mail address',
+);
+export const studyYear = z.int().min(1).max(INTERN_YEAR);
+
+export const profile = z.object({
+  id: uuid,
+  name: z.string().describe('Empty until the user has given one'),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  role: z.enum(ROLES),
+  studyYear: studyYear.nullable(),
+  language: z.enum(LANGUAGES),
+  createdAt: instant,
+  deleteRequestedAt: instant.nullable(),
+});
+export type Profile = z.output<typeof profile>;
+
+export const accountRoutes = {
+  'POST /auth/request-code': {
+    summary: 'Send a one-time code',
+    access: 'public',
+    body: z.object({ identifier }),
+    response: z.object({ resendAfterSeconds: z.int() }),
+  },
+  'POST /auth/verify': {
+    summary: 'Trade a code for a token, creating the account if it is new',
+    access: 'public',
+    body: z.object({ identifier, code: parsedText((code) => cleanTyped(code).replace(/\s/g, '')) }),
+    response: z.object({ token: z.string(), profile }),
+  },
+  'POST /auth/sign-out': { summary: "End this device's token", access: 'user' },
+  'GET /me': { summary: "The caller's profile", access: 'user', response: profile },
+  'PATCH /me': {
+    summary: "Change the caller's profile",
+    access: 'user',
+    body: z
+      .object({
+        name: text(MAX_NAME_LENGTH).min(1),
+        role: z.enum(CUSTOMER_ROLES),
+        studyYear: studyYear.nullable(),
+        language: z.enum(LANGUAGES),
+      })
+      .partial(),
+    response: profile,
+  },
+} satisfies RouteTable;

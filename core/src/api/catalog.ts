@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { studyYear } from './accounts';
+import { amount, catalogId, line, numberInUrl } from './fields';
+import type { RouteTable } from './route';
+
+export const relatedKind = z.enum(['other_brand', 'other_size_shade', 'used_with']);
+export type RelatedKind = z.output<typeof relatedKind>;
+
+export const category = z.object({
+  id: catalogId,
+  parentId: catalogId.nullable().describe('Null for a group, set for a shelf'),
+  nameAr: z.string(),
+  nameEn: z.string(),
+  icon: z.string(),
+  sort: z.int(),
+});
+export type Category = z.output<typeof category>;
+
+export const variant = z.object({
+  id: catalogId,
+  sku: z.string(),
+  label: z.string(),
+  priceEgp: amount,
+  active: z.boolean(),
+});
+export type Variant = z.output<typeof variant>;
+
+export const product = z.object({
+  id: catalogId,
+  categoryId: catalogId,
+  item: z.string().describe("Products that share it are each other's other brands"),
+  brand: z.string(),
+  nameAr: z.string(),
+  nameEn: z.string(),
+  descriptionAr: z.string(),
+  descriptionEn: z.string(),
+  searchTerms: z.array(z.string()),
+  imageUrls: z.array(z.string()),
+  personalSize: z.boolean().describe('Worn, so the size depends on the buyer'),
+  active: z.boolean(),
+  related: z.partialRecord(relatedKind, z.array(catalogId)),
+  variants: z.array(variant),
+});
+export type Product = z.output<typeof product>;
+
+export const kit = z.object({
+  id: catalogId,
+  studyYear,
+  titleAr: z.string(),
+  titleEn: z.string(),
+  active: z.boolean(),
+  items: z.array(line),
+});
+export type Kit = z.output<typeof kit>;
+
+export const catalogSnapshot = z.object({
+  version: z.int(),
+  categories: z.array(category),
+  products: z.array(product).describe('Discontinued ones too, so that an old list can name them'),
+  kits: z.array(kit).describe('Active ones only'),
+});
+export type CatalogSnapshot = z.output<typeof catalogSnapshot>;
+
+export const catalogRoutes = {
+  'GET /catalog': {
+    summary: 'The whole catalog, without stock; 304 if If-None-Match holds its version',
+    access: 'user',
+    response: catalogSnapshot,
+  },
+  'GET /kits': {
+    summary: 'Active kits',
+    access: 'user',
+    query: z.object({ year: numberInUrl(studyYear).optional() }),
+    response: z.object({ kits: z.array(kit) }),
+  },
+} satisfies RouteTable;

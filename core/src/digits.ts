@@ -1,0 +1,26 @@
+import type { Language } from './language';
+
+const ARABIC_ZERO = 0x660;
+const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const INVISIBLE_MARK = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+export function toLatinDigits(text: string): string {
+  // Both the Arabic and the Persian run of digits start at a multiple of 16.
+  return text.replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Undoes what an Arabic keyboard or a paste brings: other digits, direction marks, outer spaces. */
+export function cleanTyped(text: string): string {
+  return toLatinDigits(text).replace(INVISIBLE_MARK, '').trim();
+}
+
+export function formatDigits(value: string | number, language: Language): string {
+  const text = String(value);
+  if (language === 'en') return text;
+  return text.replace(/\d/g, (digit) => String.fromCharCode(ARABIC_ZERO + Number(digit)));
+}
+
+export function parseWholeNumber(text: string): number | null {
+  const typed = cleanTyped(text);
+  return /^\d{1,9}$/.test(typed) ? Number(typed) : null;
+}
