@@ -1,0 +1,17 @@
+import type { Context } from '../context';
+import { WRONG_TRIES_MEMORY } from './codes';
+import { TOKEN_LIFETIME } from './tokens';
+
+/** Also keeps the numbers of people who never finished signing in from piling up. */
+export async function forgetExpiredSignIns({ db, clock }: Context): Promise<void> {
+  const now = clock();
+  await db
+    .deleteFrom('signInAttempts')
+    .where('lastSentAt', '<', now - WRONG_TRIES_MEMORY)
+    .where('lastWrongAt', '<', now - WRONG_TRIES_MEMORY)
+    .execute();
+  await db
+    .deleteFrom('tokens')
+    .where('lastUsedAt', '<', now - TOKEN_LIFETIME)
+    .execute();
+}

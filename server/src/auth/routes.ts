@@ -1,0 +1,36 @@
+import { isStaff, RESEND_WAIT_SECONDS } from '@dental/core/accounts';
+import { change, type Context } from '../context';
+import { Refusal, refusal } from '../http/refusal';
+import { bearerToken, type Router } from '../http/router';
+import { sendCode, spendCode } from './codes';
+import { issueToken, revokeToken } from './tokens';
+import { findOrCreateUser, toProfile, updateUser } from './users';
+
+export function serveAccounts(route: Router, context: Context): void {
+  route('POST /auth/request-code', async ({ body, language }) => {
+    await sendCode(context, body.identifier, language);
+    return { resendAfterSeconds: RESEND_WAIT_SECONDS };
+  });
+
+  route('POST /auth/verify', async ({ body, language }) => {
+    const outcome = await change(context, null, async (current) => {
+      const refused = await spendCode(current, body.identifier, body.code);
+      if (refused) return refused;
+      const user = await findOrCreateUser(current, body.identifier, language);
+      return { token: await issueToken(current, user.id), profile: toProfile(user) };
+    });
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  });
+
+  route('POST /auth/sign-out', ({ request }) => revokeToken(context.db, bearerToken(request)));
+
+  route('GET /me', async ({ user }) => toProfile(user));
+
+  route('PATCH /me', async ({ user, body }) => {
+    if (body.role && isStaff(user.role)) throw refusal('forbidden');
+    if (Object.keys(body).length === 0) return toProfile(user);
+    const changes = (body.role ?? user.role) === 'dentist' ? { ...body, studyYear: null } : body;
+    return toProfile(await updateUser(context.db, user.id, changes));
+  });
+}

@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+import { DAY, MINUTE } from '@dental/core/duration';
+import type { Change, Context } from '../context';
+import type { Db } from '../db/tables';
+import { sha256 } from '../hash';
+import type { User } from './tables';
+
+export const TOKEN_LIFETIME = 90 * DAY;
+/** Recording every use would turn each read into a synced write. */
+const USE_RECORDED_EVERY = 10 * MINUTE;
+
+export async function issueToken({ tx, now }: Change, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await tx
+    .insertInto('tokens')
+    .values({ hash: sha256(token), userId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function userOfToken({ db, clock }: Context, token: string): Promise<User | null> {
+  const hash = sha256(token);
+  const now = clock();
+  const row = await db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .selectAll('users')
+    .select('lastUsedAt')
+    .where('hash', '=', hash)
+    .where('lastUsedAt', '>', now - TOKEN_LIFETIME)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { lastUsedAt, ...user } = row;
+  if (now - lastUsedAt >= USE_RECORDED_EVERY) {
+    await db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash).execute();
+  }
+  return user;
+}
+
+export async function revokeToken(db: Db, token: string): Promise<void> {
+  await db.deleteFrom('tokens').where('hash', '=', sha256(token)).execute();
+}

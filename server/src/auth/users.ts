@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import type { Role } from '@dental/core/accounts';
+import type { Profile } from '@dental/core/api/accounts';
+import { channelOf } from '@dental/core/identifier';
+import type { Language } from '@dental/core/language';
+import type { Change } from '../context';
+import type { Db } from '../db/tables';
+import type { User } from './tables';
+
+export function findOrCreateUser({ tx, now }: Change, authId: string, language: Language): Promise<User> {
+  return tx
+    .insertInto('users')
+    .values({ id: randomUUID(), authId, name: '', role: 'student', language, createdAt: now })
+    .onConflict((conflict) => conflict.column('authId').doUpdateSet({ authId }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateUser(db: Db, id: string, changes: Partial<User>): Promise<User> {
+  return db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function grantRole(current: Change, authId: string, role: Role): Promise<User> {
+  const { id } = await findOrCreateUser(current, authId, 'ar');
+  return updateUser(current.tx, id, { role });
+}
+
+export function toProfile({ authId, createdAt, deleteRequestedAt, ...user }: User): Profile {
+  const channel = channelOf(authId);
+  return {
+    ...user,
+    phone: channel === 'sms' ? authId : null,
+    email: channel === 'email' ? authId : null,
+    createdAt: new Date(createdAt).toISOString(),
+    deleteRequestedAt: deleteRequestedAt === null ? null : new Date(deleteRequestedAt).toISOString(),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Branch } from '@dental/core/api/branch';
+import { bookingDates, isInBookingWindow, isSlotStart } from '@dental/core/branch/slots';
+import { sql } from 'kysely';
+import type { Change } from '../context';
+import type { Refusal } from '../http/refusal';
+import { readBranch } from './details';
+import { slotRefusal } from './refusals';
+import { readSlotDays } from './slots';
+
+async function offeringEarliest({ tx, now }: Change, branch: Branch): Promise<Refusal> {
+  const days = await readSlotDays(tx, branch, bookingDates(now), now);
+  const earliest = days.flatMap((day) => day.slots).find((slot) => slot.bookable) ?? null;
+  return slotRefusal('slot_unavailable', { earliest });
+}
+
+export async function bookSlot(change: Change, start: number): Promise<void> {
+  const branch = await readBranch(change.tx);
+  if (!isInBookingWindow(start, change.now) || !isSlotStart(branch, start))
+    throw await offeringEarliest(change, branch);
+  const slot = await change.tx
+    .insertInto('slots')
+    .values({ start, booked: 1 })
+    .onConflict((conflict) => conflict.column('start').doUpdateSet({ booked: sql`slots.booked + 1` }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  // Throwing rolls the increment back.
+  if (slot.booked > (slot.capacity ?? branch.slotCapacity)) throw slotRefusal('slot_full');
+}
+
+export async function releaseSlot({ tx }: Change, start: number): Promise<void> {
+  await tx
+    .updateTable('slots')
+    .set({ booked: sql`booked - 1` })
+    .where('start', '=', start)
+    .execute();
+}
+
+/** The earlier slot is locked first, so two orders that trade places can't deadlock. */
+export async function moveBooking(change: Change, from: number, to: number): Promise<void> {
+  if (from < to) await releaseSlot(change, from);
+  await bookSlot(change, to);
+  if (from >= to) await releaseSlot(change, from);
+}

@@ -1,0 +1,32 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { CatalogCache } from './catalog/cache';
+import type { Db } from './db/tables';
+import type { CodeSender } from './senders/code-sender';
+import type { Settings } from './settings';
+
+/** Milliseconds since 1970. Nothing else on the server asks the time. */
+export type Clock = () => number;
+
+export interface Context {
+  db: Db;
+  clock: Clock;
+  settings: Settings;
+  sender: CodeSender;
+  catalog: CatalogCache;
+  log: FastifyBaseLogger;
+}
+
+/** A change in the making: its transaction, its time, and who makes it (nobody, for a job or command). */
+export interface Change {
+  tx: Db;
+  now: number;
+  actorId: string | null;
+}
+
+export function change<T>(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  actorId: string | null,
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute((tx) => work({ tx, now: clock(), actorId }));
+}

@@ -1,0 +1,18 @@
+import type { Migration } from 'kysely';
+import * as accounts from './001-accounts';
+import * as catalog from './002-catalog';
+import * as branch from './003-branch';
+import * as orders from './004-orders';
+import * as stock from './005-stock';
+import * as lists from './006-lists';
+import * as scans from './007-scans';
+
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-catalog': catalog,
+  '003-branch': branch,
+  '004-orders': orders,
+  '005-stock': stock,
+  '006-lists': lists,
+  '007-scans': scans,
+};

@@ -1,0 +1,70 @@
+import { isStaff } from '@dental/core/accounts';
+import {
+  contract,
+  type Answer,
+  type Contract,
+  type Received,
+  type RouteKey,
+} from '@dental/core/api/contract';
+import { splitRoute, type Access, type Route } from '@dental/core/api/route';
+import type { Language } from '@dental/core/language';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { User } from '../auth/tables';
+import { userOfToken } from '../auth/tokens';
+import type { Context } from '../context';
+import { languageOf } from './language';
+import { schemaOf } from './openapi';
+import { refusal } from './refusal';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: User | null;
+  }
+}
+
+export type Call<K extends RouteKey> = Received<K> & {
+  user: Contract[K]['access'] extends 'public' ? null : User;
+  language: Language;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+/** Gives a route of the contract its handler. Access and input are checked before the handler runs. */
+export type Router = <K extends RouteKey>(
+  key: K,
+  handler: (call: Call<K>) => Promise<Answer<K> | FastifyReply>,
+) => void;
+
+export function bearerToken(request: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function mayCall(user: User, access: Access): boolean {
+  if (access === 'manager') return user.role === 'manager';
+  return access !== 'staff' || isStaff(user.role);
+}
+
+export function createRouter(app: FastifyInstance, context: Context): Router {
+  app.decorateRequest('user', null);
+  return (key, handler) => {
+    const route: Route = contract[key];
+    const { method, path } = splitRoute(key);
+    app.route({
+      method,
+      url: path,
+      schema: schemaOf(route, path),
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (route.access === 'public') return;
+        request.user = await userOfToken(context, bearerToken(request));
+        if (!request.user) throw refusal('unauthorized');
+        if (!mayCall(request.user, route.access)) throw refusal('forbidden');
+      },
+      handler: async (request, reply) => {
+        const { params, query, body, user } = request;
+        const call = { params, query, body, user, language: languageOf(request), request, reply };
+        return (await handler(call as unknown as Call<typeof key>)) ?? reply.code(204).send();
+      },
+    });
+  };
+}

@@ -1,0 +1,19 @@
+import type { Order } from '@dental/core/api/orders';
+import type { User } from '../auth/tables';
+import { change, type Change, type Context } from '../context';
+import { lockOrder, visibleTo } from './records';
+import type { OrderRow } from './tables';
+import { viewOrder } from './view';
+
+/** Runs a user's action on an order that they may see, under its lock, and answers with the result. */
+export async function actOnOrder(
+  context: Context,
+  user: User,
+  orderId: string,
+  action: (change: Change, order: OrderRow) => Promise<OrderRow>,
+): Promise<Order> {
+  const order = await change(context, user.id, async (current) =>
+    action(current, visibleTo(user, await lockOrder(current, orderId))),
+  );
+  return viewOrder(context.db, order, user);
+}

@@ -1,0 +1,137 @@
+import { expect, test } from 'vitest';
+import { NOON, openBranch, orderOf } from '../../test/branch';
+
+const COTTON = 'DS001-01';
+const GAUZE = 'DS006-01';
+
+test('an order freezes its lines, reserves stock and books the slot', async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const variantId = await branch.variant(COTTON, 10);
+
+  const order = await student.call(
+    'POST /orders',
+    orderOf([
+      { variantId, qty: 1 },
+      { variantId, qty: 2 },
+    ]),
+  );
+
+  expect(order).toMatchObject({
+    status: 'placed',
+    totalEgp: '570.00',
+    slotStart: '2027-01-10T10:00:00.000Z',
+  });
+  expect(order.lines).toMatchObject([
+    { nameSnapshot: 'Cotton Rolls (500 pcs)', sku: COTTON, priceSnapshot: '190.00', qty: 3, shortQty: 0 },
+  ]);
+  expect(await branch.stockOf(variantId)).toEqual({ onHand: 10, reserved: 3, stock: 7 });
+  expect(await branch.bookedAt(NOON)).toBe(1);
+});
+
+test('ten customers racing for three units make three orders and three bookings', async () => {
+  const branch = await openBranch();
+  const variantId = await branch.variant(COTTON, 3);
+  const students = await Promise.all(Array.from({ length: 10 }, () => branch.signIn()));
+
+  const outcomes = await Promise.all(
+    students.map((student) => student.outcome('POST /orders', orderOf([{ variantId, qty: 1 }]))),
+  );
+
+  expect(outcomes.sort()).toEqual([...Array(3).fill('ok'), ...Array(7).fill('stock_short')]);
+  expect(await branch.bookedAt(NOON)).toBe(3);
+});
+
+test('orders of [A, B] and [B, A] at once do not deadlock', async () => {
+  const branch = await openBranch();
+  const lines = [
+    { variantId: await branch.variant(COTTON, 40), qty: 1 },
+    { variantId: await branch.variant(GAUZE, 40), qty: 1 },
+  ];
+  const students = await Promise.all(Array.from({ length: 40 }, () => branch.signIn()));
+
+  const outcomes = await Promise.all(
+    students.map((student, n) =>
+      student.outcome(
+        'POST /orders',
+        orderOf(n % 2 ? lines : lines.toReversed(), `2027-01-10T1${2 + (n % 5)}:00:00+02:00`),
+      ),
+    ),
+  );
+
+  expect(outcomes).toEqual(Array(40).fill('ok'));
+});
+
+test("a repeat returns the first order even though it took the slot's last place", async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const variantId = await branch.variant(COTTON, 10);
+  await (await branch.manager()).call('PUT /admin/slots', { body: { start: NOON, capacity: 1 } });
+  const request = orderOf([{ variantId, qty: 2 }]);
+
+  const orders = await Promise.all([1, 2, 3].map(() => student.call('POST /orders', request)));
+
+  expect(new Set(orders.map((order) => order.code)).size).toBe(1);
+  expect((await branch.stockOf(variantId)).reserved).toBe(2);
+  expect(await branch.context.db.selectFrom('savedLists').select('id').execute()).toHaveLength(1);
+});
+
+test('an id reused with other contents shows the first order to its owner only', async () => {
+  const branch = await openBranch();
+  const [student, stranger] = [await branch.signIn(), await branch.signIn()];
+  const variantId = await branch.variant(COTTON);
+  const request = orderOf([{ variantId, qty: 2 }]);
+  const { code } = await student.call('POST /orders', request);
+
+  const changed = { body: { ...request.body, lines: [{ variantId, qty: 3 }] } };
+  expect(await student.refused('POST /orders', changed)).toMatchObject({
+    http: 409,
+    error: 'id_reused',
+    order: { code },
+  });
+  expect(await stranger.refused('POST /orders', request)).not.toHaveProperty('order');
+});
+
+test('all shortages are reported together and nothing is kept', async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const [cotton, gauze] = [await branch.variant(COTTON, 3), await branch.variant(GAUZE, 0)];
+
+  const refused = await student.refused(
+    'POST /orders',
+    orderOf([
+      { variantId: cotton, qty: 5 },
+      { variantId: gauze, qty: 1 },
+    ]),
+  );
+
+  expect(refused.shortages).toEqual([
+    { variantId: cotton, qty: 5, available: 3 },
+    { variantId: gauze, qty: 1, available: 0 },
+  ]);
+  expect((await student.call('GET /orders')).orders).toEqual([]);
+  expect(await branch.bookedAt(NOON)).toBe(0);
+});
+
+test('a sixth open order is refused, even in a race', async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const lines = [{ variantId: await branch.variant(COTTON), qty: 1 }];
+
+  const outcomes = await Promise.all(
+    Array.from({ length: 7 }, () => student.outcome('POST /orders', orderOf(lines))),
+  );
+
+  expect(outcomes.sort()).toEqual([...Array(5).fill('ok'), 'too_many_open_orders', 'too_many_open_orders']);
+});
+
+test('repeated lines are summed before the limit of 99 is checked', async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const line = { variantId: await branch.variant(COTTON), qty: 50 };
+
+  expect(await student.refused('POST /orders', orderOf([line, line]))).toMatchObject({
+    http: 400,
+    error: 'invalid_input',
+  });
+});

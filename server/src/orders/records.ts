@@ -1,0 +1,54 @@
+import { isStaff } from '@dental/core/accounts';
+import type { OrderEvent } from '@dental/core/api/orders';
+import type { User } from '../auth/tables';
+import type { Change } from '../context';
+import { lockingRows } from '../db/engine';
+import type { Db } from '../db/tables';
+import { found, refusal } from '../http/refusal';
+import type { OrderLineRow, OrderRow } from './tables';
+
+export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
+  return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function lockOrder({ tx }: Change, id: string): Promise<OrderRow> {
+  return found(
+    await lockingRows(tx, tx.selectFrom('orders').selectAll().where('id', '=', id)).executeTakeFirst(),
+  );
+}
+
+/** To a customer, somebody else's order does not exist. */
+export function visibleTo(user: User, order: OrderRow | undefined): OrderRow {
+  if (order && (order.userId === user.id || isStaff(user.role))) return order;
+  throw refusal('not_found');
+}
+
+export function readLines(db: Db, orderId: string): Promise<OrderLineRow[]> {
+  return db.selectFrom('orderLines').selectAll().where('orderId', '=', orderId).orderBy('position').execute();
+}
+
+export async function recordEvent(
+  { tx, now, actorId }: Change,
+  orderId: string,
+  kind: OrderEvent['kind'],
+  detail?: object,
+): Promise<void> {
+  await tx
+    .insertInto('orderEvents')
+    .values({ orderId, kind, actorId, at: now, detail: detail ? JSON.stringify(detail) : null })
+    .execute();
+}
+
+/** Changes a locked order, and records who did and when. */
+export async function amendOrder(
+  change: Change,
+  order: OrderRow,
+  fields: Partial<OrderRow>,
+  kind: OrderEvent['kind'],
+  detail?: object,
+): Promise<OrderRow> {
+  const amended = { ...fields, updatedAt: change.now };
+  await change.tx.updateTable('orders').set(amended).where('id', '=', order.id).execute();
+  await recordEvent(change, order.id, kind, detail);
+  return { ...order, ...amended };
+}

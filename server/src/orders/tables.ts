@@ -1,0 +1,57 @@
+import type { OrderEvent } from '@dental/core/api/orders';
+import type { Piastres } from '@dental/core/money';
+import type { OrderStatus } from '@dental/core/orders/status';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../db/tables';
+
+export interface OrderRow {
+  id: string;
+  code: string;
+  userId: string | null;
+  /** Tells a retry from another order under the same id. */
+  requestHash: string;
+  status: OrderStatus;
+  slotStart: number;
+  total: Piastres;
+  cashReceived: Piastres | null;
+  cashNote: string | null;
+  cancelReason: string | null;
+  readyAt: number | null;
+  endedAt: number | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface OrderTables {
+  orders: OrderRow;
+  orderLines: {
+    orderId: string;
+    variantId: number;
+    position: number;
+    nameAr: string;
+    nameEn: string;
+    brand: string;
+    label: string;
+    sku: string;
+    price: Piastres;
+    qty: number;
+    missingQty: Generated<number>;
+    declinedQty: Generated<number>;
+    /** How often the variant had been counted when `missingQty` was last set. */
+    countsWhenMarked: Generated<number>;
+    /** The part of `missingQty` that a count had already taken off the books by then. */
+    missingCounted: Generated<number>;
+    picked: Generated<Flag>;
+  };
+  orderEvents: {
+    id: Generated<number>;
+    orderId: string;
+    kind: OrderEvent['kind'];
+    actorId: string | null;
+    at: number;
+    /** JSON, by kind */
+    detail: string | null;
+  };
+}
+
+export type OrderLineRow = Selectable<OrderTables['orderLines']>;

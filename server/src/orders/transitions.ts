@@ -1,0 +1,45 @@
+import { canMove, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
+import { moveBooking, releaseSlot } from '../branch/bookings';
+import type { Change } from '../context';
+import { amendOrder } from './records';
+import { orderRefusal } from './refusals';
+import { settleStock } from './settle';
+import type { OrderRow } from './tables';
+
+export function checkMove(order: OrderRow, to: OrderStatus, party: Party): void {
+  if (!canMove(order.status, to, party)) throw orderRefusal('wrong_status', { status: order.status });
+}
+
+/** The one way in which a locked order changes status, with all that follows for its slot and stock. */
+export async function moveOrder(
+  change: Change,
+  order: OrderRow,
+  to: OrderStatus,
+  party: Party,
+  fields: Partial<OrderRow> = {},
+): Promise<OrderRow> {
+  checkMove(order, to, party);
+  const readyAt = to === 'ready' ? change.now : order.readyAt;
+  const endedAt = isOpen(to) ? null : change.now;
+  const moved = await amendOrder(change, order, { ...fields, status: to, readyAt, endedAt }, to);
+  if (to === 'cancelled') await releaseSlot(change, order.slotStart);
+  if (!isOpen(to)) await settleStock(change, order.id, to === 'collected');
+  return moved;
+}
+
+export async function cancelForBranch(
+  change: Change,
+  order: OrderRow,
+  reason: string | undefined,
+): Promise<OrderRow> {
+  checkMove(order, 'cancelled', 'branch');
+  if (!reason) throw orderRefusal('reason_required');
+  return moveOrder(change, order, 'cancelled', 'branch', { cancelReason: reason });
+}
+
+export async function rescheduleOrder(change: Change, order: OrderRow, slotStart: number): Promise<OrderRow> {
+  if (order.status !== 'placed') throw orderRefusal('wrong_status', { status: order.status });
+  if (slotStart === order.slotStart) return order;
+  await moveBooking(change, order.slotStart, slotStart);
+  return amendOrder(change, order, { slotStart }, 'rescheduled', { from: order.slotStart, to: slotStart });
+}

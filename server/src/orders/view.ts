@@ -1,0 +1,99 @@
+import { isStaff } from '@dental/core/accounts';
+import type { Order, OrderLine } from '@dental/core/api/orders';
+import { SLOT_LENGTH } from '@dental/core/branch/slots';
+import { toMoment } from '@dental/core/cairo';
+import { groupBy } from '@dental/core/group-by';
+import { nameIn, type Language } from '@dental/core/language';
+import { toDecimal } from '@dental/core/money';
+import { collectionDeadline } from '@dental/core/orders/status';
+import type { User } from '../auth/tables';
+import { toSlotTime } from '../branch/slots';
+import type { Db } from '../db/tables';
+import { found } from '../http/refusal';
+import type { OrderLineRow, OrderRow } from './tables';
+
+export function deadlineOf(order: OrderRow): number {
+  return collectionDeadline(order.slotStart + SLOT_LENGTH, order.readyAt);
+}
+
+function toLine(line: OrderLineRow, language: Language): OrderLine {
+  const { variantId, nameAr, nameEn, brand, label, sku, qty, missingQty, declinedQty } = line;
+  return {
+    variantId,
+    nameSnapshot: nameIn(language, line),
+    nameAr,
+    nameEn,
+    brand,
+    label,
+    sku,
+    priceSnapshot: toDecimal(line.price),
+    qty,
+    shortQty: missingQty + declinedQty,
+    missingQty,
+    declinedQty,
+    picked: line.picked === 1,
+  };
+}
+
+/** Orders as the viewer may see them, in three queries however many there are. */
+export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Order[]> {
+  if (orders.length === 0) return [];
+  const ids = orders.map((order) => order.id);
+  const [lines, events, owners] = await Promise.all([
+    db.selectFrom('orderLines').selectAll().where('orderId', 'in', ids).orderBy('position').execute(),
+    db
+      .selectFrom('orderEvents')
+      .leftJoin('users', 'users.id', 'orderEvents.actorId')
+      .select(['orderId', 'kind', 'at', 'name', 'authId'])
+      .where('orderId', 'in', ids)
+      .orderBy('orderEvents.id')
+      .execute(),
+    orders.every((order) => order.userId === viewer.id)
+      ? [viewer]
+      : db
+          .selectFrom('users')
+          .selectAll()
+          .where(
+            'id',
+            'in',
+            orders.map((order) => order.userId ?? ''),
+          )
+          .execute(),
+  ]);
+  const linesByOrder = groupBy(lines, (line) => line.orderId);
+  const eventsByOrder = groupBy(events, (event) => event.orderId);
+  const ownerById = new Map<string | null, User>(owners.map((owner) => [owner.id, owner]));
+  const forStaff = isStaff(viewer.role);
+
+  return orders.map((order) => {
+    const owner = ownerById.get(order.userId);
+    const slot = toSlotTime(order.slotStart);
+    return {
+      id: order.id,
+      code: order.code,
+      userId: order.userId,
+      customer: owner ? { name: owner.name, contact: owner.authId } : null,
+      status: order.status,
+      slotStart: slot.start,
+      slot,
+      collectBy: toMoment(deadlineOf(order)),
+      totalEgp: toDecimal(order.total),
+      cashReceived: order.cashReceived === null ? null : toDecimal(order.cashReceived),
+      cashNote: forStaff ? order.cashNote : null,
+      cancelReason: order.cancelReason,
+      lines: (linesByOrder.get(order.id) ?? []).map((line) => toLine(line, owner?.language ?? 'en')),
+      history: (eventsByOrder.get(order.id) ?? []).map(({ kind, at, name, authId }) => ({
+        kind,
+        when: toMoment(at),
+        by: forStaff ? name || authId : null,
+      })),
+      createdAt: new Date(order.createdAt).toISOString(),
+      updatedAt: new Date(order.updatedAt).toISOString(),
+    };
+  });
+}
+
+export async function viewOrder(db: Db, order: OrderRow, viewer: User): Promise<Order> {
+  const [view] = await viewOrders(db, [order], viewer);
+  return found(view);
+}
