@@ -1,0 +1,75 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+/** @param {string} files @param {string[]} group @param {string} message */
+function forbidImports(files, group, message) {
+  return {
+    files: [files],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  };
+}
+
+const SERVER = ['@dental/server', '**/server/**'];
+const MOBILE = ['@dental/mobile', '**/mobile/**'];
+
+export default defineConfig(
+  globalIgnores([
+    'dist',
+    'data',
+    'data-demo',
+    '.cache',
+    'mobile/.expo',
+    'mobile/android',
+    'mobile/ios',
+    'mobile/expo-env.d.ts',
+  ]),
+  js.configs.recommended,
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+  },
+  {
+    ignores: ['mobile/**'],
+    extends: [typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['mobile/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      eqeqeq: 'error',
+      'max-lines': ['error', 350],
+      // The type checker covers these.
+      'no-undef': 'off',
+      'import/namespace': 'off',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['{core,server}/src/**/*.ts', 'mobile/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'mobile/tests/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  forbidImports(
+    'core/**',
+    [...SERVER, ...MOBILE, 'node:*', 'react*', 'expo*'],
+    'core does no I/O and knows neither side.',
+  ),
+  forbidImports('server/src/**', MOBILE, 'The server shares code with the app through core only.'),
+  forbidImports(
+    'mobile/{app,components}/**',
+    [...SERVER, 'axios', '@/app/*', '@/data/api', '@/data/use-api'],
+    'Screens reach the server through the hooks in data/.',
+  ),
+  forbidImports(
+    'mobile/{data,device,i18n}/**',
+    [...SERVER, '@/app/*', '@/components/*'],
+    'Imports run from app/ to components/ to data/.',
+  ),
+);

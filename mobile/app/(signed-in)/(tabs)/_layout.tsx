@@ -1,0 +1,71 @@
+import { isStaff } from '@dental/core/accounts';
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useCartLines } from '@/data/cart';
+import { useProfile } from '@/data/session';
+import { useLocale } from '@/i18n/use-locale';
+import { colors, fonts, sizes, typeScale } from '@/theme';
+
+const BAR_HEIGHT = 62;
+const [fontSize, lineHeight] = typeScale.caption;
+
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon name={icon} size={25} color={focused ? 'accent' : 'muted'} />,
+  };
+}
+
+export default function TabsLayout(): ReactElement {
+  const { t, number } = useLocale();
+  const role = useProfile()?.role ?? 'student';
+  const cartCount = useCartLines().length;
+  const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.deep,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize, lineHeight },
+        tabBarBadgeStyle: {
+          fontFamily: fonts.bold,
+          fontSize,
+          backgroundColor: colors.danger,
+          color: colors.page,
+        },
+        tabBarStyle: {
+          height: BAR_HEIGHT + bottom,
+          paddingHorizontal,
+          backgroundColor: colors.band,
+          borderColor: colors.line,
+        },
+      }}
+    >
+      <Tabs.Protected guard={!isStaff(role)}>
+        <Tabs.Screen name="index" options={tab(t('tabs.home'), 'home')} />
+        <Tabs.Screen name="kits" options={tab(t('tabs.kits'), 'medkit')} />
+        <Tabs.Screen
+          name="cart"
+          options={{
+            ...tab(t('tabs.cart'), 'cart'),
+            tabBarBadge: cartCount > 0 ? number(cartCount) : undefined,
+          }}
+        />
+        <Tabs.Screen name="orders" options={tab(t('tabs.orders'), 'receipt')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={isStaff(role)}>
+        <Tabs.Screen name="queue" options={tab(t('tabs.queue'), 'file-tray-full')} />
+      </Tabs.Protected>
+      <Tabs.Screen name="profile" options={tab(t('tabs.profile'), 'person')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,92 @@
+import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH, STUDY_YEARS } from '@dental/core/accounts';
+import type { Profile } from '@dental/core/api/accounts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Choice, Choices } from '@/components/ui/Choice';
+import { Field, Labelled } from '@/components/ui/Field';
+import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
+import { useUpdateProfile } from '@/data/account';
+import { studyYearName } from '@/i18n/study-year';
+import { useLocale } from '@/i18n/use-locale';
+
+interface ProfileFormProps {
+  profile: Profile;
+  band: ReactNode;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileFormProps): ReactElement {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const [name, setName] = useState(profile.name);
+  const [role, setRole] = useState<(typeof CUSTOMER_ROLES)[number]>(
+    profile.role === 'dentist' ? 'dentist' : 'student',
+  );
+  const [studyYear, setStudyYear] = useState(profile.studyYear);
+  const [hasTried, setTried] = useState(false);
+  const update = useUpdateProfile();
+  const isCustomer = !isStaff(profile.role);
+  const isStudent = isCustomer && role === 'student';
+  const lacksName = name.trim() === '';
+  const lacksYear = isStudent && studyYear === null;
+
+  function submit(): void {
+    setTried(true);
+    if (lacksName || lacksYear) return;
+    update.mutate(
+      { body: { name, language, ...(isCustomer && { role, studyYear }) } },
+      { onSuccess: onSaved },
+    );
+  }
+
+  const bar = (
+    <BottomBar problem={update.error?.message}>
+      <Button label={submitLabel} busy={update.isPending} onPress={submit} />
+    </BottomBar>
+  );
+  return (
+    <Screen band={band} bar={bar}>
+      <ScrollBody>
+        <Field
+          label={t('account.name')}
+          autoComplete="name"
+          maxLength={MAX_NAME_LENGTH}
+          value={name}
+          onChangeText={setName}
+          error={hasTried && lacksName && t('account.nameMissing')}
+        />
+        {isCustomer && (
+          <Labelled label={t('account.role')}>
+            <Choices label={t('account.role')}>
+              {CUSTOMER_ROLES.map((option) => (
+                <Choice
+                  key={option}
+                  label={t(`account.${option}`)}
+                  selected={option === role}
+                  onPress={() => setRole(option)}
+                  className="flex-1"
+                />
+              ))}
+            </Choices>
+          </Labelled>
+        )}
+        {isStudent && (
+          <Labelled label={t('account.studyYear')} error={hasTried && lacksYear && t('account.yearMissing')}>
+            <Choices label={t('account.studyYear')}>
+              {STUDY_YEARS.map((year) => (
+                <Choice
+                  key={year}
+                  label={studyYearName(locale, year)}
+                  selected={year === studyYear}
+                  onPress={() => setStudyYear(year)}
+                  className="grow basis-[30%]"
+                />
+              ))}
+            </Choices>
+          </Labelled>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

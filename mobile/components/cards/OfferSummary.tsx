@@ -1,0 +1,31 @@
+import type { Product, Variant } from '@dental/core/api/catalog';
+import { leftToRight } from '@dental/core/language';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProductPicture } from '@/components/catalog/ProductPicture';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+
+interface OfferSummaryProps {
+  product: Product;
+  variant?: Variant;
+  /** Further lines under the brand. */
+  children?: ReactNode;
+}
+
+/** The top of every product, kit and cart card: picture, name, brand, and size or shade. */
+export function OfferSummary({ product, variant, children }: OfferSummaryProps): ReactElement {
+  const { name } = useLocale();
+  return (
+    <View className="flex-row gap-gap">
+      <ProductPicture product={product} size={64} />
+      <View className="flex-1">
+        <Text bold>{name(product)}</Text>
+        <Text size="detail" tone="muted">
+          {[product.brand, variant?.label ?? ''].filter(Boolean).map(leftToRight).join(' · ')}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Catalog } from '@dental/core/catalog/catalog';
+import type { ReactElement, ReactNode } from 'react';
+import { Loaded } from '@/components/ui/states';
+import { useCatalogState } from '@/data/catalog';
+import { syncShop } from '@/data/stock';
+
+export function WithCatalog({ children }: { children: (catalog: Catalog) => ReactNode }): ReactElement {
+  const { catalog, error } = useCatalogState();
+  return <Loaded query={{ data: catalog, error, refetch: syncShop }}>{children}</Loaded>;
+}

@@ -1,0 +1,25 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { sizes } from '@/theme';
+
+const PADDING = { padding: sizes.gutter };
+
+function Gap(): ReactElement {
+  return <View className="h-gap" />;
+}
+
+/** A virtualised list with the gutter round it and the gap between its cards. */
+export function CardList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={PADDING}
+      ItemSeparatorComponent={Gap}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from './Text';
+
+interface UnderlineTabProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function UnderlineTab({ label, selected, onPress }: UnderlineTabProps): ReactElement {
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => onPress()}
+      className={`min-h-touch shrink grow justify-center border-b-2 px-2 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
+    >
+      <Text center size="detail" bold={selected} tone={selected ? 'accent' : 'muted'}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface UnderlineTabsProps<Value> {
+  tabs: { value: Value; label: string }[];
+  selected: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function UnderlineTabs<Value extends string | number>({
+  tabs,
+  selected,
+  onSelect,
+}: UnderlineTabsProps<Value>): ReactElement {
+  return (
+    <View role="tablist" className="flex-row border-b border-band px-gutter">
+      {tabs.map(({ value, label }) => (
+        <UnderlineTab
+          key={value}
+          label={label}
+          selected={value === selected}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </View>
+  );
+}

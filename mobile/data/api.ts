@@ -1,0 +1,57 @@
+import type { Answer, RouteKey, Sent } from '@dental/core/api/contract';
+import { fillPath, splitRoute, type RefusalBody } from '@dental/core/api/route';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { i18n } from '@/i18n';
+import { ApiError } from './api-error';
+import { useConnection } from './connection';
+import { SERVER_URL } from './server-address';
+import { endSession, useSession } from './session';
+
+const http = create({ baseURL: SERVER_URL, timeout: 15_000 });
+
+function toApiError(error: unknown, token: string | null): unknown {
+  if (!isAxiosError<RefusalBody | undefined>(error) || error.code === 'ERR_CANCELED') return error;
+  const { status = 0, data } = error.response ?? {};
+  useConnection.setState({ serverAnswers: status !== 0 });
+  if (status === 401 && token === useSession.getState().token) endSession();
+  return new ApiError(
+    status,
+    data?.error ? data : { error: 'unreachable', message: i18n.t('common.unreachable') },
+  );
+}
+
+/** Calls a route of the contract. `config` is for what the contract doesn't describe: a file, a header, a signal. */
+export async function api<K extends RouteKey>(
+  key: K,
+  input: Sent<K>,
+  config: AxiosRequestConfig = {},
+): Promise<Answer<K>> {
+  const { method, path } = splitRoute(key);
+  const { params, query, body } = input as Partial<Record<'params' | 'query' | 'body', unknown>>;
+  const { token } = useSession.getState();
+  try {
+    const response = await http.request<Answer<K>>({
+      method,
+      url: fillPath(path, params),
+      params: query,
+      data: body,
+      ...config,
+      headers: {
+        'Accept-Language': i18n.language,
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...config.headers,
+      },
+    });
+    useConnection.setState({ serverAnswers: true });
+    return response.data;
+  } catch (error) {
+    throw toApiError(error, token);
+  }
+}
+
+export function probeServer(): void {
+  http.get('/health').then(
+    () => useConnection.setState({ serverAnswers: true }),
+    () => undefined,
+  );
+}

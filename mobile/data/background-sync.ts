@@ -1,0 +1,48 @@
+import { SECOND } from '@dental/core/duration';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { syncProfile } from './account';
+import { probeServer } from './api';
+import { isOnline, useConnection, useOnline, watchNetwork } from './connection';
+import { queryClient } from './query-client';
+import { useSession } from './session';
+import { syncShop } from './stock';
+
+const SHOP_EVERY = 15 * SECOND;
+const PROBE_EVERY = 3 * SECOND;
+
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function repeat(work: () => unknown, every: number): () => void {
+  work();
+  const timer = setInterval(work, every);
+  return () => clearInterval(timer);
+}
+
+function refetchOnReconnect(): () => void {
+  return useConnection.subscribe((now, before) => {
+    if (isOnline(now) && !isOnline(before)) void queryClient.invalidateQueries();
+  });
+}
+
+/** Keeps the profile, stock and catalog fresh while the app is in front, and finds the way back online. */
+export function useBackgroundSync(): void {
+  const isSignedIn = useSession((session) => session.token !== null);
+  const online = useOnline();
+  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+
+  useEffect(() => watchNetwork(), []);
+  useEffect(() => refetchOnReconnect(), []);
+  useEffect(() => focusManager.setFocused(isInFront), [isInFront]);
+  useEffect(() => {
+    if (!isInFront) return;
+    if (!online) return repeat(probeServer, PROBE_EVERY);
+    if (!isSignedIn) return;
+    syncProfile().catch(() => undefined);
+    return repeat(syncShop, SHOP_EVERY);
+  }, [isSignedIn, online, isInFront]);
+}

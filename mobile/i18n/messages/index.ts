@@ -1,0 +1,11 @@
+export { account } from './account';
+export { calendar } from './calendar';
+export { cart } from './cart';
+export { checkout } from './checkout';
+export { common } from './common';
+export { counter } from './counter';
+export { home } from './home';
+export { kits } from './kits';
+export { orders } from './orders';
+export { status } from './status';
+export { tabs } from './tabs';

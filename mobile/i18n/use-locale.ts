@@ -1,0 +1,55 @@
+import type { SlotTime } from '@dental/core/api/branch';
+import { weekdayOf } from '@dental/core/calendar';
+import { formatDigits } from '@dental/core/digits';
+import { nameIn, type Language } from '@dental/core/language';
+import { formatPrice, fromDecimal, type Piastres } from '@dental/core/money';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { i18n } from '.';
+
+/** Words and formats in one language. Dates ("YYYY-MM-DD") and times ("HH:mm") are Cairo's, as the server sent them. */
+export interface Locale {
+  t: TFunction;
+  language: Language;
+  isRtl: boolean;
+  number(value: number | string): string;
+  price(amount: Piastres | string): string;
+  name(named: { nameAr: string; nameEn: string }): string;
+  pick(arabic: string, english: string): string;
+  list(items: string[]): string;
+  weekday(weekday: number): string;
+  dayAndMonth(date: string): string;
+  day(date: string): string;
+  time(time: string): string;
+  slot(slot: Pick<SlotTime, 'date' | 'time'>): string;
+}
+
+function createLocale(language: Language): Locale {
+  const t = i18n.getFixedT(language);
+  const [weekdays, months] = [t('calendar.weekdays').split(','), t('calendar.months').split(',')];
+  const locale: Locale = {
+    t,
+    language,
+    isRtl: language === 'ar',
+    number: (value) => formatDigits(value, language),
+    price: (amount) => formatPrice(typeof amount === 'string' ? fromDecimal(amount) : amount, language),
+    name: (named) => nameIn(language, named),
+    pick: (arabic, english) => (language === 'ar' ? arabic : english),
+    list: (items) => items.join(t('common.comma')),
+    weekday: (weekday) => weekdays[weekday] ?? '',
+    dayAndMonth: (date) => `${locale.number(Number(date.slice(8)))} ${months[Number(date.slice(5, 7)) - 1]}`,
+    day: (date) => `${locale.weekday(weekdayOf(date))} ${locale.dayAndMonth(date)}`,
+    time: (time) => {
+      const hour = Number(time.slice(0, 2));
+      return `${locale.number(`${hour % 12 || 12}${time.slice(2)}`)}\u00a0${t(hour < 12 ? 'calendar.am' : 'calendar.pm')}`;
+    },
+    slot: ({ date, time }) => locale.list([locale.day(date), locale.time(time)]),
+  };
+  return locale;
+}
+
+export const LOCALES: Record<Language, Locale> = { ar: createLocale('ar'), en: createLocale('en') };
+
+export function useLocale(): Locale {
+  return LOCALES[useTranslation(undefined, { i18n }).i18n.language as Language];
+}

@@ -1,0 +1,25 @@
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { ROOT, run } from './run.js';
+
+export const MOBILE = join(ROOT, 'mobile');
+
+/** @param {string[]} args */
+export function expo(...args) {
+  const cli = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
+  run(process.execPath, [cli, ...args], {
+    cwd: MOBILE,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+/** Expo writes the types of its routes as a side effect of this command. */
+export function writeRouteTypes() {
+  expo('customize', 'tsconfig.json');
+}
+
+export function exportPhoneBundles() {
+  // Hermes' compiler has no build for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  expo('export', '-p', 'android', '-p', 'ios', '--output-dir', '../.cache/phones', ...bytecode);
+}
