@@ -1,6 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { CatalogCache } from './catalog/cache';
 import type { Db } from './db/tables';
+import type { BackgroundWork } from './jobs/background';
+import type { ListReader } from './scans/list-reader';
 import type { CodeSender } from './senders/code-sender';
 import type { Settings } from './settings';
 
@@ -12,6 +14,8 @@ export interface Context {
   clock: Clock;
   settings: Settings;
   sender: CodeSender;
+  reader: ListReader;
+  background: BackgroundWork;
   catalog: CatalogCache;
   log: FastifyBaseLogger;
 }

@@ -10,14 +10,18 @@ import { answerError } from './http/errors';
 import { serveOpenApi } from './http/openapi';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
+import { BackgroundWork } from './jobs/background';
 import { startJobs } from './jobs/schedule';
 import { serveApi } from './routes';
+import type { ListReader } from './scans/list-reader';
+import { photoReader } from './scans/photo-reader';
 import type { CodeSender } from './senders/code-sender';
 import { isProduction, type Settings } from './settings';
 
 export interface ServerParts {
   settings: Settings;
   sender: CodeSender;
+  reader?: ListReader;
   clock?: Clock;
 }
 
@@ -27,10 +31,24 @@ export interface Server {
 }
 
 /** Everything but listening: the database is migrated and the jobs have run once. `app.close()` ends it all. */
-export async function createServer({ settings, sender, clock = Date.now }: ServerParts): Promise<Server> {
+export async function createServer({
+  settings,
+  sender,
+  reader = photoReader(),
+  clock = Date.now,
+}: ServerParts): Promise<Server> {
   const db = await openDatabase(settings);
   const app = fastify({ logger: { level: settings.LOG_LEVEL }, frameworkErrors: answerError });
-  const context: Context = { db, clock, settings, sender, catalog: new CatalogCache(db), log: app.log };
+  const context: Context = {
+    db,
+    clock,
+    settings,
+    sender,
+    reader,
+    background: new BackgroundWork(app.log),
+    catalog: new CatalogCache(db),
+    log: app.log,
+  };
   if (!isProduction(settings)) await loadStarterIfEmpty(context);
 
   app.setValidatorCompiler(validatorCompiler);
@@ -48,6 +66,8 @@ export async function createServer({ settings, sender, clock = Date.now }: Serve
   const stopJobs = await startJobs(context);
   app.addHook('onClose', async () => {
     await stopJobs();
+    await reader.close();
+    await context.background.finished();
     await db.destroy();
   });
   return { app, context };

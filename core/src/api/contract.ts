@@ -4,6 +4,12 @@ import { branchRoutes } from './branch';
 import { catalogRoutes } from './catalog';
 import { counterRoutes } from './counter';
 import { orderRoutes } from './orders';
+import { adminRoutes } from './admin';
+import { listRoutes } from './lists';
+import { productRoutes } from './products';
+import { scanRoutes } from './scans';
+import { searchRoutes } from './search';
+import { teamRoutes } from './team';
 import { stockRoutes } from './stock';
 
 /** Every route, declared once. The server validates with it, and the app's client is typed by it. */
@@ -13,6 +19,12 @@ export const contract = {
   ...catalogRoutes,
   ...counterRoutes,
   ...orderRoutes,
+  ...adminRoutes,
+  ...listRoutes,
+  ...productRoutes,
+  ...scanRoutes,
+  ...searchRoutes,
+  ...teamRoutes,
   ...stockRoutes,
 };
 

@@ -1,9 +1,18 @@
 import { Cron } from 'croner';
 import { forgetExpiredSignIns } from '../auth/expiry';
+import { purgeDeletedAccounts } from '../auth/purge';
+import { sendPendingNotices } from '../counter/notices';
+import { tidyScans } from '../scans/upkeep';
 import type { Context } from '../context';
 import { markNoShows } from '../counter/no-shows';
 
-const JOBS: ((context: Context) => Promise<void>)[] = [markNoShows, forgetExpiredSignIns];
+const JOBS: ((context: Context) => Promise<void>)[] = [
+  markNoShows,
+  forgetExpiredSignIns,
+  purgeDeletedAccounts,
+  sendPendingNotices,
+  tidyScans,
+];
 
 export async function runJobs(context: Context): Promise<void> {
   for (const job of JOBS) {

@@ -65,6 +65,9 @@ export default function TabsLayout(): ReactElement {
       <Tabs.Protected guard={isStaff(role)}>
         <Tabs.Screen name="queue" options={tab(t('tabs.queue'), 'file-tray-full')} />
       </Tabs.Protected>
+      <Tabs.Protected guard={role === 'manager'}>
+        <Tabs.Screen name="catalog" options={tab(t('tabs.catalog'), 'pricetags')} />
+      </Tabs.Protected>
       <Tabs.Screen name="profile" options={tab(t('tabs.profile'), 'person')} />
     </Tabs>
   );

@@ -1,0 +1,4 @@
+export interface ListReader {
+  read(jpeg: Buffer): Promise<{ rawText: string; qty: number }[]>;
+  close(): Promise<void>;
+}
