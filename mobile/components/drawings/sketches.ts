@@ -1,0 +1,9 @@
+import { clinicShelves } from './clinic-shelves';
+import { groups } from './groups';
+import { labShelves } from './lab-shelves';
+import type { Sketch } from './shapes';
+import { treatmentShelves } from './treatment-shelves';
+
+export const SKETCHES = new Map<string, Sketch>(
+  Object.entries({ ...groups, ...clinicShelves, ...treatmentShelves, ...labShelves }),
+);
