@@ -4,7 +4,9 @@ import type { Profile } from '@dental/core/api/accounts';
 import { channelOf } from '@dental/core/identifier';
 import type { Language } from '@dental/core/language';
 import type { Change } from '../context';
+import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
+import { refusal } from '../http/refusal';
 import type { User } from './tables';
 
 export function findOrCreateUser({ tx, now }: Change, authId: string, language: Language): Promise<User> {
@@ -14,6 +16,14 @@ export function findOrCreateUser({ tx, now }: Change, authId: string, language: 
     .onConflict((conflict) => conflict.column('authId').doUpdateSet({ authId }))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Makes one account's changes take turns. An account that has asked for deletion can change nothing. */
+export async function lockUser({ tx }: Change, id: string): Promise<User> {
+  const query = tx.selectFrom('users').selectAll().where('id', '=', id);
+  const user = await lockingRows(tx, query).executeTakeFirst();
+  if (!user || user.deleteRequestedAt !== null) throw refusal('unauthorized');
+  return user;
 }
 
 export function updateUser(db: Db, id: string, changes: Partial<User>): Promise<User> {

@@ -1,13 +1,16 @@
+export interface ListRow {
+  id: string;
+  userId: string;
+  /** Null until the user gives one. */
+  name: string | null;
+  /** JSON: Line[] */
+  lines: string;
+  linesHash: string;
+  fromOrderId: string | null;
+  createdAt: number;
+  usedAt: number;
+}
+
 export interface ListTables {
-  savedLists: {
-    id: string;
-    userId: string;
-    name: string;
-    /** JSON: Line[] */
-    lines: string;
-    linesHash: string;
-    fromOrderId: string | null;
-    createdAt: number;
-    usedAt: number;
-  };
+  savedLists: ListRow;
 }

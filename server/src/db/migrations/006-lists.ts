@@ -5,7 +5,7 @@ export async function up(db: AnyDb): Promise<void> {
     .createTable('savedLists')
     .addColumn('id', 'text', primaryKey)
     .addColumn('userId', 'text', belongsTo('users.id'))
-    .addColumn('name', 'text', required)
+    .addColumn('name', 'text')
     .addColumn('lines', 'text', required)
     .addColumn('linesHash', 'text', required)
     .addColumn('fromOrderId', 'text', (column) => column.references('orders.id'))

@@ -1,0 +1,46 @@
+import type { Catalog } from '@dental/core/catalog/catalog';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ListCard } from '@/components/cards/ListCard';
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Text';
+import { useRecentLists } from '@/data/lists';
+import { useLocale } from '@/i18n/use-locale';
+import { sizes } from '@/theme';
+
+/** Home's last three lists; nothing for a user who has none. It expects the gutter round it, and scrolls through it. */
+export function ReorderStrip({ catalog }: { catalog: Catalog }): ReactElement | null {
+  const { t } = useLocale();
+  const lists = useRecentLists().data?.lists ?? [];
+  const [first, second] = lists;
+  if (!first) return null;
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center justify-between">
+        <Heading className="shrink">{t('lists.reorder')}</Heading>
+        <Button
+          compact
+          look="link"
+          label={t('lists.seeAll')}
+          onPress={() => router.push('/lists')}
+          className="-me-4"
+        />
+      </View>
+      {second ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -sizes.gutter }}
+          contentContainerStyle={{ paddingHorizontal: sizes.gutter, gap: sizes.gap }}
+        >
+          {lists.map((list) => (
+            <ListCard key={list.id} catalog={catalog} list={list} className="w-[304px]" />
+          ))}
+        </ScrollView>
+      ) : (
+        <ListCard catalog={catalog} list={first} />
+      )}
+    </View>
+  );
+}
