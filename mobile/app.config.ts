@@ -1,16 +1,73 @@
+// Lets this file import the theme, which is TypeScript too.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { systemTexts } from './i18n/system-texts';
+import { colors } from './theme';
+
+const APP_ID = 'eg.dentalsupplies.app';
+const { ar, en } = systemTexts;
+
+function iosTexts(texts: typeof en): Record<string, string> {
+  return {
+    CFBundleDisplayName: texts.name,
+    NSCameraUsageDescription: texts.camera,
+    NSPhotoLibraryUsageDescription: texts.photos,
+  };
+}
 
 const config: ExpoConfig = {
-  name: 'Dental Supplies',
+  name: en.name,
   slug: 'dental-supplies',
   version: '0.1.0',
   scheme: 'dentalsupplies',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
-  plugins: ['expo-router', 'expo-font', ['expo-localization', { supportsRTL: true }]],
+  icon: './assets/images/icon.png',
+  backgroundColor: colors.page,
+  locales: {
+    ar: { ios: iosTexts(ar), android: { app_name: ar.name } },
+    en: { ios: iosTexts(en), android: { app_name: en.name } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would carry the sign-in token off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: colors.accent,
+    },
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map((name) => `android.permission.${name}`),
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './assets/images/favicon.png',
+    themeColor: colors.band,
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    // Not `supportsRTL`: on iOS it would reset the direction to the phone's language at each launch.
+    ['expo-localization', { supportedLocales: ['ar', 'en'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: colors.page },
+    ],
+    ['expo-camera', { cameraPermission: en.camera, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { cameraPermission: en.camera, photosPermission: en.photos, microphonePermission: false },
+    ],
+  ],
   experiments: { typedRoutes: true, baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, developmentApiPort: process.env.DEVELOPMENT_API_PORT },
 };
 
 export default config;

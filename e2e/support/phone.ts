@@ -6,6 +6,7 @@ import { expect, onTestFinished } from 'vitest';
 import { LOCALES, type Locale } from '../../mobile/i18n/use-locale';
 import { findBrowser } from '../../scripts/setup/browser.js';
 import type { Account, TestBranch } from '../../server/test/branch';
+import { accessibilityProblems } from './accessibility';
 
 const QUIET = [
   '--disable-background-networking',
@@ -83,7 +84,13 @@ export class Phone {
   }
 
   tapTab(name: string | RegExp): Promise<void> {
-    return this.tap(this.control('tab', name));
+    // The cart's tab starts with its count.
+    return this.tap(
+      this.control(
+        'tab',
+        typeof name === 'string' ? new RegExp(`^[\\d٠-٩ ]*${name.replace(/[()]/g, '\\$&')}$`) : name,
+      ),
+    );
   }
 
   async sees(target: string | RegExp | Locator): Promise<void> {
@@ -96,8 +103,17 @@ export class Phone {
     await expect.poll(() => locator.count(), { message: `not to see ${locator}` }).toBe(0);
   }
 
-  /** Marks a screen worth looking at. With SCREENSHOTS set to a folder, saves a picture of it there. */
+  /** Checks a screen's accessibility and, with SCREENSHOTS set to a folder, saves a picture of it there. */
   async look(name: string): Promise<void> {
+    await this.photograph(name);
+    // A button is faint for a moment after a tap, so only a problem that stays counts.
+    let problems = await accessibilityProblems(this.page);
+    if (problems.length > 0)
+      problems = await this.page.waitForTimeout(1000).then(() => accessibilityProblems(this.page));
+    this.problems.push(...problems.map((problem) => `${name}: ${problem}`));
+  }
+
+  async photograph(name: string): Promise<void> {
     const folder = process.env.SCREENSHOTS;
     if (!folder) return;
     mkdirSync(folder, { recursive: true });
@@ -123,7 +139,7 @@ export async function openPhone(
   const phone = new Phone(await context.newPage(), LOCALES[language], branch.url);
   onTestFinished(async ({ task }) => {
     if (task.result?.state === 'fail')
-      await phone.look(`failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}`);
+      await phone.photograph(`failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}`);
     const problems = [...phone.problems];
     await browser.close();
     expect(problems).toEqual([]);

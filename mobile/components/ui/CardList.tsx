@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { sizes } from '@/theme';
+import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 
 const PADDING = { padding: sizes.gutter };
 
@@ -15,6 +16,7 @@ export function CardList<Item>(
 ): ReactElement {
   return (
     <FlashList
+      {...KEYBOARD_SCROLLABLE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
       ItemSeparatorComponent={Gap}

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
 import { Column, FullWidth } from './Column';
+import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 import { ToastOutlet } from './toast';
@@ -46,6 +47,7 @@ export function Screen({ band, children, bar, fullWidth = false }: ScreenProps):
 export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
+      {...KEYBOARD_SCROLLABLE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: sizes.gutter, gap: sizes.padding }}
     >

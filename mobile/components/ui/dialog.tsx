@@ -3,6 +3,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { useLocale } from '@/i18n/use-locale';
 import { Button } from './Button';
+import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 import { Heading, Text } from './Text';
 
 interface Question {
@@ -41,7 +42,7 @@ export function DialogOutlet(): ReactElement | null {
         <View className="max-h-[85%] w-full max-w-[400px] gap-gap rounded-card bg-page p-gutter">
           <Heading>{title}</Heading>
           {message && (
-            <ScrollView>
+            <ScrollView {...KEYBOARD_SCROLLABLE}>
               <Text tone="muted">{message}</Text>
             </ScrollView>
           )}

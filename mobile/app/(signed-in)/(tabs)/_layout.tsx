@@ -2,7 +2,7 @@ import { isStaff } from '@dental/core/accounts';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useCartLines } from '@/data/cart';
@@ -13,10 +13,12 @@ import { colors, fonts, sizes, typeScale } from '@/theme';
 const BAR_HEIGHT = 62;
 const [fontSize, lineHeight] = typeScale.caption;
 
-function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+function tab(title: string, icon: IconName, badge?: string): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    // A browser names the tab from what it shows; iOS would add its own English words to the title.
+    tabBarAccessibilityLabel: Platform.OS === 'web' ? undefined : [title, badge].filter(Boolean).join(' '),
+    tabBarBadge: badge,
     tabBarIcon: ({ focused }) => <Icon name={icon} size={25} color={focused ? 'accent' : 'muted'} />,
   };
 }
@@ -55,10 +57,7 @@ export default function TabsLayout(): ReactElement {
         <Tabs.Screen name="kits" options={tab(t('tabs.kits'), 'medkit')} />
         <Tabs.Screen
           name="cart"
-          options={{
-            ...tab(t('tabs.cart'), 'cart'),
-            tabBarBadge: cartCount > 0 ? number(cartCount) : undefined,
-          }}
+          options={tab(t('tabs.cart'), 'cart', cartCount > 0 ? number(cartCount) : undefined)}
         />
         <Tabs.Screen name="orders" options={tab(t('tabs.orders'), 'receipt')} />
       </Tabs.Protected>

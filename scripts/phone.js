@@ -1,0 +1,15 @@
+import { spawn } from 'node:child_process';
+import { expo } from './setup/expo.js';
+import { ROOT } from './setup/run.js';
+
+process.env.DEVELOPMENT_API_PORT = process.env.PORT || '3000';
+
+// The keyboard stays with Expo; the server only prints, sign-in codes included.
+const server = spawn(process.execPath, ['dist/cli.js', 'start'], {
+  cwd: ROOT,
+  env: { HOST: '0.0.0.0', ...process.env },
+  stdio: ['ignore', 'inherit', 'inherit'],
+});
+process.on('exit', () => server.kill());
+
+expo('start', ...process.argv.slice(2));
