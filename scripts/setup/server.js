@@ -4,8 +4,11 @@ import { build } from 'esbuild';
 import { ROOT } from './run.js';
 import { buildIfStale, filesUnder } from './stale.js';
 
+const COMMONJS_REQUIRE = "const require = (await import('node:module')).createRequire(import.meta.url);";
+
 export function buildServer() {
-  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'server/package.json'), 'utf8'));
+  // The root package depends only on what can't be bundled: native code, and packages with files of their own.
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   return buildIfStale('cli.js', ['core/src', 'server/src'], () =>
     build({
       absWorkingDir: ROOT,
@@ -17,7 +20,8 @@ export function buildServer() {
       platform: 'node',
       format: 'esm',
       target: 'node20',
-      external: Object.keys(dependencies).filter((name) => name !== '@dental/core'),
+      external: Object.keys(dependencies),
+      banner: { js: COMMONJS_REQUIRE },
     }),
   );
 }
