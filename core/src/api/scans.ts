@@ -1,3 +1,36 @@
+import { z } from 'zod';
+import { SECOND } from '../duration';
+import { byUuid, catalogId, uuid } from './fields';
 import type { RouteTable } from './route';
+
+export const PHOTO_LONG_EDGE = 1600;
+export const PHOTO_QUALITY = 0.7;
+export const MAX_PHOTO_MEGABYTES = 4;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+/** How long the app waits for a list to be read before it offers a retry. */
+export const SCAN_PATIENCE = 30 * SECOND;
+/** A line below this confidence is tagged "Check". */
+export const SURE_CONFIDENCE = 0.6;
+
+const scanLine = z.object({
+  rawText: z.string(),
+  query: z.string().describe('The item alone, without numbering or quantity'),
+  qty: z.int(),
+  isQtyDoubtful: z.boolean(),
+  matchedVariantId: catalogId.nullable(),
+  confidence: z.number().min(0).max(1).describe('Under 0.6 if the product or the quantity is doubtful'),
+});
+export type ScanLine = z.output<typeof scanLine>;
+
+export const SCAN_FAILURES = ['bad_image', 'no_text', 'too_slow', 'interrupted'] as const;
+export type ScanFailure = (typeof SCAN_FAILURES)[number];
+
+const scan = z.object({
+  id: uuid,
+  status: z.enum(['recognising', 'review', 'done', 'failed']),
+  lines: z.array(scanLine),
+  failure: z.object({ error: z.enum(SCAN_FAILURES), message: z.string() }).nullable(),
+});
+export type Scan = z.output<typeof scan>;
 
 export const scanRoutes = {} satisfies RouteTable;
