@@ -38,7 +38,10 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     languageOptions: { globals: globals.node },
   },
-  { files: ['mobile/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['mobile/*.js', 'mobile/tests/**', 'mobile/**/*.test.*'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

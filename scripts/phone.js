@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
-import { expo } from './setup/expo.js';
-import { ROOT } from './setup/run.js';
+import { EXPO_CLI, MOBILE } from './setup/expo.js';
+import { ROOT, run } from './setup/run.js';
 
 process.env.DEVELOPMENT_API_PORT = process.env.PORT || '3000';
 
@@ -12,4 +12,8 @@ const server = spawn(process.execPath, ['dist/cli.js', 'start'], {
 });
 process.on('exit', () => server.kill());
 
-expo('start', ...process.argv.slice(2));
+run(process.execPath, [EXPO_CLI, 'start', ...process.argv.slice(2)], {
+  cwd: MOBILE,
+  stdio: 'inherit',
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+});

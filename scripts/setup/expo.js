@@ -4,10 +4,11 @@ import { ROOT, run } from './run.js';
 
 export const MOBILE = join(ROOT, 'mobile');
 
+export const EXPO_CLI = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
+
 /** @param {string[]} args */
 export function expo(...args) {
-  const cli = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
-  run(process.execPath, [cli, ...args], {
+  run(process.execPath, [EXPO_CLI, ...args], {
     cwd: MOBILE,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

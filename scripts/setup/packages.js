@@ -22,10 +22,11 @@ function matchesLockFile() {
 }
 
 export function installPackages() {
-  if (matchesLockFile()) return;
-  console.log('Installing packages. The first time takes a few minutes.');
+  const npmIsInstalling = ['ci', 'install'].includes(process.env.npm_command ?? '');
+  if (npmIsInstalling || matchesLockFile()) return;
+  console.error('Installing packages. The first time takes a few minutes.');
   const command = existsSync(INSTALLED) ? ['install', '--no-save'] : ['ci'];
-  run('npm', [...command, '--include=dev', '--no-audit', '--no-fund'], {
+  run('npm', [...command, '--include=dev', '--no-dry-run', '--no-audit', '--no-fund'], {
     shell: process.platform === 'win32',
   });
 }

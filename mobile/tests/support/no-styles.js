@@ -1,0 +1,1 @@
+// Metro compiles the stylesheet; Jest has no use for it.
