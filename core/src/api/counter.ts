@@ -2,9 +2,20 @@ import { z } from 'zod';
 import { MAX_QTY } from '../orders/lines';
 import { OPEN_STATUSES } from '../orders/status';
 import { slotTime } from './branch';
-import { amount, amountInput, byUuid, catalogId, uuid } from './fields';
-import { note, order, orderStatus } from './orders';
+import { amount, amountInput, byUuid, catalogId, date, instantInput, moment, text, uuid } from './fields';
+import { note, order, orderLine, orderStatus } from './orders';
 import type { RouteTable } from './route';
+import { stockLevel } from './stock';
+
+export const MAX_LOOKUP_LENGTH = 254;
+export const MAX_STARTED_AT_ONCE = 1000;
+const MAX_PICKS = 1000;
+
+/** `unpack` lists the bags of orders that ended without a handover. */
+export const QUEUE_TABS = [...OPEN_STATUSES, 'unpack'] as const;
+export type QueueTab = (typeof QUEUE_TABS)[number];
+
+const overdue = z.boolean().describe('Still open after the end of its slot');
 
 export const queueEntry = z.object({
   id: uuid,
@@ -13,9 +24,81 @@ export const queueEntry = z.object({
   customerName: z.string(),
   slot: slotTime,
   totalEgp: amount,
-  overdue: z.boolean(),
+  overdue,
+  lineCount: z.int(),
+  pickedCount: z.int(),
 });
 export type QueueEntry = z.output<typeof queueEntry>;
+
+const slotCount = z.object({ slot: slotTime, orders: z.int() });
+export type SlotCount = z.output<typeof slotCount>;
+
+const cashCorrection = z.object({
+  from: amount,
+  to: amount,
+  note: z.string().nullable(),
+  by: z.string().nullable(),
+  when: moment,
+});
+export type CashCorrection = z.output<typeof cashCorrection>;
+
+export const counterOrder = order.extend({
+  overdue,
+  noShow: z.enum(['too_early', 'if_confirmed', 'due']).describe('Whether staff may mark it, once Ready'),
+  needsUnpacking: z.boolean(),
+  corrections: z.array(cashCorrection),
+});
+export type CounterOrder = z.output<typeof counterOrder>;
+
+const item = orderLine.pick({
+  variantId: true,
+  nameAr: true,
+  nameEn: true,
+  brand: true,
+  label: true,
+  sku: true,
+});
+export type Item = z.output<typeof item>;
+
+export const pickList = z.object({
+  date,
+  slots: z.array(slotCount).describe('Every slot, of any day, with Placed or Preparing orders'),
+  orderCount: z.int(),
+  placedIds: z.array(uuid),
+  lines: z.array(item.extend({ qty: z.int(), orders: z.int() })).describe('Neither ticked nor short'),
+});
+export type PickList = z.output<typeof pickList>;
+
+const endedOrder = z.object({
+  id: uuid,
+  code: z.string(),
+  customerName: z.string(),
+  when: moment,
+  by: z.string().nullable(),
+  totalEgp: amount,
+});
+
+export const closingSheet = z.object({
+  date,
+  today: date,
+  totalEgp: amount.describe('What the collected orders came to'),
+  cashEgp: amount,
+  differenceEgp: amount,
+  workers: z.array(z.object({ name: z.string().nullable(), orders: z.int(), cashEgp: amount })),
+  collected: z.array(
+    endedOrder.extend({
+      cashReceived: amount,
+      cashNote: z.string().nullable(),
+      corrections: z.array(cashCorrection),
+    }),
+  ),
+  shorts: z
+    .array(item.extend({ code: z.string(), missingQty: z.int(), declinedQty: z.int(), valueEgp: amount }))
+    .describe('Of the orders that ended on this day'),
+  noShows: z.array(endedOrder),
+  cancelled: z.array(endedOrder.extend({ reason: z.string() })).describe('By the branch'),
+});
+export type ClosingSheet = z.output<typeof closingSheet>;
 
 export const statusChange = z.object({
   status: orderStatus,
@@ -33,25 +116,90 @@ export const shortChange = z.object({
 });
 export type ShortChange = z.output<typeof shortChange>;
 
+export const swap = z.object({
+  variantId: catalogId,
+  toVariantId: catalogId,
+  qty: z.int().min(1).max(MAX_QTY),
+  lineQty: z.int().describe("The line's quantity before the swap, so that a repeated call can't swap twice"),
+});
+export type Swap = z.output<typeof swap>;
+
+export const cashChange = z.object({ cashReceived: amountInput, note: note.min(1) });
+export type CashChange = z.output<typeof cashChange>;
+
+const onOrder = { access: 'staff', params: byUuid, response: order } as const;
+
 export const counterRoutes = {
   'GET /queue': {
-    summary: 'Open orders of one status, by slot',
+    summary: 'One page of a tab of the queue, by slot',
     access: 'staff',
-    query: z.object({ status: z.enum(OPEN_STATUSES) }),
-    response: z.object({ orders: z.array(queueEntry) }),
+    query: z.object({
+      status: z.enum(QUEUE_TABS),
+      after: uuid.optional().describe("The previous page's `next`"),
+    }),
+    response: z.object({
+      orders: z.array(queueEntry),
+      next: uuid.nullable(),
+      counts: z.record(z.enum(QUEUE_TABS), z.int()),
+      slots: z.array(slotCount).describe('Of the whole tab'),
+      today: date,
+    }),
   },
-  'PATCH /orders/:id/status': {
-    summary: 'Move an order on',
+  'GET /queue/lookup': {
+    summary: "Orders by code, or by the customer's name, number or address; open ones first",
     access: 'staff',
-    params: byUuid,
-    body: statusChange,
-    response: order,
+    query: z.object({ q: text(MAX_LOOKUP_LENGTH).min(1) }),
+    response: z.object({
+      orders: z.array(queueEntry),
+      isCode: z.boolean().describe("The text was the one order's code"),
+    }),
+  },
+  'GET /queue/pick-list': {
+    summary: "What a day's or a slot's orders still need; by default the first day with any",
+    access: 'staff',
+    query: z.object({ date: date.optional(), slotStart: instantInput.optional() }),
+    response: pickList,
+  },
+  'POST /queue/start': {
+    summary: 'Start those of the orders that are still Placed',
+    access: 'staff',
+    body: z.object({ orderIds: z.array(uuid).min(1).max(MAX_STARTED_AT_ONCE) }),
+    response: z.object({ started: z.int() }),
+  },
+  'GET /queue/:id': { ...onOrder, summary: 'An order as the counter sees it', response: counterOrder },
+  'PATCH /orders/:id/status': { ...onOrder, summary: 'Move an order on', body: statusChange },
+  'POST /orders/:id/picks': {
+    ...onOrder,
+    summary: 'Tick or untick lines of an order that is being prepared',
+    body: z.object({ variantIds: z.array(catalogId).min(1).max(MAX_PICKS), picked: z.boolean() }),
   },
   'POST /orders/:id/short': {
+    ...onOrder,
     summary: "Set a line's missing or declined units",
-    access: 'staff',
-    params: byUuid,
     body: shortChange,
-    response: order,
+  },
+  'POST /orders/:id/swap': {
+    ...onOrder,
+    summary: 'Swap units for another size or shade of the same price',
+    body: swap,
+  },
+  'POST /orders/:id/unpacked': { ...onOrder, summary: "Record that a bag's goods are back on the shelves" },
+  'POST /orders/:id/cash': {
+    ...onOrder,
+    summary: "Correct a collected order's cash; both amounts stay on record",
+    access: 'manager',
+    body: cashChange,
+  },
+  'POST /stock/off-sale': {
+    summary: 'The shelf is empty: on hand drops to what is reserved',
+    access: 'staff',
+    body: z.object({ variantId: catalogId }),
+    response: stockLevel,
+  },
+  'GET /closing': {
+    summary: 'The closing sheet of a Cairo day (today by default)',
+    access: 'staff',
+    query: z.object({ date: date.optional() }),
+    response: closingSheet,
   },
 } satisfies RouteTable;

@@ -29,6 +29,22 @@ export const counterRefusal = defineRefusals({
     en: 'The cash differs from the total. Add a note that says why.',
     ar: 'المبلغ يختلف عن الإجمالي. اكتب ملاحظة بالسبب.',
   },
+  swap_not_allowed: {
+    status: 409,
+    en: 'Only another size or shade of the same product, at the same price, can be swapped in.',
+    ar: 'التبديل متاح فقط بمقاس أو درجة أخرى من نفس المنتج وبنفس السعر.',
+  },
+  swap_too_large: {
+    status: 400,
+    code: 'invalid_input',
+    en: 'At most {most} can be swapped.',
+    ar: 'أقصى عدد يمكن تبديله هو {most}.',
+  },
+  line_changed: {
+    status: 409,
+    en: 'This line has just been changed. Look at it again.',
+    ar: 'تم تعديل هذا الصنف للتو. راجعه مرة أخرى.',
+  },
   short_too_large: {
     status: 400,
     code: 'invalid_input',

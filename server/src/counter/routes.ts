@@ -1,38 +1,60 @@
-import { SLOT_LENGTH } from '@dental/core/branch/slots';
-import { toDecimal } from '@dental/core/money';
-import { toSlotTime } from '../branch/slots';
-import type { Context } from '../context';
+import { cairoDate } from '@dental/core/cairo';
+import { change, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act';
-import { setShort } from './shorts';
-import { changeStatus } from './status';
+import { readClosingSheet } from './closing';
+import { correctCash } from './corrections';
+import { lookUp } from './lookup';
+import { readPickList, setPicks, startOrders } from './picking';
+import { readQueue } from './queue';
+import { setShort, takeOffSale } from './shorts';
+import { changeStatus, markUnpacked } from './status';
+import { swapUnits } from './swap';
+import { viewAtCounter } from './view';
 
 export function serveCounter(route: Router, context: Context): void {
-  route('GET /queue', async ({ query }) => {
-    const rows = await context.db
-      .selectFrom('orders')
-      .leftJoin('users', 'users.id', 'orders.userId')
-      .select(['orders.id', 'code', 'status', 'slotStart', 'total', 'name'])
-      .where('status', '=', query.status)
-      .orderBy('slotStart')
-      .orderBy('orders.createdAt')
-      .execute();
-    return {
-      orders: rows.map(({ slotStart, total, name, ...order }) => ({
-        ...order,
-        customerName: name ?? '',
-        slot: toSlotTime(slotStart),
-        totalEgp: toDecimal(total),
-        overdue: slotStart + SLOT_LENGTH <= context.clock(),
-      })),
-    };
+  const { db, clock } = context;
+
+  route('GET /queue', ({ query }) => readQueue(db, query, clock()));
+  route('GET /queue/lookup', ({ query }) => lookUp(db, query.q, clock()));
+  route('GET /queue/pick-list', ({ query }) => readPickList(db, query, clock()));
+  route('GET /queue/:id', ({ user, params }) => viewAtCounter(context, params.id, user));
+
+  route('GET /closing', ({ query }) => {
+    const today = cairoDate(clock());
+    return readClosingSheet(db, query.date ?? today, today);
   });
+
+  route('POST /queue/start', async ({ user, body }) => ({
+    started: await change(context, user.id, (current) => startOrders(current, body.orderIds)),
+  }));
 
   route('PATCH /orders/:id/status', ({ user, params, body }) =>
     actOnOrder(context, user, params.id, (current, order) => changeStatus(current, order, body)),
   );
 
+  route('POST /orders/:id/picks', ({ user, params, body }) =>
+    actOnOrder(context, user, params.id, (current, order) => setPicks(current, order, body)),
+  );
+
   route('POST /orders/:id/short', ({ user, params, body }) =>
     actOnOrder(context, user, params.id, (current, order) => setShort(current, order, body)),
+  );
+
+  route('POST /orders/:id/swap', async ({ user, params, body }) => {
+    const catalog = await context.catalog.current();
+    return actOnOrder(context, user, params.id, (current, order) => swapUnits(current, catalog, order, body));
+  });
+
+  route('POST /orders/:id/unpacked', ({ user, params }) =>
+    actOnOrder(context, user, params.id, markUnpacked),
+  );
+
+  route('POST /orders/:id/cash', ({ user, params, body }) =>
+    actOnOrder(context, user, params.id, (current, order) => correctCash(current, order, body)),
+  );
+
+  route('POST /stock/off-sale', ({ user, body }) =>
+    change(context, user.id, (current) => takeOffSale(current, body.variantId)),
   );
 }

@@ -1,11 +1,12 @@
 import type { ShortChange } from '@dental/core/api/counter';
-import { isOpen } from '@dental/core/orders/status';
+import type { StockLevel } from '@dental/core/api/stock';
+import { OPEN_STATUSES } from '@dental/core/orders/status';
 import type { Change } from '../context';
 import { found } from '../http/refusal';
 import { amendOrder, readLines } from '../orders/records';
-import { orderRefusal } from '../orders/refusals';
 import { missingAlreadyCounted } from '../orders/settle';
 import type { OrderLineRow, OrderRow } from '../orders/tables';
+import { checkStatus } from '../orders/transitions';
 import { lockStock } from '../stock/ledger';
 import { counterRefusal } from './refusals';
 
@@ -21,7 +22,7 @@ async function markMissing(
 
 /** Changes the total at once. Stock moves only when the order ends, so an undo is always safe. */
 export async function setShort(change: Change, order: OrderRow, short: ShortChange): Promise<OrderRow> {
-  if (!isOpen(order.status)) throw orderRefusal('wrong_status', { status: order.status });
+  checkStatus(order, OPEN_STATUSES);
   const { variantId, shortQty, reason } = short;
   const line = found(
     (await readLines(change.tx, order.id)).find((candidate) => candidate.variantId === variantId),
@@ -39,4 +40,14 @@ export async function setShort(change: Change, order: OrderRow, short: ShortChan
     .where('variantId', '=', variantId)
     .execute();
   return amendOrder(change, order, { total: order.total - line.price * (shortQty - before) }, 'short', short);
+}
+
+/** Not a count: units marked missing are still written off when their orders end. */
+export async function takeOffSale(change: Change, variantId: number): Promise<StockLevel> {
+  found(await change.tx.selectFrom('variants').select('id').where('id', '=', variantId).executeTakeFirst());
+  const stock = await lockStock(change, [variantId]);
+  const onSale = stock.level(variantId).stock;
+  if (onSale > 0) stock.move(variantId, 'off_sale', { onHand: -onSale });
+  await stock.save();
+  return stock.level(variantId);
 }

@@ -1,10 +1,11 @@
-import type { StatusChange } from '@dental/core/api/counter';
+import type { CounterOrder, StatusChange } from '@dental/core/api/counter';
 import { SLOT_LENGTH } from '@dental/core/branch/slots';
+import { needsCashNote } from '@dental/core/counter/cash';
 import { toDecimal } from '@dental/core/money';
 import type { Change } from '../context';
 import { readLines } from '../orders/records';
 import type { OrderRow } from '../orders/tables';
-import { cancelForBranch, checkMove, moveOrder } from '../orders/transitions';
+import { cancelForBranch, checkMove, checkStatus, moveOrder } from '../orders/transitions';
 import { deadlineOf } from '../orders/view';
 import { counterRefusal } from './refusals';
 
@@ -15,14 +16,20 @@ async function checkSomethingLeft({ tx }: Change, order: OrderRow): Promise<void
   }
 }
 
+export function noShowStage(order: OrderRow, now: number): CounterOrder['noShow'] {
+  if (now < order.slotStart + SLOT_LENGTH) return 'too_early';
+  return now < deadlineOf(order) ? 'if_confirmed' : 'due';
+}
+
 function checkNoShow({ now }: Change, order: OrderRow, customerConfirmed = false): void {
-  if (now < order.slotStart + SLOT_LENGTH) throw counterRefusal('slot_not_over', { status: order.status });
-  if (now < deadlineOf(order) && !customerConfirmed) throw counterRefusal('confirmation_required');
+  const stage = noShowStage(order, now);
+  if (stage === 'too_early') throw counterRefusal('slot_not_over', { status: order.status });
+  if (stage === 'if_confirmed' && !customerConfirmed) throw counterRefusal('confirmation_required');
 }
 
 function checkedCash(order: OrderRow, { cashReceived, cashNote }: StatusChange): Partial<OrderRow> {
   if (cashReceived === undefined) throw counterRefusal('cash_required');
-  if (cashReceived !== order.total && !cashNote)
+  if (needsCashNote(order.total, cashReceived, cashNote))
     throw counterRefusal('cash_mismatch', { totalEgp: toDecimal(order.total) });
   return { cashReceived, cashNote: cashNote || null };
 }
@@ -44,4 +51,11 @@ export async function changeStatus(
     'branch',
     status === 'collected' ? checkedCash(order, request) : {},
   );
+}
+
+/** The stock went back on sale when the order ended; this only takes the bag off the list. */
+export async function markUnpacked({ tx }: Change, order: OrderRow): Promise<OrderRow> {
+  checkStatus(order, ['cancelled', 'no_show']);
+  await tx.deleteFrom('bagsToUnpack').where('orderId', '=', order.id).execute();
+  return order;
 }

@@ -1,6 +1,7 @@
 import type { Order } from '@dental/core/api/orders';
 import type { User } from '../auth/tables';
 import { change, type Change, type Context } from '../context';
+import { sendPendingNotices } from '../counter/notices';
 import { lockOrder, visibleTo } from './records';
 import type { OrderRow } from './tables';
 import { viewOrder } from './view';
@@ -15,5 +16,6 @@ export async function actOnOrder(
   const order = await change(context, user.id, async (current) =>
     action(current, visibleTo(user, await lockOrder(current, orderId))),
   );
+  if (order.status === 'ready' || order.status === 'cancelled') await sendPendingNotices(context);
   return viewOrder(context.db, order, user);
 }

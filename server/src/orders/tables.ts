@@ -52,6 +52,16 @@ export interface OrderTables {
     /** JSON, by kind */
     detail: string | null;
   };
+  bagsToUnpack: { orderId: string };
+  /** Messages that the customer is owed; a row goes as its message is sent. */
+  pendingNotices: {
+    orderId: string;
+    kind: 'ready' | 'cancelled';
+    attempts: Generated<number>;
+    dueAt: number;
+  };
+  /** The words of a customer's name, and their sounds, as of the end of their last order. */
+  customerWords: { userId: string; word: string; endedAt: number };
 }
 
 export type OrderLineRow = Selectable<OrderTables['orderLines']>;

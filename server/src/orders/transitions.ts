@@ -1,6 +1,8 @@
 import { canMove, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
 import { moveBooking, releaseSlot } from '../branch/bookings';
 import type { Change } from '../context';
+import { indexCustomerName } from '../counter/name-index';
+import { queueNotice } from '../counter/notices';
 import { amendOrder } from './records';
 import { orderRefusal } from './refusals';
 import { settleStock } from './settle';
@@ -8,6 +10,18 @@ import type { OrderRow } from './tables';
 
 export function checkMove(order: OrderRow, to: OrderStatus, party: Party): void {
   if (!canMove(order.status, to, party)) throw orderRefusal('wrong_status', { status: order.status });
+}
+
+export function checkStatus(order: OrderRow, allowed: readonly OrderStatus[]): void {
+  if (!allowed.includes(order.status)) throw orderRefusal('wrong_status', { status: order.status });
+}
+
+async function closeOrder(change: Change, order: OrderRow, handedOver: boolean): Promise<void> {
+  await settleStock(change, order.id, handedOver);
+  if (!handedOver && order.status !== 'placed')
+    await change.tx.insertInto('bagsToUnpack').values({ orderId: order.id }).execute();
+  // Under the stock lock, so two orders of one customer take turns here.
+  if (order.userId) await indexCustomerName(change, order.userId);
 }
 
 /** The one way in which a locked order changes status, with all that follows for its slot and stock. */
@@ -23,7 +37,8 @@ export async function moveOrder(
   const endedAt = isOpen(to) ? null : change.now;
   const moved = await amendOrder(change, order, { ...fields, status: to, readyAt, endedAt }, to);
   if (to === 'cancelled') await releaseSlot(change, order.slotStart);
-  if (!isOpen(to)) await settleStock(change, order.id, to === 'collected');
+  if (party === 'branch' && (to === 'ready' || to === 'cancelled')) await queueNotice(change, order.id, to);
+  if (!isOpen(to)) await closeOrder(change, order, to === 'collected');
   return moved;
 }
 
@@ -38,7 +53,7 @@ export async function cancelForBranch(
 }
 
 export async function rescheduleOrder(change: Change, order: OrderRow, slotStart: number): Promise<OrderRow> {
-  if (order.status !== 'placed') throw orderRefusal('wrong_status', { status: order.status });
+  checkStatus(order, ['placed']);
   if (slotStart === order.slotStart) return order;
   await moveBooking(change, order.slotStart, slotStart);
   return amendOrder(change, order, { slotStart }, 'rescheduled', { from: order.slotStart, to: slotStart });

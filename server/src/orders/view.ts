@@ -12,6 +12,11 @@ import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import type { OrderLineRow, OrderRow } from './tables';
 
+/** Staff who have not given a name go by their number or address. */
+export function workerName({ name, authId }: { name: string | null; authId: string | null }): string | null {
+  return name || authId;
+}
+
 export function deadlineOf(order: OrderRow): number {
   return collectionDeadline(order.slotStart + SLOT_LENGTH, order.readyAt);
 }
@@ -40,7 +45,13 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
   if (orders.length === 0) return [];
   const ids = orders.map((order) => order.id);
   const [lines, events, owners] = await Promise.all([
-    db.selectFrom('orderLines').selectAll().where('orderId', 'in', ids).orderBy('position').execute(),
+    db
+      .selectFrom('orderLines')
+      .selectAll()
+      .where('orderId', 'in', ids)
+      .orderBy('position')
+      .orderBy('variantId')
+      .execute(),
     db
       .selectFrom('orderEvents')
       .leftJoin('users', 'users.id', 'orderEvents.actorId')
@@ -82,10 +93,10 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
       cashNote: forStaff ? order.cashNote : null,
       cancelReason: order.cancelReason,
       lines: (linesByOrder.get(order.id) ?? []).map((line) => toLine(line, owner?.language ?? 'en')),
-      history: (eventsByOrder.get(order.id) ?? []).map(({ kind, at, name, authId }) => ({
+      history: (eventsByOrder.get(order.id) ?? []).map(({ kind, at, ...worker }) => ({
         kind,
         when: toMoment(at),
-        by: forStaff ? name || authId : null,
+        by: forStaff ? workerName(worker) : null,
       })),
       createdAt: new Date(order.createdAt).toISOString(),
       updatedAt: new Date(order.updatedAt).toISOString(),

@@ -1,5 +1,6 @@
 import {
   addIndex,
+  belongsTo,
   namesUser,
   numberedTable,
   primaryKey,
@@ -60,4 +61,27 @@ export async function up(db: AnyDb): Promise<void> {
     .addColumn('detail', 'text')
     .execute();
   await addIndex(db, 'orderEvents', 'orderId');
+
+  await db.schema
+    .createTable('bagsToUnpack')
+    .addColumn('orderId', 'text', (column) => references('orders.id')(column).primaryKey())
+    .execute();
+
+  await db.schema
+    .createTable('pendingNotices')
+    .addColumn('orderId', 'text', references('orders.id'))
+    .addColumn('kind', 'text', required)
+    .addColumn('attempts', 'integer', zeroAtFirst)
+    .addColumn('dueAt', 'bigint', required)
+    .addPrimaryKeyConstraint('pendingNotices_key', ['orderId', 'kind'])
+    .execute();
+
+  await db.schema
+    .createTable('customerWords')
+    .addColumn('userId', 'text', belongsTo('users.id'))
+    .addColumn('word', 'text', required)
+    .addColumn('endedAt', 'bigint', required)
+    .addPrimaryKeyConstraint('customerWords_key', ['userId', 'word'])
+    .execute();
+  await addIndex(db, 'customerWords', 'word', 'endedAt');
 }

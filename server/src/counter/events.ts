@@ -1,0 +1,28 @@
+import type { OrderEvent } from '@dental/core/api/orders';
+import type { Selectable } from 'kysely';
+import { inBatches } from '../db/batches';
+import type { Db } from '../db/tables';
+import type { OrderTables } from '../orders/tables';
+
+export type EventWithWorker = Selectable<OrderTables['orderEvents']> & {
+  name: string | null;
+  authId: string | null;
+};
+
+export function readEvents(
+  db: Db,
+  orderIds: string[],
+  kinds: OrderEvent['kind'][],
+): Promise<EventWithWorker[]> {
+  return inBatches(orderIds, (batch) =>
+    db
+      .selectFrom('orderEvents')
+      .leftJoin('users', 'users.id', 'orderEvents.actorId')
+      .selectAll('orderEvents')
+      .select(['name', 'authId'])
+      .where('orderId', 'in', batch)
+      .where('kind', 'in', kinds)
+      .orderBy('orderEvents.id')
+      .execute(),
+  );
+}

@@ -1,0 +1,70 @@
+import type { Answer } from '@dental/core/api/contract';
+import { matchName, nameWords, soundOf } from '@dental/core/counter/names';
+import { parseScannedCode } from '@dental/core/counter/scanned-code';
+import { cleanTyped } from '@dental/core/digits';
+import { parseIdentifier } from '@dental/core/identifier';
+import { OPEN_STATUSES } from '@dental/core/orders/status';
+import type { Db } from '../db/tables';
+import { readEntries } from './entries';
+import { customersWith } from './name-index';
+
+const MOST_RESULTS = 20;
+const SHORTEST_PART = 3;
+
+/** The latest orders of these customers. */
+async function ordersOf(db: Db, userIds: string[]): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', 'in', userIds)
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_RESULTS)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+async function customersMatching(db: Db, text: string): Promise<string[]> {
+  const identifier = parseIdentifier(text);
+  if (identifier) {
+    const users = await db.selectFrom('users').select('id').where('authId', '=', identifier).execute();
+    return users.map((user) => user.id);
+  }
+  const words = nameWords(text);
+  const bySpelling = await customersWith(db, words, MOST_RESULTS);
+  return [...bySpelling, ...(await customersWith(db, words.map(soundOf), MOST_RESULTS - bySpelling.length))];
+}
+
+/** Open orders are few, so a part of a code, name, number or address is enough to find one. */
+async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
+  const open = await db
+    .selectFrom('orders')
+    .leftJoin('users', 'users.id', 'orders.userId')
+    .select(['orders.id', 'code', 'name', 'authId'])
+    .where('status', 'in', OPEN_STATUSES)
+    .orderBy('slotStart')
+    .execute();
+  const words = nameWords(text);
+  const part = cleanTyped(text).toLowerCase().replace(/\s/g, '');
+  const contact = parseIdentifier(text) ?? (/^[\d()+-]+$/.test(part) ? part.replace(/^00|\D/g, '') : part);
+  const matches = open.map(({ id, code, name, authId }) => {
+    const isInCode = part.length >= SHORTEST_PART && code.toLowerCase().includes(part);
+    const isInContact = contact.length >= SHORTEST_PART && authId?.includes(contact);
+    return { id, by: isInCode || isInContact ? 'spelling' : matchName(words, name ?? '') };
+  });
+  return ['spelling', 'sound'].flatMap((by) =>
+    matches.filter((match) => match.by === by).map(({ id }) => id),
+  );
+}
+
+export async function lookUp(db: Db, text: string, now: number): Promise<Answer<'GET /queue/lookup'>> {
+  const code = parseScannedCode(text);
+  const exact =
+    code && (await db.selectFrom('orders').select('id').where('code', '=', code).executeTakeFirst());
+  if (exact) return { orders: await readEntries(db, [exact.id], now), isCode: true };
+
+  const open = await openOrdersMatching(db, text);
+  const past = open.length < MOST_RESULTS ? await ordersOf(db, await customersMatching(db, text)) : [];
+  const ids = [...new Set([...open, ...past])].slice(0, MOST_RESULTS);
+  return { orders: await readEntries(db, ids, now), isCode: false };
+}

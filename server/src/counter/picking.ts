@@ -1,0 +1,90 @@
+import type { Received } from '@dental/core/api/contract';
+import type { PickList } from '@dental/core/api/counter';
+import { cairoDate, cairoDay } from '@dental/core/cairo';
+import { sql } from 'kysely';
+import type { Change } from '../context';
+import { lockingRows } from '../db/engine';
+import type { Db } from '../db/tables';
+import { refusal } from '../http/refusal';
+import type { OrderRow } from '../orders/tables';
+import { checkStatus } from '../orders/transitions';
+import { countBySlot } from './queue';
+
+export async function setPicks(
+  { tx }: Change,
+  order: OrderRow,
+  { variantIds, picked }: Received<'POST /orders/:id/picks'>['body'],
+): Promise<OrderRow> {
+  checkStatus(order, ['preparing']);
+  const { numUpdatedRows } = await tx
+    .updateTable('orderLines')
+    .set({ picked: picked ? 1 : 0 })
+    .where('orderId', '=', order.id)
+    .where('variantId', 'in', variantIds)
+    .executeTakeFirstOrThrow();
+  if (Number(numUpdatedRows) < new Set(variantIds).size) throw refusal('not_found');
+  return order;
+}
+
+export async function readPickList(
+  db: Db,
+  query: Received<'GET /queue/pick-list'>['query'],
+  now: number,
+): Promise<PickList> {
+  const unpacked = db.selectFrom('orders').where('status', 'in', ['placed', 'preparing']);
+  const slots = await countBySlot(unpacked);
+  const { slotStart } = query;
+  const date = slotStart ? cairoDate(slotStart) : (query.date ?? slots[0]?.slot.date ?? cairoDate(now));
+  const { from, until } = slotStart ? { from: slotStart, until: slotStart + 1 } : cairoDay(date);
+  const chosen = unpacked.where('slotStart', '>=', from).where('slotStart', '<', until);
+  const left = sql<number>`qty - ${sql.ref('missingQty')} - ${sql.ref('declinedQty')}`;
+  const [orders, lines] = await Promise.all([
+    chosen.select(['id', 'status']).orderBy('slotStart').execute(),
+    chosen
+      .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+      // A product that was renamed between two orders is still one thing on the shelf.
+      .select(({ fn }) => [
+        'variantId',
+        fn.max('nameAr').as('nameAr'),
+        fn.max('nameEn').as('nameEn'),
+        fn.max('brand').as('brand'),
+        fn.max('label').as('label'),
+        fn.max('sku').as('sku'),
+        fn.sum<number>(left).as('qty'),
+        fn.countAll<number>().as('orders'),
+      ])
+      .where('picked', '=', 0)
+      .where(left, '>', 0)
+      .groupBy('variantId')
+      .orderBy('variantId')
+      .execute(),
+  ]);
+  const placedIds = orders.filter((order) => order.status === 'placed').map((order) => order.id);
+  return { date, slots, orderCount: orders.length, placedIds, lines };
+}
+
+/** Placed to Preparing moves no stock and sends nothing, so any number of orders take three queries. */
+export async function startOrders({ tx, now, actorId }: Change, orderIds: string[]): Promise<number> {
+  // Locking in id order keeps two colleagues who press Start together from deadlocking.
+  const rows = await lockingRows(
+    tx,
+    tx
+      .selectFrom('orders')
+      .select('id')
+      .where('id', 'in', orderIds)
+      .where('status', '=', 'placed')
+      .orderBy('id'),
+  ).execute();
+  const ids = rows.map((row) => row.id);
+  if (ids.length === 0) return 0;
+  await tx
+    .updateTable('orders')
+    .set({ status: 'preparing', updatedAt: now })
+    .where('id', 'in', ids)
+    .execute();
+  await tx
+    .insertInto('orderEvents')
+    .values(ids.map((orderId) => ({ orderId, kind: 'preparing' as const, actorId, at: now })))
+    .execute();
+  return ids.length;
+}

@@ -1,0 +1,72 @@
+import type { Answer, Received } from '@dental/core/api/contract';
+import type { QueueTab, SlotCount } from '@dental/core/api/counter';
+import { cairoDate } from '@dental/core/cairo';
+import { OPEN_STATUSES } from '@dental/core/orders/status';
+import type { SelectQueryBuilder } from 'kysely';
+import { toSlotTime } from '../branch/slots';
+import type { Db, Tables } from '../db/tables';
+import { found } from '../http/refusal';
+import { findOrder } from '../orders/records';
+import { readEntries } from './entries';
+
+export const QUEUE_PAGE_SIZE = 40;
+
+type Orders = SelectQueryBuilder<Tables, 'orders', object>;
+
+function ordersOn(db: Db, tab: QueueTab): Orders {
+  return tab === 'unpack'
+    ? db.selectFrom('orders').where('id', 'in', db.selectFrom('bagsToUnpack').select('orderId'))
+    : db.selectFrom('orders').where('status', '=', tab);
+}
+
+export async function countBySlot(orders: Orders): Promise<SlotCount[]> {
+  const rows = await orders
+    .select(({ fn }) => ['slotStart', fn.countAll<number>().as('orders')])
+    .groupBy('slotStart')
+    .orderBy('slotStart')
+    .execute();
+  return rows.map((row) => ({ slot: toSlotTime(row.slotStart), orders: row.orders }));
+}
+
+async function countTabs(db: Db): Promise<Record<QueueTab, number>> {
+  const count = db.fn.countAll<number>().as('count');
+  const [open, bags] = await Promise.all([
+    db
+      .selectFrom('orders')
+      .select(['status', count])
+      .where('status', 'in', OPEN_STATUSES)
+      .groupBy('status')
+      .execute(),
+    db.selectFrom('bagsToUnpack').select(count).executeTakeFirstOrThrow(),
+  ]);
+  const byStatus = Object.fromEntries(open.map((row) => [row.status, row.count]));
+  return { placed: 0, preparing: 0, ready: 0, ...byStatus, unpack: bags.count };
+}
+
+export async function readQueue(
+  db: Db,
+  { status, after }: Received<'GET /queue'>['query'],
+  now: number,
+): Promise<Answer<'GET /queue'>> {
+  let rest = ordersOn(db, status);
+  if (after) {
+    const { slotStart, createdAt, id } = found(await findOrder(db, after));
+    rest = rest.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('slotStart', 'createdAt', 'id'), '>', tuple(slotStart, createdAt, id)),
+    );
+  }
+  const [rows, counts, slots] = await Promise.all([
+    rest
+      .select('id')
+      .orderBy('slotStart')
+      .orderBy('createdAt')
+      .orderBy('id')
+      .limit(QUEUE_PAGE_SIZE + 1)
+      .execute(),
+    countTabs(db),
+    countBySlot(ordersOn(db, status)),
+  ]);
+  const ids = rows.slice(0, QUEUE_PAGE_SIZE).map((row) => row.id);
+  const next = rows.length > QUEUE_PAGE_SIZE ? found(ids.at(-1)) : null;
+  return { orders: await readEntries(db, ids, now), next, counts, slots, today: cairoDate(now) };
+}
