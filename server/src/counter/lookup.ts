@@ -46,7 +46,8 @@ async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
     .execute();
   const words = nameWords(text);
   const part = cleanTyped(text).toLowerCase().replace(/\s/g, '');
-  const contact = parseIdentifier(text) ?? (/^[\d()+-]+$/.test(part) ? part.replace(/^00(?=201)|\D/g, '') : part);
+  const contact =
+    parseIdentifier(text) ?? (/^[\d()+-]+$/.test(part) ? part.replace(/^00(?=201)|\D/g, '') : part);
   const matches = open.map(({ id, code, name, authId }) => {
     const isInCode = part.length >= SHORTEST_PART && code.toLowerCase().includes(part);
     const isInContact = contact.length >= SHORTEST_PART && authId?.includes(contact);

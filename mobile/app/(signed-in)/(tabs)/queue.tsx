@@ -1,41 +1,53 @@
-import { OPEN_STATUSES, type OpenStatus } from '@dental/core/orders/status';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { OrderCard } from '@/components/cards/OrderCard';
+import type { ReactElement } from 'react';
+import { OrderBar } from '@/components/counter/order/OrderBar';
+import { OrderDetail } from '@/components/counter/order/OrderDetail';
+import { LookupField } from '@/components/counter/queue/LookupField';
+import { LookupResults } from '@/components/counter/queue/LookupResults';
+import { QueueTabs } from '@/components/counter/queue/QueueTabs';
+import { ReportLinks } from '@/components/counter/queue/ReportLinks';
+import { ScanBar } from '@/components/counter/queue/ScanBar';
+import { Split } from '@/components/counter/queue/Split';
+import { useDesk } from '@/components/counter/queue/use-desk';
 import { TitleBand } from '@/components/ui/Band';
-import { CardList } from '@/components/ui/CardList';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
-import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { useQueue } from '@/data/counter';
+import { useCounterOrder } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function QueueScreen(): ReactElement {
   const { t } = useLocale();
-  const [status, setStatus] = useState<OpenStatus>('placed');
+  const { isWide, visit, open, lookup } = useDesk();
+  const query = useCounterOrder(visit?.id);
+  const sought = lookup.text.trim();
+
+  const detail = visit ? (
+    <Loaded query={query}>
+      {(order) => <OrderDetail key={order.id} order={order} arrival={visit.arrival} />}
+    </Loaded>
+  ) : (
+    <EmptyState icon="bag-handle" title={t('counter.chooseOrder')} message={t('counter.chooseOrderHint')} />
+  );
+  const orderBar = visit && query.data && (
+    <OrderBar key={visit.number} order={query.data} arrival={visit.arrival} />
+  );
   return (
-    <Screen band={<TitleBand title={t('counter.queue')} />}>
-      <UnderlineTabs
-        tabs={OPEN_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
-        selected={status}
-        onSelect={setStatus}
-      />
-      <Loaded query={useQueue(status)}>
-        {({ orders }) => (
-          <CardList
-            data={orders}
-            keyExtractor={(order) => order.id}
-            ListEmptyComponent={<EmptyState icon="file-tray" title={t('counter.empty')} />}
-            renderItem={({ item }) => (
-              <OrderCard
-                order={item}
-                detail={item.customerName}
-                onPress={() => router.push(`/counter/${item.id}`)}
-              />
-            )}
-          />
-        )}
-      </Loaded>
+    <Screen
+      fullWidth={isWide}
+      band={
+        <TitleBand title={t('counter.queue')} actions={<ReportLinks withLabels={isWide} />}>
+          <LookupField {...lookup} />
+        </TitleBand>
+      }
+      bar={
+        <Split detail={isWide && orderBar}>
+          <ScanBar onOpen={open} isSecondary={isWide} />
+        </Split>
+      }
+    >
+      <Split detail={isWide && detail} className="flex-1">
+        {sought ? <LookupResults text={sought} selectedId={visit?.id} onOpen={open} /> : null}
+        <QueueTabs isHidden={sought !== ''} selectedId={visit?.id} onOpen={open} />
+      </Split>
     </Screen>
   );
 }

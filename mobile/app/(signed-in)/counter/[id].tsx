@@ -1,84 +1,24 @@
-import { leftToRight } from '@dental/core/language';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { OrderLinesPanel } from '@/components/orders/OrderLinesPanel';
-import { StatusPill } from '@/components/orders/StatusPill';
-import { TitleBand } from '@/components/ui/Band';
-import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
-import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
+import type { ReactElement } from 'react';
+import type { Arrival } from '@/components/counter/arrival';
+import { OrderBar } from '@/components/counter/order/OrderBar';
+import { OrderDetail } from '@/components/counter/order/OrderDetail';
+import { goBack, TitleBand } from '@/components/ui/Band';
+import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
-import { useChangeStatus } from '@/data/counter';
-import { useOrder } from '@/data/orders';
+import { useCounterOrder } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function CounterOrderScreen(): ReactElement {
   const { t } = useLocale();
-  const params = useLocalSearchParams<{ id: string }>();
-  const query = useOrder(params.id);
-  const change = useChangeStatus();
-  const [cash, setCash] = useState<string | null>(null);
-  const order = query.data;
-  const bar = (
-    <BottomBar problem={change.error?.message}>
-      {order?.status === 'placed' && (
-        <Button
-          label={t('counter.start')}
-          onPress={() => change.mutate({ params, body: { status: 'preparing' } })}
-        />
-      )}
-      {order?.status === 'preparing' && (
-        <Button
-          label={t('counter.ready')}
-          onPress={() => change.mutate({ params, body: { status: 'ready' } })}
-        />
-      )}
-      {order?.status === 'ready' && (
-        <Button label={t('counter.cash')} onPress={() => setCash(order.totalEgp)} />
-      )}
-    </BottomBar>
-  );
+  const { id, arrival = 'list' } = useLocalSearchParams<{ id: string; arrival?: Arrival }>();
+  const query = useCounterOrder(id);
   return (
     <Screen
-      band={
-        <TitleBand
-          back
-          title={t('orders.order', { code: leftToRight(order?.code ?? '') })}
-          actions={order && <StatusPill status={order.status} />}
-        />
-      }
-      bar={bar}
+      band={<TitleBand back title={t('counter.order')} />}
+      bar={query.data && <OrderBar order={query.data} arrival={arrival} onDone={goBack} />}
     >
-      <Loaded query={query}>
-        {(loaded) => (
-          <ScrollBody>
-            <OrderLinesPanel order={loaded} />
-          </ScrollBody>
-        )}
-      </Loaded>
-      {cash !== null && (
-        <Sheet title={t('counter.cash')} onClose={() => setCash(null)}>
-          <Field
-            leftToRight
-            label={t('counter.cash')}
-            inputMode="decimal"
-            value={cash}
-            onChangeText={setCash}
-            error={change.error?.message}
-          />
-          <Button
-            label={t('counter.collect')}
-            busy={change.isPending}
-            onPress={() =>
-              change.mutate(
-                { params, body: { status: 'collected', cashReceived: cash } },
-                { onSuccess: () => setCash(null) },
-              )
-            }
-          />
-        </Sheet>
-      )}
+      <Loaded query={query}>{(order) => <OrderDetail order={order} arrival={arrival} />}</Loaded>
     </Screen>
   );
 }

@@ -1,0 +1,26 @@
+import { ORDER_STATUSES, type OrderStatus } from '@dental/core/orders/status';
+import type { Order, OrderEvent } from '@dental/core/api/orders';
+import type { ReactElement } from 'react';
+import { Panel, PanelRow } from '@/components/ui/Panel';
+import { useLocale } from '@/i18n/use-locale';
+import { workerText } from '../wording';
+
+function isStatus(kind: OrderEvent['kind']): kind is OrderStatus {
+  return ORDER_STATUSES.some((status) => status === kind);
+}
+
+export function OrderHistory({ order }: { order: Order }): ReactElement {
+  const locale = useLocale();
+  const { t, list, slot } = locale;
+  return (
+    <Panel title={t('counter.history')}>
+      {order.history.map(({ kind, by, when }, index) => (
+        <PanelRow
+          key={index}
+          label={isStatus(kind) ? t(`status.${kind}`) : t(`counter.event_${kind}`)}
+          value={list([workerText(locale, by), slot(when)])}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,57 @@
+import type { CounterOrder } from '@dental/core/api/counter';
+import { canMove } from '@dental/core/orders/status';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialog';
+import { showToast } from '@/components/ui/toast';
+import { useOrderAction } from '@/data/counter';
+import { useProfile } from '@/data/session';
+import { useLocale } from '@/i18n/use-locale';
+import { CancelOrder } from './CancelOrder';
+import { CorrectCash } from './CorrectCash';
+
+function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
+  const { t, slot } = useLocale();
+  const change = useOrderAction('PATCH /orders/:id/status');
+  const needsTheirWord = order.noShow === 'if_confirmed';
+
+  async function mark(): Promise<void> {
+    const confirmed = await ask({
+      title: t('counter.noShowQuestion'),
+      message: needsTheirWord
+        ? t('counter.noShowEarly', { when: slot(order.collectBy) })
+        : t('counter.noShowDue'),
+      confirmLabel: t(needsTheirWord ? 'counter.noShowConfirmed' : 'counter.noShow'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    change.mutate(
+      { params: { id: order.id }, body: { status: 'no_show', customerConfirmed: needsTheirWord } },
+      { onError: (error) => showToast(error.message) },
+    );
+  }
+
+  return (
+    <Button
+      look="outline"
+      icon="person-remove-outline"
+      label={t('counter.noShow')}
+      busy={change.isPending}
+      onPress={mark}
+    />
+  );
+}
+
+/** The rarer things to do with an order, kept away from the thumb. */
+export function OtherActions({ order }: { order: CounterOrder }): ReactElement {
+  const isManager = useProfile()?.role === 'manager';
+  return (
+    <>
+      {canMove(order.status, 'no_show', 'branch') && order.noShow !== 'too_early' && (
+        <NoShowButton order={order} />
+      )}
+      {canMove(order.status, 'cancelled', 'branch') && <CancelOrder order={order} />}
+      {order.status === 'collected' && isManager && <CorrectCash order={order} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { QUEUE_TABS, type QueueTab, type SlotCount } from '@dental/core/api/counter';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { QueueCard } from '@/components/cards/QueueCard';
+import { CardList } from '@/components/ui/CardList';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/Text';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useQueue } from '@/data/counter';
+import { useLocale } from '@/i18n/use-locale';
+import type { OpenOrder } from '../arrival';
+
+function SlotHeading({ slot, orders, today }: SlotCount & { today: string }): ReactElement {
+  const { t, list, day, time } = useLocale();
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-gap">
+      <Heading size="body" bold>
+        {list([slot.date === today ? t('calendar.today') : day(slot.date), time(slot.time)])}
+      </Heading>
+      <Text size="detail" tone="muted">
+        {t('counter.orders', { count: orders })}
+      </Text>
+    </View>
+  );
+}
+
+interface QueueTabsProps {
+  /** Keeps the chosen tab while lookup results show in its place. */
+  isHidden: boolean;
+  selectedId?: string;
+  onOpen: OpenOrder;
+}
+
+export function QueueTabs({ isHidden, selectedId, onOpen }: QueueTabsProps): ReactElement | null {
+  const { t, number } = useLocale();
+  const [tab, setTab] = useState<QueueTab>('placed');
+  const { data, error, refetch, isPlaceholderData, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    useQueue(tab);
+  if (isHidden) return null;
+  // While another tab loads, the last one's answer still gives the counts.
+  const counts = data?.counts;
+  const tabs = QUEUE_TABS.filter((value) => value !== 'unpack' || value === tab || counts?.unpack).map(
+    (value) => {
+      const title = value === 'unpack' ? t('counter.unpackTab') : t(`status.${value}`);
+      return { value, label: `${title}\n${counts ? number(counts[value]) : '–'}` };
+    },
+  );
+  return (
+    <>
+      <UnderlineTabs tabs={tabs} selected={tab} onSelect={setTab} />
+      <Loaded query={{ data: isPlaceholderData ? undefined : data, error, refetch }}>
+        {({ orders, slots, today }) => (
+          <CardList
+            key={tab}
+            data={orders}
+            keyExtractor={(order) => order.id}
+            onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+            onEndReachedThreshold={2}
+            ListEmptyComponent={
+              <EmptyState icon="file-tray" title={t('counter.empty')} message={t(`counter.empty_${tab}`)} />
+            }
+            renderItem={({ item, index }) => {
+              const { slot } = item;
+              const count = slots.find((counted) => counted.slot.start === slot.start)?.orders ?? 1;
+              return (
+                <View className="gap-2">
+                  {orders[index - 1]?.slot.start !== slot.start && (
+                    <SlotHeading slot={slot} orders={count} today={today} />
+                  )}
+                  <QueueCard
+                    order={item}
+                    selected={item.id === selectedId}
+                    onPress={() => onOpen(item, 'list')}
+                  />
+                </View>
+              );
+            }}
+          />
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useLocale } from '@/i18n/use-locale';
+import { ActionBar } from '../ActionBar';
+import type { OpenOrder } from '../arrival';
+import { ScanSheet } from './ScanSheet';
+
+export function ScanBar({ onOpen, isSecondary }: { onOpen: OpenOrder; isSecondary: boolean }): ReactElement {
+  const { t } = useLocale();
+  const [isScanning, setScanning] = useState(false);
+  return (
+    <>
+      <ActionBar
+        icon="qr-code"
+        look={isSecondary ? 'outline' : 'primary'}
+        label={t('counter.scan')}
+        onPress={() => setScanning(true)}
+      />
+      {isScanning && (
+        <ScanSheet
+          onClose={() => setScanning(false)}
+          onFound={(order) => {
+            setScanning(false);
+            onOpen(order, 'pass');
+          }}
+        />
+      )}
+    </>
+  );
+}

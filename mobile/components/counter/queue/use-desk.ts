@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { hideToast } from '@/components/ui/toast';
+import { useLookupNow } from '@/data/counter';
+import { sizes } from '@/theme';
+import type { Arrival, OpenOrder } from '../arrival';
+
+interface Visit {
+  id: string;
+  arrival: Arrival;
+  /** Scanning the order that is already open starts its handover afresh. */
+  number: number;
+}
+
+interface Desk {
+  isWide: boolean;
+  /** The order beside the list, in a wide window. */
+  visit: Visit | undefined;
+  open: OpenOrder;
+  lookup: { text: string; onChange: (text: string) => void; onEnter: (text: string) => void };
+}
+
+/** What the queue screen is looking for and looking at. */
+export function useDesk(): Desk {
+  const isWide = useWindowDimensions().width >= sizes.wideFrom;
+  const [visit, setVisit] = useState<Visit>();
+  const [text, setText] = useState('');
+  const lookup = useLookupNow();
+
+  const open: OpenOrder = ({ id }, arrival) => {
+    hideToast();
+    if (arrival === 'pass') setText('');
+    if (isWide) setVisit((last) => ({ id, arrival, number: (last?.number ?? 0) + 1 }));
+    else router.push({ pathname: '/counter/[id]', params: { id, arrival } });
+  };
+
+  /** Anything but a single match, a failure included, is left to the results under the field. */
+  function onEnter(typed: string): void {
+    if (!typed.trim()) return;
+    lookup.mutate(
+      { query: { q: typed } },
+      {
+        onSuccess: ({ isCode, orders: [only, another] }) =>
+          only && !another && open(only, isCode ? 'pass' : 'list'),
+      },
+    );
+  }
+
+  return { isWide, visit: isWide ? visit : undefined, open, lookup: { text, onChange: setText, onEnter } };
+}

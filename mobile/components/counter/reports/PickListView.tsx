@@ -1,0 +1,67 @@
+import type { PickList } from '@dental/core/api/counter';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card } from '@/components/cards/Card';
+import { Choice } from '@/components/ui/Choice';
+import { EmptyState } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+import { ItemToPick, ShelfList } from '../ShelfList';
+
+interface PickListViewProps {
+  list: PickList;
+  slotStart: string | undefined;
+  onChooseSlot: (slotStart: string | undefined) => void;
+}
+
+export function PickListView({ list, slotStart, onChooseSlot }: PickListViewProps): ReactElement {
+  const { t, time, list: join } = useLocale();
+  const orders = (count: number): string => t('counter.orders', { count });
+  const slots = list.slots.filter(({ slot }) => slot.date === list.date);
+  const header = (
+    <>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t('counter.pickup')} className="flex-row gap-2">
+          <Choice
+            label={t('counter.wholeDay')}
+            detail={orders(slots.reduce((sum, slot) => sum + slot.orders, 0))}
+            selected={!slotStart}
+            onPress={() => onChooseSlot(undefined)}
+          />
+          {slots.map(({ slot, orders: count }) => (
+            <Choice
+              key={slot.start}
+              label={time(slot.time)}
+              detail={orders(count)}
+              selected={slot.start === slotStart}
+              onPress={() => onChooseSlot(slot.start)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {list.lines.length > 0 ? (
+        <Heading>{join([orders(list.orderCount), t('common.items', { count: list.lines.length })])}</Heading>
+      ) : (
+        <EmptyState
+          icon="checkmark-done"
+          title={t('counter.nothingToPick')}
+          message={t('counter.nothingToPickHint')}
+        />
+      )}
+    </>
+  );
+  return (
+    <ShelfList
+      lines={list.lines}
+      header={header}
+      renderLine={(line) => (
+        <Card className="!gap-0 !py-gap">
+          <ItemToPick item={line} qty={line.qty} />
+          <Text size="detail" tone="muted">
+            {orders(line.orders)}
+          </Text>
+        </Card>
+      )}
+    />
+  );
+}

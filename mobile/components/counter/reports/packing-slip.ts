@@ -1,0 +1,61 @@
+import type { Item, PickList } from '@dental/core/api/counter';
+import type { Order } from '@dental/core/api/orders';
+import type { Catalog } from '@dental/core/catalog/catalog';
+import { byShelf } from '@dental/core/counter/shelves';
+import { leftToRight } from '@dental/core/language';
+import type { Locale } from '@/i18n/use-locale';
+import { linesToPack, unitsToPack } from '../order/lines';
+import { itemName, shortsText } from '../wording';
+import type { Paper, PaperSection } from './paper';
+
+function checklist<Line extends Item>(
+  locale: Locale,
+  catalog: Catalog | null,
+  lines: Line[],
+  describe: (line: Line) => { qty: number; detail: string },
+): PaperSection[] {
+  return byShelf(catalog, lines).map((shelf) => ({
+    title: shelf.category ? locale.name(shelf.category) : '',
+    isChecklist: true,
+    rows: shelf.lines.map((line) => {
+      const { qty, detail } = describe(line);
+      const details = [locale.list([leftToRight(`${line.sku} · ${line.brand}`), detail])];
+      return { label: itemName(locale, line), details, value: locale.number(qty) };
+    }),
+  }));
+}
+
+/** Goes on the bag, where other customers can see it, so it carries no number or address. */
+export function packingSlip(locale: Locale, catalog: Catalog | null, order: Order): Paper {
+  const { t, slot, price } = locale;
+  const shorts = order.lines
+    .filter((line) => line.shortQty > 0)
+    .map((line) => ({ label: itemName(locale, line), value: shortsText(locale, line) }));
+  return {
+    title: leftToRight(order.code),
+    facts: [
+      order.customer?.name || t('counter.noName'),
+      slot(order.slot),
+      `${t('counter.due')}: ${price(order.totalEgp)}`,
+    ],
+    sections: [
+      ...checklist(locale, catalog, linesToPack(order), (line) => ({
+        qty: unitsToPack(line),
+        detail: price(line.priceSnapshot),
+      })),
+      ...(shorts.length > 0 ? [{ title: t('closing.shorts'), rows: shorts }] : []),
+    ],
+  };
+}
+
+export function pickListPaper(locale: Locale, catalog: Catalog | null, list: PickList, when: string): Paper {
+  const orders = (count: number): string => locale.t('counter.orders', { count });
+  return {
+    title: locale.t('counter.pickList'),
+    facts: [when, orders(list.orderCount)],
+    sections: checklist(locale, catalog, list.lines, (line) => ({
+      qty: line.qty,
+      detail: orders(line.orders),
+    })),
+  };
+}

@@ -1,0 +1,66 @@
+import type { Locale } from '@/i18n/use-locale';
+import { colors } from '@/theme';
+
+export interface PaperRow {
+  label: string;
+  details?: string[];
+  value: string;
+  /** Needs a second look, as a cash difference does. */
+  standsOut?: boolean;
+  /** On screen, the row opens this order. */
+  orderId?: string;
+}
+
+export interface PaperSection {
+  title: string;
+  rows: PaperRow[];
+  /** Gives each row a box to tick by pen. */
+  isChecklist?: boolean;
+}
+
+/** A page to print. It holds plain text only, and `toHtml` is the one place that makes markup of it. */
+export interface Paper {
+  title: string;
+  facts: string[];
+  sections: PaperSection[];
+}
+
+// Fits an 80 mm receipt roll as well as A4.
+const STYLE = `
+  body { font: 11pt/1.4 sans-serif; margin: 0; overflow-wrap: anywhere }
+  h1 { font-size: 20pt; margin: 0 }
+  h2 { font-size: 11pt; margin: 12pt 0 2pt; break-after: avoid }
+  p { margin: 0 }
+  table { width: 100%; border-collapse: collapse }
+  tr { border-top: 1px solid ${colors.muted}; break-inside: avoid }
+  td { padding: 3pt; vertical-align: top }
+  td p { font-size: 9pt }
+  td:last-child { text-align: end; white-space: nowrap; font-weight: bold }
+  .box { width: 12pt }
+  .stands-out { font-weight: bold; border-inline-start: 4pt solid }`;
+
+function element(tag: string, text: string): string {
+  return `<${tag}>${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
+}
+
+function paragraphs(texts: string[] = []): string {
+  return texts.map((text) => element('p', text)).join('');
+}
+
+function sectionHtml({ title, rows, isChecklist }: PaperSection): string {
+  const box = isChecklist ? '<td class="box">☐</td>' : '';
+  const cells = rows.map(
+    ({ label, details, value, standsOut }) =>
+      `<tr${standsOut ? ' class="stands-out"' : ''}>${box}<td>${element('div', label)}${paragraphs(details)}</td>${element('td', value)}</tr>`,
+  );
+  return `${element('h2', title)}<table>${cells.join('')}</table>`;
+}
+
+export function toHtml(
+  { language, isRtl }: Pick<Locale, 'language' | 'isRtl'>,
+  { title, facts, sections }: Paper,
+): string {
+  return `<!doctype html><html lang="${language}" dir="${isRtl ? 'rtl' : 'ltr'}">
+    <head><meta charset="utf-8">${element('title', title)}<style>${STYLE}</style></head>
+    <body>${element('h1', title)}${paragraphs(facts)}${sections.map(sectionHtml).join('')}</body></html>`;
+}

@@ -1,0 +1,33 @@
+import type { CashCorrection, Item } from '@dental/core/api/counter';
+import type { OrderLine } from '@dental/core/api/orders';
+import { leftToRight } from '@dental/core/language';
+import type { Locale } from '@/i18n/use-locale';
+
+// Phrases that the screens and the printed pages share.
+
+export function itemName({ name }: Locale, item: Item): string {
+  return item.label ? `${name(item)} ${leftToRight(item.label)}` : name(item);
+}
+
+export function shortsText({ t, list }: Locale, line: Pick<OrderLine, 'missingQty' | 'declinedQty'>): string {
+  return list([
+    ...(line.missingQty > 0 ? [t('counter.missingUnits', { units: line.missingQty })] : []),
+    ...(line.declinedQty > 0 ? [t('counter.declinedUnits', { units: line.declinedQty })] : []),
+  ]);
+}
+
+/** An event by nobody was the scheduled job's, or that of an account since deleted. */
+export function workerText({ t }: Locale, name: string | null): string {
+  return name ?? t('counter.noWorker');
+}
+
+export function correctionText(locale: Locale, { from, to, by, when, note }: CashCorrection): string {
+  const { t, price, slot } = locale;
+  const change = t('counter.corrected', {
+    from: price(from),
+    to: price(to),
+    name: workerText(locale, by),
+    when: slot(when),
+  });
+  return note ? `${change}: ${note}` : change;
+}
