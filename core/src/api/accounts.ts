@@ -3,12 +3,13 @@ import { CUSTOMER_ROLES, INTERN_YEAR, MAX_NAME_LENGTH, ROLES } from '../accounts
 import { cleanTyped } from '../digits';
 import { parseIdentifier } from '../identifier';
 import { LANGUAGES } from '../language';
-import { instant, parsedText, text, uuid } from './fields';
+import { date, instant, parsedText, text, uuid } from './fields';
 import type { RouteTable } from './route';
 
 export const identifier = parsedText(parseIdentifier).describe(
   'An Egyptian mobile number or an e-mail address',
 );
+export const personName = text(MAX_NAME_LENGTH).min(1);
 export const studyYear = z.int().min(1).max(INTERN_YEAR);
 
 export const profile = z.object({
@@ -21,6 +22,7 @@ export const profile = z.object({
   language: z.enum(LANGUAGES),
   createdAt: instant,
   deleteRequestedAt: instant.nullable(),
+  purgeOn: date.nullable().describe('The Cairo date on which the account will be erased'),
 });
 export type Profile = z.output<typeof profile>;
 
@@ -44,7 +46,7 @@ export const accountRoutes = {
     access: 'user',
     body: z
       .object({
-        name: text(MAX_NAME_LENGTH).min(1),
+        name: personName,
         role: z.enum(CUSTOMER_ROLES),
         studyYear: studyYear.nullable(),
         language: z.enum(LANGUAGES),
@@ -52,4 +54,10 @@ export const accountRoutes = {
       .partial(),
     response: profile,
   },
+  'DELETE /me': {
+    summary: 'Ask for deletion: signs out every device, cancels Placed orders, and purges after 30 days',
+    access: 'user',
+    response: profile,
+  },
+  'POST /me/keep': { summary: 'Take back a request for deletion', access: 'user', response: profile },
 } satisfies RouteTable;

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { WRONG_TRIES_MEMORY } from './codes';
+import { IDENTIFIER_SPAN, SOURCE_SPAN, WRONG_TRIES_MEMORY } from './code-limits';
 import { TOKEN_LIFETIME } from './tokens';
 
 /** Also keeps the numbers of people who never finished signing in from piling up. */
@@ -7,8 +7,12 @@ export async function forgetExpiredSignIns({ db, clock }: Context): Promise<void
   const now = clock();
   await db
     .deleteFrom('signInAttempts')
-    .where('lastSentAt', '<', now - WRONG_TRIES_MEMORY)
+    .where('lastSentAt', '<', now - IDENTIFIER_SPAN)
     .where('lastWrongAt', '<', now - WRONG_TRIES_MEMORY)
+    .execute();
+  await db
+    .deleteFrom('signInSources')
+    .where('countedSince', '<', now - SOURCE_SPAN)
     .execute();
   await db
     .deleteFrom('tokens')

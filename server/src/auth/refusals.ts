@@ -1,4 +1,22 @@
+import { MINUTE, SECOND } from '@dental/core/duration';
 import { defineRefusals } from '../http/refusal';
+
+export function waitDetails(wait: number): { retryAfterSeconds: number; minutes: number } {
+  return { retryAfterSeconds: Math.ceil(wait / SECOND), minutes: Math.ceil(wait / MINUTE) };
+}
+
+export const accountRefusal = defineRefusals({
+  deletion_pending: {
+    status: 409,
+    en: 'This account is being deleted. Choose to keep it first.',
+    ar: 'هذا الحساب في انتظار الحذف. اختر الاحتفاظ به أولًا.',
+  },
+  last_manager: {
+    status: 409,
+    en: 'The branch needs a manager. Make someone else a manager first.',
+    ar: 'لا بد للفرع من مدير. عيّن مديرًا آخر أولًا.',
+  },
+});
 
 export const signInRefusal = defineRefusals({
   wrong_code: { status: 400, en: 'Wrong code', ar: 'الرمز غير صحيح' },
@@ -10,7 +28,6 @@ export const signInRefusal = defineRefusals({
   },
   locked_out: {
     status: 429,
-    code: 'too_soon',
     en: 'Too many tries. Ask for a new code in {minutes} min.',
     ar: 'محاولات كثيرة. اطلب رمزًا جديدًا بعد {minutes} د.',
   },
@@ -18,6 +35,16 @@ export const signInRefusal = defineRefusals({
     status: 429,
     en: 'A code was just sent. Ask for another in {retryAfterSeconds} s.',
     ar: 'أرسلنا رمزًا منذ لحظات. اطلب غيره بعد {retryAfterSeconds} ث.',
+  },
+  too_many_codes: {
+    status: 429,
+    en: 'We’ve sent you many codes. Use the last one, or ask again in {minutes} min.',
+    ar: 'أرسلنا لك رموزًا كثيرة. استخدم آخر رمز، أو اطلب غيره بعد {minutes} د.',
+  },
+  network_busy: {
+    status: 429,
+    en: 'Too many sign-ins from this network. Switch to mobile data, or try in {minutes} min.',
+    ar: 'طلبات دخول كثيرة من هذه الشبكة. استخدم بيانات الموبايل، أو حاول بعد {minutes} د.',
   },
   no_sms: {
     status: 400,

@@ -3,12 +3,13 @@ import { change, type Context } from '../context';
 import { Refusal, refusal } from '../http/refusal';
 import { bearerToken, type Router } from '../http/router';
 import { sendCode, spendCode } from './codes';
+import { requestDeletion } from './deletion';
 import { issueToken, revokeToken } from './tokens';
 import { findOrCreateUser, toProfile, updateUser } from './users';
 
 export function serveAccounts(route: Router, context: Context): void {
-  route('POST /auth/request-code', async ({ body, language }) => {
-    await sendCode(context, body.identifier, language);
+  route('POST /auth/request-code', async ({ body, language, request }) => {
+    await sendCode(context, body.identifier, language, request.ip);
     return { resendAfterSeconds: RESEND_WAIT_SECONDS };
   });
 
@@ -33,4 +34,12 @@ export function serveAccounts(route: Router, context: Context): void {
     const changes = (body.role ?? user.role) === 'dentist' ? { ...body, studyYear: null } : body;
     return toProfile(await updateUser(context.db, user.id, changes));
   });
+
+  route('DELETE /me', async ({ user }) =>
+    toProfile(await change(context, user.id, (current) => requestDeletion(current, user.id))),
+  );
+
+  route('POST /me/keep', async ({ user }) =>
+    toProfile(await updateUser(context.db, user.id, { deleteRequestedAt: null })),
+  );
 }

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Role } from '@dental/core/accounts';
+import { DAYS_UNTIL_PURGE, type Role } from '@dental/core/accounts';
 import type { Profile } from '@dental/core/api/accounts';
+import { cairoDate } from '@dental/core/cairo';
+import { DAY } from '@dental/core/duration';
 import { channelOf } from '@dental/core/identifier';
 import type { Language } from '@dental/core/language';
 import type { Change } from '../context';
 import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
+import { accountRefusal } from './refusals';
 import type { User } from './tables';
+
+export const PURGE_DELAY = DAYS_UNTIL_PURGE * DAY;
 
 export function findOrCreateUser({ tx, now }: Change, authId: string, language: Language): Promise<User> {
   return tx
@@ -18,16 +23,22 @@ export function findOrCreateUser({ tx, now }: Change, authId: string, language: 
     .executeTakeFirstOrThrow();
 }
 
-/** Makes one account's changes take turns. An account that has asked for deletion can change nothing. */
+/** Makes one account's changes take turns. An account that has asked for deletion can add nothing. */
 export async function lockUser({ tx }: Change, id: string): Promise<User> {
   const query = tx.selectFrom('users').selectAll().where('id', '=', id);
   const user = await lockingRows(tx, query).executeTakeFirst();
-  if (!user || user.deleteRequestedAt !== null) throw refusal('unauthorized');
+  if (!user) throw refusal('unauthorized');
+  if (user.deleteRequestedAt !== null) throw accountRefusal('deletion_pending');
   return user;
 }
 
 export function updateUser(db: Db, id: string, changes: Partial<User>): Promise<User> {
-  return db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  return db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => refusal('unauthorized'));
 }
 
 export async function grantRole(current: Change, authId: string, role: Role): Promise<User> {
@@ -43,5 +54,6 @@ export function toProfile({ authId, createdAt, deleteRequestedAt, ...user }: Use
     email: channel === 'email' ? authId : null,
     createdAt: new Date(createdAt).toISOString(),
     deleteRequestedAt: deleteRequestedAt === null ? null : new Date(deleteRequestedAt).toISOString(),
+    purgeOn: deleteRequestedAt === null ? null : cairoDate(deleteRequestedAt + PURGE_DELAY),
   };
 }

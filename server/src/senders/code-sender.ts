@@ -12,3 +12,6 @@ export interface CodeSender {
   sendCode(identifier: string, code: string, language: Language): Promise<void>;
   sendNotice(identifier: string, notice: Notice): Promise<void>;
 }
+
+/** Carries messages over one channel. Its errors are logged, so they hold no message, recipient or secret. */
+export type Deliver = (identifier: string, notice: Notice) => Promise<void>;

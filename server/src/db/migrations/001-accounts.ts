@@ -12,6 +12,8 @@ export async function up(db: AnyDb): Promise<void> {
     .addColumn('createdAt', 'bigint', required)
     .addColumn('deleteRequestedAt', 'bigint')
     .execute();
+  await addIndex(db, 'users', 'role');
+  await addIndex(db, 'users', 'deleteRequestedAt');
 
   await db.schema
     .createTable('tokens')
@@ -25,6 +27,8 @@ export async function up(db: AnyDb): Promise<void> {
     .createTable('signInAttempts')
     .addColumn('identifier', 'text', primaryKey)
     .addColumn('lastSentAt', 'bigint', zeroAtFirst)
+    .addColumn('codesSent', 'integer', zeroAtFirst)
+    .addColumn('countedSince', 'bigint', zeroAtFirst)
     .addColumn('wrongTries', 'integer', zeroAtFirst)
     .addColumn('lastWrongAt', 'bigint', zeroAtFirst)
     .execute();
@@ -36,4 +40,13 @@ export async function up(db: AnyDb): Promise<void> {
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await addIndex(db, 'signInCodes', 'identifier');
+
+  await db.schema
+    .createTable('signInSources')
+    .addColumn('addressHash', 'text', primaryKey)
+    .addColumn('codesSent', 'integer', zeroAtFirst)
+    .addColumn('countedSince', 'bigint', zeroAtFirst)
+    .execute();
+
+  await db.schema.createTable('pendingScrubs').addColumn('id', 'text', primaryKey).execute();
 }

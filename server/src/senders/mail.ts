@@ -1,0 +1,17 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+import type { Deliver } from './code-sender';
+
+export function mailDelivery(url: string, { MAIL_FROM, SEND_TIMEOUT_MS }: Settings): Deliver {
+  const transport = createTransport(url);
+  return async (address, { subject, text }) => {
+    const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+    await transport
+      .sendMail({ from: MAIL_FROM, to: { name: '', address }, subject, text, signal })
+      .catch((error: Error & { code?: string; responseCode?: number }) => {
+        // A mail server's own words may quote the recipient or the message.
+        const reason = [error.code ?? error.name, error.responseCode].filter(Boolean).join(' ');
+        throw new Error(`The mail server did not take the message (${reason})`);
+      });
+  };
+}
