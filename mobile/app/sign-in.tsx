@@ -1,21 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { CodeStep } from '@/components/account/CodeStep';
-import { IdentifierStep } from '@/components/account/IdentifierStep';
+import type { ReactElement } from 'react';
 import { LanguageButton } from '@/components/account/LanguageButton';
+import { SignInSteps } from '@/components/account/SignInSteps';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function SignInScreen(): ReactElement {
   const { t } = useLocale();
-  const [identifier, setIdentifier] = useState<string | null>(null);
   return (
     <Screen band={<TitleBand title={t('common.appName')} actions={<LanguageButton />} />}>
-      {identifier ? (
-        <CodeStep identifier={identifier} onChangeIdentifier={() => setIdentifier(null)} />
-      ) : (
-        <IdentifierStep onSent={setIdentifier} />
-      )}
+      <SignInSteps />
     </Screen>
   );
 }

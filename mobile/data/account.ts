@@ -1,6 +1,7 @@
 import type { Profile } from '@dental/core/api/accounts';
 import type { Language } from '@dental/core/language';
 import { i18n } from '@/i18n';
+import { forgetAccountOnDevice } from './account-store';
 import { api } from './api';
 import { setLanguage } from './language';
 import { endSession, useSession } from './session';
@@ -10,16 +11,17 @@ function keepProfile(profile: Profile): void {
   if (useSession.getState().profile?.id === profile.id) useSession.setState({ profile });
 }
 
-export function useRequestCode(): Mutation<'POST /auth/request-code'> {
-  return useApiMutation('POST /auth/request-code');
-}
-
-export function useVerifyCode(): Mutation<'POST /auth/verify'> {
-  return useApiMutation('POST /auth/verify', { onSuccess: (session) => useSession.setState(session) });
-}
-
 export function useUpdateProfile(): Mutation<'PATCH /me'> {
   return useApiMutation('PATCH /me', { onSuccess: keepProfile });
+}
+
+export function useDeleteAccount(): Mutation<'DELETE /me'> {
+  return useApiMutation('DELETE /me', {
+    onSuccess: ({ id }) => {
+      endSession();
+      forgetAccountOnDevice(id);
+    },
+  });
 }
 
 /** Picks up a role granted since, and tells the server which language to write messages in. */

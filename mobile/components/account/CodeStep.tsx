@@ -1,5 +1,5 @@
-import { RESEND_WAIT_SECONDS, SIGN_IN_CODE_LENGTH } from '@dental/core/accounts';
-import { SECOND } from '@dental/core/duration';
+import { SIGN_IN_CODE_LENGTH } from '@dental/core/accounts';
+import { MINUTE, SECOND } from '@dental/core/duration';
 import { formatIdentifier } from '@dental/core/identifier';
 import { leftToRight } from '@dental/core/language';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -7,34 +7,36 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { useRequestCode, useVerifyCode } from '@/data/account';
 import { isRefusal } from '@/data/api-error';
+import { useRequestCode, useVerifyCode, type SentCode, type SignIn } from '@/data/sign-in';
 import { useLocale } from '@/i18n/use-locale';
 import { CodeBoxes } from './CodeBoxes';
 
 /** Counts by the clock, since timers stop while the user is away reading the message. */
-function useResendCountdown(): [secondsLeft: number, restart: () => void] {
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
+function useTimeUntil(instant: number): number {
+  const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), SECOND);
     return () => clearInterval(timer);
   }, []);
-  const waited = Math.max(0, Math.floor((now - sentAt) / SECOND));
-  return [Math.max(0, RESEND_WAIT_SECONDS - waited), () => setSentAt(Date.now())];
+  return Math.max(0, instant - now);
 }
 
 interface CodeStepProps {
-  identifier: string;
+  sent: SentCode;
+  onSentAgain: (sent: SentCode) => void;
+  /** The code was right, but the account is waiting to be deleted. */
+  onLeaving: (signIn: SignIn) => void;
   onChangeIdentifier: () => void;
 }
 
-export function CodeStep({ identifier, onChangeIdentifier }: CodeStepProps): ReactElement {
+export function CodeStep({ sent, onSentAgain, onLeaving, onChangeIdentifier }: CodeStepProps): ReactElement {
   const { t } = useLocale();
   const [code, setCode] = useState('');
-  const [seconds, restartCountdown] = useResendCountdown();
+  const { identifier } = sent;
+  const wait = useTimeUntil(sent.resendAt);
   const request = useRequestCode();
-  const verify = useVerifyCode();
+  const verify = useVerifyCode(onLeaving);
   const error = verify.error ?? request.error;
 
   function enter(typed: string): void {
@@ -48,8 +50,13 @@ export function CodeStep({ identifier, onChangeIdentifier }: CodeStepProps): Rea
 
   function resend(): void {
     verify.reset();
-    request.mutate({ body: { identifier } }, { onSuccess: restartCountdown });
+    request.mutate(identifier, { onSuccess: onSentAgain });
   }
+
+  const countdown =
+    wait > MINUTE
+      ? t('account.resendInMinutes', { minutes: Math.ceil(wait / MINUTE) })
+      : t('account.resendIn', { seconds: Math.ceil(wait / SECOND) });
 
   return (
     <ScrollBody>
@@ -57,6 +64,7 @@ export function CodeStep({ identifier, onChangeIdentifier }: CodeStepProps): Rea
       <Text tone="muted">
         {t('account.codeSentTo', { identifier: leftToRight(formatIdentifier(identifier)) })}
       </Text>
+      {!sent.isNew && !error && <Notice message={t('account.useEarlierCode')} />}
       <CodeBoxes code={code} onChange={enter} />
       {error && <Notice kind="error" message={error.message} />}
       <Button
@@ -68,8 +76,8 @@ export function CodeStep({ identifier, onChangeIdentifier }: CodeStepProps): Rea
       <Button
         compact
         look="link"
-        label={seconds > 0 ? t('account.resendIn', { seconds }) : t('account.resend')}
-        disabled={seconds > 0}
+        label={wait > 0 ? countdown : t('account.resend')}
+        disabled={wait > 0}
         busy={request.isPending}
         onPress={resend}
       />

@@ -2,23 +2,28 @@ import { parseIdentifier } from '@dental/core/identifier';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { useRequestCode } from '@/data/account';
+import { useRequestCode, type SentCode } from '@/data/sign-in';
 import { useLocale } from '@/i18n/use-locale';
+import { IdentifierField } from './IdentifierField';
 
-export function IdentifierStep({ onSent }: { onSent: (identifier: string) => void }): ReactElement {
+interface IdentifierStepProps {
+  typed: string;
+  onType: (typed: string) => void;
+  onSent: (sent: SentCode) => void;
+}
+
+export function IdentifierStep({ typed, onType, onSent }: IdentifierStepProps): ReactElement {
   const { t } = useLocale();
-  const [typed, setTyped] = useState('');
   const [isInvalid, setInvalid] = useState(false);
   const request = useRequestCode();
 
   function submit(): void {
     const identifier = parseIdentifier(typed);
     setInvalid(!identifier);
-    if (identifier) request.mutate({ body: { identifier } }, { onSuccess: () => onSent(identifier) });
+    if (identifier && !request.isPending) request.mutate(identifier, { onSuccess: onSent });
   }
 
   return (
@@ -29,16 +34,10 @@ export function IdentifierStep({ onSent }: { onSent: (identifier: string) => voi
         </Text>
       </Banner>
       <Heading className="mt-2">{t('account.signIn')}</Heading>
-      <Field
-        leftToRight
-        label={t('account.identifier')}
-        placeholder="010 1234 5678"
-        inputMode="email"
-        autoCapitalize="none"
+      <IdentifierField
         autoComplete="username"
-        autoCorrect={false}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={onType}
         onSubmitEditing={submit}
         error={isInvalid ? t('account.identifierInvalid') : request.error?.message}
       />

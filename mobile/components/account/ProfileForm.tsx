@@ -1,5 +1,5 @@
 import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH, STUDY_YEARS } from '@dental/core/accounts';
-import type { Profile } from '@dental/core/api/accounts';
+import { personName, type Profile } from '@dental/core/api/accounts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choice, Choices } from '@/components/ui/Choice';
@@ -28,7 +28,7 @@ export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileForm
   const update = useUpdateProfile();
   const isCustomer = !isStaff(profile.role);
   const isStudent = isCustomer && role === 'student';
-  const lacksName = name.trim() === '';
+  const lacksName = !personName.safeParse(name).success;
   const lacksYear = isStudent && studyYear === null;
 
   function submit(): void {

@@ -1,3 +1,26 @@
 import { defineMessages } from '../define';
 
-export const profile = defineMessages({}, {});
+export const profile = defineMessages(
+  {
+    edit: 'Edit my details',
+    saved: 'Details saved',
+    branch: 'Pickup point and hours',
+    delete: 'Delete my account',
+    deleteQuestion: 'Delete your account?',
+    deleteHint:
+      'You are signed out on every device now, and orders that we haven’t started preparing are cancelled.\n\nAfter {{days}} days we erase your details, lists and scans. Past orders stay in the branch’s records without your name or number.\n\nSign in before then to keep the account.',
+    deleted: 'Your account will be erased on {{date}}.',
+    deleteFailed: 'Your account was not deleted',
+  },
+  {
+    edit: 'تعديل بياناتي',
+    saved: 'تم حفظ البيانات',
+    branch: 'الفرع ومواعيده',
+    delete: 'حذف حسابي',
+    deleteQuestion: 'هل تريد حذف حسابك؟',
+    deleteHint:
+      'سنسجّل خروجك الآن من كل الأجهزة، ونلغي الطلبات التي لم نبدأ تجهيزها.\n\nبعد {{days}} يومًا نمحو بياناتك وقوائمك وصورك. تبقى طلباتك السابقة في سجلات الفرع بدون اسمك أو رقمك.\n\nللاحتفاظ بالحساب، سجّل الدخول قبل ذلك.',
+    deleted: 'سيُمحى حسابك يوم {{date}}.',
+    deleteFailed: 'لم يُحذف حسابك',
+  },
+);

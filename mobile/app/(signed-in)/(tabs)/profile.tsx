@@ -1,17 +1,37 @@
+import { isStaff } from '@dental/core/accounts';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LanguageButton } from '@/components/account/LanguageButton';
+import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
+import { LanguageRow } from '@/components/account/LanguageRow';
+import { ProfileSummary } from '@/components/account/ProfileSummary';
 import { TitleBand } from '@/components/ui/Band';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { Divider } from '@/components/ui/Panel';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { signOut } from '@/data/account';
+import { useProfile } from '@/data/session';
 import { useLocale } from '@/i18n/use-locale';
 
-export default function ProfileScreen(): ReactElement {
+export default function ProfileScreen(): ReactElement | null {
   const { t } = useLocale();
+  const profile = useProfile();
+  if (!profile) return null;
   return (
-    <Screen band={<TitleBand title={t('tabs.profile')} actions={<LanguageButton />} />}>
+    <Screen band={<TitleBand title={t('tabs.profile')} />}>
       <ScrollBody>
+        <ProfileSummary profile={profile} />
+        <MenuRow icon="create-outline" label={t('profile.edit')} onPress={() => router.push('/my-details')} />
+        <LanguageRow />
+        <Divider />
+        {!isStaff(profile.role) && (
+          <MenuRow icon="list-outline" label={t('lists.title')} onPress={() => router.push('/lists')} />
+        )}
+        {profile.role === 'manager' && (
+          <MenuRow icon="people-outline" label={t('team.title')} onPress={() => router.push('/admin/team')} />
+        )}
+        <Divider />
         <MenuRow isLeaving icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
+        <DeleteAccountRow />
       </ScrollBody>
     </Screen>
   );

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Field, type FieldProps } from '@/components/ui/Field';
+import { useLocale } from '@/i18n/use-locale';
+
+export function IdentifierField(props: Omit<FieldProps, 'label'>): ReactElement {
+  return (
+    <Field
+      leftToRight
+      label={useLocale().t('account.identifier')}
+      placeholder="010 1234 5678"
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

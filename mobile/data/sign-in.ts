@@ -1,0 +1,58 @@
+import type { Answer } from '@dental/core/api/contract';
+import { SECOND } from '@dental/core/duration';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { AxiosRequestConfig } from 'axios';
+import { api } from './api';
+import { isRefusal } from './api-error';
+import { useSession } from './session';
+import { useApiMutation, type Mutation } from './use-api';
+
+export type SignIn = Answer<'POST /auth/verify'>;
+
+export interface SentCode {
+  identifier: string;
+  /** By this device's clock. */
+  resendAt: number;
+  /** False where the server sent none because it had sent one already. */
+  isNew: boolean;
+}
+
+/** These refusals leave an earlier code that works, so they lead on to the code step like a success. */
+const ALREADY_SENT = ['too_soon', 'too_many_codes'];
+
+async function requestCode(identifier: string): Promise<SentCode> {
+  const after = (seconds: unknown): number => Date.now() + Number(seconds) * SECOND;
+  try {
+    const { resendAfterSeconds } = await api('POST /auth/request-code', { body: { identifier } });
+    return { identifier, resendAt: after(resendAfterSeconds), isNew: true };
+  } catch (error) {
+    if (!isRefusal(error) || !ALREADY_SENT.includes(error.code)) throw error;
+    return { identifier, resendAt: after(error.body.retryAfterSeconds), isNew: false };
+  }
+}
+
+export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
+  return useMutation({ mutationFn: requestCode });
+}
+
+/** An account that is waiting to be deleted gets no session until its owner chooses to keep it. */
+export function useVerifyCode(onLeaving: (signIn: SignIn) => void): Mutation<'POST /auth/verify'> {
+  return useApiMutation('POST /auth/verify', {
+    onSuccess: (signIn) => (signIn.profile.purgeOn ? onLeaving(signIn) : useSession.setState(signIn)),
+  });
+}
+
+function withToken({ token }: SignIn): AxiosRequestConfig {
+  return { headers: { Authorization: `Bearer ${token}` } };
+}
+
+export function useKeepAccount(signIn: SignIn): UseMutationResult<SignIn['profile'], Error, void> {
+  return useMutation({
+    mutationFn: () => api('POST /me/keep', {}, withToken(signIn)),
+    onSuccess: (profile) => useSession.setState({ token: signIn.token, profile }),
+  });
+}
+
+export function abandonSignIn(signIn: SignIn): void {
+  api('POST /auth/sign-out', {}, withToken(signIn)).catch(() => undefined);
+}
