@@ -9,6 +9,7 @@ import { openDatabase } from './db/open';
 import { answerError } from './http/errors';
 import { serveOpenApi } from './http/openapi';
 import { createRouter } from './http/router';
+import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { BackgroundWork } from './jobs/background';
 import { startJobs } from './jobs/schedule';
@@ -55,6 +56,7 @@ export async function createServer({
   // Answers are checked against the contract by their types and in tests, not again on every call.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(answerError);
+  await setSecurityHeaders(app);
   // Calls carry a token and no cookie, so any origin may make them, Expo's development server included.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(multipart);

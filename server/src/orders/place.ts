@@ -5,12 +5,12 @@ import { ORDER_CODE_ALPHABET, ORDER_CODE_LENGTH } from '@dental/core/orders/code
 import { linesKey, totalOf, type Line } from '@dental/core/orders/lines';
 import { MAX_OPEN_ORDERS, OPEN_STATUSES } from '@dental/core/orders/status';
 import type { User } from '../auth/tables';
+import { lockUser } from '../auth/users';
 import { bookSlot } from '../branch/bookings';
 import type { Change } from '../context';
-import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 import { sha256 } from '../hash';
-import { found, refusal } from '../http/refusal';
+import { found } from '../http/refusal';
 import { saveOrderAsList } from '../lists/from-order';
 import { lockStock } from '../stock/ledger';
 import { findOrder, recordEvent } from './records';
@@ -23,12 +23,6 @@ type FrozenLine = Pick<
   OrderLineRow,
   'variantId' | 'nameAr' | 'nameEn' | 'brand' | 'label' | 'sku' | 'price' | 'qty'
 >;
-
-/** Makes one customer's attempts take turns, which settles both repeats and the limit on open orders. */
-async function lockCustomer({ tx }: Change, userId: string): Promise<void> {
-  const query = tx.selectFrom('users').select('id').where('id', '=', userId);
-  if (!(await lockingRows(tx, query).executeTakeFirst())) throw refusal('unauthorized');
-}
 
 async function checkOpenOrders(db: Db, userId: string): Promise<void> {
   const open = await db
@@ -105,7 +99,8 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
   const { tx, now } = change;
   const { id, slotStart } = request;
   const requestHash = sha256(`${slotStart} ${linesKey(request.lines)}`);
-  await lockCustomer(change, user.id);
+  // Taking turns settles both a customer's repeats and the limit on open orders.
+  await lockUser(change, user.id);
   const earlier = await findOrder(tx, id);
   if (earlier) {
     if (earlier.userId !== user.id) throw orderRefusal('id_reused');
