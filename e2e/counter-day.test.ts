@@ -123,6 +123,8 @@ test.for(LANGUAGES)(
     await staff.tap(t('counter.cancelAndTell'));
     await staff.sees(t('counter.reasonWas', { reason: 'Sold out' }));
 
+    await staff.field(t('counter.lookup')).fill('an earlier search');
+    await staff.field(t('counter.lookup')).blur();
     // The focus is in no field. On the Arabic layout, the scanner's Shift+C, D, F and H type "}][أ".
     await page.keyboard.type(language === 'ar' ? 'A}3][أ\n' : 'AC3DFH\n');
     await staff.tap(t('counter.collect'));

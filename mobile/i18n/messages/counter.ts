@@ -3,7 +3,7 @@ import { defineMessages } from '../define';
 export const counter = defineMessages(
   {
     queue: 'Order queue',
-    order: 'Order',
+    order: 'Order {{code}}',
     orders_one: '{{count}} order',
     orders_other: '{{count}} orders',
     unpackTab: 'To unpack',
@@ -24,7 +24,7 @@ export const counter = defineMessages(
     scan: 'Scan a pickup pass',
     viewfinder: 'Camera view: point it at the QR code',
     camera_denied:
-      'There is no camera to use. Allow it in the settings to scan, or type the code under the QR.',
+      'The camera is not allowed, or there is none. Allow it in the settings, or type the code under the QR.',
     camera_failed: 'The camera did not start. Type the code under the QR.',
     code: 'Order code',
     openOrder: 'Open the order',
@@ -73,7 +73,7 @@ export const counter = defineMessages(
     missingHint: 'Not on the shelf',
     missingUnits: '{{units}} missing',
     declined: 'Declined',
-    declinedHint: 'The customer doesn’t want it',
+    declinedHint: 'Goes back on sale afterwards',
     declinedUnits: '{{units}} declined',
     allMissing: 'All of it is missing',
     offSale: 'The shelf is empty: take the other {{units}} off sale',
@@ -119,7 +119,7 @@ export const counter = defineMessages(
   },
   {
     queue: 'طلبات الفرع',
-    order: 'الطلب',
+    order: 'طلب {{code}}',
     orders_one: 'طلب واحد',
     orders_zero: 'لا طلبات',
     orders_two: 'طلبان',

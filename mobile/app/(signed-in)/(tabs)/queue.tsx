@@ -16,7 +16,7 @@ import { useLocale } from '@/i18n/use-locale';
 
 export default function QueueScreen(): ReactElement {
   const { t } = useLocale();
-  const { isWide, visit, open, lookup } = useDesk();
+  const { isWide, visit, open, close, lookup } = useDesk();
   const query = useCounterOrder(visit?.id);
   const sought = lookup.text.trim();
 
@@ -28,7 +28,7 @@ export default function QueueScreen(): ReactElement {
     <EmptyState icon="bag-handle" title={t('counter.chooseOrder')} message={t('counter.chooseOrderHint')} />
   );
   const orderBar = visit && query.data && (
-    <OrderBar key={visit.number} order={query.data} arrival={visit.arrival} />
+    <OrderBar key={visit.number} order={query.data} arrival={visit.arrival} onDone={close} />
   );
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { leftToRight } from '@dental/core/language';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Arrival } from '@/components/counter/arrival';
@@ -15,7 +16,7 @@ export default function CounterOrderScreen(): ReactElement {
   const query = useCounterOrder(id);
   return (
     <Screen
-      band={<TitleBand back title={t('counter.order')} />}
+      band={<TitleBand back title={t('counter.order', { code: leftToRight(query.data?.code ?? '') })} />}
       bar={query.data && <OrderBar order={query.data} arrival={arrival} onDone={goBack} />}
     >
       <Loaded query={query}>{(order) => <OrderDetail order={order} arrival={arrival} />}</Loaded>

@@ -58,21 +58,21 @@ function UnpackBar({ order }: { order: CounterOrder }): ReactElement {
 interface OrderBarProps {
   order: CounterOrder;
   arrival: Arrival;
-  /** The way back, where the queue isn't in view. */
-  onDone?: () => void;
+  /** Leaves an order that has no step left. */
+  onDone: () => void;
 }
 
 /** The order's one next step. */
-export function OrderBar({ order, arrival, onDone }: OrderBarProps): ReactElement | null {
+export function OrderBar({ order, arrival, onDone }: OrderBarProps): ReactElement {
   const { t } = useLocale();
   const [cameForHandover] = useState(arrival === 'pass' && order.status === 'ready');
   if (order.status === 'ready') return <Handover order={order} startsOpen={cameForHandover} />;
   if (order.status === 'placed' || order.status === 'preparing')
     return <PackingBar key={order.status} order={order} />;
   if (order.needsUnpacking) return <UnpackBar order={order} />;
-  return onDone ? (
+  return (
     <BottomBar>
       <Button label={t('counter.backToQueue')} onPress={onDone} />
     </BottomBar>
-  ) : null;
+  );
 }

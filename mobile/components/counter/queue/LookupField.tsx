@@ -1,6 +1,6 @@
 import { MAX_LOOKUP_LENGTH } from '@dental/core/api/counter';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,32 +17,28 @@ interface LookupFieldProps {
 export function LookupField({ text, onChange, onEnter }: LookupFieldProps): ReactElement {
   const { t } = useLocale();
   const input = useRef<TextInput>(null);
-  // After Enter the text is selected, so that a scanner's next code replaces one that found nothing.
-  const [isSelected, setSelected] = useState(false);
-  // A USB scanner types wherever the focus happens to be.
-  useFocusEffect(useCallback(() => onStrayTyping(() => input.current?.focus()), []));
+  // A USB scanner types wherever the focus happens to be, and its code must not join an earlier search.
+  const takeOver = useCallback(() => {
+    input.current?.clear();
+    input.current?.focus();
+  }, []);
+  useFocusEffect(useCallback(() => onStrayTyping(takeOver), [takeOver]));
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-line bg-page ps-4">
+    <View className="flex-row items-center gap-2 rounded-full border border-line bg-page ps-4 web:focus-within:border-accent">
       <Icon name="search" size={20} />
       <Input
         ref={input}
         aria-label={t('counter.lookup')}
         placeholder={t('counter.lookup')}
         value={text}
-        selection={isSelected ? { start: 0, end: text.length } : undefined}
+        selectTextOnFocus
         maxLength={MAX_LOOKUP_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        onChangeText={(typed) => {
-          setSelected(false);
-          onChange(typed);
-        }}
-        onSubmitEditing={({ nativeEvent }) => {
-          setSelected(true);
-          onEnter(nativeEvent.text);
-        }}
-        className="h-touch min-w-0 flex-1 web:outline-none"
+        onChangeText={onChange}
+        onSubmitEditing={({ nativeEvent }) => onEnter(nativeEvent.text)}
+        className="h-touch min-w-0 flex-1 web:outline-0"
       />
       {text ? (
         <IconButton icon="close" label={t('counter.clearLookup')} onPress={() => onChange('')} />

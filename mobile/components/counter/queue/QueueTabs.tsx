@@ -42,7 +42,7 @@ export function QueueTabs({ isHidden, selectedId, onOpen }: QueueTabsProps): Rea
   const tabs = QUEUE_TABS.filter((value) => value !== 'unpack' || value === tab || counts?.unpack).map(
     (value) => {
       const title = value === 'unpack' ? t('counter.unpackTab') : t(`status.${value}`);
-      return { value, label: `${title}\n${counts ? number(counts[value]) : '–'}` };
+      return { value, label: counts ? `${title} (${number(counts[value])})` : title };
     },
   );
   return (

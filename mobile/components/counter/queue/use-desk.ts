@@ -18,6 +18,7 @@ interface Desk {
   /** The order beside the list, in a wide window. */
   visit: Visit | undefined;
   open: OpenOrder;
+  close: () => void;
   lookup: { text: string; onChange: (text: string) => void; onEnter: (text: string) => void };
 }
 
@@ -47,5 +48,11 @@ export function useDesk(): Desk {
     );
   }
 
-  return { isWide, visit: isWide ? visit : undefined, open, lookup: { text, onChange: setText, onEnter } };
+  return {
+    isWide,
+    visit: isWide ? visit : undefined,
+    open,
+    close: () => setVisit(undefined),
+    lookup: { text, onChange: setText, onEnter },
+  };
 }
