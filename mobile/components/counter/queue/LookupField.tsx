@@ -1,7 +1,7 @@
 import { MAX_LOOKUP_LENGTH } from '@dental/core/api/counter';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
@@ -31,7 +31,8 @@ export function LookupField({ text, onChange, onEnter }: LookupFieldProps): Reac
         aria-label={t('counter.lookup')}
         placeholder={t('counter.lookup')}
         value={text}
-        selectTextOnFocus
+        // A browser selects a moment after the focus, which would swallow a scanner's first keys.
+        selectTextOnFocus={Platform.OS !== 'web'}
         maxLength={MAX_LOOKUP_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
