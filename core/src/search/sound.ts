@@ -1,0 +1,94 @@
+/**
+ * How a word sounds to an Egyptian ear, in one alphabet for English, Arabic and Arabizi: "composite" and
+ * كومبوزيت both come out as "kumbusit". The vowels are a, i and u; c stands for sh, and x for kh.
+ */
+import { isArabic } from './text';
+
+// prettier-ignore
+const ARABIC_SOUNDS: Record<string, string> = {
+  ا: 'a', ء: 'a', ع: 'a', و: 'u', ي: 'i', ب: 'b', ت: 't', ط: 't', ث: 's', س: 's', ص: 's', ز: 's', ذ: 's',
+  ظ: 's', ج: 'g', غ: 'g', ح: 'h', ه: 'h', خ: 'x', د: 'd', ض: 'd', ر: 'r', ش: 'c', ف: 'f', ق: 'k', ك: 'k',
+  ل: 'l', م: 'm', ن: 'n', تش: 'c', دج: 'g',
+};
+// prettier-ignore
+const LATIN_SOUNDS: Record<string, string> = {
+  tion: 'cn', sion: 'cn', cial: 'cal', ture: 'cr', tch: 'c', igh: 'ai', chl: 'kl', chr: 'kr', ch: 'c', sh: 'c',
+  ph: 'f', th: 's', kh: 'x', gh: 'g', wh: 'u', dg: 'g', ck: 'k', qu: 'ku', ce: 'si', ci: 'si', cy: 'si',
+  c: 'k', q: 'k', x: 'ks', p: 'b', v: 'f', z: 's', j: 'g', e: 'i', y: 'i', o: 'u', w: 'u',
+  2: 'a', 3: 'a', 5: 'x', 6: 't', 7: 'h', 8: 'g', 9: 's',
+};
+const LATIN_SPELLING = new RegExp(
+  Object.keys(LATIN_SOUNDS)
+    .sort((a, b) => b.length - a.length)
+    .join('|'),
+  'g',
+);
+const SILENT_IN_LATIN = /^k(?=n)|^w(?=r)/;
+const SILENT_E = /([aeiouy][^aeiouy]+)e(s?)$/;
+
+function soundOf(word: string): string {
+  const sound = isArabic(word)
+    ? word.replace(/ه$/, 'ا').replace(/تش|دج|./g, (letter) => ARABIC_SOUNDS[letter] ?? '')
+    : word
+        .replace(SILENT_IN_LATIN, '')
+        .replace(SILENT_E, (all, start: string, end: string) =>
+          start.endsWith('c') || all === 'ure' ? all : start + end,
+        )
+        .replace(LATIN_SPELLING, (letters) => LATIN_SOUNDS[letters] ?? '');
+  return sound.replace(/(.)\1+/g, '$1');
+}
+
+/** Letters with a second reading: Cairo's silent ق, "ch" as k, "th" as t, and the h that ends an Arabizi word. */
+const OTHER_READINGS: [RegExp, string][] = [
+  [/ق/g, 'ء'],
+  [/ch/g, 'k'],
+  [/th/g, 't'],
+  [/ذ/g, 'د'],
+  [/([ae])h$/g, '$1'],
+];
+
+export function soundsOf(word: string): string[] {
+  if (!/[قذh]/.test(word)) return [soundOf(word)];
+  const spellings = new Set([
+    word,
+    ...OTHER_READINGS.map(([letters, reading]) => word.replace(letters, reading)),
+  ]);
+  return [...spellings].map(soundOf);
+}
+
+/** The consonants alone, which spellings of one word share. */
+export function soundKey(sound: string): string {
+  return sound.replace(/[aiu]/g, '').replace(/(.)\1+/g, '$1');
+}
+
+const VOWEL_GAP = 0.25;
+const VOWEL_SWAP = 0.4;
+const isVowel = (letter: string | undefined): boolean => letter === 'a' || letter === 'i' || letter === 'u';
+
+function gapCost(sound: string, at: number): number {
+  if (!isVowel(sound[at])) return 1;
+  // Arabic leaves out short vowels inside a word, but writes the ones at its ends.
+  return at === 0 || at === sound.length - 1 ? 2 * VOWEL_GAP : VOWEL_GAP;
+}
+
+/** An edit distance in which a vowel costs a fraction of a consonant. */
+export function soundDistance(a: string, b: string): number {
+  const gaps: number[] = [];
+  const row = [0];
+  for (let j = 0; j < b.length; j++) {
+    gaps.push(gapCost(b, j));
+    row.push(row[j]! + gaps[j]!);
+  }
+  for (let i = 0; i < a.length; i++) {
+    const gap = gapCost(a, i);
+    let diagonal = row[0]!;
+    row[0] = diagonal + gap;
+    for (let j = 0; j < b.length; j++) {
+      const swap = a[i] === b[j] ? 0 : gap < 1 && gaps[j]! < 1 ? VOWEL_SWAP : 1;
+      const best = Math.min(diagonal + swap, row[j + 1]! + gap, row[j]! + gaps[j]!);
+      diagonal = row[j + 1]!;
+      row[j + 1] = best;
+    }
+  }
+  return row[b.length]!;
+}

@@ -1,0 +1,133 @@
+import { soundDistance, soundKey, soundsOf } from './sound';
+import { editDistance, hasFewBits, letterMask } from './spelling';
+import { SPOKEN_FORMS } from './spoken';
+import { hasDigit, isArabic, isSize, singular, withoutPrefixes } from './text';
+import { stemOf, type Vocabulary } from './vocabulary';
+
+/** The catalog words that a typed word may mean, each with a quality from 0 to 1. */
+export type Matches = Map<string, number>;
+
+export const SAME_WORD = 0.94;
+const QUALITY = { stem: 0.97, sound: 0.9, oneTypo: 0.82, twoTypos: 0.66, shortSize: 0.7, least: 0.6 };
+/** A reading this far behind the best one is noise. */
+const SPREAD = 0.22;
+const MEANINGS = new Map(SPOKEN_FORMS.map(({ form, meanings }) => [form, meanings]));
+
+export function offer(matches: Matches, word: string, quality: number): void {
+  if (quality > (matches.get(word) ?? 0)) matches.set(word, quality);
+}
+
+export function bestQuality(matches: Matches): number {
+  return Math.max(0, ...matches.values());
+}
+
+/** The word itself, its plural or singular, and the same without ال, و or ب. */
+export function sameWords(vocabulary: Vocabulary, typed: string): Matches {
+  const matches: Matches = new Map();
+  if (vocabulary.words.has(typed)) matches.set(typed, 1);
+  for (const word of vocabulary.byStem.get(stemOf(typed)) ?? []) offer(matches, word, QUALITY.stem);
+  if (matches.size > 0) return matches;
+  for (const bare of withoutPrefixes(typed)) {
+    for (const word of vocabulary.byStem.get(singular(bare)) ?? []) offer(matches, word, SAME_WORD);
+  }
+  return matches;
+}
+
+export function addCompletions(matches: Matches, vocabulary: Vocabulary, typed: string, base: number): void {
+  for (const word of vocabulary.byInitial.get(typed.charAt(0)) ?? []) {
+    if (word.startsWith(typed)) offer(matches, word, base + (0.08 * typed.length) / word.length);
+  }
+}
+
+function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void {
+  // Arabic words are shorter and lie closer together.
+  if (typed.length < 4) return;
+  const edits = typed.length >= 7 ? 2 : 1;
+  const mask = letterMask(typed);
+  const shortness = typed.length <= (isArabic(typed) ? 5 : 4) ? 0.1 : 0;
+  for (let length = typed.length - edits; length <= typed.length + edits; length++) {
+    const { words, masks } = vocabulary.spelledLike(typed, length);
+    for (let i = 0; i < masks.length; i++) {
+      if (!hasFewBits(masks[i]! & ~mask, edits) || !hasFewBits(mask & ~masks[i]!, edits)) continue;
+      const word = words[i]!;
+      const distance = editDistance(typed, word, edits);
+      if (distance > edits) continue;
+      const quality = distance === 1 ? QUALITY.oneTypo : QUALITY.twoTypos + (typed.length > 8 ? 0.08 : 0);
+      offer(matches, word, quality - shortness - (word[0] === typed[0] ? 0 : 0.08));
+    }
+  }
+}
+
+/** The fewer the consonants, the more the vowels must agree. */
+function soundQuality(sound: string, other: string, key: string): number {
+  return QUALITY.sound - (0.55 * soundDistance(sound, other)) / Math.max(key.length, 1.5);
+}
+
+function addSoundAlikes(matches: Matches, vocabulary: Vocabulary, typed: string, isKnown: boolean): void {
+  const bare = isArabic(typed) ? withoutPrefixes(typed) : [typed.replace(/^[ea]l(?=...)|^l[ei]l/, '')];
+  const spellings = new Set([typed, ...bare].flatMap((word) => [word, singular(word)]));
+  // The Arabic plural in Latin letters, and the English plural in Arabic ones.
+  spellings.add(typed.replace(/(....)(?:at|[زس]|[زس]ات)$/, '$1'));
+  for (const spelling of spellings) {
+    for (const sound of soundsOf(spelling)) {
+      const key = soundKey(sound);
+      for (const other of vocabulary.withSoundKey(key)) {
+        // A word that the catalog has is not a misspelling of another, but it may be its other script.
+        if (isKnown && isArabic(other.word) === isArabic(typed)) continue;
+        offer(matches, other.word, soundQuality(sound, other.sound, key) - (spelling === typed ? 0 : 0.05));
+      }
+    }
+  }
+}
+
+/** A word that is misheard by one consonant, or is both misspelt and half typed. */
+function addLooseSounds(matches: Matches, vocabulary: Vocabulary, typed: string, isLast: boolean): void {
+  const [sound = ''] = soundsOf(typed);
+  const key = soundKey(sound);
+  if (key.length < 3) return;
+  for (const other of vocabulary.withFirstSoundOf(key)) {
+    if (isLast && other.key.startsWith(key) && other.sound.length > sound.length) {
+      const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
+      const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
+      offer(matches, other.word, 0.64 + 0.03 * Math.min(key.length, 5) - (1.2 * distance) / key.length);
+    }
+    if (
+      key.length >= 4 &&
+      Math.abs(other.key.length - key.length) <= 1 &&
+      editDistance(key, other.key, 1) === 1
+    ) {
+      offer(matches, other.word, soundQuality(sound, other.sound, key) - 0.06);
+    }
+  }
+}
+
+function matchSize(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
+  const matches: Matches = new Map(vocabulary.words.has(typed) ? [[typed, 1]] : []);
+  for (const size of vocabulary.sizesByShortForm.get(typed) ?? []) offer(matches, size, QUALITY.shortSize);
+  const isModelCode = /^[a-z]/.test(typed) && typed.length > 2;
+  if (matches.size === 0 && isLast && isModelCode) addCompletions(matches, vocabulary, typed, 0.7);
+  return matches;
+}
+
+/** `isLast` says that the user may still be typing this word. Sizes never match by typo or sound. */
+export function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
+  if (isSize(typed)) return matchSize(vocabulary, typed, isLast);
+  const matches = sameWords(vocabulary, typed);
+  const isKnown = matches.size > 0;
+  if (isLast || typed.length >= 4) addCompletions(matches, vocabulary, typed, isLast ? 0.84 : 0.72);
+  if (typed.length > 2) addSoundAlikes(matches, vocabulary, typed, isKnown);
+  if (!isKnown && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
+  if (bestQuality(matches) < 0.8) addLooseSounds(matches, vocabulary, typed, isLast);
+
+  const least = Math.max(QUALITY.least, bestQuality(matches) - SPREAD);
+  const kept: Matches = new Map();
+  for (const [word, quality] of matches) {
+    if (quality < least) continue;
+    offer(kept, word, quality);
+    for (const form of vocabulary.byStem.get(stemOf(word)) ?? [word]) {
+      offer(kept, form, quality * QUALITY.stem);
+      for (const meaning of MEANINGS.get(form) ?? []) offer(kept, meaning, quality * QUALITY.stem);
+    }
+  }
+  return kept;
+}
