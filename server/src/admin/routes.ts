@@ -1,4 +1,66 @@
-import type { Context } from '../context';
+import { MAX_CSV_MEGABYTES, MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api/admin';
+import { cairoDate } from '@dental/core/cairo';
+import { change, type Context } from '../context';
 import type { Router } from '../http/router';
+import { saveCategory } from './categories';
+import { exportProducts } from './csv/export';
+import { importFile } from './csv/import';
+import { InvalidCsv } from './csv/problems';
+import { readAllKits, saveKit } from './kits';
+import { readPhoto, storePhoto } from './photos';
+import { readManagedProduct } from './read-product';
+import { saveProduct } from './save-product';
+import { readUpload } from './upload';
 
-export function serveAdmin(_route: Router, _context: Context): void {}
+export function serveAdmin(route: Router, context: Context): void {
+  const { db, clock } = context;
+
+  route('GET /admin/products/:id', ({ params }) => readManagedProduct(db, params.id));
+  route('POST /admin/products', ({ user, body }) =>
+    change(context, user.id, (current) => saveProduct(current, body)),
+  );
+  route('PUT /admin/products/:id', ({ user, params, body }) =>
+    change(context, user.id, (current) => saveProduct(current, body, params.id)),
+  );
+
+  route('POST /admin/photos', async ({ request }) => ({
+    url: await storePhoto(context, await readUpload(request, 'photo', MAX_PRODUCT_PHOTO_MEGABYTES)),
+  }));
+  route('GET /images/:id', async ({ params, reply }) => {
+    const jpeg = await readPhoto(db, params.id);
+    return reply
+      .type('image/jpeg')
+      .header('cache-control', 'public, max-age=31536000, immutable')
+      .header('cross-origin-resource-policy', 'cross-origin')
+      .send(jpeg);
+  });
+
+  route('GET /admin/kits', async () => ({ kits: await readAllKits(db) }));
+  route('POST /admin/kits', ({ user, body }) =>
+    change(context, user.id, (current) => saveKit(current, body)),
+  );
+  route('PUT /admin/kits/:id', ({ user, params, body }) =>
+    change(context, user.id, (current) => saveKit(current, body, params.id)),
+  );
+
+  route('POST /admin/categories', ({ user, body }) =>
+    change(context, user.id, (current) => saveCategory(current, body)),
+  );
+  route('PUT /admin/categories/:id', ({ user, params, body }) =>
+    change(context, user.id, (current) => saveCategory(current, body, params.id)),
+  );
+
+  route('GET /admin/export', async ({ reply }) => {
+    const csv = await exportProducts(db);
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="products-${cairoDate(clock())}.csv"`)
+      .send(csv);
+  });
+  route('POST /admin/import', async ({ user, query, request, language }) => {
+    const bytes = await readUpload(request, 'file', MAX_CSV_MEGABYTES);
+    return importFile(context, bytes, { actorId: user.id, dryRun: query.dryRun }).catch((error: unknown) => {
+      throw error instanceof InvalidCsv ? error.refusalIn(language) : error;
+    });
+  });
+}

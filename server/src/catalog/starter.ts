@@ -1,101 +1,54 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { ImportReport } from '@dental/core/api/admin';
 import { groupBy } from '@dental/core/group-by';
-import { fromDecimal } from '@dental/core/money';
 import { parse } from 'csv-parse/sync';
+import { applySheet, lockCatalog } from '../admin/csv/import';
+import { readSheet, type Sheet } from '../admin/csv/sheet';
 import { change, type Change, type Context } from '../context';
 import { inBatches } from '../db/batches';
-import { nextRevision } from '../db/revisions';
+import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import { STARTER_CATALOG_DIR } from '../paths';
-import { lockStock } from '../stock/ledger';
+
+function readStarterFile(name: string): string {
+  return readFileSync(join(STARTER_CATALOG_DIR, `${name}.csv`), 'utf8');
+}
 
 function readTable<Column extends string>(name: string): Record<Column, string>[] {
-  return parse(readFileSync(join(STARTER_CATALOG_DIR, `${name}.csv`)), { columns: true });
+  return parse(readStarterFile(name), { columns: true });
 }
 
-async function loadCategories({ tx }: Change): Promise<Map<string, number>> {
-  const ids = new Map<string, number>();
-  for (const row of readTable<'code' | 'parent' | 'name_ar' | 'name_en' | 'sort'>('categories')) {
-    const { id } = await tx
+/** Groups first, then shelves. A category that a manager has already made under the same code is kept. */
+async function loadCategories({ tx }: Change): Promise<void> {
+  const rows = readTable<'code' | 'parent' | 'name_ar' | 'name_en' | 'sort'>('categories');
+  for (const level of [rows.filter((row) => !row.parent), rows.filter((row) => row.parent)]) {
+    const stored = await tx.selectFrom('categories').select(['code', 'id']).execute();
+    const ids = new Map(stored.map(({ code, id }) => [code, id]));
+    const categories = level.map((row) => ({
+      code: row.code,
+      parentId: ids.get(row.parent) ?? null,
+      nameAr: row.name_ar,
+      nameEn: row.name_en,
+      icon: row.code,
+      sort: Number(row.sort),
+    }));
+    await tx
       .insertInto('categories')
-      .values({
-        code: row.code,
-        parentId: ids.get(row.parent) ?? null,
-        nameAr: row.name_ar,
-        nameEn: row.name_en,
-        icon: row.code,
-        sort: Number(row.sort),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    ids.set(row.code, id);
+      .values(categories)
+      .onConflict((conflict) => conflict.column('code').doNothing())
+      .execute();
   }
-  return ids;
 }
 
-async function loadProducts(current: Change, shelfIds: Map<string, number>): Promise<Map<string, number>> {
-  const { tx } = current;
-  const rows = readTable<
-    | 'sku'
-    | 'product'
-    | 'item'
-    | 'shelf'
-    | 'brand'
-    | 'name_en'
-    | 'name_ar'
-    | 'variant'
-    | 'price_egp'
-    | 'stock'
-    | 'search_terms'
-    | 'description_en'
-    | 'description_ar'
-  >('products');
-  const worn = new Set(readTable<'item'>('personal_sizes').map((row) => row.item));
-  const products = await inBatches([...new Map(rows.map((row) => [row.product, row])).values()], (batch) =>
-    tx
-      .insertInto('products')
-      .values(
-        batch.map((row) => ({
-          code: row.product,
-          item: row.item,
-          categoryId: found(shelfIds.get(row.shelf)),
-          brand: row.brand,
-          nameAr: row.name_ar,
-          nameEn: row.name_en,
-          descriptionAr: row.description_ar,
-          descriptionEn: row.description_en,
-          searchTerms: JSON.stringify(row.search_terms.split('|').filter(Boolean)),
-          imageUrls: '[]',
-          personalSize: worn.has(row.item) ? 1 : 0,
-          active: 1,
-        })),
-      )
-      .returning(['id', 'code'])
-      .execute(),
-  );
-  const productIds = new Map(products.map(({ code, id }) => [code, id]));
-  const variants = await inBatches(rows, (batch) =>
-    tx
-      .insertInto('variants')
-      .values(
-        batch.map((row) => ({
-          productId: found(productIds.get(row.product)),
-          sku: row.sku,
-          label: row.variant,
-          price: fromDecimal(row.price_egp),
-          active: 1,
-        })),
-      )
-      .returning(['id', 'sku'])
-      .execute(),
-  );
-  const variantIds = new Map(variants.map(({ sku, id }) => [sku, id]));
-  const stock = await lockStock(current, [...variantIds.values()]);
-  for (const row of rows)
-    stock.move(found(variantIds.get(row.sku)), 'received', { onHand: Number(row.stock) });
-  await stock.save();
-  return variantIds;
+function readProducts(withStock: boolean): Sheet {
+  const sheet = readSheet(readStarterFile('products'));
+  const worn = new Set<string | undefined>(readTable<'item'>('personal_sizes').map((row) => row.item));
+  for (const { cells } of sheet.rows) {
+    if (worn.has(cells.item)) cells.personal_size = 1;
+    if (!withStock) cells.stock = 0;
+  }
+  return sheet;
 }
 
 /** Each product links to one product of every item that it is used with: its own brand's, where there is one. */
@@ -113,8 +66,10 @@ async function loadUsedWith({ tx }: Change): Promise<void> {
   await inBatches(links, (batch) => tx.insertInto('relatedLinks').values(batch).execute());
 }
 
-async function loadKits({ tx }: Change, variantIds: Map<string, number>): Promise<void> {
+async function loadKits({ tx }: Change): Promise<void> {
   const rows = readTable<'year' | 'title_ar' | 'title_en' | 'sku' | 'qty'>('kits');
+  const variants = await tx.selectFrom('variants').select(['sku', 'id']).execute();
+  const variantIds = new Map(variants.map(({ sku, id }) => [sku, id]));
   const kits = [...groupBy(rows, (row) => row.year).values()].map((lines) => {
     const { year, title_ar: titleAr, title_en: titleEn } = found(lines[0]);
     const items = lines.map((row) => ({ variantId: found(variantIds.get(row.sku)), qty: Number(row.qty) }));
@@ -123,16 +78,24 @@ async function loadKits({ tx }: Change, variantIds: Map<string, number>): Promis
   await tx.insertInto('kits').values(kits).execute();
 }
 
-export async function loadStarterIfEmpty(context: Pick<Context, 'db' | 'clock'>): Promise<void> {
-  const hasCatalog = (db: Context['db']): Promise<unknown> =>
-    db.selectFrom('categories').select('id').limit(1).executeTakeFirst();
-  if (await hasCatalog(context.db)) return;
-  await change(context, null, async (current) => {
-    await nextRevision(current, 'catalog');
+function anyProduct(db: Db): Promise<unknown> {
+  return db.selectFrom('products').select('id').limit(1).executeTakeFirst();
+}
+
+/** Does nothing, and returns null, once the catalog has a product. */
+export async function loadStarterIfEmpty(
+  context: Pick<Context, 'db' | 'clock'>,
+  { withStock = true } = {},
+): Promise<ImportReport | null> {
+  if (await anyProduct(context.db)) return null;
+  return change(context, null, async (current) => {
+    await lockCatalog(current.tx);
     // Another instance may have loaded it while this one waited for the lock.
-    if (await hasCatalog(current.tx)) return;
-    const variantIds = await loadProducts(current, await loadCategories(current));
+    if (await anyProduct(current.tx)) return null;
+    await loadCategories(current);
+    const report = await applySheet(current, readProducts(withStock));
     await loadUsedWith(current);
-    await loadKits(current, variantIds);
+    await loadKits(current);
+    return report;
   });
 }

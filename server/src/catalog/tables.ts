@@ -39,6 +39,13 @@ export interface CatalogTables {
     price: Piastres;
     active: Flag;
   };
+  productPhotos: {
+    id: string;
+    /** Null until a product is saved with it, and again once it is taken off. */
+    productId: number | null;
+    jpeg: Buffer;
+    uploadedAt: number;
+  };
   relatedLinks: { productId: number; relatedProductId: number; kind: RelatedKind };
   kits: {
     id: Generated<number>;

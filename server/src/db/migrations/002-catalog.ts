@@ -1,3 +1,4 @@
+import { isPostgres } from '../engine';
 import { addIndex, numberedTable, primaryKey, references, required, unique, type AnyDb } from './columns';
 
 export async function up(db: AnyDb): Promise<void> {
@@ -46,6 +47,15 @@ export async function up(db: AnyDb): Promise<void> {
     .addColumn('active', 'integer', required)
     .execute();
   await addIndex(db, 'variants', 'productId');
+
+  await db.schema
+    .createTable('productPhotos')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('productId', 'integer', (column) => column.references('products.id'))
+    .addColumn('uploadedAt', 'bigint', required)
+    .addColumn('jpeg', isPostgres(db) ? 'bytea' : 'blob', required)
+    .execute();
+  await addIndex(db, 'productPhotos', 'productId');
 
   await db.schema
     .createTable('relatedLinks')

@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import { expect, test } from 'vitest';
+import { guardCell, unguardCell } from './guard';
+import { InvalidCsv } from './problems';
+import { decode } from './records';
+import { readSheet } from './sheet';
+
+const CLEAN = 'sku,name_ar,price_egp,received\nA-1,قطن,1250.00,1200\n';
+const CELLS = { sku: 'A-1', name_ar: 'قطن', price_egp: 125_000, received: 1200 };
+
+function firstProblem(text: string): string {
+  try {
+    return new InvalidCsv(readSheet(text).problems).message;
+  } catch (error) {
+    return (error as InvalidCsv).message;
+  }
+}
+
+test.for([
+  ['UTF-8', Buffer.from(CLEAN)],
+  ['UTF-8 with a byte-order mark', iconv.encode(CLEAN, 'utf8', { addBOM: true })],
+  ['Arabic Windows', iconv.encode(CLEAN.replaceAll(',', ';').replaceAll('\n', '\r\n'), 'windows-1256')],
+  ["Excel's Unicode text", iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf16-le', { addBOM: true })],
+] as const)('a file saved as %s keeps its Arabic', ([, bytes]) => {
+  expect(readSheet(decode(bytes)).rows).toEqual([{ row: 2, cells: CELLS }]);
+});
+
+test.for([
+  ['a sep= line', 'sep=;\nsku;name_ar;price_egp;received\nA-1;قطن;1.250,00;1 200', 2],
+  [
+    'a title and empty rows',
+    'Prices, "January\n,,,\nsku,name_ar,price_egp,received\n\n,,,\nA-1,قطن,1250,1200\n,,,',
+    6,
+  ],
+  ['loose headings', ' SKU , Name AR ,"Price (EGP)",Received,\rA-1 , قطن, "1,250.00" ,"1,200",', 2],
+  ['Arabic digits', 'الكود,name_ar,السعر,الوارد\nA-١,قطن,١٬٢٥٠٫٠٠ ج.م,١٢٠٠', 2],
+  ['a currency and an empty first column', ',sku,name_ar,price,received\n,A-1,قطن,EGP 1250,1200.00', 2],
+  ['tabs and an empty cell', 'sku\tbrand\tname_ar\tprice_egp\treceived\nA-1\t\tقطن\t1250 LE\t+1200', 2],
+] as const)('a file with %s reads as a clean one', ([, text, row]) => {
+  expect(readSheet(text)).toEqual({ rows: [{ row, cells: CELLS }], ignoredColumns: [], problems: [] });
+});
+
+test.for([
+  ['sku,price_egp\nA,1.250', 'Row 2, column price_egp: “1.250” is not a price'],
+  ['sku,price_egp\nA,$12', 'Row 2, column price_egp: “$12” is not a price'],
+  ['sku,price_egp\nA,0', 'Row 2, column price_egp: “0” is not a price'],
+  ['sku,price_egp,\nA,1,250.00', 'Row 2: “250.00” is under no column'],
+  ['sku,received\n\nA,-3', 'Row 3, column received: “-3” is not a whole number'],
+  ['sku,received\nA,2.5', 'Row 2, column received: “2.5” is not a whole number'],
+  ['sku,active\nA,maybe', 'Row 2, column active: “maybe” is neither'],
+  ['sku,name_ar\nA,??? (50)', 'Row 2, column name_ar: Letters were lost'],
+  ['sku,brand\nA,#N/A', 'Row 2, column brand: The cell holds the spreadsheet error'],
+  ['sku,brand\nA,a\0b', 'Row 2, column brand: The text must be'],
+  ['sku,brand\nA,x\nB,"y\nC,z', 'Row 3: A quotation mark is not closed'],
+  ['sku,price_egp\n,5', 'Row 2, column sku: The SKU is missing'],
+  ['sku,price,price_egp\nA,1,2', 'Row 1, column price_egp: The header has this column twice'],
+  ['sku,cost\nA,1', 'None of the columns beside sku is known'],
+  ['sku,price_egp\n', 'There are no rows'],
+  ['PK\u0003\u0004', 'choose “CSV UTF-8”'],
+  [`sku,price_egp\n${'A,1\n'.repeat(50_001)}`, 'more than 50000 rows'],
+] as const)('a faulty file names its cause (%#)', ([text, message]) => {
+  expect(firstProblem(text)).toContain(message);
+});
+
+test('text that a spreadsheet would run or rewrite is guarded, and comes back exactly', () => {
+  const risky = [
+    '=1+1',
+    '+20',
+    '-5',
+    '@A1',
+    '1/2',
+    '.014',
+    '0042',
+    '6221234567890',
+    '2.50',
+    '1E5',
+    "'quoted",
+  ];
+  expect(risky.map(guardCell)).toEqual(risky.map((text) => `'${text}`));
+  const safe = ['A3.5', '25 mm', '6.5', '10%', 'قطن'];
+  expect(safe.map(guardCell)).toEqual(safe);
+  const texts = fc.string({ unit: fc.constantFrom(..."'=-0.1/a") });
+  fc.assert(fc.property(texts, (text) => unguardCell(guardCell(text)) === text));
+});

@@ -1,0 +1,27 @@
+import type { Insertable } from 'kysely';
+import type { CatalogTables } from '../catalog/tables';
+import { inBatches } from '../db/batches';
+import type { Db } from '../db/tables';
+import { overwriting } from './rows';
+
+export type VariantRow = Insertable<CatalogTables['variants']>;
+
+/** Updates the rows that have an id and inserts the rest, whose new ids it returns by SKU. */
+export async function writeVariants(tx: Db, variants: VariantRow[]): Promise<Map<string, number>> {
+  await inBatches(
+    variants.filter(({ id }) => id !== undefined),
+    (batch) =>
+      tx
+        .insertInto('variants')
+        .values(batch)
+        .onConflict((conflict) =>
+          conflict.column('id').doUpdateSet(overwriting(['sku', 'label', 'price', 'active'])),
+        )
+        .execute(),
+  );
+  const created = await inBatches(
+    variants.filter(({ id }) => id === undefined),
+    (batch) => tx.insertInto('variants').values(batch).returning(['id', 'sku']).execute(),
+  );
+  return new Map(created.map(({ sku, id }) => [sku, id]));
+}
