@@ -3,6 +3,7 @@ import type { Change } from '../context';
 import type { Db } from '../db/tables';
 
 const MOST_WORDS = 6;
+const COMMON_FROM = 200;
 
 export function indexedWords(name: string): string[] {
   return [...new Set(nameWords(name).flatMap((word) => [word, soundOf(word)]))];
@@ -16,15 +17,35 @@ export async function indexCustomerName({ tx, now }: Change, userId: string): Pr
   if (rows.length > 0) await tx.insertInto('customerWords').values(rows).execute();
 }
 
+/** Starting from the rarest word keeps a search for "Ziad Mohamed" from reading every Mohamed. */
+async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
+  if (words.length < 2) return words;
+  const counted = await Promise.all(
+    words.map(async (word) => {
+      const bearers = db
+        .selectFrom('customerWords')
+        .select('word')
+        .where('word', '=', word)
+        .orderBy('endedAt')
+        .limit(COMMON_FROM);
+      const { count } = await db
+        .selectFrom(bearers.as('bearers'))
+        .select(db.fn.countAll<number>().as('count'))
+        .executeTakeFirstOrThrow();
+      return { word, count };
+    }),
+  );
+  return counted.sort((a, b) => a.count - b.count).map(({ word }) => word);
+}
+
 /** The latest customers whose names have all of these words, or sounds. */
 export async function customersWith(db: Db, words: string[], limit: number): Promise<string[]> {
-  // Family names come last, and are the rarest.
-  const [last, ...others] = words.slice(0, MOST_WORDS).reverse();
-  if (last === undefined) return [];
+  const [rarest, ...others] = await rarestFirst(db, words.slice(0, MOST_WORDS));
+  if (rarest === undefined) return [];
   const rows = await db
     .selectFrom('customerWords')
     .select('userId')
-    .where('word', '=', last)
+    .where('word', '=', rarest)
     .where(({ and, exists, selectFrom }) =>
       and(
         others.map((word) =>
