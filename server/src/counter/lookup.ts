@@ -50,7 +50,10 @@ async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
     parseIdentifier(text) ?? (/^[\d()+-]+$/.test(part) ? part.replace(/^00(?=201)|\D/g, '') : part);
   const matches = open.map(({ id, code, name, authId }) => {
     const isInCode = part.length >= SHORTEST_PART && code.toLowerCase().includes(part);
-    const isInContact = contact.length >= SHORTEST_PART && authId?.includes(contact);
+    // An address counts only from its start, or "Mai" would find everyone at Gmail.
+    const isInContact =
+      contact.length >= SHORTEST_PART &&
+      (authId?.startsWith('+') ? authId.includes(contact) : authId?.startsWith(contact));
     return { id, by: isInCode || isInContact ? 'spelling' : matchName(words, name ?? '') };
   });
   return ['spelling', 'sound'].flatMap((by) =>

@@ -1,5 +1,4 @@
 import { nameWords, soundOf } from '@dental/core/counter/names';
-import type { Change } from '../context';
 import type { Db } from '../db/tables';
 
 const MOST_WORDS = 6;
@@ -10,11 +9,26 @@ export function indexedWords(name: string): string[] {
 }
 
 /** Lets the counter find past orders by name without reading every customer. */
-export async function indexCustomerName({ tx, now }: Change, userId: string): Promise<void> {
+export async function indexCustomerName(tx: Db, userId: string, endedAt: number): Promise<void> {
   const user = await tx.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirst();
-  const rows = indexedWords(user?.name ?? '').map((word) => ({ userId, word, endedAt: now }));
+  const rows = indexedWords(user?.name ?? '').map((word) => ({ userId, word, endedAt }));
   await tx.deleteFrom('customerWords').where('userId', '=', userId).execute();
-  if (rows.length > 0) await tx.insertInto('customerWords').values(rows).execute();
+  if (rows.length === 0) return;
+  await tx
+    .insertInto('customerWords')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** For after a change of name. Someone with no past order stays out of the index. */
+export async function reindexCustomerName(tx: Db, userId: string): Promise<void> {
+  const indexed = await tx
+    .selectFrom('customerWords')
+    .select('endedAt')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (indexed) await indexCustomerName(tx, userId, indexed.endedAt);
 }
 
 /** Starting from the rarest word keeps a search for "Ziad Mohamed" from reading every Mohamed. */

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { NOON, openBranch } from '../../test/branch';
 import { COTTON, GAUZE, handOver, place, shortOf, statusOf } from '../../test/counter';
+import { updateUser } from '../auth/users';
 import { QUEUE_PAGE_SIZE } from './queue';
 
 const at = (time: string, day = 10): string => `2027-01-${day}T${time}:00+02:00`;
@@ -60,6 +61,16 @@ test('lookup finds open and past orders by code, number or name, in any spelling
     expect(await find(q), q).toEqual([open.code, past.code]);
   for (const q of [local.slice(-4), 'اح']) expect(await find(q), q).toEqual([open.code]);
   for (const q of ['%', '_', "'; --", 'أحمد سمير', '01299999999']) expect(await find(q), q).toEqual([]);
+});
+
+test('a name is not mistaken for the middle of an address', async () => {
+  const { branch, staff, lines } = await shop();
+  const { code, userId } = await place(branch, lines);
+  await updateUser(branch.context.db, userId ?? '', { authId: 'student@mail.example' });
+  const find = async (q: string) => (await staff.call('GET /queue/lookup', { query: { q } })).orders;
+
+  expect(await find('Student@m')).toMatchObject([{ code }]);
+  expect(await find('Mail')).toEqual([]);
 });
 
 test('ticks are kept on the server, for a colleague to go on with', async () => {

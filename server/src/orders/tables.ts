@@ -60,7 +60,7 @@ export interface OrderTables {
     attempts: Generated<number>;
     dueAt: number;
   };
-  /** The words of a customer's name, and their sounds, as of the end of their last order. */
+  /** The words of a customer's name, and their sounds, with the end of their last order. */
   customerWords: { userId: string; word: string; endedAt: number };
 }
 

@@ -21,7 +21,7 @@ async function closeOrder(change: Change, order: OrderRow, handedOver: boolean):
   if (!handedOver && order.status !== 'placed')
     await change.tx.insertInto('bagsToUnpack').values({ orderId: order.id }).execute();
   // Under the stock lock, so two orders of one customer take turns here.
-  if (order.userId) await indexCustomerName(change, order.userId);
+  if (order.userId) await indexCustomerName(change.tx, order.userId, change.now);
 }
 
 /** The one way in which a locked order changes status, with all that follows for its slot and stock. */

@@ -20,7 +20,7 @@ export interface ShortFormProps {
 export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElement {
   const { t, price } = useLocale();
   const { variantId, qty } = line;
-  const [from] = useState<Shorts>({ missing: line.missingQty, declined: line.declinedQty });
+  const from: Shorts = { missing: line.missingQty, declined: line.declinedQty };
   const [to, setTo] = useState(from);
   const [wantsOffSale, setWantsOffSale] = useState(false);
   const [problem, setProblem] = useState<string>();
