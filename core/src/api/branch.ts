@@ -1,20 +1,32 @@
 import { z } from 'zod';
-import { date, instant, instantInput, text, time } from './fields';
+import { findSpanFault } from '../branch/hours';
+import { cleanTyped } from '../digits';
+import { date, instant, instantInput, text, time, uuid } from './fields';
 import type { RouteTable } from './route';
 
 export const MAX_SLOT_CAPACITY = 10_000;
-const capacity = z.int().min(0).max(MAX_SLOT_CAPACITY);
-const spans = z.array(z.object({ open: time, close: time })).max(2);
+export const capacity = z.int().min(0).max(MAX_SLOT_CAPACITY);
+export const MAX_SPANS = 2;
+const spans = z
+  .array(z.object({ open: time, close: time }))
+  .max(MAX_SPANS)
+  .refine((day) => findSpanFault(day) === null);
+
+export const hoursException = z
+  .object({ date, lastDate: date.optional().describe('Makes it a range of dates'), spans })
+  .refine(({ date, lastDate = date }) => date <= lastDate, { path: ['lastDate'] });
 
 export const branch = z.object({
   nameAr: text(80).min(1),
   nameEn: text(80).min(1),
   addressAr: text(200).min(1),
   addressEn: text(200).min(1),
-  phone: text(30),
+  phone: text(30)
+    .overwrite(cleanTyped)
+    .regex(/^(\+?[\d ()-]{5,})?$/),
   slotCapacity: capacity,
   weeklyHours: z.array(spans).length(7).describe('Sunday first'),
-  exceptions: z.array(z.object({ date, spans })).max(400),
+  exceptions: z.array(hoursException).max(400),
 });
 export type Branch = z.output<typeof branch>;
 
@@ -26,6 +38,17 @@ export type Slot = z.output<typeof slot>;
 
 const slotDay = z.object({ date, slots: z.array(slot) });
 export type SlotDay = z.output<typeof slotDay>;
+
+const slotCapacity = z.object({ start: instantInput, capacity: capacity.nullable() });
+
+const strandedSlot = slotTime.extend({
+  reason: z.enum(['closed', 'over_capacity']),
+  capacity: z.int(),
+  booked: z.int(),
+  orders: z.array(z.object({ id: uuid, code: z.string(), customerName: z.string() })),
+});
+export type StrandedSlot = z.output<typeof strandedSlot>;
+const stranded = z.object({ slots: z.array(strandedSlot) });
 
 export const branchRoutes = {
   'GET /branch': { summary: 'The pickup point', access: 'user', response: branch },
@@ -43,7 +66,24 @@ export const branchRoutes = {
   'PUT /admin/slots': {
     summary: "Set one slot's capacity; null restores the branch's default",
     access: 'manager',
-    body: z.object({ start: instantInput, capacity: capacity.nullable() }),
+    body: slotCapacity,
     response: slot,
+  },
+  'PUT /admin/branch': {
+    summary: 'Change the pickup point; absent fields and all bookings stay as they are',
+    access: 'manager',
+    body: branch.partial(),
+    response: branch,
+  },
+  'POST /admin/branch/preview': {
+    summary: 'The bookings that a change would newly leave outside the hours or over capacity; saves nothing',
+    access: 'manager',
+    body: z.object({ branch: branch.partial().optional(), slot: slotCapacity.optional() }),
+    response: stranded,
+  },
+  'GET /admin/branch/stranded': {
+    summary: 'Coming bookings that are outside the hours or over capacity',
+    access: 'manager',
+    response: stranded,
   },
 } satisfies RouteTable;

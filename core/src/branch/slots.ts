@@ -1,18 +1,14 @@
 import { cairoDate, cairoDay, cairoInstant } from '../cairo';
-import { addDays, minutesOf } from '../calendar';
-import { DAY, HOUR, MINUTE } from '../duration';
-import { BOOKING_DAYS, LEAD_HOURS, SLOT_MINUTES, spansOn, type OpeningHours } from './hours';
+import { addDays } from '../calendar';
+import { HOUR, MINUTE } from '../duration';
+import { BOOKING_DAYS, LEAD_HOURS, SLOT_MINUTES, slotMinutesOf, spansOn, type OpeningHours } from './hours';
 
 export const SLOT_LENGTH = SLOT_MINUTES * MINUTE;
 
 function openPeriods(hours: OpeningHours, date: string): { from: number; until: number }[] {
   return spansOn(hours, date).map((span) => {
-    const open = minutesOf(span.open);
-    const close = minutesOf(span.close) + (span.close <= span.open ? DAY / MINUTE : 0);
-    return {
-      from: cairoInstant(date, Math.ceil(open / SLOT_MINUTES) * SLOT_MINUTES),
-      until: cairoInstant(date, Math.floor(close / SLOT_MINUTES) * SLOT_MINUTES),
-    };
+    const { from, until } = slotMinutesOf(span);
+    return { from: cairoInstant(date, from), until: cairoInstant(date, until) };
   });
 }
 

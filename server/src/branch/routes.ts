@@ -1,11 +1,12 @@
 import { bookingDates, isSlotStart } from '@dental/core/branch/slots';
 import { cairoDate } from '@dental/core/cairo';
-import type { Context } from '../context';
+import { change, type Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
-import { readBranch } from './details';
+import { readBranch, updateBranch } from './details';
 import { slotRefusal } from './refusals';
 import { readSlotDays } from './slots';
+import { findNewlyStranded, findStranded } from './stranded';
 
 export function serveBranch(route: Router, { db, clock }: Context): void {
   route('GET /branch', () => readBranch(db));
@@ -31,4 +32,14 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
     const [day] = await readSlotDays(db, branch, [cairoDate(start)], clock());
     return found(day?.slots.find((slot) => Date.parse(slot.start) === start));
   });
+
+  route('PUT /admin/branch', ({ body, user }) =>
+    change({ db, clock }, user.id, (current) => updateBranch(current, body)),
+  );
+
+  route('POST /admin/branch/preview', async ({ body }) => ({
+    slots: await findNewlyStranded(db, clock(), body),
+  }));
+
+  route('GET /admin/branch/stranded', async () => ({ slots: await findStranded(db, clock()) }));
 }

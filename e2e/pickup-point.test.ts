@@ -1,0 +1,73 @@
+import { LANGUAGES } from '@dental/core/language';
+import { expect, test } from 'vitest';
+import { NOON, openBranch, orderOf } from '../server/test/branch';
+import { openPhone } from './support/phone';
+
+test.for(LANGUAGES)(
+  'a manager edits the pickup point and sees whom a change strands (%s)',
+  async (language) => {
+    const branch = await openBranch();
+    const lines = [{ variantId: await branch.variant('DS001-01'), qty: 1 }];
+    const order = await (await branch.signIn()).call('POST /orders', orderOf(lines, NOON));
+    const account = await branch.signIn('manager', { language });
+    const phone = await openPhone(branch, { language, account, path: 'admin/branch' });
+    const { t, locale } = phone;
+    const save = async (label: string = t('common.save')): Promise<void> => {
+      await phone.tap(label);
+      await phone.seesNo(phone.page.getByRole('dialog'));
+    };
+
+    await phone.tap(t('branch.editDetails'));
+    await phone.field(t('branch.nameEn')).fill('');
+    await phone.field(t('branch.phone')).fill('٠٣ ١٢٣٤٥٦٧');
+    await phone.tap(t('common.save'));
+    await phone.sees(t('branch.required'));
+    await phone.look('branch-details');
+    await phone.field(t('branch.nameEn')).fill('Raml Branch');
+    await save();
+
+    await phone.tap(new RegExp(`^${locale.weekday(5)}`));
+    await phone.field(t('branch.close')).fill('2 pm');
+    await phone.sees(t('branch.sameTime'));
+    await phone.field(t('branch.close')).fill('١٨');
+    await phone.tap(phone.control('checkbox', locale.weekday(6)));
+    await phone.look('branch-weekday');
+    await save();
+
+    await phone.tap(t('branch.addException'));
+    await phone.field(t('branch.firstDate')).fill('١٠/١');
+    await phone.field(t('branch.lastDate')).fill('12-1-2027');
+    await phone.tap(t('branch.addSpan'));
+    await phone.field(t('branch.open')).fill('9');
+    await phone.field(t('branch.close')).fill('11.30');
+    await phone.tap(t('branch.addSecondSpan'));
+    await phone.field(t('branch.openAgain')).fill('٨ مساءً');
+    await phone.field(t('branch.closeAgain')).fill('1am');
+    await phone.look('branch-exception');
+    await phone.tap(t('common.save'));
+    await phone.sees(order.code);
+    await phone.look('branch-would-strand');
+    expect((await account.call('GET /branch')).exceptions).toEqual([]);
+    await save(t('branch.saveAnyway'));
+    await phone.sees(t('branch.stranded'));
+    await phone.look('branch-stranded');
+
+    await phone.tapTab(t('branch.capacity'));
+    await phone.tap(new RegExp(`^${locale.time('20:00').replace(/\s/, '\\s')}`));
+    await phone.field(t('branch.ordersPerSlot')).fill('٣');
+    await phone.look('branch-slot');
+    await save();
+    await phone.sees(t('branch.bookedOf', { booked: 0, capacity: 3 }));
+    await phone.look('branch-capacity');
+
+    const saved = await account.call('GET /branch');
+    expect(saved).toMatchObject({ nameEn: 'Raml Branch', phone: '03 1234567' });
+    expect(saved.weeklyHours.slice(5)).toEqual(Array(2).fill([{ open: '14:00', close: '18:00' }]));
+    const spans = [
+      { open: '09:00', close: '11:30' },
+      { open: '20:00', close: '01:00' },
+    ];
+    expect(saved.exceptions).toEqual([{ date: '2027-01-10', lastDate: '2027-01-12', spans }]);
+    expect(await account.call('GET /orders/:id', { params: order })).toMatchObject({ status: 'placed' });
+  },
+);
