@@ -70,6 +70,7 @@ test.for(LANGUAGES)(
     await phone.tap(page.getByRole('dialog').getByRole('button', { name: t('profile.delete') }));
     await phone.sees(t('profile.deleted', { date: locale.day('2027-02-09') }));
     await phone.look('deleted');
+    await phone.tap(t('common.close'));
     const details = new RegExp(`Privatelist|Test dentist|1000000001|${account.profile.id}`);
     await expect.poll(async () => details.exec(await stored())?.[0]).toBeUndefined();
 

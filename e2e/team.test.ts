@@ -12,6 +12,7 @@ test.for(LANGUAGES)(
     const phone = await openPhone(branch, { account, language, path: 'profile' });
     const { t } = phone;
     phone.expectFailedRequest(/409/);
+    await phone.sees(t('team.title'));
     await phone.look('profile-manager');
     await phone.tap(t('team.title'));
 
@@ -22,7 +23,8 @@ test.for(LANGUAGES)(
     await phone.tap(t('common.close'));
 
     await phone.tap(t('team.add'));
-    await phone.field(t('account.identifier')).fill('٠١٥١٢٣٤٥٦٧٨');
+    await phone.field(t('account.identifier')).fill('٠١٥ ١٢٣٤ ٥٦٧٨');
+    expect(await phone.field(t('account.identifier')).inputValue()).toBe('015 1234 5678');
     await phone.tap(phone.control('radio', t('account.manager')));
     await phone.look('team-add');
     await phone.tap(t('common.save'));

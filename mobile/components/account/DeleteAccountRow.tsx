@@ -2,7 +2,6 @@ import { DAYS_UNTIL_PURGE } from '@dental/core/accounts';
 import type { ReactElement } from 'react';
 import { ask } from '@/components/ui/dialog';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { showToast } from '@/components/ui/toast';
 import { useDeleteAccount } from '@/data/account';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -20,7 +19,8 @@ export function DeleteAccountRow(): ReactElement {
     if (!isConfirmed) return;
     // A promise, since this row is gone by the time that it succeeds.
     await deletion.mutateAsync({}).then(
-      ({ purgeOn }) => showToast(t('profile.deleted', { date: day(purgeOn ?? '') })),
+      ({ purgeOn }) =>
+        ask({ title: t('profile.deleted', { date: day(purgeOn ?? '') }), message: t('profile.deletedHint') }),
       (error: Error) => ask({ title: t('profile.deleteFailed'), message: error.message }),
     );
   }

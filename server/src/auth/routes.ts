@@ -1,5 +1,6 @@
 import { isStaff, RESEND_WAIT_SECONDS } from '@dental/core/accounts';
 import { change, type Context } from '../context';
+import { reindexCustomerName } from '../counter/name-index';
 import { Refusal, refusal } from '../http/refusal';
 import { bearerToken, type Router } from '../http/router';
 import { sendCode, spendCode } from './codes';
@@ -32,7 +33,9 @@ export function serveAccounts(route: Router, context: Context): void {
     if (body.role && isStaff(user.role)) throw refusal('forbidden');
     if (Object.keys(body).length === 0) return toProfile(user);
     const changes = (body.role ?? user.role) === 'dentist' ? { ...body, studyYear: null } : body;
-    return toProfile(await updateUser(context.db, user.id, changes));
+    const updated = await updateUser(context.db, user.id, changes);
+    if (updated.name !== user.name) await reindexCustomerName(context.db, user.id);
+    return toProfile(updated);
   });
 
   route('DELETE /me', async ({ user }) =>

@@ -1,10 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { inspect } from 'node:util';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { openBranch } from '../../test/branch';
 import { Client } from '../../test/client';
 import { startMailServer, startSmsGateway } from '../../test/gateways';
+import { startServerProcess } from '../../test/server-process';
 import { createStorage } from '../../test/storage';
 import { readSettings } from '../settings';
 import { chooseSender } from './choose-sender';
@@ -120,17 +119,10 @@ test('wrong settings are named at start, without their secrets', () => {
 test('a production server logs no code or secret, and a failed send can be retried at once', async () => {
   const gateway = await startSmsGateway();
   const storage = await createStorage(inject('postgresUrl'));
-  const settings = { NODE_ENV: 'production', PORT: '0', LOG_LEVEL: 'info', SMS_URL: smsUrl(gateway.host) };
-  const server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'start'], {
-    env: { PATH: process.env.PATH, ...storage.environment, ...settings },
-  });
-  const closed = once(server, 'close');
-  const stop = (): Promise<unknown> => (server.kill(), closed);
-  onTestFinished(() => stop().then(storage.remove));
-  let log = '';
-  for (const stream of [server.stdout, server.stderr]) stream.on('data', (chunk) => (log += chunk));
-  await expect.poll(() => log, { timeout: 90_000 }).toContain('is running at');
-  const guest = new Client(/running at (\S+)\/app/.exec(log)?.[1] ?? '');
+  const settings = { NODE_ENV: 'production', LOG_LEVEL: 'info', SMS_URL: smsUrl(gateway.host) };
+  const server = await startServerProcess({ ...storage.environment, ...settings });
+  onTestFinished(() => server.stop().then(storage.remove));
+  const guest = new Client(server.url);
 
   const asking = { body: { identifier: NUMBER } };
   gateway.behaviour = 'refuse';
@@ -145,7 +137,7 @@ test('a production server logs no code or secret, and a failed send can be retri
     guest.outcome('POST /auth/verify', { body: { identifier: NUMBER, code } });
   expect([await enter(unsent), await enter(sent)]).toEqual(['wrong_code', 'ok']);
 
-  await stop();
+  const { output: log } = await server.stop();
   expect(log).toContain('The SMS gateway answered 500');
   expect(log).not.toMatch(new RegExp(`(?<![\\d.])(${unsent}|${sent})(?!\\d)|${SECRET}|1012345678`));
 });

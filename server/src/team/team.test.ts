@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { MINUTE } from '@dental/core/duration';
 import { expect, test } from 'vitest';
 import { signInAs, storageOf } from '../../test/accounts';
 import { openBranch } from '../../test/branch';
+import { runCommand } from '../../test/server-process';
 
 const queue = { query: { status: 'placed' } } as const;
 
@@ -64,13 +63,13 @@ test('managers who remove each other and leave, all at once, leave a manager', a
 test('the staff command works while the server runs, and explains a bad number', async () => {
   const branch = await openBranch();
   const student = await signInAs(branch, '01112345678');
-  const staff = (...words: string[]): Promise<{ stdout: string }> =>
-    promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'staff', ...words], {
-      env: { ...process.env, ...storageOf(branch) },
-    });
-  expect((await staff('011 1234 5678', 'manager')).stdout).toContain(
-    '+201112345678 now has the role manager',
-  );
+  expect(await runCommand(['staff', '011 1234 5678', 'manager'], storageOf(branch))).toEqual({
+    exitCode: 0,
+    output: '+201112345678 now has the role manager.\n',
+  });
   expect(await student.outcome('GET /admin/team')).toBe('ok');
-  await expect(staff('12345', 'staff')).rejects.toThrow('is not an Egyptian mobile number');
+  expect(await runCommand(['staff', '12345', 'staff'], storageOf(branch))).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('is not an Egyptian mobile number'),
+  });
 });
