@@ -1,5 +1,6 @@
+import type { StoreApi, UseBoundStore } from 'zustand';
 import { useSession } from './session';
-import { savedStore } from './store';
+import { savedStore, savedStoreNames } from './store';
 
 export interface AccountStore<Value> {
   useValue(): Value;
@@ -7,19 +8,27 @@ export interface AccountStore<Value> {
   set(value: Value): void;
 }
 
-const stores: { forget(accountId: string): void }[] = [];
+type ByAccount = Record<string, unknown>;
+
+const PREFIX = 'account:';
+const stores = new Map<string, UseBoundStore<StoreApi<ByAccount>>>();
+
+function openStore(name: string): UseBoundStore<StoreApi<ByAccount>> {
+  const store = stores.get(name) ?? savedStore<ByAccount>(name, {});
+  stores.set(name, store);
+  return store;
+}
 
 /** Saved state that belongs to the account: it outlives a sign-out, and the next account doesn't see it. */
 export function accountStore<Value>(name: string, initial: Value): AccountStore<Value> {
-  const useByAccount = savedStore<Record<string, Value | undefined>>(name, {});
+  const useByAccount = openStore(PREFIX + name);
   const accountId = (): string => useSession.getState().profile?.id ?? '';
-  stores.push({ forget: (id) => useByAccount.setState({ [id]: undefined }) });
   return {
     useValue: function useValue() {
       const id = useSession((session) => session.profile?.id ?? '');
-      return useByAccount((byAccount) => byAccount[id] ?? initial);
+      return useByAccount((byAccount) => byAccount[id] ?? initial) as Value;
     },
-    get: () => useByAccount.getState()[accountId()] ?? initial,
+    get: () => (useByAccount.getState()[accountId()] ?? initial) as Value,
     set: (value) => {
       if (accountId()) useByAccount.setState({ [accountId()]: value });
     },
@@ -27,5 +36,8 @@ export function accountStore<Value>(name: string, initial: Value): AccountStore<
 }
 
 export function forgetAccountOnDevice(accountId: string): void {
-  for (const store of stores) store.forget(accountId);
+  // By saved name, since the screens of some stores may not have been loaded.
+  for (const name of savedStoreNames()) {
+    if (name.startsWith(PREFIX)) openStore(name).setState({ [accountId]: undefined });
+  }
 }

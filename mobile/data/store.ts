@@ -40,6 +40,10 @@ export async function loadStores(): Promise<void> {
   for (const rehydrate of rehydrators) rehydrate();
 }
 
+export function savedStoreNames(): string[] {
+  return Array.from(saved.keys(), (key) => key.slice(PREFIX.length));
+}
+
 export function storesWritten(): Promise<void> {
   return lastWrite;
 }
