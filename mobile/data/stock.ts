@@ -28,3 +28,7 @@ export async function syncShop(): Promise<void> {
     useCatalogState.setState({ error: error as Error });
   }
 }
+
+export function stockOf(variantId: number): number | undefined {
+  return useStockState.getState().levels[variantId];
+}

@@ -1,0 +1,60 @@
+import type { Offer } from '@dental/core/catalog/catalog';
+import { variantsOnSale } from '@dental/core/catalog/shelves';
+import { leftToRight } from '@dental/core/language';
+import { fromDecimal } from '@dental/core/money';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AddButton } from '@/components/catalog/AddButton';
+import { ProductPicture } from '@/components/catalog/ProductPicture';
+import { StockBadge } from '@/components/catalog/StockBadge';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+
+interface ProductCardProps {
+  offer: Offer;
+  /** On a shelf the card stands for all the product's sizes; in a search, for the one that was found. */
+  showsRange?: boolean;
+  onOpen: (offer: Offer) => void;
+  onAdd?: (offer: Offer) => void;
+}
+
+export const ProductCard = memo(function ProductCard({
+  offer,
+  showsRange,
+  onOpen,
+  onAdd,
+}: ProductCardProps): ReactElement {
+  const { t, name, price, list } = useLocale();
+  const { product, variant } = offer;
+  const range = showsRange ? variantsOnSale(product) : [variant];
+  const prices = range.map(({ priceEgp }) => fromDecimal(priceEgp));
+  const lowest = Math.min(...prices);
+  const size =
+    range.length > 1
+      ? t('browse.options', { count: range.length })
+      : variant.label && leftToRight(variant.label);
+  return (
+    <View>
+      <Pressable
+        role="button"
+        onPress={() => onOpen(offer)}
+        className="flex-row items-center gap-gap rounded-card border border-line bg-card p-gap active:opacity-70"
+      >
+        <ProductPicture product={product} size={88} />
+        <View className="flex-1">
+          <Text bold>{name(product)}</Text>
+          <Text size="detail" tone="muted">
+            {list([product.brand && leftToRight(product.brand), size].filter(Boolean))}
+          </Text>
+          <View className="min-h-touch justify-end pe-touch">
+            <Text bold tone="deep">
+              {lowest < Math.max(...prices) ? t('browse.from', { price: price(lowest) }) : price(lowest)}
+            </Text>
+            <StockBadge variantId={variant.id} />
+          </View>
+        </View>
+      </Pressable>
+      {onAdd && <AddButton offer={offer} onPress={() => onAdd(offer)} />}
+    </View>
+  );
+});

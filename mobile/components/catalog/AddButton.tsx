@@ -1,0 +1,34 @@
+import type { Offer } from '@dental/core/catalog/catalog';
+import { variantsOnSale } from '@dental/core/catalog/shelves';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCartLines } from '@/data/cart';
+import { useStockLevels } from '@/data/stock';
+import { useLocale } from '@/i18n/use-locale';
+import { CountBubble } from './CountBubble';
+
+/** The plus in a product card's corner, with how many of the product the cart holds. */
+export function AddButton({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement | null {
+  const { t, name } = useLocale();
+  const { product } = offer;
+  const levels = useStockLevels();
+  const variantIds = variantsOnSale(product).map(({ id }) => id);
+  const inCart = useCartLines().reduce(
+    (sum, line) => sum + (variantIds.includes(line.variantId) ? line.qty : 0),
+    0,
+  );
+  if (variantIds.every((id) => levels[id] === 0)) return null;
+  return (
+    <View className="absolute bottom-gap end-gap">
+      <IconButton
+        icon="add"
+        color="page"
+        label={t('browse.addNamed', { name: `${name(product)} ${product.brand}` })}
+        onPress={onPress}
+        className="bg-accent"
+      />
+      <CountBubble count={inCart} />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCartLines } from '@/data/cart';
+import { useLocale } from '@/i18n/use-locale';
+import { CountBubble } from './CountBubble';
+
+/** The way to the cart from a screen that covers the tabs. */
+export function CartButton(): ReactElement {
+  const { t } = useLocale();
+  const count = useCartLines().length;
+  return (
+    <View className="-me-2">
+      <IconButton
+        icon="cart"
+        label={t('browse.cart', { items: t('common.items', { count }) })}
+        onPress={() => router.dismissTo('/cart')}
+      />
+      <CountBubble count={count} />
+    </View>
+  );
+}

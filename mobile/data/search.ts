@@ -1,0 +1,49 @@
+import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import { searchEngineFor, type SearchOptions } from '@dental/core/search/engine';
+import { useEffect, useMemo } from 'react';
+import { accountStore } from './account-store';
+import { stockOf } from './stock';
+
+export type SearchFilters = Pick<SearchOptions, 'categoryId' | 'brand' | 'inStockOnly'>;
+
+export const NO_FILTERS: SearchFilters = {};
+const MOST_RESULTS = 300;
+const MOST_RECENT = 8;
+
+/** Stock is read at the moment of the search, so that a refresh never reorders the list under a thumb. */
+export function useSearchResults(catalog: Catalog, query: string, filters = NO_FILTERS): Offer[] {
+  return useMemo(() => {
+    if (!query) return [];
+    return searchEngineFor(catalog)
+      .search(query, { ...filters, stockOf, limit: MOST_RESULTS })
+      .flatMap(({ variantId }) => catalog.offerByVariantId.get(variantId) ?? []);
+  }, [catalog, query, filters]);
+}
+
+/** Builds the index once the screen has been drawn, so that the first keystroke doesn't wait for it. */
+export function useReadyIndex(catalog: Catalog): void {
+  useEffect(() => {
+    const timer = setTimeout(() => searchEngineFor(catalog), 100);
+    return () => clearTimeout(timer);
+  }, [catalog]);
+}
+
+const recent = accountStore<string[]>('recent-searches', []);
+
+export const useRecentSearches = recent.useValue;
+
+function recentWithout(query: string): string[] {
+  return recent.get().filter((earlier) => earlier.toLowerCase() !== query.toLowerCase());
+}
+
+export function rememberSearch(query: string): void {
+  if (query) recent.set([query, ...recentWithout(query)].slice(0, MOST_RECENT));
+}
+
+export function forgetSearch(query: string): void {
+  recent.set(recentWithout(query));
+}
+
+export function forgetSearches(): void {
+  recent.set([]);
+}
