@@ -46,6 +46,10 @@ test('a student edits their details and turns the app to Arabic, where the numbe
   expect(await page.locator('html').getAttribute('dir')).toBe('rtl');
   expect(await digitsAsDrawn(phone.text('010 0000 0001'))).toBe('01000000001');
   await phone.look('profile-switched');
+  await phone.tap(LOCALES.ar.t('profile.branch'));
+  await phone.sees('فرع الأزاريطة');
+  await phone.sees(LOCALES.ar.time('14:00'));
+  await phone.look('profile-branch');
 });
 
 test.for(LANGUAGES)(

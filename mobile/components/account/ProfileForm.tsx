@@ -8,6 +8,7 @@ import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
 import { useUpdateProfile } from '@/data/account';
 import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
+import { RoleChoices } from './RoleChoices';
 
 interface ProfileFormProps {
   profile: Profile;
@@ -57,19 +58,7 @@ export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileForm
           error={hasTried && lacksName && t('account.nameMissing')}
         />
         {isCustomer && (
-          <Labelled label={t('account.role')}>
-            <Choices label={t('account.role')}>
-              {CUSTOMER_ROLES.map((option) => (
-                <Choice
-                  key={option}
-                  label={t(`account.${option}`)}
-                  selected={option === role}
-                  onPress={() => setRole(option)}
-                  className="flex-1"
-                />
-              ))}
-            </Choices>
-          </Labelled>
+          <RoleChoices label={t('account.role')} roles={CUSTOMER_ROLES} selected={role} onSelect={setRole} />
         )}
         {isStudent && (
           <Labelled label={t('account.studyYear')} error={hasTried && lacksYear && t('account.yearMissing')}>

@@ -4,9 +4,8 @@ import { formatIdentifier, parseIdentifier } from '@dental/core/identifier';
 import { leftToRight } from '@dental/core/language';
 import { useState, type ReactElement } from 'react';
 import { IdentifierField } from '@/components/account/IdentifierField';
+import { RoleChoices } from '@/components/account/RoleChoices';
 import { Button } from '@/components/ui/Button';
-import { Choice, Choices } from '@/components/ui/Choice';
-import { Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
@@ -60,19 +59,13 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
           error={isInvalid && t('account.identifierInvalid')}
         />
       )}
-      <Labelled label={t('team.role')} hint={t(`team.${role}May`)}>
-        <Choices label={t('team.role')}>
-          {STAFF_ROLES.map((option) => (
-            <Choice
-              key={option}
-              label={t(`account.${option}`)}
-              selected={option === role}
-              onPress={() => setRole(option)}
-              className="flex-1"
-            />
-          ))}
-        </Choices>
-      </Labelled>
+      <RoleChoices
+        label={t('team.role')}
+        hint={t(`team.${role}May`)}
+        roles={STAFF_ROLES}
+        selected={role}
+        onSelect={setRole}
+      />
       {error && <Notice kind="error" message={error.message} />}
       <Button label={t('common.save')} busy={grant.isPending} onPress={save} />
       {member && (

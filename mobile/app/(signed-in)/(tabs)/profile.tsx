@@ -1,6 +1,7 @@
 import { isStaff } from '@dental/core/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BranchRow } from '@/components/account/BranchRow';
 import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { ProfileSummary } from '@/components/account/ProfileSummary';
@@ -29,6 +30,7 @@ export default function ProfileScreen(): ReactElement | null {
         {profile.role === 'manager' && (
           <MenuRow icon="people-outline" label={t('team.title')} onPress={() => router.push('/admin/team')} />
         )}
+        <BranchRow />
         <Divider />
         <MenuRow isLeaving icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
         <DeleteAccountRow />
