@@ -22,7 +22,7 @@ const scanLine = z.object({
 });
 export type ScanLine = z.output<typeof scanLine>;
 
-export const SCAN_FAILURES = ['bad_image', 'no_text', 'too_slow', 'interrupted'] as const;
+export const SCAN_FAILURES = ['bad_image', 'no_text', 'too_slow', 'busy', 'interrupted'] as const;
 export type ScanFailure = (typeof SCAN_FAILURES)[number];
 
 const scan = z.object({
@@ -33,4 +33,19 @@ const scan = z.object({
 });
 export type Scan = z.output<typeof scan>;
 
-export const scanRoutes = {} satisfies RouteTable;
+export const scanRoutes = {
+  'POST /scans': {
+    summary: `Start reading a photo of a list: JPEG, PNG or WebP, ${MAX_PHOTO_MEGABYTES} MB at most`,
+    access: 'user',
+    upload: 'photo',
+    response: scan,
+  },
+  'GET /scans/:id': {
+    summary: 'A scan, with its lines once read',
+    access: 'user',
+    params: byUuid,
+    response: scan,
+  },
+  'GET /scans/:id/photo': { summary: 'The photo of one of your own scans', access: 'user', params: byUuid },
+  'POST /scans/:id/done': { summary: 'Record that a scan was reviewed', access: 'user', params: byUuid },
+} satisfies RouteTable;

@@ -7,6 +7,8 @@ export interface ReadLine {
   /** The item alone, where `rawText` can't be parsed for it, as in a table. */
   query?: string;
   isQtyDoubtful?: boolean;
+  /** Part of the item was guessed at, such as a shade. */
+  isTextDoubtful?: boolean;
   /** It may be a title or a remark, so it is kept only if it clearly names a product. */
   mayBeRemark?: boolean;
 }

@@ -1,5 +1,89 @@
-import type { ListReader } from './list-reader';
+import { fork, type ChildProcess } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
+import type { ScanFailure } from '@dental/core/api/scans';
+import { MINUTE } from '@dental/core/duration';
+import { PACKAGE_ROOT } from '../paths';
+import { ReadingFailed, type ListReader, type ReadLine } from './list-reader';
 
-export function photoReader(): ListReader {
-  return { read: () => Promise.reject(new Error('No reader yet')), close: async () => undefined };
+export type ReaderAnswer = { lines: ReadLine[] } | { failure: ScanFailure };
+
+/** From handing a photo in, so the wait in the queue counts. */
+export const READING_DEADLINE = MINUTE;
+
+interface Reading {
+  photo: Buffer;
+  finish(answer: ReaderAnswer): void;
+}
+
+function forkReader(): ChildProcess {
+  const isSource = import.meta.url.endsWith('.ts');
+  const child = fork(new URL(`./reader.process.${isSource ? 'ts' : 'js'}`, import.meta.url), {
+    cwd: PACKAGE_ROOT,
+    execArgv: isSource ? ['--import', 'tsx'] : [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  return child;
+}
+
+/** Reads one photo at a time in a process of its own, which yields to orders and can die without harm. */
+export function photoReader({
+  deadline = READING_DEADLINE,
+  mostInQueue = 15,
+  idleTime = MINUTE,
+} = {}): ListReader {
+  /** The first is the one being read. */
+  const queue: Reading[] = [];
+  let child: ChildProcess | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let isClosed = false;
+
+  function stopChild(): void {
+    clearTimeout(idleTimer);
+    child?.kill('SIGKILL');
+    child = undefined;
+  }
+
+  function giveUp(failure: ScanFailure): void {
+    stopChild();
+    queue[0]?.finish({ failure });
+  }
+
+  function startChild(): ChildProcess {
+    const started = forkReader();
+    const onDeath = (): unknown => child === started && giveUp('interrupted');
+    return started
+      .on('message', (answer: ReaderAnswer) => child === started && queue[0]?.finish(answer))
+      .on('exit', onDeath)
+      .on('error', onDeath);
+  }
+
+  function readNext(): void {
+    clearTimeout(idleTimer);
+    if (isClosed) queue[0]?.finish({ failure: 'interrupted' });
+    else if (queue[0]) (child ??= startChild()).send(queue[0].photo);
+    else idleTimer = setTimeout(stopChild, idleTime);
+  }
+
+  return {
+    read: (photo) =>
+      new Promise((resolve, reject) => {
+        if (queue.length >= mostInQueue) throw new ReadingFailed('busy');
+        // Deadlines fall in the queue's order, so the photo whose time is up is always the first.
+        const timer = setTimeout(() => giveUp('too_slow'), deadline);
+        const finish = (answer: ReaderAnswer): void => {
+          clearTimeout(timer);
+          queue.shift();
+          if ('lines' in answer) resolve(answer.lines);
+          else reject(new ReadingFailed(answer.failure));
+          readNext();
+        };
+        if (queue.push({ photo, finish }) === 1) readNext();
+      }),
+    close: async () => {
+      isClosed = true;
+      giveUp('interrupted');
+    },
+  };
 }

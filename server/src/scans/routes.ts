@@ -1,4 +1,50 @@
-import type { Context } from '../context';
+import { change, type Context } from '../context';
+import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { createJob, runJob, toScan } from './jobs';
+import type { ScanJob } from './tables';
+import { receivePhoto } from './upload';
 
-export function serveScans(_route: Router, _context: Context): void {}
+export function serveScans(route: Router, context: Context): void {
+  const { db, clock, background } = context;
+
+  async function ownJob(id: string, userId: string): Promise<ScanJob> {
+    return found(
+      await db
+        .selectFrom('scanJobs')
+        .selectAll()
+        .where('id', '=', id)
+        .where('userId', '=', userId)
+        .executeTakeFirst(),
+    );
+  }
+
+  route('POST /scans', async ({ request, user, language }) => {
+    const photo = await receivePhoto(request);
+    const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
+    background.run(runJob(context, job.id, photo.bytes));
+    return toScan(job, clock(), language);
+  });
+
+  route('GET /scans/:id', async ({ params, user, language }) =>
+    toScan(await ownJob(params.id, user.id), clock(), language),
+  );
+
+  route('GET /scans/:id/photo', async ({ params, user, reply }) => {
+    const { imageRef } = await ownJob(params.id, user.id);
+    const photo = found(
+      await db.selectFrom('scanPhotos').selectAll().where('id', '=', imageRef).executeTakeFirst(),
+    );
+    return reply.type(photo.mediaType).send(photo.bytes);
+  });
+
+  route('POST /scans/:id/done', async ({ params, user }) => {
+    const { id } = await ownJob(params.id, user.id);
+    await db
+      .updateTable('scanJobs')
+      .set({ status: 'done' })
+      .where('id', '=', id)
+      .where('status', '=', 'review')
+      .execute();
+  });
+}

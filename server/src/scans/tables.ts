@@ -1,11 +1,18 @@
+import type { Scan, ScanFailure } from '@dental/core/api/scans';
+
+export interface ScanJob {
+  id: string;
+  userId: string;
+  /** The id of its row in `scanPhotos`, which may have been deleted since. */
+  imageRef: string;
+  status: Scan['status'];
+  failure: ScanFailure | null;
+  /** JSON: ScanLine[] */
+  lines: string;
+  createdAt: number;
+}
+
 export interface ScanTables {
-  scanJobs: {
-    id: string;
-    userId: string;
-    imageRef: string;
-    status: 'uploading' | 'recognising' | 'review' | 'done' | 'failed';
-    /** JSON: the recognised lines */
-    lines: string;
-    createdAt: number;
-  };
+  scanJobs: ScanJob;
+  scanPhotos: { id: string; userId: string; mediaType: string; bytes: Buffer; createdAt: number };
 }

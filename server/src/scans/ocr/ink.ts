@@ -68,11 +68,21 @@ export function findInk(photo: Raster): Raster | null {
   const grey = isLightOnDark(photo) ? negative(photo.pixels) : new Uint8Array(photo.pixels);
   const paper = paperUnder(grey, photo.width);
   // Dividing by a dark desk would turn its grain into ink.
-  const dimmest = Math.max(1, 0.6 * quantile(paper.filter((_, at) => at % 97 === 0), 0.8));
+  const dimmest = Math.max(
+    1,
+    0.6 *
+      quantile(
+        paper.filter((_, at) => at % 97 === 0),
+        0.8,
+      ),
+  );
   const darkness = new Float32Array(grey.length).map(
     (_, at) => (paper[at]! - grey[at]!) / Math.max(paper[at]!, dimmest),
   );
-  const grain = quantile(darkness.filter((_, at) => at % 97 === 0), 0.5);
+  const grain = quantile(
+    darkness.filter((_, at) => at % 97 === 0),
+    0.5,
+  );
   const strokes = darkness.filter((value) => value > grain + FAINTEST_INK);
   if (strokes.length < 100) return null;
   const full = quantile(strokes, 0.85) - grain;

@@ -51,7 +51,9 @@ export function findLayout(ink: Raster): Layout {
   }));
   for (const mark of marks) {
     const distance = ({ middle }: { middle: number }): number => Math.abs(middle - middleOf(mark));
-    const [nearest] = lines.filter((line) => distance(line) < 1.2 * unit).sort((a, b) => distance(a) - distance(b));
+    const [nearest] = lines
+      .filter((line) => distance(line) < 1.2 * unit)
+      .sort((a, b) => distance(a) - distance(b));
     nearest?.marks.push(mark);
   }
   const rows = lines.map((line) =>

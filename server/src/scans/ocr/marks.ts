@@ -47,7 +47,10 @@ export function findMarks(page: Raster): Mark[] {
 
 /** About the height of a capital or an alef, which is the unit of every distance in the layout. */
 export function letterHeight(marks: Mark[]): number {
-  return quantile(marks.map(heightOf).filter((height) => height >= 8), 0.75);
+  return quantile(
+    marks.map(heightOf).filter((height) => height >= 8),
+    0.75,
+  );
 }
 
 /** Wipes a table's grid, a notebook's lines and the page's edges, and keeps the letters that touch them. */

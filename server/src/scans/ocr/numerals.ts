@@ -30,11 +30,13 @@ const isDigit = (glyph: Glyph): boolean => /[٠-٩]/.test(glyph.text);
 
 function recognise(page: Raster, marks: Mark[], unit: number): Glyph {
   const glyph = { ...boxAround(marks), marks, text: '', likeness: 0 };
-  if (marks.length > 1 || heightOf(glyph) < 0.55 * unit || widthOf(glyph) > 1.1 * heightOf(glyph)) return glyph;
+  if (marks.length > 1 || heightOf(glyph) < 0.55 * unit || widthOf(glyph) > 1.1 * heightOf(glyph))
+    return glyph;
   const shape = shapeOf(page, marks[0]!);
   for (const known of KNOWN_SHAPES) {
     const score = likeness(shape, known.shape);
-    if (score > Math.max(glyph.likeness, LEAST_LIKENESS)) Object.assign(glyph, { text: known.glyph, likeness: score });
+    if (score > Math.max(glyph.likeness, LEAST_LIKENESS))
+      Object.assign(glyph, { text: known.glyph, likeness: score });
   }
   return glyph;
 }

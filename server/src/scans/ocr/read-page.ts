@@ -6,7 +6,7 @@ import { findNumerals } from './numerals';
 import { boxAround, middleOf, widthOf } from './raster';
 import { quarterTurn } from './straighten';
 import { loadModel, toStrip, type Model } from './tesseract';
-import { inReadingOrder, isArabic, meanConfidence, mergeReadings, type Word } from './words';
+import { inReadingOrder, isArabic, joinLoneAlefs, meanConfidence, mergeReadings, type Word } from './words';
 
 export interface TextRow {
   /** How far down the page it is, in letter heights. */
@@ -27,22 +27,28 @@ async function readCell({ page, unit }: Layout, cell: Mark[]): Promise<Word[]> {
   const numerals = findNumerals(page, cell, unit);
   const rest = cell.filter((mark) => !numerals.some((numeral) => numeral.marks.includes(mark)));
   const numbers = numerals.map(({ text, confidence, left, right }) => ({ text, confidence, left, right }));
-  if (rest.length === 0) return numbers;
+  if (rest.length === 0 && numbers.every((number) => number.confidence >= SURE)) return numbers;
 
   const whole = await toStrip(page, cell, unit);
   const asEnglish = await english(whole);
-  if (asEnglish.length > 0 && asEnglish.every((word) => word.confidence >= SURE) && numerals.length === 0) return asEnglish;
+  if (asEnglish.length > 0 && asEnglish.every((word) => word.confidence >= SURE) && numerals.length === 0)
+    return asEnglish;
+  if (rest.length === 0)
+    return /^\d+$/.test(asEnglish[0]?.text ?? '') && meanConfidence(asEnglish) >= SURE ? asEnglish : numbers;
   if (widthOf(boxAround(cell)) < 1.8 * unit && !/\d/.test(asEnglish[0]?.text ?? '')) {
     const asNumber = await english(whole, '0123456789');
     if (asNumber.length > 0) return asNumber;
   }
 
   const strip = numerals.length > 0 ? await toStrip(page, rest, unit) : whole;
-  const [asArabic, restAsEnglish] = await Promise.all([arabic(strip), strip === whole ? asEnglish : english(strip)]);
+  const [asArabic, restAsEnglish] = await Promise.all([
+    arabic(strip),
+    strip === whole ? asEnglish : english(strip),
+  ]);
   const words = mergeReadings(restAsEnglish, asArabic);
   // In an English line, what looks like ١ or ٥ is an l or an o, unless it numbers the line.
   const isEnglish = !words.some(isArabic) && !numerals.some(({ text }) => /[-.]$/.test(text));
-  return isEnglish ? asEnglish : inReadingOrder([...words, ...numbers]);
+  return isEnglish ? asEnglish : joinLoneAlefs(inReadingOrder([...words, ...numbers]));
 }
 
 function rowReader(layout: Layout): (row: Mark[][]) => Promise<TextRow> {

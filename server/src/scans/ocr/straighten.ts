@@ -68,6 +68,8 @@ export function straighten(ink: Raster): Raster {
 }
 
 export function quarterTurn({ width, height, pixels }: Raster): Raster {
-  const turned = pixels.map((_, at) => pixels[(height - 1 - (at % height)) * width + Math.floor(at / height)]!);
+  const turned = pixels.map(
+    (_, at) => pixels[(height - 1 - (at % height)) * width + Math.floor(at / height)]!,
+  );
   return { width: height, height: width, pixels: turned };
 }

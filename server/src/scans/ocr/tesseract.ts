@@ -20,7 +20,10 @@ const MARGIN = 14;
 export async function toStrip(page: Raster, marks: Mark[], unit: number): Promise<Strip> {
   const { width, height, pixels } = cutOut(page, marks);
   const scale = LETTER_HEIGHT / unit;
-  const png = await sharp(pixels.map((ink) => 255 - ink), { raw: { width, height, channels: 1 } })
+  const png = await sharp(
+    pixels.map((ink) => 255 - ink),
+    { raw: { width, height, channels: 1 } },
+  )
     .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
     .extend({ top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background: 'white' })
     .toColourspace('b-w')
@@ -35,9 +38,16 @@ export async function loadModel(language: 'eng' | 'ara'): Promise<Model> {
   // Without these two options it would fetch the model from a CDN and save it in the working folder.
   const options = { langPath: join(installed, '4.0.0_best_int'), cacheMethod: 'none' };
   const worker = await createWorker(language, OEM.LSTM_ONLY, options);
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, tessedit_do_invert: '0', user_defined_dpi: '300' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    tessedit_do_invert: '0',
+    user_defined_dpi: '300',
+  });
   return async ({ png, toPage }, onlyThese = '') => {
-    await worker.setParameters({ tessedit_char_whitelist: onlyThese, tessedit_pageseg_mode: onlyThese ? PSM.RAW_LINE : PSM.SINGLE_LINE });
+    await worker.setParameters({
+      tessedit_char_whitelist: onlyThese,
+      tessedit_pageseg_mode: onlyThese ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+    });
     const { data } = await worker.recognize(png, {}, { text: false, blocks: true });
     return (data.blocks ?? [])
       .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))

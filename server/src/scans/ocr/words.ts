@@ -51,6 +51,19 @@ export function inReadingOrder(words: Word[]): Word[] {
   return runs.reverse().flat();
 }
 
+/** An alef never joins the next letter, and the model takes the gap after a first one for a space. */
+export function joinLoneAlefs(words: Word[]): Word[] {
+  const isLoneAlef = (at: number): boolean =>
+    /^[أإآا]$/.test(words[at]?.text ?? '') &&
+    words[at + 1] !== undefined &&
+    isArabic(words[at + 1]!) &&
+    words[at - 1]?.text !== 'مقاس';
+  return words.flatMap((word, at) => {
+    if (isLoneAlef(at)) return [];
+    return isLoneAlef(at - 1) ? { ...word, text: words[at - 1]!.text + word.text } : word;
+  });
+}
+
 export function meanConfidence(words: Word[]): number {
   const length = words.reduce((sum, word) => sum + widthOf(word), 0);
   return words.reduce((sum, word) => sum + (word.confidence * widthOf(word)) / length, 0);

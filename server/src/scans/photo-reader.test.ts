@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { expect, inject, onTestFinished, test as anyDatabaseTest } from 'vitest';
+import { FIVE_LINE_LIST, PHOTOS } from '../../test/scans';
+import type { ListReader } from './list-reader';
+import { photoReader } from './photo-reader';
+
+// Reading is costly and touches no database, so once is enough.
+const test = anyDatabaseTest.skipIf(inject('postgresUrl'));
+
+function openReader(limits?: Parameters<typeof photoReader>[0]): ListReader {
+  const reader = photoReader({ deadline: 170_000, ...limits });
+  onTestFinished(() => reader.close());
+  return reader;
+}
+
+const sheet = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+test('Arabic digits, a right-to-left table and a page on its side give their quantities, and no title', async () => {
+  const reader = openReader();
+  const quantities = async (photo: Buffer) => (await reader.read(photo)).map((line) => line.qty);
+  expect(await quantities(readFileSync(new URL('tuning/02.jpg', PHOTOS)))).toEqual([
+    2, 1, 1, 3, 5, 4, 2, 1, 2, 10,
+  ]);
+  expect(await quantities(readFileSync(new URL('tuning/04.jpg', PHOTOS)))).toEqual([
+    4, 2, 1, 3, 6, 2, 5, 1, 12, 2, 3, 8, 10, 20,
+  ]);
+  expect(await quantities(await sharp(FIVE_LINE_LIST).rotate(270).toBuffer())).toEqual([1, 10, 2, 1, 3]);
+});
+
+test('a corrupt, huge, blank or textless picture fails with its reason', async () => {
+  const reader = openReader();
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+  const grain = sharp({ create: { width: 1200, height: 1600, channels: 3, background: 'white', noise } });
+  for (const [photo, reason] of [
+    [FIVE_LINE_LIST.subarray(0, 20_000), 'bad_image'],
+    [await sheet(7200, 7200).jpeg().toBuffer(), 'bad_image'],
+    [await sheet(1200, 1600).jpeg().toBuffer(), 'no_text'],
+    [await sheet(1, 1).jpeg().toBuffer(), 'no_text'],
+    [await grain.jpeg().toBuffer(), 'no_text'],
+  ] as const)
+    await expect(reader.read(photo)).rejects.toMatchObject({ reason });
+});
+
+test('a full queue refuses at once, the deadline ends a reading, and closing ends the rest', async () => {
+  const hasty = openReader({ deadline: 1, mostInQueue: 2 });
+  const reasons = [1, 2, 3].map(() => hasty.read(FIVE_LINE_LIST).catch((error) => error.reason));
+  expect(await Promise.all(reasons)).toEqual(['too_slow', 'too_slow', 'busy']);
+
+  const closing = openReader();
+  const cutShort = [1, 2].map(() => closing.read(FIVE_LINE_LIST).catch((error) => error.reason));
+  await closing.close();
+  expect(await Promise.all(cutShort)).toEqual(['interrupted', 'interrupted']);
+});
+
+test('the process is gone when idle, and comes back for the next photo', async () => {
+  const reader = openReader({ idleTime: 1 });
+  const children = () => process.getActiveResourcesInfo().filter((kind) => kind === 'ProcessWrap').length;
+  for (let round = 0; round < 2; round++) {
+    const reading = reader.read(Buffer.from('no picture'));
+    expect(children()).toBeGreaterThan(0);
+    await expect(reading).rejects.toMatchObject({ reason: 'bad_image' });
+    await expect.poll(children).toBe(0);
+  }
+});

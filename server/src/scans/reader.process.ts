@@ -1,0 +1,17 @@
+import { ReadingFailed } from './list-reader';
+import { toListLines } from './list-lines';
+import { readPage } from './ocr/read-page';
+import type { ReaderAnswer } from './photo-reader';
+
+async function answer(photo: Uint8Array): Promise<ReaderAnswer> {
+  try {
+    return { lines: toListLines(await readPage(photo)) };
+  } catch (error) {
+    if (error instanceof ReadingFailed) return { failure: error.reason };
+    throw error;
+  }
+}
+
+process.on('message', async (photo: Uint8Array) => process.send?.(await answer(photo)));
+// The server has gone, and the models' threads would keep this process alive.
+process.on('disconnect', () => process.exit());
