@@ -6,7 +6,7 @@ export interface Candidate {
   position: number;
   /** For each term, the quality of its best match here. */
   qualities: number[];
-  /** From 0 to 1: how nearly the query is one of the product's names or terms. */
+  /** The weight of the query's words in the product's likest name or term, scaled by how much of it they are. */
   likeness: number;
   /** The query has the head noun of the product's name, so it is the thing itself, not its accessory. */
   isNamed: boolean;
@@ -14,7 +14,7 @@ export interface Candidate {
   hasWholePhrase: boolean;
 }
 
-const FIELD_WEIGHTS: Record<Field, number> = { name: 1, term: 1, brand: 1, shelf: 0.7 };
+const FIELD_WEIGHTS: Record<Field, number> = { name: 1, item: 1, term: 1, brand: 1, shelf: 0.85, group: 0.7 };
 const HEAD_SHARE = 0.25;
 
 interface PhraseHit {
@@ -22,60 +22,70 @@ interface PhraseHit {
   words: string[];
 }
 
-function hitPhrases({ phrasesByWord }: ProductIndex, terms: Term[]): Map<Phrase, PhraseHit> {
+function hitPhrases(
+  { phrasesByWord }: ProductIndex,
+  terms: Term[],
+  neededKind: Term['kind'],
+): Map<Phrase, PhraseHit> {
   const hits = new Map<Phrase, PhraseHit>();
   const none = terms.map(() => 0);
-  terms.forEach(({ matches }, at) => {
-    matches.forEach((quality, word) => {
-      for (const phrase of phrasesByWord.get(word) ?? []) {
-        let hit = hits.get(phrase);
-        if (!hit) hits.set(phrase, (hit = { qualities: none.slice(), words: [] }));
-        if (quality <= hit.qualities[at]!) continue;
-        hit.qualities[at] = quality;
-        hit.words[at] = word;
-      }
+  // The needed terms go first, so that their phrases have made the candidates before the others add to them.
+  const isNeeded = (at: number): number => Number(terms[at]!.kind === neededKind);
+  [...terms.keys()]
+    .sort((a, b) => isNeeded(b) - isNeeded(a))
+    .forEach((at) => {
+      terms[at]!.matches.forEach((quality, word) => {
+        for (const phrase of phrasesByWord.get(word) ?? []) {
+          let hit = hits.get(phrase);
+          if (!hit) hits.set(phrase, (hit = { qualities: none.slice(), words: [] }));
+          if (quality <= hit.qualities[at]!) continue;
+          hit.qualities[at] = quality;
+          hit.words[at] = word;
+        }
+      });
     });
-  });
   return hits;
 }
 
-/** Every product that has a word of the query in a name, a search term, its brand or its shelf. */
-export function findCandidates(index: ProductIndex, terms: Term[]): Candidate[] {
-  const byPosition = new Map<number, Candidate>();
-  const hasName = terms.some((term) => term.kind === 'name');
-  const wanted = terms.reduce((sum, term) => sum + (term.kind === 'size' ? 0 : term.weight), 0) || 1;
-  const none = terms.map(() => 0);
+export function blankCandidate(position: number, terms: Term[]): Candidate {
+  return { position, qualities: terms.map(() => 0), likeness: 0, isNamed: false, hasWholePhrase: false };
+}
 
-  hitPhrases(index, terms).forEach(({ qualities, words }, phrase) => {
+/** Every product that has a term of the needed kind in a name, a search term, its brand or its shelf. */
+export function findCandidates(index: ProductIndex, terms: Term[], neededKind: Term['kind']): Candidate[] {
+  const byPosition = new Map<number, Candidate>();
+
+  hitPhrases(index, terms, neededKind).forEach(({ qualities, words }, phrase) => {
     const weight = FIELD_WEIGHTS[phrase.field];
     let found = 0;
     let covered = 0;
-    let isTelling = !hasName;
+    let isTelling = false;
     for (let at = 0; at < terms.length; at++) {
       const term = terms[at]!;
-      if (qualities[at] === 0 || term.kind === 'size') continue;
+      if (qualities[at] === 0) continue;
+      isTelling ||= term.kind === neededKind;
+      if (term.kind === 'size') continue;
       found += term.weight * qualities[at]!;
       if (words.indexOf(words[at]!) === at) covered++;
-      isTelling ||= term.kind === 'name';
     }
     const share = Math.min(1, covered / phrase.length);
     const hasHead = phrase.head !== undefined && words.includes(phrase.head);
-    const isOwn = phrase.field === 'name' || phrase.field === 'term';
-    const likeness =
-      (isOwn ? 1 : 0.4) * (found / wanted) * ((1 - HEAD_SHARE) * share + (hasHead ? HEAD_SHARE : 0));
+    const isName = phrase.field === 'name' || phrase.field === 'item';
+    const isOwn = isName || phrase.field === 'term';
+    const likeness = (isOwn ? 1 : 0.4) * found * ((1 - HEAD_SHARE) * share + (hasHead ? HEAD_SHARE : 0));
 
     for (const position of phrase.products) {
       let candidate = byPosition.get(position);
       if (!candidate) {
-        candidate = { position, qualities: none.slice(), likeness: 0, isNamed: false, hasWholePhrase: false };
-        byPosition.set(position, candidate);
+        if (!isTelling) continue;
+        byPosition.set(position, (candidate = blankCandidate(position, terms)));
       }
       for (let at = 0; at < qualities.length; at++) {
         const quality = qualities[at]! * weight;
         if (quality > candidate.qualities[at]!) candidate.qualities[at] = quality;
       }
       if (likeness > candidate.likeness) candidate.likeness = likeness;
-      if (hasHead && isTelling && phrase.field === 'name') candidate.isNamed = true;
+      if (hasHead && isTelling && isName) candidate.isNamed = true;
       if (share === 1 && isOwn && isTelling) candidate.hasWholePhrase = true;
     }
   });

@@ -30,7 +30,7 @@ const DEFAULT_LIMIT = 60;
 /** Enough to order equals, and too little to pass a better match. */
 const IN_STOCK_BONUS = 0.015;
 /** Results that score under this share of the best one are left out. */
-const LEAST_SHARE_OF_BEST = 0.6;
+const LEAST_SHARE_OF_BEST = 0.63;
 
 export class SearchEngine {
   private readonly index: ProductIndex;

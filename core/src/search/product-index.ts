@@ -3,9 +3,9 @@ import { FILLER, SPOKEN_FORMS } from './spoken';
 import { hasDigit, isArabic, normalise, wordsOf } from './text';
 import { addTo, Vocabulary } from './vocabulary';
 
-export type Field = 'name' | 'term' | 'brand' | 'shelf';
+export type Field = 'name' | 'item' | 'term' | 'brand' | 'shelf' | 'group';
 
-/** A name, search term, brand or shelf, kept once however many products have it. */
+/** A name, item code, search term, brand or shelf, kept once however many products have it. */
 export interface Phrase {
   field: Field;
   words: string[];
@@ -19,6 +19,8 @@ export interface Phrase {
 export interface ProductIndex {
   /** The products on sale; phrases refer to them by position. */
   products: Product[];
+  /** For each product, how much of a staple it is: the log of the number of brands that the shop keeps. */
+  staples: number[];
   phrasesByWord: Map<string, Phrase[]>;
   wordsByLabel: Map<string, string[]>;
   labelWords: Set<string>;
@@ -26,11 +28,11 @@ export interface ProductIndex {
 }
 
 export const isOnSale = (variant: Variant): boolean => variant.active;
-const isTelling = (word: string): boolean => !FILLER.has(word) && word > '9~';
+const isTelling = (word: string): boolean => !FILLER.has(word) && !hasDigit(word);
 
 function headOf(text: string, words: string[]): string | undefined {
   const first = words[0] ?? '';
-  if (isArabic(first)) return first;
+  if (isArabic(first) || words.length === 1) return first;
   const clause = text.search(/ (?:with|for) |[(,]/);
   const named = clause < 0 ? words : wordsOf(text.slice(0, clause));
   // Short words at the end are shanks and units: "Diamond Bur FG".
@@ -46,12 +48,15 @@ function labelWordsOf(label: string): string[] {
 
 export function indexProducts(catalog: Pick<CatalogSnapshot, 'products' | 'categories'>): ProductIndex {
   const products = catalog.products.filter((product) => product.active && product.variants.some(isOnSale));
-  const shelves = new Map(catalog.categories.map((category) => [category.id, category]));
+  const categories = new Map(catalog.categories.map((category) => [category.id, category]));
+  const breadths = new Map<string, number>();
   const phrases: Record<Field, Map<string, Phrase>> = {
     name: new Map(),
+    item: new Map(),
     term: new Map(),
     brand: new Map(),
     shelf: new Map(),
+    group: new Map(),
   };
   const phrasesByWord = new Map<string, Phrase[]>();
   const wordsByLabel = new Map<string, string[]>();
@@ -68,12 +73,16 @@ export function indexProducts(catalog: Pick<CatalogSnapshot, 'products' | 'categ
   }
 
   products.forEach((product, position) => {
-    const shelf = shelves.get(product.categoryId);
     add('name', product.nameEn, position);
     add('name', product.nameAr, position);
+    add('item', product.item, position);
     add('brand', product.brand, position);
     for (const term of product.searchTerms) add('term', term, position);
+    const shelf = categories.get(product.categoryId);
+    const group = categories.get(shelf?.parentId ?? 0);
     if (shelf) for (const name of [shelf.nameEn, shelf.nameAr]) add('shelf', name, position);
+    if (group) for (const name of [group.nameEn, group.nameAr]) add('group', name, position);
+    breadths.set(product.item, (breadths.get(product.item) ?? 0) + 1);
     for (const { label } of product.variants) {
       if (!wordsByLabel.has(label)) wordsByLabel.set(label, labelWordsOf(label));
     }
@@ -82,5 +91,6 @@ export function indexProducts(catalog: Pick<CatalogSnapshot, 'products' | 'categ
   const labelWords = new Set([...wordsByLabel.values()].flat());
   const spoken = SPOKEN_FORMS.map(({ form }) => form);
   const vocabulary = new Vocabulary([...phrasesByWord.keys(), ...labelWords, ...spoken]);
-  return { products, phrasesByWord, wordsByLabel, labelWords, vocabulary };
+  const staples = products.map(({ item }) => Math.log2(breadths.get(item) ?? 1));
+  return { products, staples, phrasesByWord, wordsByLabel, labelWords, vocabulary };
 }

@@ -18,6 +18,8 @@ import {
 export interface Term {
   kind: 'name' | 'size' | 'weak';
   weight: number;
+  /** Filler, or a number that is more likely the quantity: it only breaks ties. */
+  isHint?: boolean;
   matches: Matches;
 }
 
@@ -50,7 +52,8 @@ function fixLayout(vocabulary: Vocabulary, match: Match, text: string): string {
     if (quality >= SAME_WORD && chunk.length > 1) return chunk;
     const better = onOtherLayout(chunk).find((reading) => {
       const [word = '', ...rest] = typedWords(reading);
-      if (word === '') return false;
+      // A letter that turns into punctuation breaks the word up, and the pieces match by chance.
+      if (word === '' || /[;'[\]`]|[,./](?!\d)/.test(reading)) return false;
       if ([word, ...rest].every((each) => sameWords(vocabulary, each).size > 0)) return true;
       if (rest.length > 0 || word.length < 4 || quality > 0.7) return false;
       const completions: Matches = new Map();
@@ -78,9 +81,9 @@ function split(vocabulary: Vocabulary, match: Match, word: string, isLast: boole
   for (let at = 1; at < word.length - 1; at++) {
     const [first, second] = [word.slice(0, at), word.slice(at)];
     if (!vocabulary.words.has(first)) continue;
-    const isExact = second.length > (at > 3 ? 1 : 2) && sameWords(vocabulary, second).size > 0;
+    const isExact = second.length > (at > 3 ? 1 : at < 3 ? 3 : 2) && sameWords(vocabulary, second).size > 0;
     if (!isExact && (at < 4 || second.length < 4)) continue;
-    const quality = bestQuality(match(second, false)) - (isExact ? 0.12 : 0.08);
+    const quality = bestQuality(match(second, false)) - (isExact ? 0.12 : 0.08) - (at < 3 ? 0.1 : 0);
     if (quality > Math.max(best.quality, 0.7)) best = { parts: [first, second], quality };
   }
   return best.parts;
@@ -127,13 +130,13 @@ export function readQuery(vocabulary: Vocabulary, query: string): Term[] {
     // Filler still counts for a little, where it is part of a name ("one shade") or the start of one.
     if (FILLER.has(word)) {
       const matches = isLast && words.length <= 2 ? match(word, true) : sameWords(vocabulary, word);
-      return { kind, weight: HINT_WEIGHT, matches: new Map(matches) };
+      return { kind, weight: HINT_WEIGHT, isHint: true, matches: new Map(matches) };
     }
     return { kind, weight: WEIGHTS[kind], matches: new Map(match(word, isLast)) };
   });
   addJoins(vocabulary, match, words, terms);
   for (const word of typedWords(line.possibleSize)) {
-    terms.push({ kind: 'size', weight: HINT_WEIGHT, matches: match(word, false) });
+    terms.push({ kind: 'size', weight: HINT_WEIGHT, isHint: true, matches: match(word, false) });
   }
   return terms;
 }

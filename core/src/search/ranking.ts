@@ -1,88 +1,103 @@
 import type { Variant } from '../api/catalog';
-import { findCandidates, type Candidate } from './candidates';
-import { labelFitter, type LabelFit } from './labels';
+import { blankCandidate, findCandidates, type Candidate } from './candidates';
+import { fitVariants, labelFitter, touchesLabels, type LabelFit } from './labels';
 import type { ProductIndex } from './product-index';
 import type { Term } from './query';
 
 export interface Ranked {
   position: number;
-  /** The variants that fit the query best; all that are on sale if it names no size. */
+  /** The variants that fit the query best; all of them if it names no size. */
   variants: Variant[];
   score: number;
   confidence: number;
 }
 
-const LIKENESS_BONUS = 0.4;
-const NAMED_BONUS = 0.08;
-/** A word in a label counts for less than the same word in a name: "silicone" is not first a bib clip. */
-const LABEL_WEIGHT = 0.85;
-/** The share of the query's words, by quality, that a result must have. */
-const LEAST_COVERAGE = 0.52;
-/** Less will do where the words that it has are a whole name: "composite" with an unknown brand. */
-const LEAST_COVERAGE_BY_PHRASE = 0.3;
+const BONUS = { likeness: 0.4, named: 0.06, staple: 0.012, leftInLabel: -0.02 };
+/** A word in a label counts for less than in a name, and a number in a name for less than in a label. */
+const OUT_OF_PLACE = 0.85;
+/** A word that matches this well is no accident. */
+const SURE = 0.84;
 const DOUBTFUL = 0.55;
 
-function fitVariants(
-  variants: Variant[],
-  { qualities }: Candidate,
+/** What a product has of a query. `needed` covers the terms that say what is wanted. */
+interface Tally {
+  found: number;
+  needed: { count: number; sum: number; best: number; missing: number };
+  /** The weight of the words that the product's own text has to account for. */
+  wantedOfText: number;
+  missesSize: boolean;
+}
+
+function tally(
   terms: Term[],
-  fitLabel: (label: string) => LabelFit | null,
-): { variants: Variant[]; fit: LabelFit | null } {
-  let best = { variants, fit: null as LabelFit | null };
-  let bestGain = 0;
-  for (const variant of variants) {
-    const fit = variant.active ? fitLabel(variant.label) : null;
-    if (!fit) continue;
-    let gain = -0.001 * fit.unmatched;
-    for (let at = 0; at < terms.length; at++) {
-      gain += terms[at]!.weight * fit.qualities[at]! * (qualities[at]! > 0.8 ? 0.3 : 1);
-    }
-    if (gain === bestGain) best.variants.push(variant);
-    else if (gain > bestGain) [best, bestGain] = [{ variants: [variant], fit }, gain];
+  neededKind: Term['kind'],
+  { qualities }: Candidate,
+  fit: LabelFit | null,
+): Tally {
+  const needed = { count: 0, sum: 0, best: 0, missing: 0 };
+  const total = { found: 0, needed, wantedOfText: 0, missesSize: false };
+  for (let at = 0; at < terms.length; at++) {
+    const { kind, weight, isHint } = terms[at]!;
+    const inText = qualities[at]! * (kind === 'size' ? OUT_OF_PLACE : 1);
+    const inLabel = (fit?.qualities[at] ?? 0) * (kind === 'size' ? 1 : OUT_OF_PLACE);
+    const quality = inText > inLabel ? inText : inLabel;
+    total.found += weight * quality;
+    if (kind !== 'size' && inText >= inLabel) total.wantedOfText += weight;
+    if (kind === 'size' && !isHint && quality === 0) total.missesSize = true;
+    if (kind !== neededKind) continue;
+    needed.count++;
+    needed.sum += quality;
+    if (quality > needed.best) needed.best = quality;
+    if (quality === 0) needed.missing++;
   }
-  return best;
+  return total;
+}
+
+/** Tells a match from a coincidence: the looser the words, the more of a product's name they must make up. */
+function isConvincing({ count, sum, best, missing }: Tally['needed'], candidate: Candidate): boolean {
+  const mean = sum / count;
+  if (best >= SURE) return mean >= (candidate.hasWholePhrase ? 0.3 : 0.52);
+  if (!candidate.hasWholePhrase && !candidate.isNamed) return missing === 0 && mean >= 0.8;
+  return missing === 0 ? mean >= (count === 1 ? 0.72 : 0.66) : best >= 0.8 && mean >= 0.5;
 }
 
 /** Scores every product that accounts for enough of the query. */
 export function rank(index: ProductIndex, terms: Term[], accepts: (position: number) => boolean): Ranked[] {
+  const neededKind = (['name', 'weak', 'size'] as const).find((kind) =>
+    terms.some((term) => term.kind === kind && (kind !== 'weak' || !term.isHint || terms.length === 1)),
+  );
+  if (!neededKind) return [];
   const fitLabel = labelFitter(index, terms);
-  const needed = ['name', 'weak', 'size'].find((kind) => terms.some((term) => term.kind === kind));
-  const weightOf = (some: Term[]): number => some.reduce((sum, term) => sum + term.weight, 0);
-  const neededWeight = weightOf(terms.filter((term) => term.kind === needed));
-  const totalWeight = weightOf(terms);
-  const ranked: Ranked[] = [];
+  const totalWeight = terms.reduce((sum, term) => sum + term.weight, 0);
 
-  for (const candidate of findCandidates(index, terms)) {
-    const { position, qualities, likeness, isNamed, hasWholePhrase } = candidate;
-    // A size or a lone letter is no reason to show a product.
-    if (!terms.some((term, at) => term.kind === needed && qualities[at]! > 0) || !accepts(position)) continue;
-    const all = index.products[position]!.variants;
-    const { variants, fit } = fitLabel
-      ? fitVariants(all, candidate, terms, fitLabel)
-      : { variants: all, fit: null };
-    let found = 0;
-    let foundNeeded = 0;
-    let missesSize = false;
-    for (let at = 0; at < terms.length; at++) {
-      const { kind, weight } = terms[at]!;
-      const inLabel = fit?.qualities[at] ?? 0;
-      const quality =
-        kind === 'size'
-          ? Math.max(0.8 * qualities[at]!, inLabel)
-          : Math.max(qualities[at]!, LABEL_WEIGHT * inLabel);
-      found += weight * quality;
-      if (kind === needed) foundNeeded += weight * quality;
-      if (kind === 'size' && weight > 0.5 && quality === 0) missesSize = true;
+  const score = (candidates: Candidate[]): Ranked[] => {
+    const ranked: Ranked[] = [];
+    for (const candidate of candidates) {
+      const { position } = candidate;
+      if (!accepts(position)) continue;
+      const all = index.products[position]!.variants;
+      const { variants, fit } = fitVariants(all, candidate.qualities, terms, fitLabel);
+      const { found, needed, wantedOfText, missesSize } = tally(terms, neededKind, candidate, fit);
+      if (!isConvincing(needed, candidate)) continue;
+      const likeness = Math.min(1, candidate.likeness / (wantedOfText || 1));
+      const confidence = (needed.sum / needed.count) * (0.85 + 0.15 * Math.min(1, 2 * likeness));
+      ranked.push({
+        position,
+        variants,
+        score:
+          found / totalWeight +
+          BONUS.likeness * likeness +
+          BONUS.named * Number(candidate.isNamed) +
+          BONUS.staple * index.staples[position]! +
+          BONUS.leftInLabel * Math.min(1, fit?.unmatched ?? 0),
+        confidence: missesSize && all.length > 1 ? Math.min(confidence, DOUBTFUL) : confidence,
+      });
     }
-    const coverage = foundNeeded / neededWeight;
-    if (coverage < (hasWholePhrase ? LEAST_COVERAGE_BY_PHRASE : LEAST_COVERAGE)) continue;
-    const confidence = coverage * (0.85 + 0.15 * Math.min(1, 2 * likeness));
-    ranked.push({
-      position,
-      variants,
-      score: found / totalWeight + LIKENESS_BONUS * likeness + (isNamed ? NAMED_BONUS : 0),
-      confidence: missesSize && all.length > 1 ? Math.min(confidence, DOUBTFUL) : confidence,
-    });
-  }
-  return ranked;
+    return ranked;
+  };
+
+  const ranked = score(findCandidates(index, terms, neededKind));
+  if (ranked.length > 0 || !terms.every((term) => term.isHint || touchesLabels(index, term))) return ranked;
+  // Nothing but a label, as in "hollenback" or "TR-13".
+  return score(index.products.map((_, position) => blankCandidate(position, terms)));
 }

@@ -24,16 +24,14 @@ const LATIN_SPELLING = new RegExp(
   'g',
 );
 const SILENT_IN_LATIN = /^k(?=n)|^w(?=r)/;
-const SILENT_E = /([aeiouy][^aeiouy]+)e(s?)$/;
+const SILENT_E = /([aeiouy][^aeiouy]*[^aeiouyc])(?<!tur)e(s?)$/;
 
 function soundOf(word: string): string {
   const sound = isArabic(word)
     ? word.replace(/ه$/, 'ا').replace(/تش|دج|./g, (letter) => ARABIC_SOUNDS[letter] ?? '')
     : word
         .replace(SILENT_IN_LATIN, '')
-        .replace(SILENT_E, (all, start: string, end: string) =>
-          start.endsWith('c') || all === 'ure' ? all : start + end,
-        )
+        .replace(SILENT_E, '$1$2')
         .replace(LATIN_SPELLING, (letters) => LATIN_SOUNDS[letters] ?? '');
   return sound.replace(/(.)\1+/g, '$1');
 }

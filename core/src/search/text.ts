@@ -37,6 +37,9 @@ const MEASURE = String.raw`(${NUMBER}) ?(${[...UNITS.keys()].join('|')})(?![a-z�
 const CODE = String.raw`\d*[a-z][a-z\d]*(?:\.5(?!\d))?`;
 const WORD = new RegExp(`${MEASURE}|(${CODE}|[ء-ي]+)|(${NUMBER})`, 'g');
 
+/** "Latex-free" becomes one word, so that it is no match for "latex". */
+const NEGATION = /\b(?:non|without)[ -]|\b([a-z]+)[ -]free\b/g;
+
 /** One spelling for each number, but for #0, #00 and #000, which are three sizes. */
 function plainNumber(number: string): string {
   if (/^0+$|\+/.test(number)) return number;
@@ -46,7 +49,10 @@ function plainNumber(number: string): string {
 /** The words of normalised text. A number keeps its unit: "25 mm" is the one word "25mm". */
 export function wordsOf(text: string): string[] {
   const words: string[] = [];
-  const spaced = text.replace(/(\d)[x*](?=[\d.])/g, '$1 ');
+  const spaced = text
+    .replace(/(\d)[x*](?=[\d.])/g, '$1 ')
+    .replace(NEGATION, 'non$1')
+    .replace(/بدون |من غير /g, 'بدون');
   for (let match = WORD.exec(spaced); match; match = WORD.exec(spaced)) {
     words.push(match[3] ?? plainNumber(match[1] ?? match[0]) + (UNITS.get(match[2] ?? '') ?? ''));
   }
@@ -63,7 +69,7 @@ export function hasDigit(word: string): boolean {
 
 /** A number, shade or model code, as opposed to a word; Arabizi uses 2, 3, 5, 6, 7, 8 and 9 as letters. */
 export function isSize(word: string): boolean {
-  return /^[\d.+-]+[a-z]{0,2}$|^[a-z]{1,2}\d+(\.5)?[a-z]?$|[014]|\d\d\d|\dpcs$/.test(word);
+  return /^[\d.+-]+(?:[a-z]|[cm]m|ml|kg)?$|^[a-z]{1,2}\d+(\.5)?[a-z]?$|[014]|\d\d\d|\dpcs$/.test(word);
 }
 
 /** Without the ending of a plural or a feminine. */

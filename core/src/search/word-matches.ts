@@ -8,9 +8,14 @@ import { stemOf, type Vocabulary } from './vocabulary';
 export type Matches = Map<string, number>;
 
 export const SAME_WORD = 0.94;
-const QUALITY = { stem: 0.97, sound: 0.9, oneTypo: 0.82, twoTypos: 0.66, shortSize: 0.7, least: 0.6 };
+const QUALITY = { stem: 0.97, sound: 0.9, oneTypo: 0.82, twoTypos: 0.73, shortSize: 0.7, least: 0.6 };
 /** A reading this far behind the best one is noise. */
 const SPREAD = 0.22;
+const SIZE_LETTERS = new Map([
+  ['s', 'small'],
+  ['m', 'medium'],
+  ['l', 'large'],
+]);
 const MEANINGS = new Map(SPOKEN_FORMS.map(({ form, meanings }) => [form, meanings]));
 
 export function offer(matches: Matches, word: string, quality: number): void {
@@ -52,10 +57,18 @@ function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void
       const word = words[i]!;
       const distance = editDistance(typed, word, edits);
       if (distance > edits) continue;
-      const quality = distance === 1 ? QUALITY.oneTypo : QUALITY.twoTypos + (typed.length > 8 ? 0.08 : 0);
+      const quality = distance === 1 ? QUALITY.oneTypo : QUALITY.twoTypos + (typed.length > 8 ? 0.05 : 0);
       offer(matches, word, quality - shortness - (word[0] === typed[0] ? 0 : 0.08));
     }
   }
+}
+
+/** Sounds that English lacks: a word that has one is Arabic, and its other spellings have the sound too. */
+const NATIVE_SOUNDS = /[عحخضق]|\d/;
+
+function mayBeSameWord(typed: string, word: string): boolean {
+  if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخ]/.test(word);
+  return isArabic(word) && /[ع3]/.test(typed) === word.includes('ع');
 }
 
 /** The fewer the consonants, the more the vowels must agree. */
@@ -66,15 +79,19 @@ function soundQuality(sound: string, other: string, key: string): number {
 function addSoundAlikes(matches: Matches, vocabulary: Vocabulary, typed: string, isKnown: boolean): void {
   const bare = isArabic(typed) ? withoutPrefixes(typed) : [typed.replace(/^[ea]l(?=...)|^l[ei]l/, '')];
   const spellings = new Set([typed, ...bare].flatMap((word) => [word, singular(word)]));
-  // The Arabic plural in Latin letters, and the English plural in Arabic ones.
-  spellings.add(typed.replace(/(....)(?:at|[زس]|[زس]ات)$/, '$1'));
+  // Arabic endings in Latin letters (gawantyat, forshet), and English ones in Arabic letters.
+  spellings
+    .add(typed.replace(/(....)(?:at|[زس]|[زس]ات|ي?نج)$/, '$1'))
+    .add(typed.replace(/(...)[ei]t$/, '$1a'));
   for (const spelling of spellings) {
     for (const sound of soundsOf(spelling)) {
       const key = soundKey(sound);
       for (const other of vocabulary.withSoundKey(key)) {
         // A word that the catalog has is not a misspelling of another, but it may be its other script.
-        if (isKnown && isArabic(other.word) === isArabic(typed)) continue;
-        offer(matches, other.word, soundQuality(sound, other.sound, key) - (spelling === typed ? 0 : 0.05));
+        const isSameScript = isArabic(other.word) === isArabic(typed);
+        if ((isKnown && isSameScript) || !mayBeSameWord(typed, other.word)) continue;
+        const doubt = (spelling === typed ? 0 : 0.05) + (isSameScript && key.length < 3 ? 0.07 : 0);
+        offer(matches, other.word, soundQuality(sound, other.sound, key) - doubt);
       }
     }
   }
@@ -86,6 +103,8 @@ function addLooseSounds(matches: Matches, vocabulary: Vocabulary, typed: string,
   const key = soundKey(sound);
   if (key.length < 3) return;
   for (const other of vocabulary.withFirstSoundOf(key)) {
+    if (Math.abs(other.key.length - key.length) > 1 && !other.key.startsWith(key)) continue;
+    if (!mayBeSameWord(typed, other.word)) continue;
     if (isLast && other.key.startsWith(key) && other.sound.length > sound.length) {
       const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
       const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
@@ -114,9 +133,13 @@ export function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean
   if (isSize(typed)) return matchSize(vocabulary, typed, isLast);
   const matches = sameWords(vocabulary, typed);
   const isKnown = matches.size > 0;
-  if (isLast || typed.length >= 4) addCompletions(matches, vocabulary, typed, isLast ? 0.84 : 0.72);
-  if (typed.length > 2) addSoundAlikes(matches, vocabulary, typed, isKnown);
-  if (!isKnown && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
+  const sizeWord = SIZE_LETTERS.get(typed);
+  if (sizeWord) offer(matches, sizeWord, 0.9);
+  if (isLast || typed.length >= 4)
+    addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? 0.86 : 0.77);
+  const isSpeltRight = isKnown || (isLast && typed.length >= 5 && matches.size > 0);
+  if (typed.length > 2) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
+  if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
   if (bestQuality(matches) < 0.8) addLooseSounds(matches, vocabulary, typed, isLast);
 
   const least = Math.max(QUALITY.least, bestQuality(matches) - SPREAD);

@@ -1,19 +1,22 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
+import { chooseEncoding, encodedSnapshot } from './encoded';
+
+function holdsVersion(ifNoneMatch: string | undefined, version: number): boolean {
+  const tags = ifNoneMatch?.split(',').map((tag) => tag.trim().replace(/^W\/|"/g, '')) ?? [];
+  return tags.includes(String(version)) || tags.includes('*');
+}
 
 export function serveCatalog(route: Router, context: Context): void {
   route('GET /catalog', async ({ request, reply }) => {
-    const { version, categories, products, kits } = await context.catalog.current();
-    const snapshot = { version, categories, products, kits };
-    reply.header('etag', `"${version}"`);
-    if (request.headers['if-none-match']?.includes(String(version))) return reply.code(304).send();
-    if (!request.headers['accept-encoding']?.includes('gzip')) return snapshot;
-    return reply
-      .type('application/json')
-      .header('content-encoding', 'gzip')
-      .send(await promisify(gzip)(JSON.stringify(snapshot)));
+    const catalog = await context.catalog.current();
+    const vary = [reply.getHeader('vary') ?? [], 'Accept-Encoding'].flat().join(', ');
+    reply.headers({ etag: `"${catalog.version}"`, vary });
+    if (holdsVersion(request.headers['if-none-match'], catalog.version)) return reply.code(304).send();
+    const encoding = chooseEncoding(request.headers['accept-encoding']);
+    const body = await encodedSnapshot(catalog, encoding);
+    if (encoding !== 'identity') reply.header('content-encoding', encoding);
+    return reply.type('application/json; charset=utf-8').send(body);
   });
 
   route('GET /kits', async ({ query }) => {

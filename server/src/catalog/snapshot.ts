@@ -29,7 +29,12 @@ export async function readSnapshot(db: Db, version: number): Promise<CatalogSnap
   return {
     version,
     categories,
-    products: products.map(({ code: _code, ...product }) => ({
+    products: products.map(({ code: _code, id, brand, nameAr, nameEn, ...product }) => ({
+      id,
+      brand,
+      nameAr,
+      nameEn,
+      // What an item's brands share stands together, so that it compresses as one repeat.
       ...product,
       searchTerms: JSON.parse(product.searchTerms) as string[],
       imageUrls: JSON.parse(product.imageUrls) as string[],
