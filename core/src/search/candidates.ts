@@ -14,7 +14,9 @@ export interface Candidate {
   hasWholePhrase: boolean;
 }
 
-const FIELD_WEIGHTS: Record<Field, number> = { name: 1, item: 1, term: 1, brand: 1, shelf: 0.85, group: 0.7 };
+const FIELD_WEIGHTS: Record<Field, number> = { name: 1, item: 1, term: 1, brand: 1, shelf: 0.7, group: 0.7 };
+/** A category counts for more when the query has its whole name. */
+const WHOLE_CATEGORY = 0.85;
 const HEAD_SHARE = 0.25;
 
 interface PhraseHit {
@@ -56,7 +58,6 @@ export function findCandidates(index: ProductIndex, terms: Term[], neededKind: T
   const byPosition = new Map<number, Candidate>();
 
   hitPhrases(index, terms, neededKind).forEach(({ qualities, words }, phrase) => {
-    const weight = FIELD_WEIGHTS[phrase.field];
     let found = 0;
     let covered = 0;
     let isTelling = false;
@@ -69,6 +70,7 @@ export function findCandidates(index: ProductIndex, terms: Term[], neededKind: T
       if (words.indexOf(words[at]!) === at) covered++;
     }
     const share = Math.min(1, covered / phrase.length);
+    const weight = Math.max(FIELD_WEIGHTS[phrase.field], share === 1 ? WHOLE_CATEGORY : 0);
     const hasHead = phrase.head !== undefined && words.includes(phrase.head);
     const isName = phrase.field === 'name' || phrase.field === 'item';
     const isOwn = isName || phrase.field === 'term';

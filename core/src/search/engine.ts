@@ -43,12 +43,12 @@ export class SearchEngine {
   /** Best first, one result for each product. */
   search(query: string, options: SearchOptions = {}): SearchResult[] {
     const { stockOf, inStockOnly, limit = DEFAULT_LIMIT } = options;
-    const { products, vocabulary } = this.index;
+    const { products } = this.index;
     const text = query.slice(0, LONGEST_QUERY);
     const passes = this.filterFor(options);
     const accepts = (position: number): boolean => passes(products[position]!);
     const bySku = this.findSku(text).filter(({ position }) => accepts(position));
-    const ranked = bySku.length > 0 ? bySku : rank(this.index, readQuery(vocabulary, text), accepts);
+    const ranked = bySku.length > 0 ? bySku : rank(this.index, readQuery(this.index, text), accepts);
 
     const least = LEAST_SHARE_OF_BEST * ranked.reduce((best, { score }) => Math.max(best, score), 0);
     const isInStock = (variant: Variant): boolean => variant.active && (stockOf?.(variant.id) ?? 1) > 0;

@@ -41,9 +41,10 @@ function headOf(text: string, words: string[]): string | undefined {
 
 function labelWordsOf(label: string): string[] {
   // After a number L is litres, but alone it is a size.
-  return wordsOf(normalise(label).replace(/(\d) l$/, '$1l')).filter(
-    (word) => !FILLER.has(word) && word !== 'x',
-  );
+  const words = wordsOf(normalise(label).replace(/(\d) l$/, '$1l'));
+  // A range such as #15-40 is an assorted box.
+  if (/\d-[1-9]/.test(label) && !words.includes('assorted')) words.push('assorted');
+  return words.filter((word) => !FILLER.has(word) && word !== 'x');
 }
 
 export function indexProducts(catalog: Pick<CatalogSnapshot, 'products' | 'categories'>): ProductIndex {

@@ -12,7 +12,7 @@ export interface Ranked {
   confidence: number;
 }
 
-const BONUS = { likeness: 0.4, named: 0.06, staple: 0.012, leftInLabel: -0.02 };
+const BONUS = { likeness: 0.4, named: 0.06, staple: 0.012, leftInLabel: -0.02, missedSize: -0.1 };
 /** A word in a label counts for less than in a name, and a number in a name for less than in a label. */
 const OUT_OF_PLACE = 0.85;
 /** A word that matches this well is no accident. */
@@ -89,6 +89,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
           BONUS.likeness * likeness +
           BONUS.named * Number(candidate.isNamed) +
           BONUS.staple * index.staples[position]! +
+          BONUS.missedSize * Number(missesSize) +
           BONUS.leftInLabel * Math.min(1, fit?.unmatched ?? 0),
         confidence: missesSize && all.length > 1 ? Math.min(confidence, DOUBTFUL) : confidence,
       });

@@ -33,7 +33,8 @@ function soundOf(word: string): string {
         .replace(SILENT_IN_LATIN, '')
         .replace(SILENT_E, '$1$2')
         .replace(LATIN_SPELLING, (letters) => LATIN_SOUNDS[letters] ?? '');
-  return sound.replace(/(.)\1+/g, '$1');
+  // Arabic writes a doubled consonant once, so two in a row have a vowel between them.
+  return sound.replace(isArabic(word) ? /([aiu])\1+/g : /(.)\1+/g, '$1');
 }
 
 /** Letters with a second reading: Cairo's silent ق, "ch" as k, "th" as t, and the h that ends an Arabizi word. */

@@ -78,6 +78,7 @@ export function writeSpokenSizes(text: string): string {
       [space, LETTER_NAMES[letter], DIGIT_NAMES[digit] ?? digit].join(''),
     )
     .replace(/(\d)(?: ?و ?نصف?|,5(?!\d))/g, '$1.5')
+    .replace(/(\d\d)\/(0\d)(?!\d)/g, '$1 .$2')
     .replace(/(\d) ?(?:زيرو|zero)/g, '$1-0')
     .replace(/(^| )(\d) l(?= |$)/g, '$1$2l');
 }

@@ -69,7 +69,9 @@ export function hasDigit(word: string): boolean {
 
 /** A number, shade or model code, as opposed to a word; Arabizi uses 2, 3, 5, 6, 7, 8 and 9 as letters. */
 export function isSize(word: string): boolean {
-  return /^[\d.+-]+(?:[a-z]|[cm]m|ml|kg)?$|^[a-z]{1,2}\d+(\.5)?[a-z]?$|[014]|\d\d\d|\dpcs$/.test(word);
+  return /^[\d.+-]+(?:[a-z]|[cm]m|ml|kg)?$|^[a-z]{1,2}\d+(\.5)?$|^[a-z]\d+[a-z]$|[014]|\d\d\d|\dpcs$/.test(
+    word,
+  );
 }
 
 /** Without the ending of a plural or a feminine. */

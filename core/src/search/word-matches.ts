@@ -8,7 +8,15 @@ import { stemOf, type Vocabulary } from './vocabulary';
 export type Matches = Map<string, number>;
 
 export const SAME_WORD = 0.94;
-const QUALITY = { stem: 0.97, sound: 0.9, oneTypo: 0.82, twoTypos: 0.73, shortSize: 0.7, least: 0.6 };
+const QUALITY = {
+  stem: 0.97,
+  sound: 0.9,
+  swap: 0.91,
+  oneTypo: 0.82,
+  twoTypos: 0.73,
+  shortSize: 0.7,
+  least: 0.6,
+};
 /** A reading this far behind the best one is noise. */
 const SPREAD = 0.22;
 const SIZE_LETTERS = new Map([
@@ -27,7 +35,7 @@ export function bestQuality(matches: Matches): number {
 }
 
 /** The word itself, its plural or singular, and the same without ال, و or ب. */
-export function sameWords(vocabulary: Vocabulary, typed: string): Matches {
+function sameWords(vocabulary: Vocabulary, typed: string): Matches {
   const matches: Matches = new Map();
   if (vocabulary.words.has(typed)) matches.set(typed, 1);
   for (const word of vocabulary.byStem.get(stemOf(typed)) ?? []) offer(matches, word, QUALITY.stem);
@@ -38,9 +46,10 @@ export function sameWords(vocabulary: Vocabulary, typed: string): Matches {
   return matches;
 }
 
-export function addCompletions(matches: Matches, vocabulary: Vocabulary, typed: string, base: number): void {
+function addCompletions(matches: Matches, vocabulary: Vocabulary, typed: string, base: number): void {
   for (const word of vocabulary.byInitial.get(typed.charAt(0)) ?? []) {
-    if (word.startsWith(typed)) offer(matches, word, base + (0.08 * typed.length) / word.length);
+    if (word.startsWith(typed))
+      offer(matches, word, base + (typed.length < 3 ? 0.04 : (0.08 * typed.length) / word.length));
   }
 }
 
@@ -57,6 +66,8 @@ function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void
       const word = words[i]!;
       const distance = editDistance(typed, word, edits);
       if (distance > edits) continue;
+      if (distance === 1 && word.length === typed.length && masks[i] === mask)
+        offer(matches, word, QUALITY.swap);
       const quality = distance === 1 ? QUALITY.oneTypo : QUALITY.twoTypos + (typed.length > 8 ? 0.05 : 0);
       offer(matches, word, quality - shortness - (word[0] === typed[0] ? 0 : 0.08));
     }
@@ -67,7 +78,7 @@ function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void
 const NATIVE_SOUNDS = /[عحخضق]|\d/;
 
 function mayBeSameWord(typed: string, word: string): boolean {
-  if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخ]/.test(word);
+  if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخغ]/.test(word) || typed.includes('غ');
   return isArabic(word) && /[ع3]/.test(typed) === word.includes('ع');
 }
 
@@ -129,7 +140,7 @@ function matchSize(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
 }
 
 /** `isLast` says that the user may still be typing this word. Sizes never match by typo or sound. */
-export function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
+function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
   if (isSize(typed)) return matchSize(vocabulary, typed, isLast);
   const matches = sameWords(vocabulary, typed);
   const isKnown = matches.size > 0;
@@ -138,7 +149,7 @@ export function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean
   if (isLast || typed.length >= 4)
     addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? 0.86 : 0.77);
   const isSpeltRight = isKnown || (isLast && typed.length >= 5 && matches.size > 0);
-  if (typed.length > 2) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
+  if (typed.length > (isArabic(typed) ? 1 : 2)) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
   if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
   if (bestQuality(matches) < 0.8) addLooseSounds(matches, vocabulary, typed, isLast);
 
@@ -153,4 +164,22 @@ export function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean
     }
   }
   return kept;
+}
+
+/** Looks up the words of one query, each of them once. */
+export class WordMatcher {
+  private readonly known = new Map<string, Matches>();
+
+  constructor(private readonly vocabulary: Vocabulary) {}
+
+  sameWords(typed: string): Matches {
+    return sameWords(this.vocabulary, typed);
+  }
+
+  match(typed: string, isLast: boolean): Matches {
+    const key = isLast ? `${typed}…` : typed;
+    let matches = this.known.get(key);
+    if (!matches) this.known.set(key, (matches = matchWord(this.vocabulary, typed, isLast)));
+    return matches;
+  }
 }

@@ -40,9 +40,9 @@ export async function readSnapshot(db: Db, version: number): Promise<CatalogSnap
       imageUrls: JSON.parse(product.imageUrls) as string[],
       personalSize: product.personalSize === 1,
       active: product.active === 1,
-      related: byKind(linksByProduct.get(product.id)),
-      variants: (variantsByProduct.get(product.id) ?? []).map(({ id, sku, label, price, active }) => ({
-        id,
+      related: byKind(linksByProduct.get(id)),
+      variants: (variantsByProduct.get(id) ?? []).map(({ id: variantId, sku, label, price, active }) => ({
+        id: variantId,
         sku,
         label,
         priceEgp: toDecimal(price),
