@@ -1,9 +1,10 @@
 import { DAY, MINUTE } from '@dental/core/duration';
 import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
-import { askForCode, secondInstance, signInAs } from '../../test/accounts';
+import { secondInstance, signInAs } from '../../test/accounts';
 import { openBranch, type TestBranch } from '../../test/branch';
 import { COTTON, handOver, place } from '../../test/counter';
+import { FIVE_LINE_LIST, scanPhoto } from '../../test/scans';
 import { tracesOf } from '../../test/traces';
 import { runJobs } from '../jobs/schedule';
 import { mentionRemover } from './mentions';
@@ -19,7 +20,8 @@ async function runJobsAfter(branch: TestBranch, wait: number): Promise<void> {
 }
 
 test('after day 30, no table and no file of the data folder holds a purged user’s details', async () => {
-  const branch = await openBranch();
+  const reader = { read: async () => [{ rawText: 'Privatescan gloves', qty: 1 }], close: async () => {} };
+  const branch = await openBranch({}, { reader });
   const manager = await branch.manager();
   await manager.call('PUT /admin/team', { body: { identifier: CLERK.identifier, role: 'staff' } });
   const clerk = await signInAs(branch, CLERK.identifier, { name: CLERK.name });
@@ -53,14 +55,20 @@ test('after day 30, no table and no file of the data folder holds a purged user�
       '٧٧٧٠',
       'Privatestreet',
       'Privatelist',
+      'Privatescan',
     ],
     ...['Purgedclerk', CLERK.identifier, clerk.profile.id, by.profile.id],
   ];
   await Promise.all([by.call('DELETE /me'), clerk.call('DELETE /me')]);
   await runJobsAfter(branch, 30 * DAY - MINUTE);
-  await askForCode(branch, CUSTOMER.identifier);
+  // Older scans have expired by now, so this one is left for the purge.
+  await scanPhoto(await signInAs(branch, CUSTOMER.identifier), FIVE_LINE_LIST);
   expect(await tracesOf(branch, details)).toEqual(
-    expect.arrayContaining(['Purgedfirst in table orderEvents', '77700123 in table signInAttempts']),
+    expect.arrayContaining([
+      'Purgedfirst in table orderEvents',
+      '77700123 in table signInAttempts',
+      'Privatescan in table scanJobs',
+    ]),
   );
 
   await runJobsAfter(branch, MINUTE);
