@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { goBack, TitleBand } from '@/components/ui/Band';
 import { showToast } from '@/components/ui/toast';
@@ -9,10 +9,10 @@ export default function MyDetailsScreen(): ReactElement | null {
   const { t } = useLocale();
   const profile = useProfile();
 
-  function finish(): void {
+  const finish = useCallback(() => {
     goBack();
     showToast(t('profile.saved'));
-  }
+  }, [t]);
 
   return (
     profile && (

@@ -1,6 +1,6 @@
 import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH, STUDY_YEARS } from '@dental/core/accounts';
 import { personName, type Profile } from '@dental/core/api/accounts';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choice, Choices } from '@/components/ui/Choice';
 import { Field, Labelled } from '@/components/ui/Field';
@@ -9,11 +9,13 @@ import { useUpdateProfile } from '@/data/account';
 import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
 import { RoleChoices } from './RoleChoices';
+import { useUnsavedQuestion } from './use-unsaved-question';
 
 interface ProfileFormProps {
   profile: Profile;
   band: ReactNode;
   submitLabel: string;
+  /** Must keep its identity between renders. */
   onSaved?: () => void;
 }
 
@@ -31,14 +33,19 @@ export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileForm
   const isStudent = isCustomer && role === 'student';
   const lacksName = !personName.safeParse(name).success;
   const lacksYear = isStudent && studyYear === null;
+  const isEdited =
+    name !== profile.name || studyYear !== profile.studyYear || (isCustomer && role !== profile.role);
+
+  useUnsavedQuestion(isEdited && !update.isSuccess);
+  // After the render that lifts the question, so that leaving a saved form doesn't ask.
+  useEffect(() => {
+    if (update.isSuccess) onSaved?.();
+  }, [update.isSuccess, onSaved]);
 
   function submit(): void {
     setTried(true);
     if (lacksName || lacksYear) return;
-    update.mutate(
-      { body: { name, language, ...(isCustomer && { role, studyYear }) } },
-      { onSuccess: onSaved },
-    );
+    update.mutate({ body: { name, language, ...(isCustomer && { role, studyYear }) } });
   }
 
   const bar = (
