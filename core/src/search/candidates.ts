@@ -10,7 +10,7 @@ export interface Candidate {
   likeness: number;
   /** The query has the head noun of the product's name, so it is the thing itself, not its accessory. */
   isNamed: boolean;
-  /** Some name or term of the product is in the query in full. */
+  /** Some name, term or the brand of the product is in the query in full. */
   hasWholePhrase: boolean;
 }
 
@@ -41,6 +41,9 @@ function hitPhrases(
           let hit = hits.get(phrase);
           if (!hit) hits.set(phrase, (hit = { qualities: none.slice(), words: [] }));
           if (quality <= hit.qualities[at]!) continue;
+          // A word answers one term, or two that were joined into it and so match it equally.
+          const taken = hit.words.indexOf(word);
+          if (taken >= 0 && hit.qualities[taken]! > quality) continue;
           hit.qualities[at] = quality;
           hit.words[at] = word;
         }
@@ -88,7 +91,8 @@ export function findCandidates(index: ProductIndex, terms: Term[], neededKind: T
       }
       if (likeness > candidate.likeness) candidate.likeness = likeness;
       if (hasHead && isTelling && isName) candidate.isNamed = true;
-      if (share === 1 && isOwn && isTelling) candidate.hasWholePhrase = true;
+      if (share === 1 && isTelling && (isOwn || (phrase.field === 'brand' && covered === terms.length)))
+        candidate.hasWholePhrase = true;
     }
   });
   return [...byPosition.values()];

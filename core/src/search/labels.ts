@@ -10,8 +10,8 @@ export interface LabelFit {
 
 type LabelFitter = (label: string) => LabelFit | null;
 
-export function touchesLabels(index: ProductIndex, { matches }: Term): boolean {
-  return [...matches.keys()].some((word) => index.labelWords.has(word));
+export function touchesLabels(index: ProductIndex, { matches }: Term, least = 0): boolean {
+  return [...matches].some(([word, quality]) => quality >= least && index.labelWords.has(word));
 }
 
 function fitLabel(words: string[], terms: Term[]): LabelFit | null {

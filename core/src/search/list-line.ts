@@ -31,7 +31,7 @@ const WEIGHTS = 'kg|kilos?|lit(?:er|re)s?|كيلو|كجم|لتر';
 const NAMED_BY_NUMBER = 'way|ply|prong|holes?|spill|shade|step|طبقات';
 const NOT_AFTER_SIZE_WORD = '(?<!(?:#|\\bno\\.?|number|size|taper|رقم|مقاس|نمر[ةه]|تيبر) ?)';
 const NUMBERING =
-  /^(?:[-–—•*·▪●○◦☐✓>]+ ?|\(?\d{1,3} ?[-–.)/:](?!\d)[-.)]? ?|\(?\d{1,3}(?:[.)]| ?[-–]) |\(?[a-z][.)] |[أابجده] ?[-.)] )/i;
+  /^(?:[-–—•*·▪●○◦☐✓>]+ ?|\(?\d{1,3} ?[-–.)/:](?!\d)[-.)]? ?|\(?\d{1,3}(?:[.)]| ?[-–]) |\(?(?:[a-z]|[ivx]{2,4})[.)] |[أابجده] ?[-.)] )/i;
 
 interface QuantityForm {
   /** The first group is the count; the whole match leaves the text. */

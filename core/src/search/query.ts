@@ -3,7 +3,7 @@ import { fixLayout } from './keyboard';
 import { parseListLine } from './list-line';
 import type { ProductIndex } from './product-index';
 import { FILLER, WEAK_WORDS } from './spoken';
-import { isSize } from './text';
+import { isArabic, isSize } from './text';
 import { MOST_WORDS, typedWords } from './typed-words';
 import { joinWords, splitWord } from './word-breaks';
 import { WordMatcher, type Matches } from './word-matches';
@@ -14,10 +14,13 @@ export interface Term {
   weight: number;
   /** Filler, or a number that is more likely the quantity: it only breaks ties. */
   isHint?: boolean;
+  /** Long enough, or in a line so plainly from a list, that it is no everyday word met by chance. */
+  isDistinctive?: boolean;
   matches: Matches;
 }
 
 const WEIGHTS = { name: 1, size: 0.7, weak: 0.3, remark: 0.45, hint: 0.05 };
+const GARMENT_SIZES = ['s', 'm', 'l'];
 /** What follows one of these describes the thing, or is a second thing: "Dycal (base + catalyst)". */
 const REMARK = /[(+]| (?:for|with|and|or|و|او|أو|مع|عشان) (?=\S)/i;
 
@@ -37,8 +40,10 @@ function wordsBeforeRemark(text: string): number {
 /** Turns what was typed into terms, each with the catalog words that it may mean. */
 export function readQuery(index: ProductIndex, query: string): Term[] {
   const matcher = new WordMatcher(index.vocabulary);
-  const line = parseListLine(fixLayout(matcher, cleanTyped(query).replace(/\s+/g, ' ')));
+  const text = fixLayout(matcher, cleanTyped(query).replace(/\s+/g, ' '));
+  const line = parseListLine(text);
   const typed = typedWords(line.text).slice(0, MOST_WORDS);
+  const isListLine = line.text !== text || typed.length > 2;
   const firstRemark = wordsBeforeRemark(line.text);
   const words = typed.flatMap((whole, at) =>
     splitWord(index, matcher, whole, at === typed.length - 1).map((word) => ({
@@ -56,8 +61,17 @@ export function readQuery(index: ProductIndex, query: string): Term[] {
       return { kind, weight: WEIGHTS.hint, isHint: true, matches: new Map(matches) };
     }
     const matches = new Map(matcher.match(word, isLast));
+    const isMeasure =
+      words[at + 1]?.word === 'of' ||
+      (word.length > 3 && GARMENT_SIZES.some((size) => (matches.get(size) ?? 0) > 0.8));
+    if (isMeasure && kind === 'name') return { kind: 'weak', weight: WEIGHTS.size, matches };
     if (isRemark && kind === 'name') return { kind: 'weak', weight: WEIGHTS.remark, matches };
-    return { kind, weight: WEIGHTS[kind], matches };
+    return {
+      kind,
+      weight: WEIGHTS[kind],
+      matches,
+      isDistinctive: isListLine || word.length >= (isArabic(word) ? 5 : 6),
+    };
   });
   for (let at = 1; at < words.length; at++) {
     const pair = [terms[at - 1]!.matches, terms[at]!.matches];

@@ -22,7 +22,7 @@ const DOUBTFUL = 0.55;
 /** What a product has of a query. `needed` covers the terms that say what is wanted. */
 interface Tally {
   found: number;
-  needed: { count: number; sum: number; best: number; missing: number };
+  needed: { count: number; sum: number; best: number; missing: number; isDistinctive: boolean };
   /** The weight of the words that the product's own text has to account for. */
   wantedOfText: number;
   missesSize: boolean;
@@ -34,10 +34,10 @@ function tally(
   { qualities }: Candidate,
   fit: LabelFit | null,
 ): Tally {
-  const needed = { count: 0, sum: 0, best: 0, missing: 0 };
+  const needed = { count: 0, sum: 0, best: 0, missing: 0, isDistinctive: false };
   const total = { found: 0, needed, wantedOfText: 0, missesSize: false };
   for (let at = 0; at < terms.length; at++) {
-    const { kind, weight, isHint } = terms[at]!;
+    const { kind, weight, isHint, isDistinctive } = terms[at]!;
     const inText = qualities[at]! * (kind === 'size' ? OUT_OF_PLACE : 1);
     const inLabel = (fit?.qualities[at] ?? 0) * (kind === 'size' ? 1 : OUT_OF_PLACE);
     const quality = inText > inLabel ? inText : inLabel;
@@ -49,15 +49,20 @@ function tally(
     needed.sum += quality;
     if (quality > needed.best) needed.best = quality;
     if (quality === 0) needed.missing++;
+    if (isDistinctive && quality >= SURE) needed.isDistinctive = true;
   }
   return total;
 }
 
 /** Tells a match from a coincidence: the looser the words, the more of a product's name they must make up. */
-function isConvincing({ count, sum, best, missing }: Tally['needed'], candidate: Candidate): boolean {
+function isConvincing(
+  { count, sum, best, missing, isDistinctive }: Tally['needed'],
+  candidate: Candidate,
+): boolean {
   const mean = sum / count;
-  if (best >= SURE) return mean >= (candidate.hasWholePhrase ? 0.3 : 0.52);
-  if (!candidate.hasWholePhrase && !candidate.isNamed) return missing === 0 && mean >= 0.8;
+  // "Composite" with an unknown brand is still composite, but a kitchen knife is no wax knife.
+  if (best >= SURE) return mean >= (candidate.hasWholePhrase && isDistinctive ? 0.3 : 0.52);
+  if (!candidate.hasWholePhrase && !candidate.isNamed) return count > 1 && missing === 0 && mean >= 0.8;
   return missing === 0 ? mean >= (count === 1 ? 0.72 : 0.66) : best >= 0.8 && mean >= 0.5;
 }
 
@@ -98,7 +103,11 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
   };
 
   const ranked = score(findCandidates(index, terms, neededKind));
-  if (ranked.length > 0 || !terms.every((term) => term.isHint || touchesLabels(index, term))) return ranked;
+  if (
+    ranked.length > 0 ||
+    !terms.every((term) => term.isHint || touchesLabels(index, term, term.isDistinctive ? 0.87 : 1))
+  )
+    return ranked;
   // Nothing but a label, as in "hollenback" or "TR-13".
   return score(index.products.map((_, position) => blankCandidate(position, terms)));
 }

@@ -40,6 +40,7 @@ function soundOf(word: string): string {
 /** Letters with a second reading: Cairo's silent ق, "ch" as k, "th" as t, and the h that ends an Arabizi word. */
 const OTHER_READINGS: [RegExp, string][] = [
   [/ق/g, 'ء'],
+  [/2/g, 'q'],
   [/ch/g, 'k'],
   [/th/g, 't'],
   [/ذ/g, 'د'],
@@ -47,7 +48,7 @@ const OTHER_READINGS: [RegExp, string][] = [
 ];
 
 export function soundsOf(word: string): string[] {
-  if (!/[قذh]/.test(word)) return [soundOf(word)];
+  if (!/[قذh2]/.test(word)) return [soundOf(word)];
   const spellings = new Set([
     word,
     ...OTHER_READINGS.map(([letters, reading]) => word.replace(letters, reading)),

@@ -34,7 +34,7 @@ const SAID_AS: Record<string, string> = {
   canine: 'ناب',
   'metal steel': 'معدن',
   glass: 'زجاج ازاز',
-  blue: 'ازرق زرقاء لبني',
+  blue: 'ازرق  زرقاء',
   green: 'اخضر خضراء',
   red: 'احمر حمراء',
   yellow: 'اصفر صفراء',
@@ -64,7 +64,7 @@ const DIGIT_NAMES: Record<string, string> = {
   وان: '1', واحد: '1', تو: '2', اتنين: '2', ثري: '3', تري: '3', تلاته: '3', فور: '4', اربعه: '4',
 };
 const SPELT_CODE = new RegExp(
-  `(^| )(${Object.keys(LETTER_NAMES).join('|')}) ?(\\d+|(?:${Object.keys(DIGIT_NAMES).join('|')})(?= |$))`,
+  `(^| )(${Object.keys(LETTER_NAMES).join('|')})(?: ?(?=\\d)| )(\\d+|(?:${Object.keys(DIGIT_NAMES).join('|')})(?= |$))`,
   'g',
 );
 
@@ -87,18 +87,21 @@ const wordSet = (words: string): Set<string> => new Set(normalise(words).split(/
 
 /** Words that say nothing about the product. */
 export const FILLER = wordSet(`
-  an the of for from with and or to in on by any some each per please pls need needed want buy get bring my
+  a an the of for from with and or to in on by any some each per please pls need needed want buy get bring my
   no number num size sizes shade shades colour color colours colors brand type only also if available possible
   optional required preferably preferred good quality cheap best new original price approx about at least is eg
+  equivalent similar either other next must should have your our this that is are be it made
+  chinese pakistani german indian korean egyptian local imported
   half dozen kilo kg litre liter pcs piece pieces pack packs packet packets pkt bottle bottles qty one two
   من في مع او و ال على عن الى بتاع بتاعه بتاعت بتوع عشان علشان عايز عايزه عاوز عاوزه محتاج محتاجه اريد ممكن
   لو سمحت فضلك عندكم هات رقم نمره مقاس حجم لون درجه نوع ماركه شركه عدد سعر بكام كويس رخيص اصلي فقط يفضل امكن
+  مطلوب لازم احضار هاتلي ابعتلي صيني باكستاني الماني هندي كوري مصري امريكي مستورد محلي نضيف كامل كامله جديد
   نص نصف ربع كيلو لتر دسته باكو باكت باكيت عبوه عبوات قطعه قطع حته ازازه زجاجه كرتونه واحد واحده اللي
   3ayez 3ayz 3ayza 3awez me7tag el al lel bta3 beta3 ma2as rakam nemra`);
 
 /** Words that name a product in some queries and only its packaging or field in others. */
 export const WEAK_WORDS = wordSet(`
-  box boxes set sets kit pair pairs bag bags roll rolls tube tubes jar dental dentist medical disposable
+  box boxes set sets kit pair pairs bag bags tube tubes jar dental dentist medical disposable
   clinic student students college material instrument instruments tool tools
-  علبه علب طقم كيس اكياس لفه رول جوز زوج انبوبه اي اسنان الاسنان للاسنان سنان طبي طبيه ماده اداه ادوات جهاز
+  علبه علب طقم كيس اكياس لفه جوز زوج انبوبه اي اسنان الاسنان للاسنان سنان طبي طبيه ماده اداه ادوات جهاز
   عياده للعياده كليه للكليه 3elba 3elbet 3lbt asnan snan senan`);

@@ -63,6 +63,16 @@ export function isArabic(word: string): boolean {
   return word >= 'ء';
 }
 
+/** An Arabic word's outline. Letters that differ only in their dots are what a reader of photos confuses most. */
+export function undotted(word: string): string {
+  return word
+    .replace(/[تثني]/g, 'ب')
+    .replace(/[جخ]/g, 'ح')
+    .replace(/ق/g, 'ف')
+    .replace(/ش/g, 'س')
+    .replace(/ز/g, 'ر');
+}
+
 export function hasDigit(word: string): boolean {
   return /\d/.test(word);
 }

@@ -1,6 +1,6 @@
 import { soundKey, soundsOf } from './sound';
 import { letterMask } from './spelling';
-import { hasDigit, isArabic, singular } from './text';
+import { hasDigit, isArabic, singular, undotted } from './text';
 
 export interface Sounded {
   word: string;
@@ -37,6 +37,7 @@ function shortForms(size: string): string[] {
 export class Vocabulary {
   readonly words: ReadonlySet<string>;
   readonly byStem = new Map<string, string[]>();
+  readonly byUndotted = new Map<string, string[]>();
   readonly byInitial = new Map<string, string[]>();
   readonly sizesByShortForm = new Map<string, string[]>();
   private readonly byShape = new Map<number, Spellings>();
@@ -70,7 +71,8 @@ export class Vocabulary {
   private fileWord(word: string): void {
     const stem = stemOf(word);
     addTo(this.byStem, stem, word);
-    if (word.length < 3) return;
+    if (word.length < (isArabic(word) ? 2 : 3)) return;
+    if (isArabic(word)) addTo(this.byUndotted, undotted(word), word);
     const { words, masks } = this.spelledLike(word, word.length);
     words.push(word);
     masks.push(letterMask(word));
@@ -82,6 +84,7 @@ export class Vocabulary {
   private fileSounds(word: string, spelling: string): void {
     for (const sound of soundsOf(spelling)) {
       const sounded = { word, sound, key: soundKey(sound) };
+      if (sounded.key === '') continue;
       addTo(this.bySoundKey, sounded.key, sounded);
       addTo(this.byFirstSound, sounded.key.charAt(0), sounded);
     }

@@ -1,7 +1,7 @@
 import { soundDistance, soundKey, soundsOf } from './sound';
 import { editDistance, hasFewBits, letterMask } from './spelling';
 import { SPOKEN_FORMS } from './spoken';
-import { hasDigit, isArabic, isSize, singular, withoutPrefixes } from './text';
+import { hasDigit, isArabic, isSize, singular, undotted, withoutPrefixes } from './text';
 import { stemOf, type Vocabulary } from './vocabulary';
 
 /** The catalog words that a typed word may mean, each with a quality from 0 to 1. */
@@ -54,10 +54,13 @@ function addCompletions(matches: Matches, vocabulary: Vocabulary, typed: string,
 }
 
 function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void {
-  // Arabic words are shorter and lie closer together.
   if (typed.length < 4) return;
+  for (const word of vocabulary.byUndotted.get(undotted(typed)) ?? []) {
+    if (editDistance(typed, word, 2) <= 2) offer(matches, word, QUALITY.oneTypo);
+  }
   const edits = typed.length >= 7 ? 2 : 1;
   const mask = letterMask(typed);
+  // Short words lie close together, and Arabic ones closer.
   const shortness = typed.length <= (isArabic(typed) ? 5 : 4) ? 0.1 : 0;
   for (let length = typed.length - edits; length <= typed.length + edits; length++) {
     const { words, masks } = vocabulary.spelledLike(typed, length);
@@ -79,7 +82,11 @@ const NATIVE_SOUNDS = /[عحخضق]|\d/;
 
 function mayBeSameWord(typed: string, word: string): boolean {
   if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخغ]/.test(word) || typed.includes('غ');
-  return isArabic(word) && /[ع3]/.test(typed) === word.includes('ع');
+  return (
+    isArabic(word) &&
+    /[ع3]/.test(typed) === word.includes('ع') &&
+    (!typed.includes('7') || word.includes('ح'))
+  );
 }
 
 /** The fewer the consonants, the more the vowels must agree. */
@@ -101,7 +108,8 @@ function addSoundAlikes(matches: Matches, vocabulary: Vocabulary, typed: string,
         // A word that the catalog has is not a misspelling of another, but it may be its other script.
         const isSameScript = isArabic(other.word) === isArabic(typed);
         if ((isKnown && isSameScript) || !mayBeSameWord(typed, other.word)) continue;
-        const doubt = (spelling === typed ? 0 : 0.05) + (isSameScript && key.length < 3 ? 0.07 : 0);
+        const isThin = isSameScript ? key.length < 3 : /ع./.test(other.word) && !typed.includes('3');
+        const doubt = (spelling === typed ? 0 : 0.05) + (isThin ? 0.07 : 0);
         offer(matches, other.word, soundQuality(sound, other.sound, key) - doubt);
       }
     }
@@ -148,10 +156,10 @@ function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
   if (sizeWord) offer(matches, sizeWord, 0.9);
   if (isLast || typed.length >= 4)
     addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? 0.86 : 0.77);
-  const isSpeltRight = isKnown || (isLast && typed.length >= 5 && matches.size > 0);
+  const isSpeltRight = isKnown || (isLast && typed.length >= 4 && matches.size > 0);
   if (typed.length > (isArabic(typed) ? 1 : 2)) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
   if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
-  if (bestQuality(matches) < 0.8) addLooseSounds(matches, vocabulary, typed, isLast);
+  if (bestQuality(matches) < 0.85) addLooseSounds(matches, vocabulary, typed, isLast);
 
   const least = Math.max(QUALITY.least, bestQuality(matches) - SPREAD);
   const kept: Matches = new Map();
