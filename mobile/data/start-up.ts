@@ -3,8 +3,11 @@ import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arab
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { keepAppOffline } from '@/device/offline-app';
 import { colors } from '@/theme';
+import { loadSavedCatalog } from './catalog';
 import { applyLanguage } from './language';
+import { loadSavedStock } from './stock';
 import { loadStores } from './store';
 
 /** All that the first screen needs. A part that fails, such as a font, must not keep the app shut. */
@@ -12,6 +15,9 @@ export async function startUp(): Promise<void> {
   await Promise.allSettled([
     loadAsync({ IBMPlexSansArabic_400Regular, IBMPlexSansArabic_700Bold, ...Ionicons.font }),
     loadStores().finally(applyLanguage),
+    loadSavedCatalog(),
+    loadSavedStock(),
     setBackgroundColorAsync(colors.page),
   ]);
+  keepAppOffline();
 }

@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 import { api } from './api';
 import { updateCatalog, useCatalogState } from './catalog';
+import { largeValue } from './large-value';
 
 /** Units on sale by variant; a variant is absent until its stock is known. */
 export type StockLevels = Record<string, number | undefined>;
 
+const saved = largeValue<StockLevels>('stock');
 const useStockState = create<{ levels: StockLevels; revision?: number }>(() => ({ levels: {} }));
 
 export function useStockLevels(): StockLevels {
@@ -15,20 +17,45 @@ export function useStock(variantId: number): number | undefined {
   return useStockState((state) => state.levels[variantId]);
 }
 
-/** Brings stock up to date, and the catalog too if it has a new version. Never rejects. */
-export async function syncShop(): Promise<void> {
+export function stockOf(variantId: number): number | undefined {
+  return useStockState.getState().levels[variantId];
+}
+
+/** The revision is not saved, so each start asks for all the stock once and can't drift from a restored server. */
+export async function loadSavedStock(): Promise<void> {
+  useStockState.setState({ levels: (await saved.load()) ?? {} });
+}
+
+async function updateStock(): Promise<{ catalogVersion: number }> {
+  const since = useStockState.getState().revision;
+  const { stock, revision, catalogVersion } = await api('GET /stock', { query: { since } });
+  if (revision !== since) {
+    const levels = { ...useStockState.getState().levels, ...stock };
+    useStockState.setState({ levels, revision });
+    void saved.save(levels);
+  }
+  return { catalogVersion };
+}
+
+async function sync(): Promise<void> {
   try {
-    const since = useStockState.getState().revision;
-    const { stock, revision, catalogVersion } = await api('GET /stock', { query: { since } });
-    if (revision !== since)
-      useStockState.setState(({ levels }) => ({ levels: { ...levels, ...stock }, revision }));
-    await updateCatalog(catalogVersion);
+    await updateCatalog((await updateStock()).catalogVersion);
     useCatalogState.setState({ error: null });
   } catch (error) {
     useCatalogState.setState({ error: error as Error });
   }
 }
 
-export function stockOf(variantId: number): number | undefined {
-  return useStockState.getState().levels[variantId];
+let running = Promise.resolve();
+let waiting: Promise<void> | undefined;
+
+/**
+ * Brings stock up to date, and the catalog too if it has a new version. Never rejects.
+ * Calls made during a sync share the next one, so a slow download isn't repeated and an old answer never lands last.
+ */
+export function syncShop(): Promise<void> {
+  return (waiting ??= running.then(() => {
+    waiting = undefined;
+    return (running = sync());
+  }));
 }

@@ -1,14 +1,18 @@
+import { createHash } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from './expo.js';
 import { ROOT } from './run.js';
 import { buildIfStale } from './stale.js';
-import { readdirSync } from 'node:fs';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|wasm|svg)$/;
+const OPENS_OFFLINE = /\.(js|css|html|ttf|ico)$/;
+/** The QR decoder is for staff, who are online when they scan. */
+const FETCHED_ON_USE = /service-worker|ponyfill|polyfill|zxing/;
 
 /** @param {string} file */
 async function compress(file) {
@@ -18,13 +22,29 @@ async function compress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/**
+ * Tells the service worker what to keep. Any change to those files changes the worker, which is how browsers notice.
+ * @param {string[]} built
+ */
+async function stampServiceWorker(built) {
+  const files = built.filter((file) => OPENS_OFFLINE.test(file) && !FETCHED_ON_USE.test(file)).sort();
+  const hash = createHash('sha256');
+  for (const file of files) hash.update(await readFile(join(OUTPUT, file)));
+  const release = { id: hash.digest('hex').slice(0, 16), files };
+  const worker = join(OUTPUT, 'service-worker.js');
+  await writeFile(worker, `const RELEASE = ${JSON.stringify(release)};\n${await readFile(worker, 'utf8')}`);
+}
+
 export function buildWebApp() {
   return buildIfStale('web', ['core/src', 'mobile'], async () => {
     console.log('Building the web app.');
     expo('export', '-p', 'web', '--output-dir', OUTPUT);
-    const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).filter((file) =>
-      COMPRESSIBLE.test(file),
+    const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).map((file) =>
+      file.replaceAll(sep, '/'),
     );
-    await Promise.all(files.map((file) => compress(join(OUTPUT, file))));
+    await stampServiceWorker(files);
+    await Promise.all(
+      files.filter((file) => COMPRESSIBLE.test(file)).map((file) => compress(join(OUTPUT, file))),
+    );
   });
 }

@@ -1,33 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { CategoryGrid } from '@/components/catalog/CategoryGrid';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
+import { HomeBand } from '@/components/home/HomeBand';
+import { ScanEntry } from '@/components/home/ScanEntry';
 import { YearKitBanner } from '@/components/kits/KitBanner';
-import { Band } from '@/components/ui/Band';
-import { Icon } from '@/components/ui/Icon';
+import { ReorderStrip } from '@/components/lists/ReorderStrip';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { Heading } from '@/components/ui/Text';
-import { useProfile } from '@/data/session';
-import { useLocale } from '@/i18n/use-locale';
 
 export default function HomeScreen(): ReactElement {
-  const { t } = useLocale();
-  const name = useProfile()?.name ?? '';
-  const band = (
-    <Band>
-      <View className="flex-row items-center gap-2">
-        <Icon name="person-circle" size={48} />
-        <Heading numberOfLines={1} className="flex-1">
-          {t('home.greeting', { name })}
-        </Heading>
-      </View>
-    </Band>
-  );
   return (
-    <Screen band={band}>
+    <Screen band={<HomeBand />}>
       <WithCatalog>
         {(catalog) => (
           <ScrollBody>
+            <LastAttemptNotice />
             <YearKitBanner catalog={catalog} />
+            <ScanEntry />
+            <CategoryGrid catalog={catalog} />
+            <ReorderStrip catalog={catalog} />
           </ScrollBody>
         )}
       </WithCatalog>

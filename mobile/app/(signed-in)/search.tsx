@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ShopBand } from '@/components/catalog/ShopBand';
+import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { SearchField } from '@/components/search/SearchField';
+import { SearchResults } from '@/components/search/SearchResults';
+import { SearchStart } from '@/components/search/SearchStart';
+import { useTypedQuery } from '@/components/search/use-typed-query';
+import { Screen } from '@/components/ui/Screen';
+import { rememberSearch } from '@/data/search';
+
+export default function SearchScreen(): ReactElement {
+  const typed = useTypedQuery();
+  const band = (
+    <ShopBand>
+      <SearchField typed={typed} onSubmit={() => rememberSearch(typed.text.trim())} />
+    </ShopBand>
+  );
+  return (
+    <Screen band={band}>
+      <WithCatalog>
+        {(catalog) =>
+          typed.query ? (
+            <SearchResults catalog={catalog} query={typed.query} />
+          ) : (
+            <SearchStart catalog={catalog} onSearch={typed.submit} />
+          )
+        }
+      </WithCatalog>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Category } from '@dental/core/api/catalog';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { openCategory } from '@/components/catalog/links';
+import { Drawing } from '@/components/drawings/Drawing';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+
+export function GroupDisc({ group }: { group: Category }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openCategory(group.id)}
+      className="w-1/4 items-center gap-1 px-0.5 active:opacity-70"
+    >
+      <View className="h-disc w-disc items-center justify-center rounded-full border border-line bg-card">
+        <Drawing name={group.icon} size={44} color="deep" />
+      </View>
+      <Text center size="caption">
+        {useLocale().name(group)}
+      </Text>
+    </Pressable>
+  );
+}

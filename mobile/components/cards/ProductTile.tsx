@@ -1,0 +1,40 @@
+import type { Offer } from '@dental/core/catalog/catalog';
+import { leftToRight } from '@dental/core/language';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { ProductPicture } from '@/components/catalog/ProductPicture';
+import { StockBadge } from '@/components/catalog/StockBadge';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+
+/** An upright card for a sideways row. */
+export function ProductTile({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement {
+  const { name, price } = useLocale();
+  const { product, variant } = offer;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="w-[148px] grow rounded-card border border-line bg-card p-2 active:opacity-70"
+    >
+      <View className="mb-1 items-center rounded-box bg-page">
+        <ProductPicture product={product} size={88} />
+      </View>
+      <Text bold size="detail" numberOfLines={2}>
+        {name(product)}
+      </Text>
+      <Text size="caption" tone="muted" numberOfLines={1}>
+        {leftToRight(product.brand)}
+      </Text>
+      {variant.label ? (
+        <Text bold size="detail" numberOfLines={1}>
+          {leftToRight(variant.label)}
+        </Text>
+      ) : null}
+      <Text bold size="detail" tone="deep" className="mt-auto">
+        {price(offer.price)}
+      </Text>
+      <StockBadge variantId={variant.id} />
+    </Pressable>
+  );
+}
