@@ -54,6 +54,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    './plugins/with-storage-size',
     // Not `supportsRTL`: on iOS it would reset the direction to the phone's language at each launch.
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],
     [

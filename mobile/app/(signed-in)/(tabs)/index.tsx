@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { CategoryGrid } from '@/components/catalog/CategoryGrid';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
-import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { HomeBand } from '@/components/home/HomeBand';
 import { ScanEntry } from '@/components/home/ScanEntry';
 import { YearKitBanner } from '@/components/kits/KitBanner';
@@ -14,7 +13,6 @@ export default function HomeScreen(): ReactElement {
       <WithCatalog>
         {(catalog) => (
           <ScrollBody>
-            <LastAttemptNotice />
             <YearKitBanner catalog={catalog} />
             <ScanEntry />
             <CategoryGrid catalog={catalog} />
