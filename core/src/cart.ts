@@ -1,4 +1,4 @@
-import { MAX_QTY, type Line } from './orders/lines';
+import { MAX_QTY, sumRepeatedLines, type Line } from './orders/lines';
 
 export type CartSource = 'manual' | 'kit' | 'scan' | 'reorder';
 
@@ -16,15 +16,19 @@ export interface CartMerge {
   skipped: number[];
 }
 
+function byVariantId(cart: readonly CartLine[]): Map<number, CartLine> {
+  return new Map(cart.map((line) => [line.variantId, line]));
+}
+
 export function mergeIntoCart(
   cart: readonly CartLine[],
   incoming: readonly Line[],
   source: CartSource,
   isOnSale: (variantId: number) => boolean,
 ): CartMerge {
-  const byVariant = new Map(cart.map((line) => [line.variantId, line]));
+  const byVariant = byVariantId(cart);
   const merge: Omit<CartMerge, 'lines'> = { added: [], capped: [], skipped: [] };
-  for (const { variantId, qty } of incoming) {
+  for (const { variantId, qty } of sumRepeatedLines(incoming)) {
     if (!isOnSale(variantId)) {
       merge.skipped.push(variantId);
       continue;
@@ -39,8 +43,31 @@ export function mergeIntoCart(
 }
 
 export function takeFromCart(cart: readonly CartLine[], taken: readonly Line[]): CartLine[] {
-  const quantities = new Map(taken.map((line) => [line.variantId, line.qty]));
+  const quantities = new Map(sumRepeatedLines(taken).map((line) => [line.variantId, line.qty]));
   return cart
     .map((line) => ({ ...line, qty: line.qty - (quantities.get(line.variantId) ?? 0) }))
     .filter((line) => line.qty > 0);
+}
+
+/** Turns a line into another size or brand where it stands, or adds it to the line that already has that one. */
+export function swapInCart(cart: readonly CartLine[], from: number, to: number): CartLine[] {
+  const swapped = cart.find((line) => line.variantId === from);
+  if (!swapped || from === to) return [...cart];
+  if (!cart.some((line) => line.variantId === to))
+    return cart.map((line) => (line === swapped ? { ...line, variantId: to } : line));
+  const others = cart.filter((line) => line !== swapped);
+  return mergeIntoCart(others, [{ variantId: to, qty: swapped.qty }], swapped.source, () => true).lines;
+}
+
+/** Takes back the change from `before` to `after`, and keeps whatever the user has done to other lines since. */
+export function undoInCart(
+  cart: readonly CartLine[],
+  before: readonly CartLine[],
+  after: readonly CartLine[],
+): CartLine[] {
+  const [now, was, became] = [byVariantId(cart), byVariantId(before), byVariantId(after)];
+  return [...new Set([...was.keys(), ...now.keys()])].flatMap((id) => {
+    const wasChanged = was.get(id)?.qty !== became.get(id)?.qty;
+    return (wasChanged ? was : now).get(id) ?? [];
+  });
 }

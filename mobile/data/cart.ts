@@ -1,17 +1,31 @@
 import {
   mergeIntoCart,
+  swapInCart,
   takeFromCart,
+  undoInCart,
   type CartLine,
   type CartMerge,
   type CartSource,
 } from '@dental/core/cart';
-import type { Catalog } from '@dental/core/catalog/catalog';
+import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import type { Line } from '@dental/core/orders/lines';
+import { withOwnSize, type OwnSizes } from '@dental/core/orders/sizes';
 import { accountStore } from './account-store';
 
+export type Undo = () => void;
+
 const cart = accountStore<CartLine[]>('cart', []);
+const ownSizes = accountStore<OwnSizes>('sizes', {});
 
 export const useCartLines = cart.useValue;
+export const useOwnSizes = ownSizes.useValue;
+
+function edit(change: (lines: CartLine[]) => CartLine[]): Undo {
+  const before = cart.get();
+  const after = change(before);
+  cart.set(after);
+  return () => cart.set(undoInCart(cart.get(), before, after));
+}
 
 export function addToCart(catalog: Catalog, lines: readonly Line[], source: CartSource): CartMerge {
   const merge = mergeIntoCart(
@@ -24,10 +38,19 @@ export function addToCart(catalog: Catalog, lines: readonly Line[], source: Cart
   return merge;
 }
 
-export function removeFromCart(lines: readonly Line[]): void {
-  cart.set(takeFromCart(cart.get(), lines));
+export function removeFromCart(taken: readonly Line[]): Undo {
+  return edit((lines) => takeFromCart(lines, taken));
+}
+
+export function swapCartLine(from: number, to: number): Undo {
+  return edit((lines) => swapInCart(lines, from, to));
 }
 
 export function setCartQty(variantId: number, qty: number): void {
-  cart.set(cart.get().map((line) => (line.variantId === variantId ? { ...line, qty } : line)));
+  edit((lines) => lines.map((line) => (line.variantId === variantId ? { ...line, qty } : line)));
+}
+
+/** From now on, kits bring this thing in this size. Does nothing for what isn't worn. */
+export function rememberSize(offer: Offer): void {
+  ownSizes.set(withOwnSize(ownSizes.get(), offer));
 }

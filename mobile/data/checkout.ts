@@ -1,35 +1,106 @@
 import type { SlotTime } from '@dental/core/api/branch';
 import type { Order } from '@dental/core/api/orders';
 import { toDecimal } from '@dental/core/money';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { newId } from '@/device/new-id';
 import { accountStore } from './account-store';
 import { api } from './api';
+import { isRefusal } from './api-error';
 import { removeFromCart } from './cart';
-import { rememberOrder } from './orders';
+import { useOnline } from './connection';
+import { showOrderChange } from './orders';
 import type { PricedCart } from './priced-cart';
 import { syncShop } from './stock';
 import { storesWritten } from './store';
+import { LIVE, refresh } from './use-api';
+
+/** `unanswered`: it may or may not have gone through. `lost`: the server has since said that it never came. */
+export type AttemptState = 'unanswered' | 'lost' | 'refused';
+
+export interface Placement {
+  order: Order;
+  /** The order is from an earlier attempt, whose reply never came. */
+  isRecovered: boolean;
+}
+
+interface Checkout {
+  cart: PricedCart;
+  slot: SlotTime;
+}
+
+const PLACING = { mutationKey: ['POST /orders'] };
 
 export const chosenSlot = accountStore<SlotTime | null>('slot', null);
 
-/** Kept across retries and restarts until an order comes back, so that none is placed twice. */
-const pendingOrderId = accountStore<string | null>('pending-order', null);
+/** The id is kept across retries and restarts until an order comes back, so that none is placed twice. */
+const attempt = accountStore<{ id: string; state: AttemptState } | null>('order-attempt', null);
 
-async function placeOrder({ cart, slot }: { cart: PricedCart; slot: SlotTime }): Promise<Order> {
-  const id = pendingOrderId.get() ?? newId();
-  pendingOrderId.set(id);
-  await storesWritten();
-  const lines = cart.lines.map(({ variantId, qty }) => ({ variantId, qty }));
-  const order = await api('POST /orders', {
-    body: { id, slotStart: slot.start, lines, expectedTotalEgp: toDecimal(cart.total) },
-  });
-  removeFromCart(order.lines);
-  pendingOrderId.set(null);
-  rememberOrder(order);
-  return order;
+function mark(id: string, state: AttemptState): void {
+  if (attempt.get()?.id === id) attempt.set({ id, state });
 }
 
-export function usePlaceOrder(): UseMutationResult<Order, Error, Parameters<typeof placeOrder>[0]> {
-  return useMutation({ mutationFn: placeOrder, onError: syncShop });
+/** False if the attempt was settled already, so that its lines leave the cart only once. */
+function settle(order: Order): boolean {
+  if (attempt.get()?.id !== order.id) return false;
+  removeFromCart(order.lines);
+  chosenSlot.set(null);
+  attempt.set(null);
+  showOrderChange(order);
+  return true;
+}
+
+async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
+  const lines = cart.lines.map(({ variantId, qty }) => ({ variantId, qty }));
+  const body = { id, slotStart: slot.start, lines, expectedTotalEgp: toDecimal(cart.total) };
+  try {
+    return { order: await api('POST /orders', { body }), isRecovered: false };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (error.body.order) return { order: error.body.order as Order, isRecovered: true };
+    if (error.code === 'id_reused') attempt.set(null);
+    mark(id, 'refused');
+    refresh('GET /slots/week');
+    // The new prices and stock are what explain the refusal, so they are on screen before it is.
+    await syncShop();
+    throw error;
+  }
+}
+
+async function placeOrder(checkout: Checkout): Promise<Placement> {
+  const id = attempt.get()?.id ?? newId();
+  attempt.set({ id, state: 'unanswered' });
+  await storesWritten();
+  const placement = await send(id, checkout);
+  settle(placement.order);
+  return placement;
+}
+
+export function usePlaceOrder(): UseMutationResult<Placement, Error, Checkout> {
+  return useMutation({ ...PLACING, mutationFn: placeOrder });
+}
+
+async function lookUp(id: string, onFound: (placement: Placement) => void): Promise<void> {
+  try {
+    const order = await api('GET /orders/:id', { params: { id } });
+    if (settle(order)) onFound({ order, isRecovered: true });
+  } catch (error) {
+    if (isRefusal(error) && error.status === 404) mark(id, 'lost');
+  }
+}
+
+/** Asks the server what became of an attempt that got no reply, as soon as the server can be reached. */
+export function useLastAttempt(onFound: (placement: Placement) => void): AttemptState | undefined {
+  const last = attempt.useValue();
+  const isPlacing = useIsMutating(PLACING) > 0;
+  const [online, isFocused] = [useOnline(), useIsFocused()];
+  const idToAsk = last?.state === 'unanswered' && !isPlacing && online && isFocused ? last.id : undefined;
+  useEffect(() => {
+    if (!idToAsk) return;
+    void lookUp(idToAsk, onFound);
+    const timer = setInterval(() => void lookUp(idToAsk, onFound), LIVE.refetchInterval);
+    return () => clearInterval(timer);
+  }, [idToAsk, onFound]);
+  return isPlacing ? undefined : last?.state;
 }

@@ -1,30 +1,26 @@
 import type { CartLine } from '@dental/core/cart';
-import type { Offer } from '@dental/core/catalog/catalog';
-import type { Piastres } from '@dental/core/money';
-import { totalOf } from '@dental/core/orders/lines';
+import { priceLines, type Priced, type PricedLines } from '@dental/core/orders/pricing';
+import { useFocusEffect } from 'expo-router';
+import { useMemo } from 'react';
 import { useCartLines } from './cart';
 import { useCatalog } from './catalog';
-import { useStockLevels } from './stock';
+import { isOnline } from './connection';
+import { syncShop, useStockLevels } from './stock';
 
-export interface PricedLine extends CartLine, Offer {
-  /** Set only where the line asks for more than can be had. */
-  available?: number;
+export type PricedLine = Priced<CartLine>;
+export type PricedCart = PricedLines<CartLine>;
+
+const NO_CART: PricedCart = { lines: [], blocked: [], total: 0 };
+
+function refreshShop(): void {
+  if (isOnline()) void syncShop();
 }
 
-export interface PricedCart {
-  lines: PricedLine[];
-  total: Piastres;
-  isBlocked: boolean;
-}
-
+/** The cart at today's prices and stock, which are asked for again whenever its screen comes to the front. */
 export function usePricedCart(): PricedCart {
   const catalog = useCatalog();
-  const levels = useStockLevels();
-  const lines = useCartLines().flatMap((line): PricedLine[] => {
-    const offer = catalog?.offerByVariantId.get(line.variantId);
-    if (!offer) return [];
-    const stock = offer.onSale ? (levels[line.variantId] ?? line.qty) : 0;
-    return [{ ...line, ...offer, available: stock < line.qty ? stock : undefined }];
-  });
-  return { lines, total: totalOf(lines), isBlocked: lines.some((line) => line.available !== undefined) };
+  const lines = useCartLines();
+  const stock = useStockLevels();
+  useFocusEffect(refreshShop);
+  return useMemo(() => (catalog ? priceLines(catalog, lines, stock) : NO_CART), [catalog, lines, stock]);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ORDER_STATUSES } from '../orders/status';
+import { ORDER_GROUPS, ORDER_STATUSES } from '../orders/status';
 import { slotTime } from './branch';
 import {
   amount,
@@ -78,8 +78,16 @@ export const orderRoutes = {
   'GET /orders': {
     summary: "The caller's orders, newest first",
     access: 'user',
-    query: z.object({ after: uuid.optional().describe("The previous page's `next`") }),
+    query: z.object({
+      group: z.enum(ORDER_GROUPS).optional().describe('`uncollected` is cancelled and no-show'),
+      after: uuid.optional().describe("The previous page's `next`"),
+    }),
     response: z.object({ orders: z.array(order), next: uuid.nullable() }),
+  },
+  'GET /orders/collected': {
+    summary: 'The units of each variant that the caller has taken home, over all their orders',
+    access: 'user',
+    response: z.object({ collected: z.array(z.object({ variantId: catalogId, qty: z.int() })) }),
   },
   'GET /orders/:id': {
     summary: 'One order; staff may open any',

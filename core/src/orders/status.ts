@@ -6,6 +6,16 @@ export type OpenStatus = (typeof OPEN_STATUSES)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export type Party = 'customer' | 'branch';
 
+/** The ways in which a customer's orders can be listed. */
+export const ORDER_GROUPS = ['open', 'ended', 'collected', 'uncollected'] as const;
+export type OrderGroup = (typeof ORDER_GROUPS)[number];
+export const STATUSES_IN: Record<OrderGroup, readonly OrderStatus[]> = {
+  open: OPEN_STATUSES,
+  ended: ['collected', 'cancelled', 'no_show'],
+  collected: ['collected'],
+  uncollected: ['cancelled', 'no_show'],
+};
+
 export const MAX_OPEN_ORDERS = 5;
 const HOLDING_TIME = 24 * HOUR;
 

@@ -1,50 +1,33 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { BranchPanel } from '@/components/checkout/BranchPanel';
+import { SlotBar } from '@/components/checkout/SlotBar';
+import { SlotPicker } from '@/components/checkout/SlotPicker';
 import { TitleBand } from '@/components/ui/Band';
-import { Button } from '@/components/ui/Button';
-import { Choice, Choices } from '@/components/ui/Choice';
-import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
 import { useSlotWeek } from '@/data/branch';
 import { chosenSlot } from '@/data/checkout';
 import { useLocale } from '@/i18n/use-locale';
 
+function review(): void {
+  router.navigate('/review');
+}
+
 export default function PickupScreen(): ReactElement {
-  const { t, day, time } = useLocale();
-  const [dayIndex, setDayIndex] = useState(0);
-  const chosen = chosenSlot.useValue();
-  const bar = (
-    <BottomBar problem={!chosen && t('checkout.chooseSlot')}>
-      <Button label={t('checkout.review')} disabled={!chosen} onPress={() => router.push('/review')} />
-    </BottomBar>
+  const { t } = useLocale();
+  const week = useSlotWeek();
+  const selected = chosenSlot.useValue();
+  const bar = week.data && (
+    <SlotBar days={week.data.days} selected={selected} action={{ label: t('checkout.review'), onPress: review }} />
   );
   return (
     <Screen band={<TitleBand back title={t('checkout.pickupTitle')} />} bar={bar}>
-      <Loaded query={useSlotWeek()}>
+      <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>
-            <Choices label={t('checkout.pickupTitle')}>
-              {days.map(({ date }, index) => (
-                <Choice
-                  key={date}
-                  label={day(date)}
-                  selected={index === dayIndex}
-                  onPress={() => setDayIndex(index)}
-                />
-              ))}
-            </Choices>
-            <Choices label={t('checkout.time')}>
-              {days[dayIndex]?.slots.map((slot) => (
-                <Choice
-                  key={slot.start}
-                  label={time(slot.time)}
-                  disabled={!slot.bookable}
-                  selected={slot.start === chosen?.start}
-                  onPress={() => chosenSlot.set(slot)}
-                  className="basis-[31%]"
-                />
-              ))}
-            </Choices>
+            <BranchPanel />
+            <SlotPicker days={days} selected={selected} onSelect={chosenSlot.set} onEarliest={review} />
           </ScrollBody>
         )}
       </Loaded>

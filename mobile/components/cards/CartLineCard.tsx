@@ -1,33 +1,53 @@
+import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import { leftToRight } from '@dental/core/language';
+import { hasOtherSizes, needsSizeCheck } from '@dental/core/orders/sizes';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { QuantityRow } from '@/components/cart/QuantityRow';
+import { ShortageHelp } from '@/components/cart/ShortageHelp';
+import { ChangeSizeButton, SizePicker } from '@/components/cart/SizePicker';
+import { useCartEdits } from '@/components/cart/use-cart-edits';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
-import { removeFromCart, setCartQty } from '@/data/cart';
+import { setCartQty, useOwnSizes } from '@/data/cart';
 import type { PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from './Card';
 import { OfferSummary } from './OfferSummary';
 
-export function CartLineCard({ line }: { line: PricedLine }): ReactElement {
-  const { t, name, price } = useLocale();
+export function CartLineCard({ catalog, line }: { catalog: Catalog; line: PricedLine }): ReactElement {
+  const { t, name } = useLocale();
+  const edits = useCartEdits();
+  const { product, variant } = line;
+  const isSizeUnchecked = needsSizeCheck(line, useOwnSizes());
+  const sizes = { catalog, offer: line, onPick: (offer: Offer) => edits.resize(line, offer) };
   return (
     <Card>
-      <OfferSummary product={line.product} variant={line.variant} />
-      {line.available !== undefined && (
-        <Notice kind="warning" message={t('cart.onlyAvailable', { available: line.available })} />
-      )}
-      <View className="flex-row flex-wrap items-center justify-between">
-        <Stepper
-          name={name(line.product)}
-          value={line.qty}
-          onChange={(qty) => setCartQty(line.variantId, qty)}
-          onRemove={() => removeFromCart([line])}
+      <View className="flex-row items-start">
+        <Pressable
+          role="button"
+          onPress={() => router.push(`/product/${product.id}?variant=${variant.id}`)}
+          className="flex-1 active:opacity-70"
+        >
+          <OfferSummary product={product} variant={variant} />
+        </Pressable>
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.remove', { name: name(product) })}
+          onPress={() => edits.remove([line])}
+          className="-me-3 -mt-3"
         />
-        <Text bold tone="deep">
-          {price(line.price * line.qty)}
-        </Text>
       </View>
+      {isSizeUnchecked && (
+        <Notice kind="warning" message={t('cart.checkSize', { size: leftToRight(variant.label) })}>
+          <SizePicker {...sizes} />
+        </Notice>
+      )}
+      {!isSizeUnchecked && product.personalSize && hasOtherSizes(line) && <ChangeSizeButton {...sizes} />}
+      {line.onSale && <QuantityRow line={line} onChange={(qty) => setCartQty(line.variantId, qty)} />}
+      {line.available !== undefined && <ShortageHelp catalog={catalog} line={line} />}
     </Card>
   );
 }

@@ -1,29 +1,40 @@
 import type { Order } from '@dental/core/api/orders';
+import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/orders/StatusPill';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from './Card';
 
-interface OrderCardProps {
-  order: Pick<Order, 'code' | 'status' | 'slot' | 'totalEgp'>;
-  detail: string;
-  onPress: () => void;
-}
+const LINES_PREVIEWED = 3;
 
-export function OrderCard({ order, detail, onPress }: OrderCardProps): ReactElement {
-  const { slot, price } = useLocale();
+export function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): ReactElement {
+  const { t, slot, price, name, list } = useLocale();
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center justify-between">
-        <Text size="heading">{order.code}</Text>
+        <Text size="heading">{leftToRight(order.code)}</Text>
         <StatusPill status={order.status} />
       </View>
-      <Text size="detail">{slot(order.slot)}</Text>
+      <View className="flex-row items-center gap-2">
+        <Icon name="calendar-outline" size={18} color="deep" />
+        <Text size="detail" className="flex-1">
+          {slot(order.slot)}
+        </Text>
+      </View>
+      <Text size="detail" tone="muted" numberOfLines={1}>
+        {list(order.lines.slice(0, LINES_PREVIEWED).map(name))}
+      </Text>
+      {order.lines.some((line) => line.shortQty > 0) && (
+        <Text size="detail" bold tone="danger">
+          {t('orders.revisedShort')}
+        </Text>
+      )}
       <View className="flex-row items-center justify-between gap-gap">
         <Text size="detail" tone="muted" className="flex-1">
-          {detail}
+          {t('common.items', { count: order.lines.length })}
         </Text>
         <Text bold tone="deep">
           {price(order.totalEgp)}

@@ -1,43 +1,89 @@
-import type { Kit } from '@dental/core/api/catalog';
 import type { Catalog } from '@dental/core/catalog/catalog';
-import { totalOf } from '@dental/core/orders/lines';
-import type { ReactElement } from 'react';
-import { useAddToCart } from '@/components/cart/use-add-to-cart';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Heading, Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/session';
+import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
+import { InCartMark } from './InCartMark';
+import { useKit, type KitProps } from './use-kit';
 
-export function KitBanner({ catalog, kit }: { catalog: Catalog; kit: Kit }): ReactElement {
-  const { t, pick, price, list } = useLocale();
-  const addToCart = useAddToCart(catalog);
-  const lines = kit.items.flatMap(({ variantId, qty }) => {
-    const offer = catalog.offerByVariantId.get(variantId);
-    return offer?.onSale ? [{ price: offer.price, qty }] : [];
-  });
+interface ActionBannerProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action: ButtonProps;
+  link: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Shown last, so that the buttons stay under the thumb when it appears. */
+  mark?: ReactNode;
+}
+
+function ActionBanner({ icon, title, message, action, link, mark }: ActionBannerProps): ReactElement {
   return (
-    <Banner picture={<Icon name="medkit" size={72} color="page" />}>
-      <Heading tone="page">{pick(kit.titleAr, kit.titleEn)}</Heading>
+    <Banner picture={<Icon name={icon} size={56} color="page" />}>
+      <Heading tone="page">{title}</Heading>
       <Text size="detail" tone="page">
-        {list([t('common.items', { count: lines.length }), price(totalOf(lines))])}
+        {message}
       </Text>
-      <Button
-        compact
-        look="light"
-        icon="add"
-        label={t('kits.add')}
-        onPress={() => addToCart(kit.items, 'kit')}
-        className="mt-2"
-      />
+      <View className="mt-2 flex-row flex-wrap items-center">
+        <Button compact look="light" {...action} />
+        <Pressable
+          role="button"
+          onPress={() => link.onPress()}
+          className="min-h-touch justify-center px-gap active:opacity-70"
+        >
+          <Text size="detail" tone="page" bold className="underline">
+            {link.label}
+          </Text>
+        </Pressable>
+      </View>
+      {mark}
     </Banner>
   );
 }
 
-/** Home's banner: the kit of the user's year. */
-export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement | null {
+export function KitBanner(props: KitProps): ReactElement {
+  const { t } = useLocale();
+  const { title, summary, isInCart, add, open } = useKit(props);
+  return (
+    <ActionBanner
+      icon="medkit"
+      title={title}
+      message={summary}
+      action={{ icon: 'add', label: t('kits.add'), onPress: add }}
+      link={{ label: t('kits.details'), onPress: open }}
+      mark={isInCart && <InCartMark tone="page" />}
+    />
+  );
+}
+
+/** Home's banner: the kit of the user's year or, where there is none, the quickest other way to fill a cart. */
+export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const year = useProfile()?.studyYear;
   const kit = catalog.kits.find((candidate) => candidate.studyYear === year);
-  return kit ? <KitBanner catalog={catalog} kit={kit} /> : null;
+  if (kit) return <KitBanner catalog={catalog} kit={kit} />;
+  const scan: ButtonProps = { icon: 'camera', label: t('kits.scan'), onPress: () => router.push('/scan') };
+  return year ? (
+    <ActionBanner
+      icon="school"
+      title={t('kits.noKit', { year: studyYearName(locale, year) })}
+      message={t('kits.noKitHelp')}
+      action={scan}
+      link={{ label: t('kits.allKits'), onPress: () => router.navigate('/kits') }}
+    />
+  ) : (
+    <ActionBanner
+      icon="clipboard"
+      title={t('kits.restock')}
+      message={t('kits.restockHelp')}
+      action={scan}
+      link={{ label: t('kits.myLists'), onPress: () => router.push('/lists') }}
+    />
+  );
 }

@@ -2,12 +2,11 @@ import { isStaff } from '@dental/core/accounts';
 import { change, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act';
+import { readCollected, readOwnOrders } from './history';
 import { placeOrder } from './place';
 import { findOrder, visibleTo } from './records';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
-import { viewOrder, viewOrders } from './view';
-
-const PAGE_SIZE = 20;
+import { viewOrder } from './view';
 
 export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
@@ -17,23 +16,9 @@ export function serveOrders(route: Router, context: Context): void {
     return viewOrder(db, order, user);
   });
 
-  route('GET /orders', async ({ user, query }) => {
-    let own = db.selectFrom('orders').selectAll().where('userId', '=', user.id);
-    if (query.after) {
-      const { createdAt, id } = visibleTo(user, await findOrder(db, query.after));
-      own = own.where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)),
-      );
-    }
-    const rows = await own
-      .orderBy('createdAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(PAGE_SIZE + 1)
-      .execute();
-    const page = rows.slice(0, PAGE_SIZE);
-    const next = rows.length > PAGE_SIZE ? page.at(-1)?.id : null;
-    return { orders: await viewOrders(db, page, user), next: next ?? null };
-  });
+  route('GET /orders', ({ user, query }) => readOwnOrders(db, user, query));
+
+  route('GET /orders/collected', async ({ user }) => ({ collected: await readCollected(db, user.id) }));
 
   route('GET /orders/:id', async ({ user, params }) =>
     viewOrder(db, visibleTo(user, await findOrder(db, params.id)), user),

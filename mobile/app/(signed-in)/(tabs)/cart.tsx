@@ -1,44 +1,28 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CartLineCard } from '@/components/cards/CartLineCard';
+import { CartBar } from '@/components/cart/CartBar';
+import { CartLines } from '@/components/cart/CartLines';
+import { EmptyCart } from '@/components/cart/EmptyCart';
+import { useCartEdits } from '@/components/cart/use-cart-edits';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
-import { PanelRow } from '@/components/ui/Panel';
-import { BottomBar, Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/states';
+import { Screen } from '@/components/ui/Screen';
 import { usePricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function CartScreen(): ReactElement {
-  const { t, price } = useLocale();
-  const { lines, total, isBlocked } = usePricedCart();
-  const bar = lines.length > 0 && (
-    <BottomBar problem={isBlocked && t('cart.overStock')}>
-      <PanelRow isTotal label={t('cart.subtotal')} value={price(total)} />
-      <Button label={t('cart.choosePickup')} disabled={isBlocked} onPress={() => router.push('/pickup')} />
-    </BottomBar>
+  const { t } = useLocale();
+  const cart = usePricedCart();
+  const { remove } = useCartEdits();
+  const hasLines = cart.lines.length > 0;
+  const clear = hasLines && (
+    <Button compact look="link" label={t('cart.clear')} onPress={() => remove(cart.lines)} className="-me-4" />
   );
   return (
-    <Screen band={<TitleBand title={t('cart.title')} />} bar={bar}>
-      <WithCatalog>
-        {() =>
-          lines.length === 0 ? (
-            <EmptyState
-              icon="cart"
-              title={t('cart.empty')}
-              action={{ label: t('cart.browseKits'), onPress: () => router.navigate('/kits') }}
-            />
-          ) : (
-            <CardList
-              data={lines}
-              keyExtractor={(line) => String(line.variantId)}
-              renderItem={({ item }) => <CartLineCard line={item} />}
-            />
-          )
-        }
-      </WithCatalog>
+    <Screen band={<TitleBand title={t('cart.title')} actions={clear} />} bar={hasLines && <CartBar cart={cart} />}>
+      <LastAttemptNotice className="px-gutter pt-gap" />
+      <WithCatalog>{(catalog) => (hasLines ? <CartLines catalog={catalog} cart={cart} /> : <EmptyCart />)}</WithCatalog>
     </Screen>
   );
 }

@@ -1,33 +1,23 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { OrderCard } from '@/components/cards/OrderCard';
+import { useState, type ReactElement } from 'react';
+import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
+import { ORDER_TABS, OrderList, type OrderTab } from '@/components/orders/OrderList';
 import { TitleBand } from '@/components/ui/Band';
-import { CardList } from '@/components/ui/CardList';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState, Loaded } from '@/components/ui/states';
-import { useOrders } from '@/data/orders';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useLocale();
+  const [tab, setTab] = useState<OrderTab>('all');
   return (
     <Screen band={<TitleBand title={t('orders.title')} />}>
-      <Loaded query={useOrders()}>
-        {({ orders }) => (
-          <CardList
-            data={orders}
-            keyExtractor={(order) => order.id}
-            ListEmptyComponent={<EmptyState icon="receipt" title={t('orders.empty')} />}
-            renderItem={({ item }) => (
-              <OrderCard
-                order={item}
-                detail={t('common.items', { count: item.lines.length })}
-                onPress={() => router.push(`/order/${item.id}`)}
-              />
-            )}
-          />
-        )}
-      </Loaded>
+      <UnderlineTabs
+        tabs={ORDER_TABS.map((value) => ({ value, label: t(`orders.${value}`) }))}
+        selected={tab}
+        onSelect={setTab}
+      />
+      <LastAttemptNotice className="px-gutter pt-gap" />
+      <OrderList tab={tab} />
     </Screen>
   );
 }

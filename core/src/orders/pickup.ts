@@ -1,0 +1,66 @@
+import type { Slot, SlotDay } from '../api/branch';
+import type { OpeningSpan } from '../branch/hours';
+import { groupBy } from '../group-by';
+
+const NEARLY_FULL = 3;
+const SATURDAY_FIRST = [6, 0, 1, 2, 3, 4, 5];
+
+export type DayState = 'open' | 'closed' | 'full' | 'over';
+export type PartOfDay = 'night' | 'morning' | 'afternoon' | 'evening';
+
+export function isFull({ booked, capacity }: Slot): boolean {
+  return booked >= capacity;
+}
+
+/** Slots pass in order, so a day is over once its last slot has room and still can't be booked. */
+export function dayState({ slots }: SlotDay): DayState {
+  const last = slots.at(-1);
+  if (!last) return 'closed';
+  if (slots.some((slot) => slot.bookable)) return 'open';
+  return isFull(last) ? 'full' : 'over';
+}
+
+/** The places that remain, where they are few enough to mention. */
+export function fewPlacesLeft(slot: Slot): number | undefined {
+  const left = slot.capacity - slot.booked;
+  return slot.bookable && slot.booked > 0 && left <= NEARLY_FULL ? left : undefined;
+}
+
+function partOfDay({ time }: Slot): PartOfDay {
+  if (time < '05:00') return 'night';
+  if (time < '12:00') return 'morning';
+  return time < '17:00' ? 'afternoon' : 'evening';
+}
+
+export function byPartOfDay(slots: readonly Slot[]): [PartOfDay, Slot[]][] {
+  return [...groupBy(slots, partOfDay)];
+}
+
+export function earliestSlot(days: readonly SlotDay[]): Slot | undefined {
+  return days.flatMap((day) => day.slots).find((slot) => slot.bookable);
+}
+
+/** Whether a slot that was chosen a while ago can still be had and, if not, why. */
+export function standingOf(start: string, days: readonly SlotDay[]): 'bookable' | 'filled' | 'gone' {
+  const slot = days.flatMap((day) => day.slots).find((candidate) => candidate.start === start);
+  if (slot?.bookable) return 'bookable';
+  return slot && isFull(slot) ? 'filled' : 'gone';
+}
+
+export interface HoursRun {
+  first: number;
+  last: number;
+  spans: OpeningSpan[];
+}
+
+/** The week as a shop door gives it: neighbouring weekdays with the same hours share a line. */
+export function hoursInRuns(weeklyHours: readonly OpeningSpan[][]): HoursRun[] {
+  const runs: HoursRun[] = [];
+  for (const weekday of SATURDAY_FIRST) {
+    const spans = weeklyHours[weekday] ?? [];
+    const run = runs.at(-1);
+    if (run && JSON.stringify(run.spans) === JSON.stringify(spans)) run.last = weekday;
+    else runs.push({ first: weekday, last: weekday, spans });
+  }
+  return runs;
+}

@@ -1,0 +1,52 @@
+import type { Catalog } from '@dental/core/catalog/catalog';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CartLineCard } from '@/components/cards/CartLineCard';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { Notice } from '@/components/ui/Notice';
+import type { PricedCart, PricedLine } from '@/data/priced-cart';
+import { useLocale } from '@/i18n/use-locale';
+import { useCartEdits } from './use-cart-edits';
+
+/** Sizes that a kit chose go first, where they can't be missed. They stay there once they are checked. */
+function isWornKitLine(line: PricedLine): boolean {
+  return line.source === 'kit' && line.product.personalSize;
+}
+
+export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCart }): ReactElement {
+  const { t } = useLocale();
+  const { reduce } = useCartEdits();
+  const list = useRef<FlashListRef<PricedLine>>(null);
+  const lines = [...cart.lines.filter(isWornKitLine), ...cart.lines.filter((line) => !isWornKitLine(line))];
+
+  function showFirstBlocked(): void {
+    const index = lines.findIndex((line) => line.available !== undefined);
+    void list.current?.scrollToIndex({ index, animated: true });
+  }
+
+  return (
+    <>
+      {cart.blocked.length > 0 && (
+        <View className="px-gutter pb-1 pt-gap">
+          <Notice
+            kind="warning"
+            message={t('cart.overStock', { items: t('common.items', { count: cart.blocked.length }) })}
+          >
+            <View className="flex-row flex-wrap gap-2">
+              <Button compact label={t('cart.reduceAll')} onPress={() => reduce(cart.blocked)} />
+              <Button compact look="outline" label={t('cart.showShort')} onPress={showFirstBlocked} />
+            </View>
+          </Notice>
+        </View>
+      )}
+      <CardList
+        ref={list}
+        data={lines}
+        keyExtractor={(line) => String(line.variantId)}
+        renderItem={({ item }) => <CartLineCard catalog={catalog} line={item} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import { leftToRight } from '@dental/core/language';
+import type { Priced } from '@dental/core/orders/pricing';
+import { findSubstitute } from '@dental/core/orders/substitutes';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useCartLines } from '@/data/cart';
+import { useStockLevels } from '@/data/stock';
+import { useLocale } from '@/i18n/use-locale';
+import { lineName, shortageOf } from './line-words';
+import { useCartEdits } from './use-cart-edits';
+
+function Substitute({ line, offer }: { line: Priced; offer: Offer }): ReactElement {
+  const locale = useLocale();
+  const { t, price } = locale;
+  const { substitute } = useCartEdits();
+  const brand = leftToRight(offer.product.brand);
+  const difference = (offer.price - line.price) * line.qty;
+  return (
+    <View className="flex-row items-center gap-2 rounded-box bg-page p-gap">
+      <View className="flex-1">
+        <Text size="detail" bold>
+          {t('cart.substitute', { brand })}
+        </Text>
+        <Text size="caption" tone="muted">
+          {lineName(locale, offer)}
+        </Text>
+        <Text size="detail" bold tone={difference > 0 ? 'warning' : 'success'}>
+          {difference === 0
+            ? t('cart.samePrice')
+            : t(difference > 0 ? 'cart.dearer' : 'cart.cheaper', { price: price(Math.abs(difference)) })}
+        </Text>
+      </View>
+      <Button
+        compact
+        label={t('cart.swap')}
+        spokenLabel={t('cart.swapFor', { brand })}
+        onPress={() => substitute(line, offer)}
+      />
+    </View>
+  );
+}
+
+/** What is available of a blocked line, and each way to clear it. */
+export function ShortageHelp({ catalog, line }: { catalog: Catalog; line: Priced }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const edits = useCartEdits();
+  const substitute = findSubstitute(catalog, line, useCartLines(), useStockLevels());
+  const { available } = line;
+  return (
+    <Notice kind="warning" message={shortageOf(locale, line)}>
+      {substitute && <Substitute line={line} offer={substitute} />}
+      <View className="flex-row flex-wrap gap-x-2">
+        <Button
+          compact
+          look="outline"
+          label={available ? t('cart.reduceTo', { available }) : t('cart.remove')}
+          onPress={() => (available ? edits.reduce([line]) : edits.remove([line]))}
+        />
+        {!substitute && line.product.active && (
+          <Button
+            compact
+            look="link"
+            label={t('cart.otherOptions')}
+            onPress={() => router.push(`/product/${line.product.id}?variant=${line.variantId}`)}
+          />
+        )}
+      </View>
+    </Notice>
+  );
+}

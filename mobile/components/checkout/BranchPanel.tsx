@@ -1,0 +1,64 @@
+import type { OpeningSpan } from '@dental/core/branch/hours';
+import { leftToRight } from '@dental/core/language';
+import { hoursInRuns } from '@dental/core/orders/pickup';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Panel, PanelRow } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { useBranch } from '@/data/branch';
+import { useLocale, type Locale } from '@/i18n/use-locale';
+
+function describeSpans({ t, time, list }: Locale, spans: OpeningSpan[]): string {
+  return list(spans.map(({ open, close }) => `${time(open)} – ${time(close)}`)) || t('checkout.closed');
+}
+
+function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <Icon name={icon} size={20} />
+      <Text size="detail" tone="muted" className="flex-1">
+        {lines.join('\n')}
+      </Text>
+    </View>
+  );
+}
+
+export function BranchPanel(): ReactElement | null {
+  const locale = useLocale();
+  const branch = useBranch().data;
+  if (!branch) return null;
+  const hours = hoursInRuns(branch.weeklyHours).map(({ first, last, spans }) => {
+    const days = [...new Set([first, last])].map(locale.weekday).join(' – ');
+    return `${days}: ${describeSpans(locale, spans)}`;
+  });
+  return (
+    <Panel title={locale.name(branch)}>
+      <Fact icon="location" lines={[locale.pick(branch.addressAr, branch.addressEn)]} />
+      <Fact icon="time" lines={hours} />
+      {branch.phone !== '' && <Fact icon="call" lines={[leftToRight(branch.phone)]} />}
+    </Panel>
+  );
+}
+
+/** The branch as rows of a summary panel. */
+export function BranchRows(): ReactElement | null {
+  const { t, name, pick } = useLocale();
+  const branch = useBranch().data;
+  if (!branch) return null;
+  return (
+    <>
+      <PanelRow label={t('checkout.branch')} value={name(branch)} />
+      <PanelRow label={t('checkout.address')} value={pick(branch.addressAr, branch.addressEn)} />
+      {branch.phone !== '' && <PanelRow label={t('checkout.phone')} value={leftToRight(branch.phone)} />}
+    </>
+  );
+}
+
+export function SpecialHours({ date }: { date: string }): ReactElement | null {
+  const locale = useLocale();
+  const exception = useBranch().data?.exceptions.find((candidate) => candidate.date === date);
+  if (!exception) return null;
+  return <Notice message={locale.t('checkout.specialHours', { hours: describeSpans(locale, exception.spans) })} />;
+}

@@ -1,0 +1,66 @@
+import type { SlotTime } from '@dental/core/api/branch';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { PanelRow } from '@/components/ui/Panel';
+import { BottomBar } from '@/components/ui/Screen';
+import { isRefusal } from '@/data/api-error';
+import { usePlaceOrder } from '@/data/checkout';
+import { useOnline } from '@/data/connection';
+import type { PricedCart } from '@/data/priced-cart';
+import { useLocale } from '@/i18n/use-locale';
+import { showPlaced } from './show-placed';
+
+const ABOUT_THE_SLOT = ['slot_full', 'slot_unavailable'];
+
+function leaveIfSlotIsGone(error: Error): void {
+  // Pickup says what happened to the slot, beside the ones that are left.
+  if (isRefusal(error) && ABOUT_THE_SLOT.includes(error.code)) router.dismissTo('/pickup');
+}
+
+interface PlaceOrderBarProps {
+  cart: PricedCart;
+  slot: SlotTime | null;
+  /** Given while there are new prices to accept, which then comes before placing. */
+  onAcceptPrices?: () => void;
+}
+
+export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps): ReactElement {
+  const { t, price } = useLocale();
+  const { mutate, reset, error, isPending, variables } = usePlaceOrder();
+  const obstacle =
+    (!useOnline() && t('common.needsConnection')) ||
+    (cart.blocked.length > 0 && t('checkout.resolveFirst')) ||
+    (!slot && t('checkout.chooseSlot'));
+  // A refusal is about the cart that was sent, and says nothing of one that has changed since.
+  const refusal = isRefusal(error) && variables?.cart.total === cart.total ? error : undefined;
+  const isRetry = error !== null && !isRefusal(error) && !obstacle;
+
+  function place(): void {
+    if (slot) mutate({ cart, slot }, { onSuccess: showPlaced, onError: leaveIfSlotIsGone });
+  }
+
+  function acceptPrices(): void {
+    reset();
+    onAcceptPrices?.();
+  }
+
+  return (
+    <BottomBar problem={!isPending && (obstacle || refusal?.message)}>
+      {refusal?.code === 'too_many_open_orders' && (
+        <Button compact look="outline" label={t('checkout.seeOrders')} onPress={() => router.dismissTo('/orders')} />
+      )}
+      <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />
+      {onAcceptPrices && !obstacle && !isPending ? (
+        <Button look="outline" label={t('checkout.acceptPrices')} onPress={acceptPrices} />
+      ) : (
+        <Button
+          label={t(isRetry ? 'common.retry' : 'checkout.place')}
+          disabled={Boolean(obstacle) && !isPending}
+          busy={isPending}
+          onPress={place}
+        />
+      )}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Kit } from '@dental/core/api/catalog';
+import type { Catalog } from '@dental/core/catalog/catalog';
+import { kitsByYear } from '@dental/core/orders/kits';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { KitCard } from '@/components/cards/KitCard';
+import { CardList } from '@/components/ui/CardList';
+import { Pill } from '@/components/ui/Pill';
+import { EmptyState } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/Text';
+import { useProfile } from '@/data/session';
+import { studyYearName } from '@/i18n/study-year';
+import { useLocale } from '@/i18n/use-locale';
+import { KitBanner } from './KitBanner';
+
+interface YearProps {
+  catalog: Catalog;
+  year: number;
+  kits: Kit[];
+  isOwn: boolean;
+}
+
+function Year({ catalog, year, kits, isOwn }: YearProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const yearName = studyYearName(locale, year);
+  const KitView = isOwn ? KitBanner : KitCard;
+  if (isOwn && kits.length === 0)
+    return (
+      <EmptyState
+        icon="school"
+        title={t('kits.noKit', { year: yearName })}
+        message={t('kits.noKitHelp')}
+        action={{ icon: 'camera', label: t('kits.scan'), onPress: () => router.push('/scan') }}
+      />
+    );
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <Heading>{yearName}</Heading>
+        {isOwn && <Pill color="deep" label={t('kits.yourYear')} />}
+      </View>
+      {kits.map((kit) => (
+        <KitView key={kit.id} catalog={catalog} kit={kit} />
+      ))}
+      {kits.length === 0 && <Text tone="muted">{t('kits.noKitShort')}</Text>}
+    </View>
+  );
+}
+
+export function KitsByYear({ catalog }: { catalog: Catalog }): ReactElement {
+  const ownYear = useProfile()?.studyYear ?? null;
+  return (
+    <CardList
+      data={kitsByYear(catalog.kits, ownYear)}
+      keyExtractor={({ year }) => String(year)}
+      renderItem={({ item }) => <Year catalog={catalog} {...item} isOwn={item.year === ownYear} />}
+    />
+  );
+}

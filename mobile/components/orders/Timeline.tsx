@@ -1,0 +1,61 @@
+import type { Order } from '@dental/core/api/orders';
+import { timelineOf, type Step } from '@dental/core/orders/progress';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/i18n/use-locale';
+import type { ColorName } from '@/theme';
+
+const REACHED = { icon: 'checkmark-circle', color: 'accent' } as const;
+const STOPPED = { icon: 'close-circle', color: 'danger' } as const;
+const CHANGED = { icon: 'information-circle', color: 'warning' } as const;
+const AHEAD = { icon: 'ellipse-outline', color: 'glow' } as const;
+
+const STEPS = {
+  placed: { ...REACHED, label: 'status.placed' },
+  preparing: { ...REACHED, label: 'status.preparing' },
+  ready: { ...REACHED, label: 'status.ready' },
+  collected: { ...REACHED, label: 'status.collected' },
+  cancelled: { ...STOPPED, label: 'status.cancelled' },
+  no_show: { ...STOPPED, label: 'status.no_show' },
+  rescheduled: { ...CHANGED, label: 'orders.rescheduled' },
+  short: { ...CHANGED, label: 'orders.short' },
+  swapped: { ...CHANGED, label: 'orders.swapped' },
+  cash_corrected: { ...CHANGED, label: 'orders.cash_corrected' },
+} as const satisfies Record<Step['kind'], { icon: IconName; color: ColorName; label: string }>;
+
+function StepRow({ step: { kind, when }, isLast }: { step: Step; isLast: boolean }): ReactElement {
+  const { t, slot } = useLocale();
+  const { icon, color } = when ? STEPS[kind] : AHEAD;
+  return (
+    <View role="listitem" className="flex-row gap-gap">
+      <View className="items-center">
+        <Icon name={icon} size={22} color={color} />
+        {!isLast && <View className="w-0.5 flex-1 bg-line" />}
+      </View>
+      <View className={`flex-1 ${isLast ? '' : 'pb-gap'}`}>
+        <Text size="detail" bold={Boolean(when)} tone={when ? 'ink' : 'muted'}>
+          {t(STEPS[kind].label)}
+        </Text>
+        <Text size="caption" tone="muted">
+          {when ? slot(when) : t('orders.notYet')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ order }: { order: Order }): ReactElement {
+  const steps = timelineOf(order);
+  return (
+    <Panel title={useLocale().t('orders.timeline')}>
+      <View role="list">
+        {steps.map((step, index) => (
+          <StepRow key={index} step={step} isLast={index === steps.length - 1} />
+        ))}
+      </View>
+    </Panel>
+  );
+}

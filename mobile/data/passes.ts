@@ -1,0 +1,19 @@
+import type { Order } from '@dental/core/api/orders';
+import { isOpen } from '@dental/core/orders/status';
+import { accountStore } from './account-store';
+import { useSession } from './session';
+
+/** The user's open orders as last seen, so that a pickup pass opens without a network. */
+export const passes = accountStore<Order[]>('passes', []);
+
+function isOwnPass(order: Order): boolean {
+  return isOpen(order.status) && order.userId === useSession.getState().profile?.id;
+}
+
+export function keepPasses(orders: Order[]): void {
+  passes.set(orders.filter(isOwnPass));
+}
+
+export function keepPass(order: Order): void {
+  keepPasses([order, ...passes.get().filter(({ id }) => id !== order.id)]);
+}
