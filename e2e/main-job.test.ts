@@ -2,6 +2,8 @@ import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { studyYearName } from '../mobile/i18n/study-year';
 import { openBranch } from '../server/test/branch';
+import { collectOrder, markReady, openAtCounter, startOrder } from './support/counter';
+import { earliestSlot, ordersOf, savedCart, seesPass, slotAt } from './support/ordering';
 import { openPhone } from './support/phone';
 import { signInOnScreen } from './support/sign-in';
 
@@ -19,29 +21,47 @@ test.for(LANGUAGES)('a new student orders the year kit and staff hand it over (%
   await student.tapTab(t('tabs.cart'));
   await student.look('cart');
   await student.tap(t('cart.choosePickup'));
-  await student.tap(student.control('radio', locale.time('12:00')));
+  await student.tap(slotAt(student, '12:00'));
   await student.look('pickup');
   await student.tap(t('checkout.review'));
   await student.look('review');
   await student.tap(t('checkout.place'));
-  await student.sees(student.control('img', t('orders.qr')));
+  await seesPass(student);
   await student.look('order');
 
-  const account = await branch.signIn('staff');
+  const account = await branch.signIn('staff', { language });
   const [order] = (await account.call('GET /queue', { query: { status: 'placed' } })).orders;
   const staff = await openPhone(branch, { language, account });
-  await staff.sees(order.code);
-  await staff.look('queue');
-  await staff.tap(new RegExp(order.code));
-  await staff.tap(t('counter.start'));
-  await student.sees(t('status.preparing'));
-  await staff.tap(t('counter.ready'));
-  await student.sees(t('status.ready'));
-  await staff.tap(t('counter.cash'));
-  await staff.look('cash');
-  await staff.tap(t('counter.collect'));
-  await student.sees(t('status.collected'));
+  await openAtCounter(staff, order);
+  await startOrder(staff);
+  await markReady(staff);
+  await collectOrder(staff);
+  await student.sees(t('orders.paid'));
+  await student.look('order-collected');
   expect(await account.call('GET /orders/:id', { params: order })).toMatchObject({
+    status: 'collected',
     cashReceived: order.totalEgp,
   });
+});
+
+test('from Home, a kit in the right size is ordered in six taps', async () => {
+  const branch = await openBranch();
+  const account = await branch.signIn('student', { studyYear: 1 });
+  const student = await openPhone(branch, { account });
+  const { t } = student;
+
+  await student.tap(t('kits.add'));
+  await student.tapTab(t('tabs.cart'));
+  await student.tap(student.control('radio', /Women S/));
+  await student.tap(t('cart.choosePickup'));
+  await student.tap(earliestSlot(student));
+  await student.tap(t('checkout.place'));
+  await seesPass(student);
+
+  expect(student.taps).toBe(6);
+  const [order] = await ordersOf(account);
+  expect(order.slot.time).toBe('11:00');
+  expect(order.lines.map((line) => line.label)).toContain('Women S');
+  expect(await savedCart(student)).toEqual([]);
+  expect((await account.call('GET /lists')).lists).toHaveLength(1);
 });

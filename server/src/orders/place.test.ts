@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { NOON, openBranch, orderOf } from '../../test/branch';
+import { reviseCatalog, reviseVariant } from '../../test/revise-catalog';
 
 const COTTON = 'DS001-01';
 const GAUZE = 'DS006-01';
@@ -133,5 +134,54 @@ test('repeated lines are summed before the limit of 99 is checked', async () => 
   expect(await student.refused('POST /orders', orderOf([line, line]))).toMatchObject({
     http: 400,
     error: 'invalid_input',
+  });
+});
+
+test('a price that moved after Review makes no order until the new total is sent', async () => {
+  const branch = await openBranch();
+  const student = await branch.signIn();
+  const variantId = await branch.variant(COTTON);
+  const { body } = orderOf([{ variantId, qty: 2 }]);
+  await reviseVariant(branch, variantId, { price: 120_00 });
+
+  expect(await student.refused('POST /orders', { body: { ...body, expectedTotalEgp: '200.00' } })).toMatchObject({
+    http: 409,
+    error: 'price_changed',
+    expectedTotalEgp: '200.00',
+    totalEgp: '240.00',
+    prices: [{ variantId, priceEgp: '120.00' }],
+  });
+  expect((await student.call('GET /orders')).orders).toEqual([]);
+  expect(await student.call('POST /orders', { body: { ...body, expectedTotalEgp: '240.00' } })).toMatchObject({
+    id: body.id,
+    totalEgp: '240.00',
+  });
+});
+
+test('open orders outlive a product that is renamed, repriced and deactivated; new ones are refused', async () => {
+  const branch = await openBranch();
+  const [student, manager] = [await branch.signIn(), await branch.manager()];
+  const variantId = await branch.variant(COTTON, 10);
+  const lines = [{ variantId, qty: 2 }];
+  const first = await student.call('POST /orders', orderOf(lines));
+  const second = await student.call('POST /orders', orderOf(lines));
+  await reviseVariant(branch, variantId, { price: 999_00 });
+  await reviseCatalog(branch, (tx) =>
+    tx.updateTable('products').set({ nameEn: 'Renamed', active: 0 }).where('item', '=', 'cotton-roll').execute(),
+  );
+
+  const cancelled = await student.call('POST /orders/:id/cancel', { params: first });
+  await branch.makeReady(second);
+  const collected = await manager.call('PATCH /orders/:id/status', {
+    params: second,
+    body: { status: 'collected', cashReceived: '380.00' },
+  });
+
+  const frozen = [{ nameSnapshot: 'Cotton Rolls (500 pcs)', priceSnapshot: '190.00' }];
+  expect(cancelled).toMatchObject({ status: 'cancelled', lines: frozen });
+  expect(collected).toMatchObject({ status: 'collected', totalEgp: '380.00', lines: frozen });
+  expect(await student.refused('POST /orders', orderOf(lines))).toMatchObject({
+    error: 'discontinued',
+    variantIds: [variantId],
   });
 });

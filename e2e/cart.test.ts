@@ -1,0 +1,83 @@
+import { LANGUAGES, leftToRight } from '@dental/core/language';
+import { expect, test } from 'vitest';
+import { openBranch } from '../server/test/branch';
+import { reviseVariant } from '../server/test/revise-catalog';
+import { COTTON, openCart, reviewFor, savedCart } from './support/ordering';
+
+const COTTON_NAME = { name: 'Cotton Rolls (500 pcs)' };
+
+test('acceptance check 7: with a stock of 3, a quantity of 5 disables Place order and shows the 3', async () => {
+  const branch = await openBranch();
+  const variantId = await branch.variant(COTTON, 3);
+  const student = await openCart(branch, await branch.signIn(), [{ variantId, qty: 1 }]);
+  const { t } = student;
+
+  await student.field(t('common.quantityOf', COTTON_NAME)).fill('5');
+
+  await student.sees('Only 3 available');
+  expect(await student.button('Place order').isDisabled()).toBe(true);
+  await student.tap(t('cart.reduceTo', { available: 3 }));
+  expect(await student.button(t('cart.choosePickup')).isEnabled()).toBe(true);
+  expect(await savedCart(student)).toEqual([{ variantId, qty: 3 }]);
+});
+
+test.for(LANGUAGES)('short lines are swapped for another brand or reduced all at once (%s)', async (language) => {
+  const branch = await openBranch();
+  const [gloves, otherGloves] = [await branch.variant('IC004-03', 0), await branch.variant('IC005-03', 10)];
+  const [cotton, gauze] = [await branch.variant(COTTON, 2), await branch.variant('DS006-01')];
+  await reviseVariant(branch, gauze, { active: 0 });
+  const lines = [gloves, cotton, gauze].map((variantId) => ({ variantId, qty: 3 }));
+  const student = await openCart(branch, await branch.signIn('student', { language }), lines, { language });
+  const { t, locale } = student;
+
+  await student.sees(t('cart.dearer', { price: locale.price('150.00') }));
+  await student.look('cart-short');
+  await student.tap(t('cart.swapFor', { brand: leftToRight('Top Glove') }));
+  await student.tap(t('cart.showShort'));
+  await student.sees(t('cart.discontinued'));
+  await student.look('cart-discontinued');
+  await student.tap(t('cart.reduceAll'));
+
+  await student.sees(student.button(t('cart.choosePickup')));
+  expect(await savedCart(student)).toEqual([
+    { variantId: otherGloves, qty: 3 },
+    { variantId: cotton, qty: 2 },
+  ]);
+});
+
+test('a removed line comes back in its place with Undo, and the cart survives a restart', async () => {
+  const branch = await openBranch();
+  const lines = [
+    { variantId: await branch.variant(COTTON), qty: 4 },
+    { variantId: await branch.variant('DS006-01'), qty: 1 },
+  ];
+  const student = await openCart(branch, await branch.signIn(), lines);
+  const { t } = student;
+
+  await student.tap(t('common.remove', COTTON_NAME));
+  expect(await savedCart(student)).toEqual(lines.slice(1));
+  await student.tap(t('common.undo'));
+  await student.tap(t('common.increase', COTTON_NAME));
+  await student.page.reload();
+
+  await student.sees(student.locale.price('950.00'));
+  expect(await savedCart(student)).toEqual([{ ...lines[0], qty: 5 }, lines[1]]);
+});
+
+test('offline, Review and the cart both keep their lines and disable Place order', async () => {
+  const branch = await openBranch();
+  const student = await openCart(branch, await branch.signIn(), [{ variantId: await branch.variant(COTTON), qty: 1 }]);
+  const { t } = student;
+  student.expectFailedRequest(/ERR_INTERNET_DISCONNECTED/);
+  await reviewFor(student, '12:00');
+
+  await student.page.context().setOffline(true);
+
+  await student.sees(t('common.offline'));
+  expect(await student.button(t('checkout.place')).isDisabled()).toBe(true);
+  await student.tap(t('checkout.editCart'));
+  await student.sees(student.control('heading', t('cart.title')));
+  await student.sees(COTTON_NAME.name);
+  expect(await student.button(t('checkout.place')).isDisabled()).toBe(true);
+  await student.look('cart-offline');
+});

@@ -1,0 +1,131 @@
+import { LANGUAGES, leftToRight } from '@dental/core/language';
+import { expect, test } from 'vitest';
+import { studyYearName } from '../mobile/i18n/study-year';
+import { openBranch, orderOf, type Account } from '../server/test/branch';
+import { reviseCatalog, reviseVariant } from '../server/test/revise-catalog';
+import { savedCart } from './support/ordering';
+import { openPhone } from './support/phone';
+
+async function kitOf(account: Account, year: number) {
+  return (await account.call('GET /kits', { query: { year } })).kits[0];
+}
+
+test("acceptance check 1: Add kit puts every active line of the Year 2 kit in the cart, with the kit's quantities", async () => {
+  const branch = await openBranch();
+  const account = await branch.signIn('student', { studyYear: 2 });
+  const [discontinued, ...active] = (await kitOf(account, 2)).items;
+  await reviseVariant(branch, discontinued.variantId, { active: 0 });
+  await branch.variant('LB009-20', 0);
+  const { product } = (await branch.context.catalog.current()).offerByVariantId.get(discontinued.variantId) ?? {};
+  const student = await openPhone(branch, { account });
+  const { t } = student;
+
+  await student.tap(t('kits.add'));
+
+  await student.sees(t('cart.skipped', { names: product?.nameEn }));
+  expect(await savedCart(student)).toEqual(active);
+  await student.tap(t('common.close'));
+  await student.sees(student.control('tab', new RegExp(`^${active.length}\\s*${t('tabs.cart')}`)));
+});
+
+test('a double tap adds a kit once, and Undo takes it out again', async () => {
+  const branch = await openBranch();
+  const account = await branch.signIn();
+  const student = await openPhone(branch, { account, path: 'kits' });
+  const { t } = student;
+
+  await student.button(t('kits.add')).dblclick();
+  await student.sees(t('kits.inCart'));
+  expect(await savedCart(student)).toEqual((await kitOf(account, 2)).items);
+
+  await student.tap(t('common.undo'));
+  await student.seesNo(t('kits.inCart'));
+  expect(await savedCart(student)).toEqual([]);
+});
+
+test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language) => {
+  const branch = await openBranch();
+  const account = await branch.signIn('student', { studyYear: 1, language });
+  const [coat, owned, soldOut, ...rest] = (await kitOf(account, 1)).items;
+  const earlier = await branch.makeReady(await account.call('POST /orders', orderOf([owned])));
+  const manager = await branch.manager();
+  await manager.call('PATCH /orders/:id/status', {
+    params: earlier,
+    body: { status: 'collected', cashReceived: earlier.totalEgp },
+  });
+  await manager.call('PUT /admin/stock', { body: { variantId: soldOut.variantId, onHand: 0 } });
+  const student = await openPhone(branch, { account, language, path: 'kits' });
+  const { t, locale } = student;
+  const coatName = locale.pick('بالطو أبيض', 'White Lab Coat');
+
+  await student.sees(t('kits.yourYear'));
+  await student.look('kits');
+  await student.tap(t('kits.details'));
+  await student.sees(t('kits.collected', { qty: 1 }));
+  await student.sees(t('cart.soldOut'));
+  await student.look('kit');
+  await student.tap(t('kits.untickCollected'));
+  await student.tap(t('common.increase', { name: coatName }));
+  await student.tap(t('cart.changeSizeOf', { name: coatName }));
+  await student.sees(student.control('radio', /Women S/));
+  await student.look('kit-size');
+  await student.tap(student.control('radio', /Women S/));
+  await student.tap(student.page.getByRole('checkbox').nth(2));
+
+  const chosen = [{ variantId: await branch.variant('LB066-06'), qty: coat.qty + 1 }, ...rest];
+  const { offerByVariantId } = await branch.context.catalog.current();
+  const total = chosen.reduce((sum, line) => sum + line.qty * (offerByVariantId.get(line.variantId)?.price ?? 0), 0);
+  await student.sees(locale.price(total));
+  await student.tap(t('kits.addSelected'));
+  await student.look('kit-added');
+  await student.tap(t('cart.view'));
+  await student.sees(t('cart.choosePickup'));
+  expect(await savedCart(student)).toEqual(chosen);
+});
+
+test.for(LANGUAGES)('a size that the kit chose is flagged, changed in a tap and remembered (%s)', async (language) => {
+  const branch = await openBranch();
+  const account = await branch.signIn('student', { studyYear: 4, language });
+  const student = await openPhone(branch, { account, language });
+  const { t } = student;
+  const flag = t('cart.checkSize', { size: leftToRight('M') });
+  const [medium, small] = [await branch.variant('IC001-03'), await branch.variant('IC001-02')];
+
+  await student.tap(t('kits.add'));
+  await student.tapTab(t('tabs.cart'));
+  await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
+  await student.look('cart-sizes');
+  await student.tap(student.control('radio', /Navy M/));
+  await student.sees(flag);
+  await student.tap(student.control('radio', /^\W?S\b/));
+  await student.seesNo(flag);
+  await student.tap(t('cart.clear'));
+  await student.sees(t('cart.empty'));
+  await student.look('cart-empty');
+
+  await student.open('kits');
+  await student.tap(t('kits.add'));
+  const variantIds = (await savedCart(student)).map((line) => line.variantId);
+  expect([variantIds.includes(small), variantIds.includes(medium)]).toEqual([true, false]);
+});
+
+test('a year without a kit, and a dentist, are offered scanning a list instead', async () => {
+  const branch = await openBranch();
+  await reviseCatalog(branch, (tx) => tx.updateTable('kits').set({ active: 0 }).where('studyYear', '=', 2).execute());
+  const account = await branch.signIn();
+  const phone = await openPhone(branch, { account });
+  const { t, locale } = phone;
+  const noKit = t('kits.noKit', { year: studyYearName(locale, 2) });
+
+  await phone.sees(noKit);
+  await phone.look('home-no-kit');
+  await phone.tap(t('kits.allKits'));
+  await phone.sees(phone.control('heading', studyYearName(locale, 1)));
+  await phone.sees(noKit);
+  await phone.look('kits-none');
+
+  await account.call('PATCH /me', { body: { role: 'dentist' } });
+  await phone.open();
+  await phone.sees(t('kits.restock'));
+  await phone.look('home-dentist');
+});
