@@ -21,29 +21,32 @@ test('acceptance check 7: with a stock of 3, a quantity of 5 disables Place orde
   expect(await savedCart(student)).toEqual([{ variantId, qty: 3 }]);
 });
 
-test.for(LANGUAGES)('short lines are swapped for another brand or reduced all at once (%s)', async (language) => {
-  const branch = await openBranch();
-  const [gloves, otherGloves] = [await branch.variant('IC004-03', 0), await branch.variant('IC005-03', 10)];
-  const [cotton, gauze] = [await branch.variant(COTTON, 2), await branch.variant('DS006-01')];
-  await reviseVariant(branch, gauze, { active: 0 });
-  const lines = [gloves, cotton, gauze].map((variantId) => ({ variantId, qty: 3 }));
-  const student = await openCart(branch, await branch.signIn('student', { language }), lines, { language });
-  const { t, locale } = student;
+test.for(LANGUAGES)(
+  'short lines are swapped for another brand or reduced all at once (%s)',
+  async (language) => {
+    const branch = await openBranch();
+    const [gloves, otherGloves] = [await branch.variant('IC004-03', 0), await branch.variant('IC005-03', 10)];
+    const [cotton, gauze] = [await branch.variant(COTTON, 2), await branch.variant('DS006-01')];
+    await reviseVariant(branch, gauze, { active: 0 });
+    const lines = [gloves, cotton, gauze].map((variantId) => ({ variantId, qty: 3 }));
+    const student = await openCart(branch, await branch.signIn('student', { language }), lines, { language });
+    const { t, locale } = student;
 
-  await student.sees(t('cart.dearer', { price: locale.price('150.00') }));
-  await student.look('cart-short');
-  await student.tap(t('cart.swapFor', { brand: leftToRight('Top Glove') }));
-  await student.tap(t('cart.showShort'));
-  await student.sees(t('cart.discontinued'));
-  await student.look('cart-discontinued');
-  await student.tap(t('cart.reduceAll'));
+    await student.sees(t('cart.dearer', { price: locale.price('150.00') }));
+    await student.look('cart-short');
+    await student.tap(t('cart.swapFor', { brand: leftToRight('Top Glove') }));
+    await student.tap(t('cart.showShort'));
+    await student.sees(t('cart.discontinued'));
+    await student.look('cart-discontinued');
+    await student.tap(t('cart.reduceAll'));
 
-  await student.sees(student.button(t('cart.choosePickup')));
-  expect(await savedCart(student)).toEqual([
-    { variantId: otherGloves, qty: 3 },
-    { variantId: cotton, qty: 2 },
-  ]);
-});
+    await student.sees(student.button(t('cart.choosePickup')));
+    expect(await savedCart(student)).toEqual([
+      { variantId: otherGloves, qty: 3 },
+      { variantId: cotton, qty: 2 },
+    ]);
+  },
+);
 
 test('a removed line comes back in its place with Undo, and the cart survives a restart', async () => {
   const branch = await openBranch();
@@ -66,7 +69,9 @@ test('a removed line comes back in its place with Undo, and the cart survives a 
 
 test('offline, Review and the cart both keep their lines and disable Place order', async () => {
   const branch = await openBranch();
-  const student = await openCart(branch, await branch.signIn(), [{ variantId: await branch.variant(COTTON), qty: 1 }]);
+  const student = await openCart(branch, await branch.signIn(), [
+    { variantId: await branch.variant(COTTON), qty: 1 },
+  ]);
   const { t } = student;
   student.expectFailedRequest(/ERR_INTERNET_DISCONNECTED/);
   await reviewFor(student, '12:00');

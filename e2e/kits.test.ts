@@ -16,7 +16,8 @@ test("acceptance check 1: Add kit puts every active line of the Year 2 kit in th
   const [discontinued, ...active] = (await kitOf(account, 2)).items;
   await reviseVariant(branch, discontinued.variantId, { active: 0 });
   await branch.variant('LB009-20', 0);
-  const { product } = (await branch.context.catalog.current()).offerByVariantId.get(discontinued.variantId) ?? {};
+  const { product } =
+    (await branch.context.catalog.current()).offerByVariantId.get(discontinued.variantId) ?? {};
   const student = await openPhone(branch, { account });
   const { t } = student;
 
@@ -74,7 +75,10 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
 
   const chosen = [{ variantId: await branch.variant('LB066-06'), qty: coat.qty + 1 }, ...rest];
   const { offerByVariantId } = await branch.context.catalog.current();
-  const total = chosen.reduce((sum, line) => sum + line.qty * (offerByVariantId.get(line.variantId)?.price ?? 0), 0);
+  const total = chosen.reduce(
+    (sum, line) => sum + line.qty * (offerByVariantId.get(line.variantId)?.price ?? 0),
+    0,
+  );
   await student.sees(locale.price(total));
   await student.tap(t('kits.addSelected'));
   await student.look('kit-added');
@@ -83,35 +87,40 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
   expect(await savedCart(student)).toEqual(chosen);
 });
 
-test.for(LANGUAGES)('a size that the kit chose is flagged, changed in a tap and remembered (%s)', async (language) => {
-  const branch = await openBranch();
-  const account = await branch.signIn('student', { studyYear: 4, language });
-  const student = await openPhone(branch, { account, language });
-  const { t } = student;
-  const flag = t('cart.checkSize', { size: leftToRight('M') });
-  const [medium, small] = [await branch.variant('IC001-03'), await branch.variant('IC001-02')];
+test.for(LANGUAGES)(
+  'a size that the kit chose is flagged, changed in a tap and remembered (%s)',
+  async (language) => {
+    const branch = await openBranch();
+    const account = await branch.signIn('student', { studyYear: 4, language });
+    const student = await openPhone(branch, { account, language });
+    const { t } = student;
+    const flag = t('cart.checkSize', { size: leftToRight('M') });
+    const [medium, small] = [await branch.variant('IC001-03'), await branch.variant('IC001-02')];
 
-  await student.tap(t('kits.add'));
-  await student.tapTab(t('tabs.cart'));
-  await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
-  await student.look('cart-sizes');
-  await student.tap(student.control('radio', /Navy M/));
-  await student.sees(flag);
-  await student.tap(student.control('radio', /^\W?S\b/));
-  await student.seesNo(flag);
-  await student.tap(t('cart.clear'));
-  await student.sees(t('cart.empty'));
-  await student.look('cart-empty');
+    await student.tap(t('kits.add'));
+    await student.tapTab(t('tabs.cart'));
+    await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
+    await student.look('cart-sizes');
+    await student.tap(student.control('radio', /Navy M/));
+    await student.sees(flag);
+    await student.tap(student.control('radio', /^\W?S\b/));
+    await student.seesNo(flag);
+    await student.tap(t('cart.clear'));
+    await student.sees(t('cart.empty'));
+    await student.look('cart-empty');
 
-  await student.open('kits');
-  await student.tap(t('kits.add'));
-  const variantIds = (await savedCart(student)).map((line) => line.variantId);
-  expect([variantIds.includes(small), variantIds.includes(medium)]).toEqual([true, false]);
-});
+    await student.open('kits');
+    await student.tap(t('kits.add'));
+    const variantIds = (await savedCart(student)).map((line) => line.variantId);
+    expect([variantIds.includes(small), variantIds.includes(medium)]).toEqual([true, false]);
+  },
+);
 
 test('a year without a kit, and a dentist, are offered scanning a list instead', async () => {
   const branch = await openBranch();
-  await reviseCatalog(branch, (tx) => tx.updateTable('kits').set({ active: 0 }).where('studyYear', '=', 2).execute());
+  await reviseCatalog(branch, (tx) =>
+    tx.updateTable('kits').set({ active: 0 }).where('studyYear', '=', 2).execute(),
+  );
   const account = await branch.signIn();
   const phone = await openPhone(branch, { account });
   const { t, locale } = phone;

@@ -76,27 +76,30 @@ test('a Placed order moves to another day and keeps its stock', async () => {
   expect((await branch.stockOf(variantId)).reserved).toBe(3);
 });
 
-test.for(LANGUAGES)("a short revises the total, the branch's reason shows, and Reorder asks for all again (%s)", async (language) => {
-  const { branch, manager, variantId, order, student, t } = await withOrder(language);
-  const { price } = student.locale;
-  await manager.call('POST /orders/:id/short', { params: order, body: { variantId, shortQty: 1 } });
-  await branch.makeReady(order);
-  await student.sees(cardOf(student, order, 'ready'));
-  await student.look('orders');
-  await student.tap(cardOf(student, order, 'ready'));
+test.for(LANGUAGES)(
+  "a short revises the total, the branch's reason shows, and Reorder asks for all again (%s)",
+  async (language) => {
+    const { branch, manager, variantId, order, student, t } = await withOrder(language);
+    const { price } = student.locale;
+    await manager.call('POST /orders/:id/short', { params: order, body: { variantId, shortQty: 1 } });
+    await branch.makeReady(order);
+    await student.sees(cardOf(student, order, 'ready'));
+    await student.look('orders');
+    await student.tap(cardOf(student, order, 'ready'));
 
-  await student.sees(t('orders.revised', { before: price('570.00'), after: price('380.00') }));
-  await student.look('order-short');
-  await student.text(t('orders.revisedTotal')).scrollIntoViewIfNeeded();
-  await student.sees(t('orders.missing', { qty: 1, asked: 3 }));
-  await student.look('order-lines');
-  await manager.call('POST /orders/:id/cancel', { params: order, body: { reason: '<b>Power cut</b>' } });
-  await student.sees(t('orders.branchReason', { reason: '<b>Power cut</b>' }));
-  await student.tap(t('orders.reorder'));
-  await student.look('order-cancelled');
+    await student.sees(t('orders.revised', { before: price('570.00'), after: price('380.00') }));
+    await student.look('order-short');
+    await student.text(t('orders.revisedTotal')).scrollIntoViewIfNeeded();
+    await student.sees(t('orders.missing', { qty: 1, asked: 3 }));
+    await student.look('order-lines');
+    await manager.call('POST /orders/:id/cancel', { params: order, body: { reason: '<b>Power cut</b>' } });
+    await student.sees(t('orders.branchReason', { reason: '<b>Power cut</b>' }));
+    await student.tap(t('orders.reorder'));
+    await student.look('order-cancelled');
 
-  expect(await savedCart(student)).toEqual([{ variantId, qty: 3 }]);
-});
+    expect(await savedCart(student)).toEqual([{ variantId, qty: 3 }]);
+  },
+);
 
 test('the pass opens after a restart with the server out of reach, and its code reads left to right in Arabic', async () => {
   const { branch, order, student } = await withOrder('ar');
@@ -104,7 +107,10 @@ test('the pass opens after a restart with the server out of reach, and its code 
   await student.sees('فرع الأزاريطة');
   await expect.poll(() => student.page.evaluate(() => localStorage.getItem('queries'))).toContain('Azarita');
   student.expectFailedRequest(/ERR_FAILED/);
-  await student.page.context().route((url) => !url.href.startsWith(`${branch.url}/app/`), (route) => route.abort());
+  await student.page.context().route(
+    (url) => !url.href.startsWith(`${branch.url}/app/`),
+    (route) => route.abort(),
+  );
 
   await student.open('orders');
   await student.tap(cardOf(student, order, 'placed'));
@@ -149,6 +155,7 @@ test('past orders load page by page, under their own tabs', async () => {
   await student.tapTab(t('orders.uncollected'));
   await student.text(codes[0]).hover();
 
-  const scrollToOldest = () => student.page.mouse.wheel(0, 2000).then(() => student.text(codes[ORDERS_PER_PAGE]).count());
+  const scrollToOldest = () =>
+    student.page.mouse.wheel(0, 2000).then(() => student.text(codes[ORDERS_PER_PAGE]).count());
   await expect.poll(scrollToOldest).toBe(1);
 });

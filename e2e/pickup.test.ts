@@ -1,6 +1,15 @@
 import { expect, test } from 'vitest';
 import { NOON, openBranch, orderOf } from '../server/test/branch';
-import { COTTON, earliestSlot, openCart, ordersOf, reviewFor, savedCart, seesPass, slotAt } from './support/ordering';
+import {
+  COTTON,
+  earliestSlot,
+  openCart,
+  ordersOf,
+  reviewFor,
+  savedCart,
+  seesPass,
+  slotAt,
+} from './support/ordering';
 
 test("acceptance check 6: of two users booking a slot's last place at once, one sees Slot just filled", async () => {
   const branch = await openBranch();

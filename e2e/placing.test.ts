@@ -3,7 +3,15 @@ import { MAX_OPEN_ORDERS } from '@dental/core/orders/status';
 import { expect, test } from 'vitest';
 import { NOON, openBranch, orderOf } from '../server/test/branch';
 import { reviseVariant } from '../server/test/revise-catalog';
-import { COTTON, keepInTheDark, openCart, ordersOf, reviewFor, savedCart, seesPass } from './support/ordering';
+import {
+  COTTON,
+  keepInTheDark,
+  openCart,
+  ordersOf,
+  reviewFor,
+  savedCart,
+  seesPass,
+} from './support/ordering';
 
 /** Two packs of cotton rolls at 100, on Review for noon. */
 async function atReview(language: Language = 'en') {
@@ -83,22 +91,25 @@ test('a request that arrives late is shown in place of a second order with other
   expect(await savedCart(student)).toEqual([{ variantId: cotton, qty: 1 }]);
 });
 
-test.for(LANGUAGES)('a price that moves from 100 to 120 shows 200 and 240, and waits for a yes (%s)', async (language) => {
-  const { branch, account, student, cotton, t } = await atReview(language);
-  const { price } = student.locale;
-  await keepInTheDark(student);
-  await reviseVariant(branch, cotton, { price: 120_00 });
+test.for(LANGUAGES)(
+  'a price that moves from 100 to 120 shows 200 and 240, and waits for a yes (%s)',
+  async (language) => {
+    const { branch, account, student, cotton, t } = await atReview(language);
+    const { price } = student.locale;
+    await keepInTheDark(student);
+    await reviseVariant(branch, cotton, { price: 120_00 });
 
-  await student.tap(t('checkout.place'));
+    await student.tap(t('checkout.place'));
 
-  await student.sees(t('checkout.oldToNew', { before: price(200_00), after: price(240_00) }));
-  await student.look('review-prices');
-  expect(await ordersOf(account)).toEqual([]);
-  await student.tap(t('checkout.acceptPrices'));
-  await student.tap(t('checkout.place'));
-  await seesPass(student);
-  expect(await ordersOf(account)).toMatchObject([{ totalEgp: '240.00' }]);
-});
+    await student.sees(t('checkout.oldToNew', { before: price(200_00), after: price(240_00) }));
+    await student.look('review-prices');
+    expect(await ordersOf(account)).toEqual([]);
+    await student.tap(t('checkout.acceptPrices'));
+    await student.tap(t('checkout.place'));
+    await seesPass(student);
+    expect(await ordersOf(account)).toMatchObject([{ totalEgp: '240.00' }]);
+  },
+);
 
 test('stock that runs short at the last moment is named, and one tap lets the order through', async () => {
   const { branch, account, student, t } = await atReview();
@@ -132,7 +143,8 @@ test('an item discontinued at the last moment is named, and leads to the cart', 
 
 test('a sixth open order is refused with the limit, and leads to the orders', async () => {
   const { account, student, cotton, lines, t } = await atReview();
-  for (let n = 0; n < MAX_OPEN_ORDERS; n++) await account.call('POST /orders', orderOf([{ variantId: cotton, qty: 1 }]));
+  for (let n = 0; n < MAX_OPEN_ORDERS; n++)
+    await account.call('POST /orders', orderOf([{ variantId: cotton, qty: 1 }]));
 
   await student.tap(t('checkout.place'));
 

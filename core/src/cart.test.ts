@@ -53,7 +53,9 @@ test('a swap moves the units to one line of the other variant, and can be undone
 
 test('an undo puts a line back in its place and keeps later changes to the others', () => {
   const cartOf = (...quantities: number[]): CartLine[] =>
-    quantities.map((qty, index): CartLine => ({ variantId: index + 1, qty, source: 'kit' })).filter(({ qty }) => qty > 0);
+    quantities
+      .map((qty, index): CartLine => ({ variantId: index + 1, qty, source: 'kit' }))
+      .filter(({ qty }) => qty > 0);
 
   expect(undoInCart(cartOf(5, 0, 0, 4), cartOf(1, 2, 3), cartOf(1, 0, 3))).toEqual(cartOf(5, 2, 0, 4));
 });

@@ -35,7 +35,10 @@ test('a total is exact to the piastre, shorts included', () => {
   fc.assert(
     fc.property(fc.array(line, { maxLength: 500, size: 'medium' }), (drawn) => {
       const lines = drawn.map((each) => ({ ...each, shortQty: Math.min(each.short, each.qty) }));
-      const exact = lines.reduce((sum, each) => sum + BigInt(each.price) * BigInt(each.qty - each.shortQty), 0n);
+      const exact = lines.reduce(
+        (sum, each) => sum + BigInt(each.price) * BigInt(each.qty - each.shortQty),
+        0n,
+      );
       expect(BigInt(totalOf(lines))).toBe(exact);
     }),
   );

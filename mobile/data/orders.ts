@@ -29,7 +29,9 @@ export function showOrderChange(order: Order): void {
 }
 
 /** Only these few are polled. One that leaves them has ended, and that is when the longer lists are read again. */
-export function useOpenOrders(): Pick<Query<'GET /orders'>, 'error' | 'refetch'> & { data: Order[] | undefined } {
+export function useOpenOrders(): Pick<Query<'GET /orders'>, 'error' | 'refetch'> & {
+  data: Order[] | undefined;
+} {
   const { data, error, refetch } = useApiQuery('GET /orders', OPEN_ORDERS, LIVE);
   const kept = passes.useValue();
   useEffect(() => {

@@ -17,5 +17,7 @@ export function reviseVariant(
   variantId: number,
   fields: Updateable<Tables['variants']>,
 ): Promise<unknown> {
-  return reviseCatalog(branch, (tx) => tx.updateTable('variants').set(fields).where('id', '=', variantId).execute());
+  return reviseCatalog(branch, (tx) =>
+    tx.updateTable('variants').set(fields).where('id', '=', variantId).execute(),
+  );
 }

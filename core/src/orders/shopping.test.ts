@@ -9,7 +9,13 @@ import { inOwnSizes, needsSizeCheck } from './sizes';
 import { findSubstitute } from './substitutes';
 
 /** The variants of product 1 are 10, 11 and so on. */
-function product(id: number, item: string, priceEgp: string, labels: string[], more: Partial<Product> = {}): Product {
+function product(
+  id: number,
+  item: string,
+  priceEgp: string,
+  labels: string[],
+  more: Partial<Product> = {},
+): Product {
   return {
     id,
     item,
@@ -24,7 +30,13 @@ function product(id: number, item: string, priceEgp: string, labels: string[], m
     personalSize: item === 'gloves' || item === 'coat',
     active: true,
     related: {},
-    variants: labels.map((label, n) => ({ id: id * 10 + n, sku: `${id}-${n}`, label, priceEgp, active: true })),
+    variants: labels.map((label, n) => ({
+      id: id * 10 + n,
+      sku: `${id}-${n}`,
+      label,
+      priceEgp,
+      active: true,
+    })),
     ...more,
   };
 }
@@ -86,7 +98,10 @@ test("a kit's count and total leave out what is discontinued, and the user's yea
 });
 
 test('only lines whose price moved are shown as repriced', () => {
-  const { lines } = priceLines(catalog, [10, 20].map((variantId) => ({ variantId, qty: 2 })));
+  const { lines } = priceLines(
+    catalog,
+    [10, 20].map((variantId) => ({ variantId, qty: 2 })),
+  );
   const seen = new Map([...pricesOf(lines), [10, 80_00]]);
 
   expect(repricedSince(seen, lines)).toMatchObject([{ variantId: 10, oldPrice: 80_00, price: 100_00 }]);
@@ -106,7 +121,9 @@ test('reducing to stock unblocks any cart and takes out no more than it must', (
 
       expect(priceLines(catalog, reduced, stock).blocked).toEqual([]);
       expect(reduced.map(({ qty }) => qty)).toEqual(
-        cart.filter(({ variantId, units }) => variantId !== 40 && units > 0).map(({ qty, units }) => Math.min(qty, units)),
+        cart
+          .filter(({ variantId, units }) => variantId !== 40 && units > 0)
+          .map(({ qty, units }) => Math.min(qty, units)),
       );
     }),
     { seed: 2027, numRuns: 500 },

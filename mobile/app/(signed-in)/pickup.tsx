@@ -19,7 +19,11 @@ export default function PickupScreen(): ReactElement {
   const week = useSlotWeek();
   const selected = chosenSlot.useValue();
   const bar = week.data && (
-    <SlotBar days={week.data.days} selected={selected} action={{ label: t('checkout.review'), onPress: review }} />
+    <SlotBar
+      days={week.data.days}
+      selected={selected}
+      action={{ label: t('checkout.review'), onPress: review }}
+    />
   );
   return (
     <Screen band={<TitleBand back title={t('checkout.pickupTitle')} />} bar={bar}>

@@ -47,7 +47,9 @@ export function KitLineCard({ catalog, line, onEdit }: KitLineCardProps): ReactE
           {locale.t('kits.collected', { qty: line.collected })}
         </Text>
       )}
-      {line.isTicked && hasOtherSizes(line) && <ChangeSizeButton catalog={catalog} offer={line} onPick={resize} />}
+      {line.isTicked && hasOtherSizes(line) && (
+        <ChangeSizeButton catalog={catalog} offer={line} onPick={resize} />
+      )}
       {isIncluded && <QuantityRow line={line} onChange={(qty) => onEdit({ qty })} />}
     </Card>
   );

@@ -9,7 +9,8 @@ import { useLocale } from '@/i18n/use-locale';
 
 export function CartBar({ cart }: { cart: PricedCart }): ReactElement {
   const { t, price, list } = useLocale();
-  const problem = (!useOnline() && t('common.needsConnection')) || (cart.blocked.length > 0 && t('checkout.resolveFirst'));
+  const problem =
+    (!useOnline() && t('common.needsConnection')) || (cart.blocked.length > 0 && t('checkout.resolveFirst'));
   return (
     <BottomBar problem={problem}>
       <PanelRow

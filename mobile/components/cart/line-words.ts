@@ -3,7 +3,10 @@ import type { Priced } from '@dental/core/orders/pricing';
 import type { Locale } from '@/i18n/use-locale';
 
 /** A product's name with its size or shade. */
-export function lineName({ name }: Locale, { product, variant }: Pick<Priced, 'product' | 'variant'>): string {
+export function lineName(
+  { name }: Locale,
+  { product, variant }: Pick<Priced, 'product' | 'variant'>,
+): string {
   return variant.label ? `${name(product)} ${leftToRight(`(${variant.label})`)}` : name(product);
 }
 

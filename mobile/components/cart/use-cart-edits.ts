@@ -28,12 +28,16 @@ export function useCartEdits(): CartEdits {
     remove: (lines) => report(t('cart.removed', { name: describe(lines) }), removeFromCart(lines)),
     reduce: (lines) => report(t('cart.reduced', { items: describe(lines) }), removeFromCart(excessOf(lines))),
     substitute: (line, { product, variant }) =>
-      report(t('cart.swapped', { brand: leftToRight(product.brand) }), swapCartLine(line.variantId, variant.id)),
+      report(
+        t('cart.swapped', { brand: leftToRight(product.brand) }),
+        swapCartLine(line.variantId, variant.id),
+      ),
     resize: (line, offer) => {
       feelTap();
       rememberSize(offer);
       swapCartLine(line.variantId, offer.variant.id);
-      if (offer.product.personalSize) showToast(t('cart.sizeSaved', { size: leftToRight(offer.variant.label) }));
+      if (offer.product.personalSize)
+        showToast(t('cart.sizeSaved', { size: leftToRight(offer.variant.label) }));
     },
   };
 }

@@ -60,5 +60,7 @@ export function SpecialHours({ date }: { date: string }): ReactElement | null {
   const locale = useLocale();
   const exception = useBranch().data?.exceptions.find((candidate) => candidate.date === date);
   if (!exception) return null;
-  return <Notice message={locale.t('checkout.specialHours', { hours: describeSpans(locale, exception.spans) })} />;
+  return (
+    <Notice message={locale.t('checkout.specialHours', { hours: describeSpans(locale, exception.spans) })} />
+  );
 }

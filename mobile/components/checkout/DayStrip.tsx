@@ -20,7 +20,13 @@ function DayBox({ day, isToday, selected, onPress }: DayBoxProps): ReactElement 
   const mark = state === 'open' ? undefined : t(`checkout.${state}`);
   const box = selected ? 'border-accent bg-accent' : mark ? 'border-band bg-band' : 'border-line bg-page';
   const tone = selected ? 'page' : mark ? 'muted' : 'ink';
-  const small = { size: 'caption', tone, center: true, numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+  const small = {
+    size: 'caption',
+    tone,
+    center: true,
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+  } as const;
   return (
     <Pressable
       role="radio"

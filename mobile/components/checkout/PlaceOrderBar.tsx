@@ -48,7 +48,12 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
   return (
     <BottomBar problem={!isPending && (obstacle || refusal?.message)}>
       {refusal?.code === 'too_many_open_orders' && (
-        <Button compact look="outline" label={t('checkout.seeOrders')} onPress={() => router.dismissTo('/orders')} />
+        <Button
+          compact
+          look="outline"
+          label={t('checkout.seeOrders')}
+          onPress={() => router.dismissTo('/orders')}
+        />
       )}
       <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />
       {onAcceptPrices && !obstacle && !isPending ? (

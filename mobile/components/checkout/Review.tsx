@@ -45,7 +45,13 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
       </Panel>
       <View className="flex-row items-center justify-between">
         <Heading>{t('common.items', { count: cart.lines.length })}</Heading>
-        <Button compact look="link" label={t('checkout.editCart')} onPress={() => router.dismissTo('/cart')} className="-me-4" />
+        <Button
+          compact
+          look="link"
+          label={t('checkout.editCart')}
+          onPress={() => router.dismissTo('/cart')}
+          className="-me-4"
+        />
       </View>
     </View>
   );
@@ -61,7 +67,13 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
         keyExtractor={(line) => String(line.variantId)}
         ListHeaderComponent={summary}
         renderItem={({ item: { product, variant, qty, price } }) => (
-          <LineRow name={locale.name(product)} brand={product.brand} label={variant.label} qty={qty} price={price} />
+          <LineRow
+            name={locale.name(product)}
+            brand={product.brand}
+            label={variant.label}
+            qty={qty}
+            price={price}
+          />
         )}
       />
     </Screen>

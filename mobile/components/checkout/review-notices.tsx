@@ -23,7 +23,10 @@ export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): Reac
   const { reduce } = useCartEdits();
   if (blocked.length === 0) return null;
   return (
-    <Notice kind="warning" message={t('cart.overStock', { items: t('common.items', { count: blocked.length }) })}>
+    <Notice
+      kind="warning"
+      message={t('cart.overStock', { items: t('common.items', { count: blocked.length }) })}
+    >
       {blocked.map((line) => (
         <PanelRow key={line.variantId} label={lineName(locale, line)} value={shortageOf(locale, line)} />
       ))}
@@ -35,7 +38,13 @@ export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): Reac
   );
 }
 
-export function RepricedNotice({ cart, repriced }: { cart: PricedCart; repriced: Repriced[] }): ReactElement | null {
+export function RepricedNotice({
+  cart,
+  repriced,
+}: {
+  cart: PricedCart;
+  repriced: Repriced[];
+}): ReactElement | null {
   const locale = useLocale();
   const { t, price } = locale;
   if (repriced.length === 0) return null;
@@ -45,7 +54,11 @@ export function RepricedNotice({ cart, repriced }: { cart: PricedCart; repriced:
   return (
     <Notice kind="warning" message={t('checkout.pricesChanged')}>
       {repriced.map((line) => (
-        <PanelRow key={line.variantId} label={lineName(locale, line)} value={oldToNew(line.oldPrice, line.price)} />
+        <PanelRow
+          key={line.variantId}
+          label={lineName(locale, line)}
+          value={oldToNew(line.oldPrice, line.price)}
+        />
       ))}
       <Divider />
       <PanelRow label={t('common.total')} value={oldToNew(cart.total - rise, cart.total)} />
@@ -56,7 +69,9 @@ export function RepricedNotice({ cart, repriced }: { cart: PricedCart; repriced:
 export function SizesNotice({ cart }: { cart: PricedCart }): ReactElement | null {
   const locale = useLocale();
   const sizes = useOwnSizes();
-  const names = cart.lines.filter((line) => needsSizeCheck(line, sizes)).map((line) => lineName(locale, line));
+  const names = cart.lines
+    .filter((line) => needsSizeCheck(line, sizes))
+    .map((line) => lineName(locale, line));
   if (names.length === 0) return null;
   return (
     <Notice message={locale.t('checkout.checkSizes', { names: locale.list(names) })}>

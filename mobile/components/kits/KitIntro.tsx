@@ -28,7 +28,9 @@ export function KitIntro({ draft: { lines, edit } }: { draft: KitDraft }): React
           className="-me-4"
         />
       </View>
-      {short.length > 0 && <Notice kind="warning" message={t('kits.short', { items: items(short.length) })} />}
+      {short.length > 0 && (
+        <Notice kind="warning" message={t('kits.short', { items: items(short.length) })} />
+      )}
       {owned.length > 0 && (
         <Notice message={t('kits.collectedBefore', { items: items(owned.length) })}>
           <Button

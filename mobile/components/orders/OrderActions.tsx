@@ -65,6 +65,11 @@ export function ReorderOrderButton({ catalog, order, ...button }: ReorderProps):
   const { t } = useLocale();
   const addToCart = useAddToCart(catalog);
   return (
-    <Button {...button} icon="repeat" label={t('orders.reorder')} onPress={() => addToCart(order.lines, 'reorder')} />
+    <Button
+      {...button}
+      icon="repeat"
+      label={t('orders.reorder')}
+      onPress={() => addToCart(order.lines, 'reorder')}
+    />
   );
 }

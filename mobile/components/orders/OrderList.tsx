@@ -70,7 +70,11 @@ export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
       onEndReached={() => hasMore && void ended.fetchNextPage({ cancelRefetch: false })}
       ListFooterComponent={pending && <Loaded query={pending}>{() => null}</Loaded>}
       renderItem={({ item }) =>
-        typeof item === 'string' ? <Heading>{item}</Heading> : <OrderCard order={item} onPress={() => openOrder(item)} />
+        typeof item === 'string' ? (
+          <Heading>{item}</Heading>
+        ) : (
+          <OrderCard order={item} onPress={() => openOrder(item)} />
+        )
       }
     />
   );

@@ -14,7 +14,9 @@ function Confirmation({ arrival }: { arrival: Arrival }): ReactElement {
   const { t } = useLocale();
   const hasLeftovers = useCartLines().length > 0;
   const sentences =
-    arrival === 'recovered' ? [t('orders.recovered'), hasLeftovers && t('orders.leftInCart')] : [t('orders.savedAsList')];
+    arrival === 'recovered'
+      ? [t('orders.recovered'), hasLeftovers && t('orders.leftInCart')]
+      : [t('orders.savedAsList')];
   return (
     <View role="status" className="flex-row items-center gap-gap">
       <Icon name="checkmark-circle" size={48} color="success" />
@@ -36,6 +38,11 @@ export function OrderNews({ order, arrival }: { order: Order; arrival?: Arrival 
     return <Notice kind="error" message={t('orders.branchReason', { reason: order.cancelReason })} />;
   if (order.status === 'no_show') return <Notice kind="error" message={t('orders.noShow')} />;
   if (before !== undefined && isOpen(order.status))
-    return <Notice kind="warning" message={t('orders.revised', { before: price(before), after: price(order.totalEgp) })} />;
+    return (
+      <Notice
+        kind="warning"
+        message={t('orders.revised', { before: price(before), after: price(order.totalEgp) })}
+      />
+    );
   return arrival && order.status === 'placed' ? <Confirmation arrival={arrival} /> : null;
 }

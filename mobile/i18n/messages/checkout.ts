@@ -37,7 +37,8 @@ export const checkout = defineMessages(
     oldToNew: '{{before}} → {{after}}',
     acceptPrices: 'Accept new prices',
     seeOrders: 'See my orders',
-    unanswered: 'We got no reply about your order. We’ll check as soon as we’re connected, and it won’t be placed twice.',
+    unanswered:
+      'We got no reply about your order. We’ll check as soon as we’re connected, and it won’t be placed twice.',
     lost: 'Your order didn’t go through. Your cart is kept, so you can try again.',
   },
   {

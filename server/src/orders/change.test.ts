@@ -15,7 +15,9 @@ test('cancelling three times at once gives back the stock and the place once', a
   const { branch, student, variantId, params } = await placedOrder();
   await student.call('POST /orders', orderOf([{ variantId, qty: 1 }]));
 
-  const outcomes = await Promise.all([1, 2, 3].map(() => student.outcome('POST /orders/:id/cancel', { params })));
+  const outcomes = await Promise.all(
+    [1, 2, 3].map(() => student.outcome('POST /orders/:id/cancel', { params })),
+  );
 
   expect(outcomes.sort()).toEqual(['ok', 'wrong_status', 'wrong_status']);
   expect(await branch.stockOf(variantId)).toEqual({ onHand: 10, reserved: 1, stock: 9 });
@@ -28,7 +30,9 @@ test('once packing has begun, the customer can neither cancel nor move, and the 
   const tooLate = { http: 409, error: 'wrong_status', status: 'preparing' };
 
   expect(await student.refused('POST /orders/:id/cancel', { params })).toMatchObject(tooLate);
-  expect(await student.refused('POST /orders/:id/reschedule', { params, body: { slotStart: TWO_PM } })).toMatchObject(tooLate);
+  expect(
+    await student.refused('POST /orders/:id/reschedule', { params, body: { slotStart: TWO_PM } }),
+  ).toMatchObject(tooLate);
   expect(await manager.refused('POST /orders/:id/cancel', { params })).toMatchObject({ http: 400 });
   await manager.call('POST /orders/:id/cancel', { params, body: { reason: 'Power cut' } });
   expect(await student.call('GET /orders/:id', { params })).toMatchObject({
@@ -51,7 +55,8 @@ test('moving an order takes its place along and keeps its stock', async () => {
 test('a refused move leaves the order in its slot', async () => {
   const { branch, student, manager, params } = await placedOrder();
   await manager.call('PUT /admin/slots', { body: { start: TWO_PM, capacity: 0 } });
-  const moveTo = (slotStart: string) => student.outcome('POST /orders/:id/reschedule', { params, body: { slotStart } });
+  const moveTo = (slotStart: string) =>
+    student.outcome('POST /orders/:id/reschedule', { params, body: { slotStart } });
 
   expect(await moveTo(TWO_PM)).toBe('slot_full');
   expect(await moveTo('2027-01-10T10:30:00+02:00')).toBe('slot_unavailable');

@@ -16,7 +16,9 @@ test('pages hold every order once, newest first, also those made in the same mil
 
   const first = await student.call('GET /orders', { query: { group: 'uncollected' } });
   const open = await student.call('POST /orders', orderOf(lines));
-  const second = await student.call('GET /orders', { query: { group: 'uncollected', after: first.next ?? '' } });
+  const second = await student.call('GET /orders', {
+    query: { group: 'uncollected', after: first.next ?? '' },
+  });
 
   const orders = [...first.orders, ...second.orders];
   const times = orders.map((order) => order.createdAt);
@@ -38,9 +40,15 @@ test('what a customer has collected leaves out shorts, open orders and other peo
   for (const shortQty of [0, 1]) {
     const params = await student.call('POST /orders', orderOf(lines));
     await manager.call('POST /orders/:id/short', { params, body: { variantId: cotton, shortQty } });
-    await manager.call('POST /orders/:id/short', { params, body: { variantId: gauze, shortQty: 1, reason: 'declined' } });
+    await manager.call('POST /orders/:id/short', {
+      params,
+      body: { variantId: gauze, shortQty: 1, reason: 'declined' },
+    });
     const { totalEgp } = await branch.makeReady(params);
-    await manager.call('PATCH /orders/:id/status', { params, body: { status: 'collected', cashReceived: totalEgp } });
+    await manager.call('PATCH /orders/:id/status', {
+      params,
+      body: { status: 'collected', cashReceived: totalEgp },
+    });
   }
   await student.call('POST /orders', orderOf(lines));
 

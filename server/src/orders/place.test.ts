@@ -144,7 +144,9 @@ test('a price that moved after Review makes no order until the new total is sent
   const { body } = orderOf([{ variantId, qty: 2 }]);
   await reviseVariant(branch, variantId, { price: 120_00 });
 
-  expect(await student.refused('POST /orders', { body: { ...body, expectedTotalEgp: '200.00' } })).toMatchObject({
+  expect(
+    await student.refused('POST /orders', { body: { ...body, expectedTotalEgp: '200.00' } }),
+  ).toMatchObject({
     http: 409,
     error: 'price_changed',
     expectedTotalEgp: '200.00',
@@ -152,10 +154,12 @@ test('a price that moved after Review makes no order until the new total is sent
     prices: [{ variantId, priceEgp: '120.00' }],
   });
   expect((await student.call('GET /orders')).orders).toEqual([]);
-  expect(await student.call('POST /orders', { body: { ...body, expectedTotalEgp: '240.00' } })).toMatchObject({
-    id: body.id,
-    totalEgp: '240.00',
-  });
+  expect(await student.call('POST /orders', { body: { ...body, expectedTotalEgp: '240.00' } })).toMatchObject(
+    {
+      id: body.id,
+      totalEgp: '240.00',
+    },
+  );
 });
 
 test('open orders outlive a product that is renamed, repriced and deactivated; new ones are refused', async () => {
@@ -167,7 +171,11 @@ test('open orders outlive a product that is renamed, repriced and deactivated; n
   const second = await student.call('POST /orders', orderOf(lines));
   await reviseVariant(branch, variantId, { price: 999_00 });
   await reviseCatalog(branch, (tx) =>
-    tx.updateTable('products').set({ nameEn: 'Renamed', active: 0 }).where('item', '=', 'cotton-roll').execute(),
+    tx
+      .updateTable('products')
+      .set({ nameEn: 'Renamed', active: 0 })
+      .where('item', '=', 'cotton-roll')
+      .execute(),
   );
 
   const cancelled = await student.call('POST /orders/:id/cancel', { params: first });

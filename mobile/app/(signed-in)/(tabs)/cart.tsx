@@ -17,12 +17,23 @@ export default function CartScreen(): ReactElement {
   const { remove } = useCartEdits();
   const hasLines = cart.lines.length > 0;
   const clear = hasLines && (
-    <Button compact look="link" label={t('cart.clear')} onPress={() => remove(cart.lines)} className="-me-4" />
+    <Button
+      compact
+      look="link"
+      label={t('cart.clear')}
+      onPress={() => remove(cart.lines)}
+      className="-me-4"
+    />
   );
   return (
-    <Screen band={<TitleBand title={t('cart.title')} actions={clear} />} bar={hasLines && <CartBar cart={cart} />}>
+    <Screen
+      band={<TitleBand title={t('cart.title')} actions={clear} />}
+      bar={hasLines && <CartBar cart={cart} />}
+    >
       <LastAttemptNotice className="px-gutter pt-gap" />
-      <WithCatalog>{(catalog) => (hasLines ? <CartLines catalog={catalog} cart={cart} /> : <EmptyCart />)}</WithCatalog>
+      <WithCatalog>
+        {(catalog) => (hasLines ? <CartLines catalog={catalog} cart={cart} /> : <EmptyCart />)}
+      </WithCatalog>
     </Screen>
   );
 }

@@ -41,7 +41,11 @@ export default function RescheduleScreen(): ReactElement {
   if (order && order.status !== 'placed')
     return (
       <Screen band={band}>
-        <EmptyState icon="time" title={t('orders.tooLateToMove')} action={{ label: t('common.back'), onPress: goBack }} />
+        <EmptyState
+          icon="time"
+          title={t('orders.tooLateToMove')}
+          action={{ label: t('common.back'), onPress: goBack }}
+        />
       </Screen>
     );
   const bar = week.data && (
