@@ -25,6 +25,8 @@ export interface Placement {
   isRecovered: boolean;
 }
 
+type OnPlaced = (placement: Placement) => void;
+
 interface Checkout {
   cart: PricedCart;
   slot: SlotTime;
@@ -41,14 +43,15 @@ function mark(id: string, state: AttemptState): void {
   if (attempt.get()?.id === id) attempt.set({ id, state });
 }
 
-/** False if the attempt was settled already, so that its lines leave the cart only once. */
-function settle(order: Order): boolean {
-  if (attempt.get()?.id !== order.id) return false;
+/** Acts once, though both the reply and a later look-up may bring the order. */
+function settle(placement: Placement, onPlaced: OnPlaced): void {
+  const { order } = placement;
+  if (attempt.get()?.id !== order.id) return;
   removeFromCart(order.lines);
   chosenSlot.set(null);
   attempt.set(null);
   showOrderChange(order);
-  return true;
+  onPlaced(placement);
 }
 
 async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
@@ -72,26 +75,25 @@ async function placeOrder(checkout: Checkout): Promise<Placement> {
   const id = attempt.get()?.id ?? newId();
   attempt.set({ id, state: 'unanswered' });
   await storesWritten();
-  const placement = await send(id, checkout);
-  settle(placement.order);
-  return placement;
+  return send(id, checkout);
 }
 
-export function usePlaceOrder(): UseMutationResult<Placement, Error, Checkout> {
-  return useMutation({ ...PLACING, mutationFn: placeOrder });
+/** `onPlaced` is called even if the screen that asked has gone by then. */
+export function usePlaceOrder(onPlaced: OnPlaced): UseMutationResult<Placement, Error, Checkout> {
+  return useMutation({ ...PLACING, mutationFn: placeOrder, onSuccess: (placed) => settle(placed, onPlaced) });
 }
 
-async function lookUp(id: string, onFound: (placement: Placement) => void): Promise<void> {
+async function lookUp(id: string, onFound: OnPlaced): Promise<void> {
   try {
     const order = await api('GET /orders/:id', { params: { id } });
-    if (settle(order)) onFound({ order, isRecovered: true });
+    settle({ order, isRecovered: true }, onFound);
   } catch (error) {
     if (isRefusal(error) && error.status === 404) mark(id, 'lost');
   }
 }
 
 /** Asks the server what became of an attempt that got no reply, as soon as the server can be reached. */
-export function useLastAttempt(onFound: (placement: Placement) => void): AttemptState | undefined {
+export function useLastAttempt(onFound: OnPlaced): AttemptState | undefined {
   const last = attempt.useValue();
   const isPlacing = useIsMutating(PLACING) > 0;
   const [online, isFocused] = [useOnline(), useIsFocused()];

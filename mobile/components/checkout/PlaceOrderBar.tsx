@@ -27,7 +27,7 @@ interface PlaceOrderBarProps {
 
 export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps): ReactElement {
   const { t, price } = useLocale();
-  const { mutate, reset, error, isPending, variables } = usePlaceOrder();
+  const { mutate, reset, error, isPending, variables } = usePlaceOrder(showPlaced);
   const obstacle =
     (!useOnline() && t('common.needsConnection')) ||
     (cart.blocked.length > 0 && t('checkout.resolveFirst')) ||
@@ -37,7 +37,7 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
   const isRetry = error !== null && !isRefusal(error) && !obstacle;
 
   function place(): void {
-    if (slot) mutate({ cart, slot }, { onSuccess: showPlaced, onError: leaveIfSlotIsGone });
+    if (slot) mutate({ cart, slot }, { onError: leaveIfSlotIsGone });
   }
 
   function acceptPrices(): void {
