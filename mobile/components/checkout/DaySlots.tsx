@@ -34,7 +34,7 @@ export function DaySlots({ slots, selectedStart, onSelect }: DaySlotsProps): Rea
             disabled={!slot.bookable}
             selected={slot.bookable && slot.start === selectedStart}
             onPress={() => onSelect(slot)}
-            className="basis-[31.5%]"
+            className="basis-[31%]"
           />
         ))}
       </Choices>

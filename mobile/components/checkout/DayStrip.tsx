@@ -53,7 +53,7 @@ interface DayStripProps {
 /** All seven days side by side, so that a closed or full one is seen without scrolling. */
 export function DayStrip({ days, selected, onSelect }: DayStripProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label={useLocale().t('checkout.day')} className="-mx-2 flex-row gap-1">
+    <View role="radiogroup" aria-label={useLocale().t('checkout.day')} className="flex-row gap-0.5">
       {days.map((day, index) => (
         <DayBox
           key={day.date}

@@ -10,7 +10,7 @@ export const cart = defineMessages(
     each: '{{price}} each',
     choosePickup: 'Choose pickup time',
     view: 'View cart',
-    clear: 'Empty cart',
+    clear: 'Clear cart',
     added: 'Added to the cart: {{items}}',
     removed: 'Removed: {{name}}',
     skipped: 'No longer sold, so left out: {{names}}',
