@@ -43,7 +43,7 @@ test.for(LANGUAGES)(
 
     await staff.sees(t('counter.collectedWithChange', { change: locale.price(70_00) }));
     expect(staff.taps).toBe(2);
-    await student.sees(t('status.collected'));
+    await student.sees(t('orders.paid'));
     await staff.look('counter-collected');
 
     const colleague = await openPhone(branch, { language, account: manager, ...camera });

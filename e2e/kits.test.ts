@@ -71,6 +71,7 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
   await student.sees(student.control('radio', /Women S/));
   await student.look('kit-size');
   await student.tap(student.control('radio', /Women S/));
+  await student.tap(t('common.save'));
   await student.tap(student.page.getByRole('checkbox').nth(2));
 
   const chosen = [{ variantId: await branch.variant('LB066-06'), qty: coat.qty + 1 }, ...rest];
@@ -101,9 +102,10 @@ test.for(LANGUAGES)(
     await student.tapTab(t('tabs.cart'));
     await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
     await student.look('cart-sizes');
-    await student.tap(student.control('radio', /Navy M/));
+    await student.tap(student.control('radio', /Teal/));
+    await student.sees(t('cart.sizeSaved', { size: leftToRight('Teal M') }));
     await student.sees(flag);
-    await student.tap(student.control('radio', /^\W?S\b/));
+    await student.tap(student.control('radio', /^\W?S\b/).last());
     await student.seesNo(flag);
     await student.tap(t('cart.clear'));
     await student.sees(t('cart.empty'));

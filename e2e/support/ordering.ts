@@ -17,7 +17,7 @@ export async function openCart(
   const cart = lines.map((line): CartLine => ({ ...line, source: 'manual' }));
   const localStorage = Object.entries({
     session: { token: account.token, profile: account.profile },
-    cart: { [account.profile.id]: cart },
+    'account:cart': { [account.profile.id]: cart },
   }).map(([name, state]) => ({ name: `store:${name}`, value: JSON.stringify({ state, version: 1 }) }));
   const storageState = { cookies: [], origins: [{ origin: branch.url, localStorage }] };
   return openPhone(branch, { path: 'cart', storageState, ...options });
@@ -25,7 +25,7 @@ export async function openCart(
 
 /** The cart as the device has saved it; the list on screen holds only the lines in view. */
 export async function savedCart(phone: Phone): Promise<Line[]> {
-  const saved = await phone.page.evaluate(() => localStorage.getItem('store:cart'));
+  const saved = await phone.page.evaluate(() => localStorage.getItem('store:account:cart'));
   const byAccount: Record<string, CartLine[]> = JSON.parse(saved ?? '{"state":{}}').state;
   return Object.values(byAccount).flatMap((lines) => lines.map(({ variantId, qty }) => ({ variantId, qty })));
 }

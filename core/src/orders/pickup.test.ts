@@ -43,7 +43,7 @@ test('a slot chosen earlier is still there, has filled, or is gone', () => {
 
 test('the week reads from Saturday, with like days on one line', () => {
   const usual = [{ open: '09:00', close: '21:00' }];
-  expect(hoursInRuns([usual, usual, usual, usual, usual, [], usual])).toEqual([
+  expect(hoursInRuns([usual, usual, usual, usual, usual, [], usual], [6, 0, 1, 2, 3, 4, 5])).toEqual([
     { first: 6, last: 4, spans: usual },
     { first: 5, last: 5, spans: [] },
   ]);

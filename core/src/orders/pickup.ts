@@ -3,7 +3,6 @@ import type { OpeningSpan } from '../branch/hours';
 import { groupBy } from '../group-by';
 
 const NEARLY_FULL = 3;
-const SATURDAY_FIRST = [6, 0, 1, 2, 3, 4, 5];
 
 export type DayState = 'open' | 'closed' | 'full' | 'over';
 export type PartOfDay = 'night' | 'morning' | 'afternoon' | 'evening';
@@ -54,9 +53,9 @@ export interface HoursRun {
 }
 
 /** The week as a shop door gives it: neighbouring weekdays with the same hours share a line. */
-export function hoursInRuns(weeklyHours: readonly OpeningSpan[][]): HoursRun[] {
+export function hoursInRuns(weeklyHours: readonly OpeningSpan[][], weekdays: readonly number[]): HoursRun[] {
   const runs: HoursRun[] = [];
-  for (const weekday of SATURDAY_FIRST) {
+  for (const weekday of weekdays) {
     const spans = weeklyHours[weekday] ?? [];
     const run = runs.at(-1);
     if (run && JSON.stringify(run.spans) === JSON.stringify(spans)) run.last = weekday;

@@ -36,9 +36,13 @@ export function hasOtherSizes({ product, variant }: Offer): boolean {
   return product.active && product.variants.some(({ id, active }) => active && id !== variant.id);
 }
 
+export function isWornKitLine(line: Offer & Pick<CartLine, 'source'>): boolean {
+  return line.source === 'kit' && line.product.personalSize && hasOtherSizes(line);
+}
+
 /** Whether a kit chose this size, and not the person who will wear it. */
 export function needsSizeCheck(line: Offer & Pick<CartLine, 'source'>, sizes: OwnSizes): boolean {
-  if (line.source !== 'kit' || !line.product.personalSize || !hasOtherSizes(line)) return false;
+  if (!isWornKitLine(line)) return false;
   const label = sizes[line.product.item];
   return label === undefined || !hasSize(line, label);
 }

@@ -1,13 +1,13 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
-import { hasOtherSizes, needsSizeCheck } from '@dental/core/orders/sizes';
-import { router } from 'expo-router';
+import { hasOtherSizes, isWornKitLine, needsSizeCheck } from '@dental/core/orders/sizes';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { QuantityRow } from '@/components/cart/QuantityRow';
 import { ShortageHelp } from '@/components/cart/ShortageHelp';
 import { ChangeSizeButton, SizePicker } from '@/components/cart/SizePicker';
 import { useCartEdits } from '@/components/cart/use-cart-edits';
+import { openProduct } from '@/components/catalog/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { setCartQty, useOwnSizes } from '@/data/cart';
@@ -25,11 +25,7 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
   return (
     <Card>
       <View className="flex-row items-start">
-        <Pressable
-          role="button"
-          onPress={() => router.push(`/product/${product.id}?variant=${variant.id}`)}
-          className="flex-1 active:opacity-70"
-        >
+        <Pressable role="button" onPress={() => openProduct(line)} className="flex-1 active:opacity-70">
           <OfferSummary product={product} variant={variant} />
         </Pressable>
         <IconButton
@@ -40,12 +36,18 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
           className="-me-3 -mt-3"
         />
       </View>
-      {isSizeUnchecked && (
-        <Notice kind="warning" message={t('cart.checkSize', { size: leftToRight(variant.label) })}>
+      {isWornKitLine(line) ? (
+        <Notice
+          kind={isSizeUnchecked ? 'warning' : 'info'}
+          message={t(isSizeUnchecked ? 'cart.checkSize' : 'cart.sizeSaved', {
+            size: leftToRight(variant.label),
+          })}
+        >
           <SizePicker {...sizes} />
         </Notice>
+      ) : (
+        product.personalSize && hasOtherSizes(line) && <ChangeSizeButton {...sizes} />
       )}
-      {!isSizeUnchecked && product.personalSize && hasOtherSizes(line) && <ChangeSizeButton {...sizes} />}
       {line.onSale && <QuantityRow line={line} onChange={(qty) => setCartQty(line.variantId, qty)} />}
       {line.available !== undefined && <ShortageHelp catalog={catalog} line={line} />}
     </Card>

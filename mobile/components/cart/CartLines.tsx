@@ -1,4 +1,5 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
+import { isWornKitLine } from '@dental/core/orders/sizes';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,15 +11,11 @@ import type { PricedCart, PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { useCartEdits } from './use-cart-edits';
 
-/** Sizes that a kit chose go first, where they can't be missed. They stay there once they are checked. */
-function isWornKitLine(line: PricedLine): boolean {
-  return line.source === 'kit' && line.product.personalSize;
-}
-
 export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCart }): ReactElement {
   const { t } = useLocale();
   const { reduce } = useCartEdits();
   const list = useRef<FlashListRef<PricedLine>>(null);
+  // Sizes that a kit chose go first, where they can't be missed.
   const lines = [...cart.lines.filter(isWornKitLine), ...cart.lines.filter((line) => !isWornKitLine(line))];
 
   function showFirstBlocked(): void {

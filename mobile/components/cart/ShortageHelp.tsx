@@ -2,9 +2,9 @@ import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import type { Priced } from '@dental/core/orders/pricing';
 import { findSubstitute } from '@dental/core/orders/substitutes';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openProduct } from '@/components/catalog/links';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -63,12 +63,7 @@ export function ShortageHelp({ catalog, line }: { catalog: Catalog; line: Priced
           onPress={() => (available ? edits.reduce([line]) : edits.remove([line]))}
         />
         {!substitute && line.product.active && (
-          <Button
-            compact
-            look="link"
-            label={t('cart.otherOptions')}
-            onPress={() => router.push(`/product/${line.product.id}?variant=${line.variantId}`)}
-          />
+          <Button compact look="link" label={t('cart.otherOptions')} onPress={() => openProduct(line)} />
         )}
       </View>
     </Notice>

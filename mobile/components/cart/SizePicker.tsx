@@ -1,7 +1,9 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import { leftToRight } from '@dental/core/language';
 import { useState, type ReactElement } from 'react';
 import { VariantPicker } from '@/components/catalog/VariantPicker';
 import { Button } from '@/components/ui/Button';
+import { PanelRow } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -26,13 +28,14 @@ export function SizePicker({ catalog, offer, onPick }: SizePickerProps): ReactEl
   );
 }
 
+/** A range may take two taps, a colour and a size, so the sheet waits for Save. */
 export function ChangeSizeButton({ catalog, offer, onPick }: SizePickerProps): ReactElement {
-  const { t, name } = useLocale();
-  const [isOpen, setOpen] = useState(false);
+  const { t, name, price } = useLocale();
+  const [picked, setPicked] = useState<Offer | null>(null);
 
-  function pick(picked: Offer): void {
-    setOpen(false);
-    onPick(picked);
+  function save(chosen: Offer): void {
+    setPicked(null);
+    onPick(chosen);
   }
 
   return (
@@ -43,12 +46,14 @@ export function ChangeSizeButton({ catalog, offer, onPick }: SizePickerProps): R
         icon="swap-horizontal"
         label={t('cart.changeSize')}
         spokenLabel={t('cart.changeSizeOf', { name: name(offer.product) })}
-        onPress={() => setOpen(true)}
+        onPress={() => setPicked(offer)}
         className="-my-2 -ms-4 self-start"
       />
-      {isOpen && (
-        <Sheet title={name(offer.product)} onClose={() => setOpen(false)}>
-          <SizePicker catalog={catalog} offer={offer} onPick={pick} />
+      {picked && (
+        <Sheet title={name(offer.product)} onClose={() => setPicked(null)}>
+          <SizePicker catalog={catalog} offer={picked} onPick={setPicked} />
+          <PanelRow isTotal label={leftToRight(picked.variant.label)} value={price(picked.price)} />
+          <Button label={t('common.save')} onPress={() => save(picked)} />
         </Sheet>
       )}
     </>

@@ -1,7 +1,6 @@
 import type { Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import { excessOf, type Priced } from '@dental/core/orders/pricing';
-import { showToast } from '@/components/ui/toast';
 import { rememberSize, removeFromCart, swapCartLine, type Undo } from '@/data/cart';
 import { feelTap } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
@@ -36,8 +35,6 @@ export function useCartEdits(): CartEdits {
       feelTap();
       rememberSize(offer);
       swapCartLine(line.variantId, offer.variant.id);
-      if (offer.product.personalSize)
-        showToast(t('cart.sizeSaved', { size: leftToRight(offer.variant.label) }));
     },
   };
 }

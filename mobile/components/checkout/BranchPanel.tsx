@@ -1,18 +1,15 @@
-import type { OpeningSpan } from '@dental/core/branch/hours';
+import { spansOn } from '@dental/core/branch/hours';
 import { leftToRight } from '@dental/core/language';
 import { hoursInRuns } from '@dental/core/orders/pickup';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { describeSpans, WEEK } from '@/components/branch/describe-hours';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useBranch } from '@/data/branch';
-import { useLocale, type Locale } from '@/i18n/use-locale';
-
-function describeSpans({ t, time, list }: Locale, spans: OpeningSpan[]): string {
-  return list(spans.map(({ open, close }) => `${time(open)} – ${time(close)}`)) || t('checkout.closed');
-}
+import { useLocale } from '@/i18n/use-locale';
 
 function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElement {
   return (
@@ -29,7 +26,7 @@ export function BranchPanel(): ReactElement | null {
   const locale = useLocale();
   const branch = useBranch().data;
   if (!branch) return null;
-  const hours = hoursInRuns(branch.weeklyHours).map(({ first, last, spans }) => {
+  const hours = hoursInRuns(branch.weeklyHours, WEEK).map(({ first, last, spans }) => {
     const days = [...new Set([first, last])].map(locale.weekday).join(' – ');
     return `${days}: ${describeSpans(locale, spans)}`;
   });
@@ -58,9 +55,9 @@ export function BranchRows(): ReactElement | null {
 
 export function SpecialHours({ date }: { date: string }): ReactElement | null {
   const locale = useLocale();
-  const exception = useBranch().data?.exceptions.find((candidate) => candidate.date === date);
-  if (!exception) return null;
-  return (
-    <Notice message={locale.t('checkout.specialHours', { hours: describeSpans(locale, exception.spans) })} />
-  );
+  const branch = useBranch().data;
+  if (!branch) return null;
+  const hours = describeSpans(locale, spansOn(branch, date));
+  const usual = describeSpans(locale, spansOn({ ...branch, exceptions: [] }, date));
+  return hours === usual ? null : <Notice message={locale.t('checkout.specialHours', { hours })} />;
 }

@@ -16,6 +16,7 @@ interface DayBoxProps {
 function DayBox({ day, isToday, selected, onPress }: DayBoxProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const [dayOfMonth, month] = locale.dayAndMonth(day.date).split(' ');
   const state = dayState(day);
   const mark = state === 'open' ? undefined : t(`checkout.${state}`);
   const box = selected ? 'border-accent bg-accent' : mark ? 'border-band bg-band' : 'border-line bg-page';
@@ -37,9 +38,9 @@ function DayBox({ day, isToday, selected, onPress }: DayBoxProps): ReactElement 
     >
       <Text {...small}>{isToday ? t('calendar.today') : locale.weekday(weekdayOf(day.date))}</Text>
       <Text center size="heading" tone={tone}>
-        {locale.number(Number(day.date.slice(8)))}
+        {dayOfMonth}
       </Text>
-      {mark && <Text {...small}>{mark}</Text>}
+      <Text {...small}>{mark ?? month}</Text>
     </Pressable>
   );
 }

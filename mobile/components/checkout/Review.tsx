@@ -1,6 +1,7 @@
 import { pricesOf, repricedSince } from '@dental/core/orders/pricing';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineRow } from '@/components/orders/LineRow';
 import { TitleBand } from '@/components/ui/Band';
@@ -10,7 +11,7 @@ import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Heading } from '@/components/ui/Text';
 import { chosenSlot } from '@/data/checkout';
-import type { PricedCart } from '@/data/priced-cart';
+import type { PricedCart, PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { BranchRows } from './BranchPanel';
 import { LastAttemptNotice } from './LastAttemptNotice';
@@ -25,6 +26,12 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
   const [agreedPrices, setAgreedPrices] = useState(() => pricesOf(cart.lines));
   const repriced = repricedSince(agreedPrices, cart.lines);
   const acceptPrices = repriced.length > 0 ? () => setAgreedPrices(pricesOf(cart.lines)) : undefined;
+  const list = useRef<FlashListRef<PricedLine>>(null);
+  const needsAttention = repriced.length > 0 || cart.blocked.length > 0;
+
+  useEffect(() => {
+    if (needsAttention) list.current?.scrollToOffset({ offset: 0, animated: true });
+  }, [needsAttention]);
 
   const summary = (
     <View className="gap-gap pb-2">
@@ -63,6 +70,7 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
     >
       <LastAttemptNotice className="px-gutter pt-gap" />
       <CardList
+        ref={list}
         data={cart.lines}
         keyExtractor={(line) => String(line.variantId)}
         ListHeaderComponent={summary}

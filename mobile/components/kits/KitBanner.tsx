@@ -2,6 +2,7 @@ import type { Catalog } from '@dental/core/catalog/catalog';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -61,8 +62,8 @@ export function KitBanner(props: KitProps): ReactElement {
   );
 }
 
-/** Home's banner: the kit of the user's year or, where there is none, the quickest other way to fill a cart. */
-export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement {
+/** The kit of the user's year or, where there is none, the quickest other way to fill a cart. */
+function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const year = useProfile()?.studyYear;
@@ -85,5 +86,15 @@ export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement {
       action={scan}
       link={{ label: t('kits.myLists'), onPress: () => router.push('/lists') }}
     />
+  );
+}
+
+/** Home's banner. A restart lands here, so an order whose reply was lost is settled before another kit is offered. */
+export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement {
+  return (
+    <View className="gap-gap">
+      <LastAttemptNotice />
+      <FirstStepBanner catalog={catalog} />
+    </View>
   );
 }
