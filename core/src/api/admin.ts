@@ -21,26 +21,36 @@ export const MAX_PRICE = 99_999_999_99;
 
 export const TEXT_LIMITS = { sku: 60, code: 120, name: 200, short: 80, description: 2000 } as const;
 
-const name = text(TEXT_LIMITS.name).min(1);
+/** Pasted text brings non-breaking spaces, tabs and line breaks, which would make equal names differ. */
+function oneLine(max: number): z.ZodString {
+  return text(max)
+    .overwrite((value) => value.replace(/\s+/g, ' '))
+    .refine((value) => !/\p{Cc}/u.test(value));
+}
+
+const description = text(TEXT_LIMITS.description).overwrite((value) =>
+  value.replace(/\r\n?/g, '\n').replace(/\u00a0/g, ' '),
+);
+const name = oneLine(TEXT_LIMITS.name).min(1);
 /** A CSV cell separates the terms with "|", so no term holds one. */
-const searchTerm = text(TEXT_LIMITS.short).regex(/^[^|]+$/);
+const searchTerm = oneLine(TEXT_LIMITS.short).regex(/^[^|]+$/);
 
 export const variantInput = z.object({
   id: catalogId.optional().describe('Absent for a new variant'),
-  sku: z.string().overwrite(cleanTyped).pipe(text(TEXT_LIMITS.sku).min(1)),
-  label: text(TEXT_LIMITS.short),
+  sku: z.string().overwrite(cleanTyped).pipe(oneLine(TEXT_LIMITS.sku).min(1)),
+  label: oneLine(TEXT_LIMITS.short),
   priceEgp: amountInput.refine((price) => price > 0 && price <= MAX_PRICE),
   active: z.boolean(),
 });
 
 export const productInput = z.object({
   categoryId: catalogId,
-  item: text(TEXT_LIMITS.code).describe('Shared with its other brands; empty if it has none'),
-  brand: text(TEXT_LIMITS.short),
+  item: oneLine(TEXT_LIMITS.code).describe('Shared with its other brands; empty if it has none'),
+  brand: oneLine(TEXT_LIMITS.short),
   nameAr: name,
   nameEn: name,
-  descriptionAr: text(TEXT_LIMITS.description),
-  descriptionEn: text(TEXT_LIMITS.description),
+  descriptionAr: description,
+  descriptionEn: description,
   searchTerms: z.array(searchTerm).max(MAX_SEARCH_TERMS),
   imageUrls: z.array(text(TEXT_LIMITS.code)).max(MAX_PHOTOS).describe('From POST /admin/photos'),
   personalSize: z.boolean(),
@@ -67,9 +77,9 @@ export type KitInput = z.output<typeof kitInput>;
 
 export const categoryInput = z.object({
   parentId: category.shape.parentId,
-  nameAr: text(TEXT_LIMITS.short).min(1),
-  nameEn: text(TEXT_LIMITS.short).min(1),
-  icon: text(TEXT_LIMITS.short).min(1),
+  nameAr: oneLine(TEXT_LIMITS.short).min(1),
+  nameEn: oneLine(TEXT_LIMITS.short).min(1),
+  icon: oneLine(TEXT_LIMITS.short).min(1),
   sort: z.int().min(0).max(MAX_SORT),
 });
 export type CategoryInput = z.output<typeof categoryInput>;

@@ -1,9 +1,10 @@
 const STARTS_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 const LOOKS_LIKE_A_NUMBER_OR_DATE = /^\.?\d[\d.,:/%-]*(e[+-]?\d+)?$/i;
 const SURVIVES_AS_TYPED = /^[1-9]\d{0,9}(%|\.\d{0,3}[1-9])?$/;
+export const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
 
 function needsGuard(text: string): boolean {
-  if (text.startsWith("'") || STARTS_A_FORMULA.test(text)) return true;
+  if (text.startsWith("'") || STARTS_A_FORMULA.test(text) || SPREADSHEET_ERROR.test(text)) return true;
   return LOOKS_LIKE_A_NUMBER_OR_DATE.test(text) && !SURVIVES_AS_TYPED.test(text);
 }
 

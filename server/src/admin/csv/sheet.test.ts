@@ -63,6 +63,11 @@ test.for([
   expect(firstProblem(text)).toContain(message);
 });
 
+test('pasted spaces and line breaks do not make a name differ', () => {
+  const [row] = readSheet('sku,name_en\nA-1,"Cotton\u00a0 rolls\r\nlarge"').rows;
+  expect(row?.cells.name_en).toBe('Cotton rolls large');
+});
+
 test('text that a spreadsheet would run or rewrite is guarded, and comes back exactly', () => {
   const risky = [
     '=1+1',

@@ -1,11 +1,7 @@
 import { COLUMN_RULES, columnOf, COLUMNS, type Cells, type Column } from './columns';
-import { unguardCell } from './guard';
+import { SPREADSHEET_ERROR, unguardCell } from './guard';
 import { InvalidCsv, quoteCell, type Problem } from './problems';
 import { splitRecords, type Records } from './records';
-
-/** What is left of Arabic saved in a code page that lacks it, or of bytes that fit no encoding. */
-const LOST_LETTERS = /\?{3}|\ufffd/;
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
 
 export interface SheetRow {
   row: number;
@@ -28,9 +24,13 @@ function readHeader({ headings, headerRow: row }: Records): (Column | undefined)
   return columns;
 }
 
+/** Undecodable bytes become U+FFFD, and a code page without Arabic turns every Arabic letter into "?". */
+function lostLettersIn(file: string): RegExp {
+  return /[ء-ي]/.test(file) ? /\ufffd/ : /\ufffd|\?{3}/;
+}
+
 /** Reads one cell into `cells`, or says what is wrong with it. */
 function readCell(cells: Record<string, unknown>, column: Column, text: string): Problem | undefined {
-  if (LOST_LETTERS.test(text)) return { kind: 'lost_letters' };
   if (SPREADSHEET_ERROR.test(text)) return { kind: 'spreadsheet_error' };
   const { read, problem } = COLUMN_RULES[column];
   cells[column] = read(unguardCell(text));
@@ -44,6 +44,7 @@ export function readSheet(text: string): Sheet {
   const skuIndex = columns.indexOf('sku');
   const isUnderHeading = (index: number): boolean => Boolean(file.headings[index]?.trim());
   const width = file.headings.findLastIndex((_, index) => isUnderHeading(index)) + 1;
+  const lostLetters = lostLettersIn(text);
   const rows: SheetRow[] = [];
   const problems: Problem[] = [];
 
@@ -60,7 +61,10 @@ export function readSheet(text: string): Sheet {
     const problemsBefore = problems.length;
     columns.forEach((column, index) => {
       const value = record[index];
-      const problem = column && value && readCell(cells, column, value);
+      if (!column || !value) return;
+      const problem = lostLetters.test(value)
+        ? { kind: 'lost_letters' as const }
+        : readCell(cells, column, value);
       if (problem) problems.push({ ...problem, row, column, value });
     });
     if (problems.length === problemsBefore) rows.push({ row, cells: cells as SheetRow['cells'] });
