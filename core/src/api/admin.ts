@@ -96,7 +96,7 @@ export const importReport = z.object({
   changeCount: z.int(),
   changes: z
     .array(z.object({ sku: z.string(), column: z.string(), from: z.string(), to: z.string() }))
-    .describe('The first few; a new SKU is a change in the column `sku`'),
+    .describe('The first few; a new SKU is a change of `sku`, and a delivery one of `on_hand`'),
 });
 export type ImportReport = z.output<typeof importReport>;
 

@@ -85,7 +85,7 @@ class Planner {
     // A new variant gets a stock row even for no units, or phones would never learn that it is sold out.
     if (units > 0 || !stored) this.plan.receipts.push({ id, sku, units });
     if (units > 0 && stored)
-      this.plan.changes.push({ sku, column: 'received', from: String(onHand), to: String(onHand + units) });
+      this.plan.changes.push({ sku, column: 'on_hand', from: String(onHand), to: String(onHand + units) });
   }
 
   /** Copies the given values into the target, notes what they change, and says whether it must be written. */

@@ -1,0 +1,1 @@
+export { CsvTransfer as default } from '@/components/admin/CsvTransfer';

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Drawing, DRAWING_NAMES } from '@/components/drawings/Drawing';
+import { Choices } from '@/components/ui/Choice';
+import { Labelled } from '@/components/ui/Field';
+import { useLocale } from '@/i18n/use-locale';
+
+export function IconChoices({
+  selected,
+  onSelect,
+}: {
+  selected: string;
+  onSelect: (icon: string) => void;
+}): ReactElement {
+  const label = useLocale().t('admin.icon');
+  return (
+    <Labelled label={label}>
+      <Choices label={label}>
+        {DRAWING_NAMES.map((icon) => (
+          <Pressable
+            key={icon}
+            role="radio"
+            aria-label={icon}
+            aria-checked={icon === selected}
+            onPress={() => onSelect(icon)}
+            className={`rounded-box p-2 active:opacity-70 ${icon === selected ? 'bg-accent' : 'bg-card'}`}
+          >
+            <Drawing name={icon} size={40} color={icon === selected ? 'page' : 'accent'} />
+          </Pressable>
+        ))}
+      </Choices>
+    </Labelled>
+  );
+}
