@@ -1,15 +1,13 @@
-import cors from '@fastify/cors';
-import multipart from '@fastify/multipart';
-import fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { SECOND } from '@dental/core/duration';
+import type { FastifyInstance } from 'fastify';
 import { CatalogCache } from './catalog/cache';
 import { loadStarterIfEmpty } from './catalog/starter';
 import type { Clock, Context } from './context';
 import { openDatabase } from './db/open';
-import { answerError } from './http/errors';
+import { createApp } from './http/create-app';
+import { serveHealth } from './http/health';
 import { serveOpenApi } from './http/openapi';
 import { createRouter } from './http/router';
-import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { BackgroundWork } from './jobs/background';
 import { startJobs } from './jobs/schedule';
@@ -19,11 +17,14 @@ import { photoReader } from './scans/photo-reader';
 import type { CodeSender } from './senders/code-sender';
 import { isProduction, type Settings } from './settings';
 
+const DATABASE_PATIENCE = 30 * SECOND;
+
 export interface ServerParts {
   settings: Settings;
   sender: CodeSender;
   reader?: ListReader;
   clock?: Clock;
+  onQuery?: () => void;
 }
 
 export interface Server {
@@ -37,9 +38,10 @@ export async function createServer({
   sender,
   reader = photoReader(),
   clock = Date.now,
+  onQuery,
 }: ServerParts): Promise<Server> {
-  const db = await openDatabase(settings);
-  const app = fastify({ logger: { level: settings.LOG_LEVEL }, frameworkErrors: answerError });
+  const db = await openDatabase(settings, { patience: DATABASE_PATIENCE, onQuery });
+  const app = await createApp(settings);
   const context: Context = {
     db,
     clock,
@@ -52,18 +54,10 @@ export async function createServer({
   };
   if (!isProduction(settings)) await loadStarterIfEmpty(context);
 
-  app.setValidatorCompiler(validatorCompiler);
-  // Answers are checked against the contract by their types and in tests, not again on every call.
-  app.setSerializerCompiler(() => JSON.stringify);
-  app.setErrorHandler(answerError);
-  await setSecurityHeaders(app);
-  // Calls carry a token and no cookie, so any origin may make them, Expo's development server included.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  await app.register(multipart);
   await serveOpenApi(app);
+  serveHealth(app, context);
   await serveWebApp(app);
-  app.get('/health', () => ({ status: 'ok' }));
-  serveApi(createRouter(app, context), context);
+  serveApi(await createRouter(app, context), context);
 
   const stopJobs = await startJobs(context);
   app.addHook('onClose', async () => {

@@ -2,6 +2,10 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { senderVariables } from './senders/settings';
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
+  error: 'Must list the proxies’ IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+});
+
 const variables = z.object({
   NODE_ENV: z.string().default('development'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -11,6 +15,12 @@ const variables = z.object({
     .default('./data')
     .transform((path) => resolve(path)),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(proxyAddress))
+    .optional(),
+  CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   ...senderVariables,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
@@ -20,8 +30,9 @@ export type Settings = z.output<typeof variables>;
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
   const parsed = variables.safeParse(given);
-  if (!parsed.success) throw new Error(`These settings are wrong:\n${z.prettifyError(parsed.error)}`);
-  return parsed.data;
+  if (parsed.success) return parsed.data;
+  const faults = parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  throw new Error(`These settings are wrong. ${faults.join('; ')}`);
 }
 
 export function isProduction(settings: Settings): boolean {

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
 import { postgresDialect } from './postgres';
@@ -9,13 +9,14 @@ import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'branch.sqlite';
 
-/** Connects and brings the schema up to date. */
-export async function openDatabase(settings: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>): Promise<Db> {
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const dialect = settings.DATABASE_URL
-    ? postgresDialect(settings.DATABASE_URL)
-    : sqliteDialect(join(settings.DATA_DIR, SQLITE_FILE));
-  const db = new Kysely<Tables>({ dialect });
+export interface DatabaseOptions {
+  /** How many milliseconds a PostgreSQL query may take; no limit by default. */
+  patience?: number;
+  onQuery?: () => void;
+}
+
+async function migrated(dialect: Dialect, onQuery?: () => void): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect, log: onQuery });
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
   if (error) {
@@ -23,4 +24,20 @@ export async function openDatabase(settings: Pick<Settings, 'DATA_DIR' | 'DATABA
     throw error;
   }
   return db;
+}
+
+export function openSqliteFile(file: string): Promise<Db> {
+  return migrated(sqliteDialect(file));
+}
+
+/** Connects and brings the schema up to date. */
+export async function openDatabase(
+  settings: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>,
+  { patience, onQuery }: DatabaseOptions = {},
+): Promise<Db> {
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  const dialect = settings.DATABASE_URL
+    ? postgresDialect(settings.DATABASE_URL, patience)
+    : sqliteDialect(join(settings.DATA_DIR, SQLITE_FILE));
+  return migrated(dialect, onQuery);
 }

@@ -1,5 +1,16 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver, type DatabaseConnection, type Dialect } from 'kysely';
+import {
+  CompiledQuery,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+} from 'kysely';
+import { statementCache } from './statement-cache';
+import { DatabaseUnavailable } from './unavailable';
+
+const STORAGE_FAULT = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
 
 /** A plain BEGIN fails at its first write if another process has written since; this one waits its turn. */
 class ImmediateDriver extends SqliteDriver {
@@ -8,12 +19,42 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
+function namingFaults<T>(run: () => T): T {
+  try {
+    return run();
+  } catch (error) {
+    const isFault = error instanceof Database.SqliteError && STORAGE_FAULT.test(error.code);
+    throw isFault ? new DatabaseUnavailable(error) : error;
+  }
+}
+
+function withPreparedStatements(database: Database.Database): SqliteDatabase {
+  const cached = statementCache((sql) => database.prepare(sql));
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(sql) {
+      // A pragma does its work while it is being prepared.
+      const statement = (/^\s*pragma/i.test(sql) ? undefined : cached(sql)) ?? database.prepare(sql);
+      return {
+        reader: statement.reader,
+        all: (parameters) => namingFaults(() => statement.all(parameters)),
+        run: (parameters) => namingFaults(() => statement.run(parameters)),
+        iterate: (parameters) => statement.iterate(parameters),
+      };
+    },
+  };
+}
+
 export function sqliteDialect(file: string): Dialect {
-  const database = new Database(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = ON');
+  const connection = new Database(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+  const database = withPreparedStatements(connection);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),
   });

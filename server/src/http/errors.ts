@@ -1,17 +1,14 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../db/unavailable';
+import { MAX_JSON_BYTES } from './json-bodies';
 import { languageOf } from './language';
 import { Refusal, refusal } from './refusal';
 
-const MOST_FIELDS_NAMED = 5;
-
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.validation) {
-    const paths = error.validation.map(
-      ({ instancePath }) => instancePath.slice(1) || error.validationContext,
-    );
-    return refusal('invalid_input', { fields: [...new Set(paths)].slice(0, MOST_FIELDS_NAMED) });
-  }
+  if (error instanceof DatabaseUnavailable) return refusal('unavailable', { retryAfterSeconds: 5 });
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
+    return refusal('json_too_large', { kilobytes: MAX_JSON_BYTES / 1024 });
   if (error.statusCode === 404) return refusal('not_found');
   if (error.statusCode === 413) return refusal('too_large');
   return refusal(error.statusCode && error.statusCode < 500 ? 'unreadable_request' : 'server_error');

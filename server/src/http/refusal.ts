@@ -55,6 +55,22 @@ export const refusal = defineRefusals({
   },
   not_found: { status: 404, en: 'We could not find that.', ar: 'لم نجد ما تبحث عنه.' },
   too_large: { status: 413, en: 'That is too large to send.', ar: 'الحجم أكبر من المسموح.' },
+  json_too_large: {
+    status: 413,
+    code: 'too_large',
+    en: 'That is too large to send. The limit is {kilobytes} KB.',
+    ar: 'الحجم أكبر من المسموح. الحد الأقصى {kilobytes} كيلوبايت.',
+  },
+  too_many_calls: {
+    status: 429,
+    en: 'Too many requests from this account. Try again in {retryAfterSeconds} s.',
+    ar: 'محاولات كثيرة من هذا الحساب. حاول مرة أخرى بعد {retryAfterSeconds} ث.',
+  },
+  unavailable: {
+    status: 503,
+    en: 'The branch’s records can’t be reached right now. Try again in a moment.',
+    ar: 'تعذّر الوصول إلى بيانات الفرع الآن. حاول مرة أخرى بعد قليل.',
+  },
   server_error: {
     status: 500,
     en: 'Something went wrong on our side. Try again.',

@@ -12,9 +12,11 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { User } from '../auth/tables';
 import { userOfToken } from '../auth/tokens';
 import type { Context } from '../context';
+import { createAccountLimit } from './account-limit';
 import { languageOf } from './language';
 import { schemaOf } from './openapi';
 import { refusal } from './refusal';
+import { shrinkAnswer } from './small-answers';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,7 +46,8 @@ function mayCall(user: User, access: Access): boolean {
   return access !== 'staff' || isStaff(user.role);
 }
 
-export function createRouter(app: FastifyInstance, context: Context): Router {
+export async function createRouter(app: FastifyInstance, context: Context): Promise<Router> {
+  const limitAccount = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
   app.decorateRequest('user', null);
   return (key, handler) => {
     const route: Route = contract[key];
@@ -58,8 +61,10 @@ export function createRouter(app: FastifyInstance, context: Context): Router {
         if (route.access === 'public') return;
         request.user = await userOfToken(context, bearerToken(request));
         if (!request.user) throw refusal('unauthorized');
+        await limitAccount(request);
         if (!mayCall(request.user, route.access)) throw refusal('forbidden');
       },
+      onSend: shrinkAnswer,
       handler: async (request, reply) => {
         const { params, query, body, user } = request;
         const call = { params, query, body, user, language: languageOf(request), request, reply };

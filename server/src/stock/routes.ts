@@ -1,9 +1,18 @@
 import { MAX_UNITS } from '@dental/core/api/stock';
 import { change, type Context } from '../context';
 import { currentRevisions } from '../db/revisions';
-import { found, refusal } from '../http/refusal';
+import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { lockStock, unitsOnSale } from './ledger';
+
+const stockRefusal = defineRefusals({
+  too_many_units: {
+    status: 400,
+    code: 'invalid_input',
+    en: 'At most {most} units of one item can be on hand.',
+    ar: 'أقصى كمية يمكن تسجيلها للصنف الواحد هي {most}.',
+  },
+});
 
 export function serveStock(route: Router, context: Context): void {
   route('GET /stock', async ({ query: { since } }) => {
@@ -30,7 +39,8 @@ export function serveStock(route: Router, context: Context): void {
       const stock = await lockStock(current, [variantId]);
       if ('received' in body) stock.move(variantId, 'received', { onHand: body.received });
       else stock.move(variantId, 'counted', { onHand: body.onHand - stock.level(variantId).onHand });
-      if (stock.level(variantId).onHand > MAX_UNITS) throw refusal('invalid_input', { fields: ['received'] });
+      if (stock.level(variantId).onHand > MAX_UNITS)
+        throw stockRefusal('too_many_units', { fields: ['received'], most: MAX_UNITS });
       await stock.save();
       return stock.level(variantId);
     }),
