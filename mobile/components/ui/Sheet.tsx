@@ -51,36 +51,39 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <BottomSheet
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          onClose={onClose}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backdropComponent={Backdrop}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top}
-          maxDynamicContentSize={height * 0.88}
-          style={{
-            marginHorizontal: Math.max(0, (width - sizes.column) / 2),
-            backgroundColor: colors.page,
-            borderTopLeftRadius: radii.banner,
-            borderTopRightRadius: radii.banner,
-          }}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-gap px-gutter" style={{ paddingBottom: insets.bottom + sizes.gutter }}>
-              <View className="flex-row items-center">
-                <Heading className="flex-1">{title}</Heading>
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} className="-me-3" />
+        {/* A browser would scroll the sheet's container to reach the focus while it is still sliding in. */}
+        <View className="flex-1 web:[&>*]:!overflow-clip">
+          <BottomSheet
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backdropComponent={Backdrop}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top}
+            maxDynamicContentSize={height * 0.88}
+            style={{
+              marginHorizontal: Math.max(0, (width - sizes.column) / 2),
+              backgroundColor: colors.page,
+              borderTopLeftRadius: radii.banner,
+              borderTopRightRadius: radii.banner,
+            }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-gap px-gutter" style={{ paddingBottom: insets.bottom + sizes.gutter }}>
+                <View className="flex-row items-center">
+                  <Heading className="flex-1">{title}</Heading>
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} className="-me-3" />
+                </View>
+                <InSheet value>{children}</InSheet>
               </View>
-              <InSheet value>{children}</InSheet>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
