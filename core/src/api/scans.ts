@@ -6,7 +6,6 @@ import type { RouteTable } from './route';
 export const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_QUALITY = 0.7;
 export const MAX_PHOTO_MEGABYTES = 4;
-export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 /** How long the app waits for a list to be read before it offers a retry. */
 export const SCAN_PATIENCE = 30 * SECOND;
 /** A line below this confidence is tagged "Check". */

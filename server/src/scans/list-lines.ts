@@ -19,10 +19,15 @@ const LEGIBLE = 45;
 const SURE_DIGITS = 60;
 const NUMBERING = /^\(?[\d٠-٩]{1,2} ?[-.),](?![\d٠-٩]) ?|^[-.][\d٠-٩]{1,2} /;
 const BULLET = /^([^\p{L}\p{N}#(]+|[٠0eoه]) | [*•«»®©+.]$/u;
+const UNREAD_QUANTITY = /(^| )(عدد|qty)( |$)| x\S{0,2}(?<! xx?[sl])$/i;
 /** Slips that the models often make in a shade or a quantity. */
 const SLIPS: [RegExp, string][] = [
   [/\b([A-D])[lI]\b/, '$11'],
   [/(?<=(?:composite|shade|زيت|لون).* )8([1-4])\b/i, 'B$1'],
+  [/\b(\d)[lI](?= ?mm\b)/, '$11'],
+  [/عدد 0$/, 'عدد ٥'],
+  [/عدد لا$/, 'عدد ٧'],
+  [/عدد ٠([١-٩])$/, 'عدد $1٠'],
   [/ x[lI]$/, ' x1'],
   [/ x[sS]$/, ' x5'],
   [/ x[1lI][oO]$/, ' x10'],
@@ -62,7 +67,8 @@ function toCandidate(
     rawText: unmarked,
     query,
     qty,
-    isQtyDoubtful: isQtyDoubtful || counted.some((word) => word.confidence < SURE_DIGITS),
+    isQtyDoubtful:
+      isQtyDoubtful || UNREAD_QUANTITY.test(query) || counted.some((word) => word.confidence < SURE_DIGITS),
     hasQuantity: counted.length > 0,
   };
 }
@@ -79,7 +85,7 @@ function toCandidates(rows: TextRow[]): Candidate[] {
       cells.length > 1 && !row.quantity && each.every((line) => line.isMarked || line.hasQuantity);
     if (isSideBySide) return each;
     const line = toCandidate(cells.flat(), row, depth);
-    const isLegible = meanConfidence(cells.flat()) >= LEGIBLE || line.hasQuantity;
+    const isLegible = meanConfidence(cells.flat()) >= (line.hasQuantity && line.isMarked ? 0 : LEGIBLE);
     if (!isLegible || !/\p{L}{3}/u.test(line.rawText)) return [];
     return { ...line, isQtyDoubtful: line.isQtyDoubtful || (hasQuantityColumn && !line.hasQuantity) };
   });
@@ -97,7 +103,8 @@ export function toListLines(rows: TextRow[]): ReadLine[] {
   ];
 
   return lines.flatMap(({ depth, isMarked, hasQuantity, ...line }, at): ReadLine[] => {
-    if (isMarked) return [line];
+    // A table's heading can look like its first row.
+    if (isMarked && (at > firstMarked || hasQuantity || !soundsLikeRemark(line.rawText))) return [line];
     if (soundsLikeRemark(line.rawText)) return hasQuantity ? [{ ...line, mayBeRemark: true }] : [];
     if (hasQuantity) return [line];
     const standsApart = gaps[at]! > wideGap && (gaps[at + 1] ?? Infinity) > wideGap;

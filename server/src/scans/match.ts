@@ -4,19 +4,9 @@ import { SURE_CONFIDENCE, type ScanLine } from '@dental/core/api/scans';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { searchEngineFor } from '@dental/core/search/engine';
 import { parseListLine } from '@dental/core/search/list-line';
-import type { Db } from '../db/tables';
 import type { ReadLine } from './list-reader';
 
 const DOUBTFUL = 0.5;
-
-export async function readSoldOut(db: Db): Promise<Set<number>> {
-  const rows = await db
-    .selectFrom('stock')
-    .select('variantId')
-    .whereRef('onHand', '<=', 'reserved')
-    .execute();
-  return new Set(rows.map((row) => row.variantId));
-}
 
 /** "Paper points - 25" names no other size, and 25 is one of that product's. */
 function countMayBeSize({ rawText, qty }: ReadLine, product: Product | undefined): boolean {

@@ -17,16 +17,19 @@ function openReader(limits?: Parameters<typeof photoReader>[0]): ListReader {
 const sheet = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'white' } });
 
-test('Arabic digits, a right-to-left table and a page on its side give their quantities, and no title', async () => {
-  const reader = openReader();
-  const quantities = async (photo: Buffer) => (await reader.read(photo)).map((line) => line.qty);
-  expect(await quantities(readFileSync(new URL('tuning/02.jpg', PHOTOS)))).toEqual([
-    2, 1, 1, 3, 5, 4, 2, 1, 2, 10,
-  ]);
-  expect(await quantities(readFileSync(new URL('tuning/04.jpg', PHOTOS)))).toEqual([
-    4, 2, 1, 3, 6, 2, 5, 1, 12, 2, 3, 8, 10, 20,
-  ]);
-  expect(await quantities(await sharp(FIVE_LINE_LIST).rotate(270).toBuffer())).toEqual([1, 10, 2, 1, 3]);
+const sample = (file: string) => readFileSync(new URL(`tuning/${file}`, PHOTOS));
+
+test.for([
+  ['Arabic-Indic digits', () => sample('02.jpg'), [2, 1, 1, 3, 5, 4, 2, 1, 2, 10]],
+  ['a right-to-left table', () => sample('04.jpg'), [4, 2, 1, 3, 6, 2, 5, 1, 12, 2, 3, 8, 10, 20]],
+  [
+    'light writing on dark, on its side',
+    () => sharp(FIVE_LINE_LIST).negate().rotate(270).toBuffer(),
+    [1, 10, 2, 1, 3],
+  ],
+] as const)('%s: every quantity is read, and no title or footer', async ([, photo, quantities]) => {
+  const lines = await openReader().read(await photo());
+  expect(lines.map((line) => line.qty)).toEqual(quantities);
 });
 
 test('a corrupt, huge, blank or textless picture fails with its reason', async () => {

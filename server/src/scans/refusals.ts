@@ -2,12 +2,6 @@ import { defineRefusals } from '../http/refusal';
 
 /** Every `ScanFailure` is among these, so that a failed scan explains itself in the same words. */
 export const scanRefusal = defineRefusals({
-  photo_too_large: {
-    status: 413,
-    code: 'too_large',
-    en: 'The photo is over {megabytes} MB. Crop it or take a smaller one.',
-    ar: 'حجم الصورة أكبر من {megabytes} ميجابايت. قصّها أو اختر صورة أصغر.',
-  },
   too_many_scans: {
     status: 429,
     en: 'You can scan {most} lists an hour. Try again later, or search for the items.',

@@ -1,12 +1,14 @@
 import { change, type Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { SoldOutVariants } from '../search/sold-out';
 import { createJob, runJob, toScan } from './jobs';
 import type { ScanJob } from './tables';
 import { receivePhoto } from './upload';
 
 export function serveScans(route: Router, context: Context): void {
   const { db, clock, background } = context;
+  const soldOut = new SoldOutVariants(db);
 
   async function ownJob(id: string, userId: string): Promise<ScanJob> {
     return found(
@@ -22,7 +24,7 @@ export function serveScans(route: Router, context: Context): void {
   route('POST /scans', async ({ request, user, language }) => {
     const photo = await receivePhoto(request);
     const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
-    background.run(runJob(context, job.id, photo.bytes));
+    background.run(runJob(context, soldOut, job.id, photo.bytes));
     return toScan(job, clock(), language);
   });
 

@@ -1,4 +1,3 @@
-import { MAX_PHOTO_BYTES } from '@dental/core/api/scans';
 import { DAY, HOUR, MINUTE } from '@dental/core/duration';
 import { expect, onTestFinished, test } from 'vitest';
 import { openBranch, TestBranch } from '../../test/branch';
@@ -58,7 +57,7 @@ test('a scan and its photo reach their owner only, and are gone after a week', a
 test('an upload that is too large, no picture or missing is refused with the reason', async () => {
   const student = await (await openBranch({}, { reader: fixedReader(GLOVES) })).signIn();
   expect(
-    await student.refused('POST /scans', photoUpload(Buffer.concat([JPEG_START], MAX_PHOTO_BYTES + 1))),
+    await student.refused('POST /scans', photoUpload(Buffer.concat([JPEG_START], 4 * 1024 * 1024 + 1))),
   ).toMatchObject({
     http: 413,
     message: expect.stringContaining('4 MB'),

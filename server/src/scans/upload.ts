@@ -1,6 +1,6 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
-import type { FastifyError, FastifyRequest } from 'fastify';
-import { refusal } from '../http/refusal';
+import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
+import type { FastifyRequest } from 'fastify';
+import { readUpload } from '../admin/upload';
 import { scanRefusal } from './refusals';
 
 export interface UploadedPhoto {
@@ -16,14 +16,7 @@ const SIGNATURES = {
 
 /** Only the first bytes are looked at here. Decoding is left to the reader's own process. */
 export async function receivePhoto(request: FastifyRequest): Promise<UploadedPhoto> {
-  const bytes = await request
-    .file({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1000 } })
-    .then((file) => (file?.fieldname === 'photo' ? file.toBuffer() : undefined))
-    .catch((error: FastifyError) => {
-      if (error.code !== 'FST_REQ_FILE_TOO_LARGE') return undefined;
-      throw scanRefusal('photo_too_large', { megabytes: MAX_PHOTO_MEGABYTES });
-    });
-  if (!bytes) throw refusal('invalid_input', { fields: ['photo'] });
+  const bytes = await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES);
   const start = bytes.toString('hex', 0, 12);
   const [mediaType] = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start)) ?? [];
   if (!mediaType) throw scanRefusal('bad_image');

@@ -19,7 +19,8 @@ export async function decodePhoto(photo: Uint8Array): Promise<Raster> {
       .blur(0.5)
       .raw()
       .toBuffer({ resolveWithObject: true });
-    return { width: info.width, height: info.height, pixels: data };
+    // Not left a Buffer, whose `slice` shares memory where the later steps expect a copy.
+    return { width: info.width, height: info.height, pixels: new Uint8Array(data) };
   } catch {
     throw new ReadingFailed('bad_image');
   }
@@ -65,7 +66,7 @@ function isLightOnDark({ width, height, pixels }: Raster): boolean {
 
 /** How much ink each pixel holds, 0 to 255, whatever the light and the paper. A blank page gives null. */
 export function findInk(photo: Raster): Raster | null {
-  const grey = isLightOnDark(photo) ? negative(photo.pixels) : new Uint8Array(photo.pixels);
+  const grey = isLightOnDark(photo) ? negative(photo.pixels) : photo.pixels;
   const paper = paperUnder(grey, photo.width);
   // Dividing by a dark desk would turn its grain into ink.
   const dimmest = Math.max(

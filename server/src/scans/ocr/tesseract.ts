@@ -16,6 +16,8 @@ export type Model = (strip: Strip, onlyThese?: string) => Promise<Word[]>;
 
 const LETTER_HEIGHT = 30;
 const MARGIN = 14;
+/** However sure the model is of an Arabic-Indic digit, it is usually wrong. */
+const GUESSED = 45;
 
 export async function toStrip(page: Raster, marks: Mark[], unit: number): Promise<Strip> {
   const { width, height, pixels } = cutOut(page, marks);
@@ -54,7 +56,7 @@ export async function loadModel(language: 'eng' | 'ara'): Promise<Model> {
       .flatMap((line) => line.words)
       .map(({ text, confidence, bbox }) => ({
         text: text.replace(/\p{Cf}/gu, '').trim(),
-        confidence,
+        confidence: /[٠-٩]/.test(text) ? Math.min(confidence, GUESSED) : confidence,
         left: toPage(bbox.x0),
         right: toPage(Math.max(bbox.x1, bbox.x0 + 1)),
       }))

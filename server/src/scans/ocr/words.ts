@@ -20,9 +20,12 @@ function overlap(a: Word, b: Word): number {
 
 /** Each model makes nonsense of the other's script, so each stretch of the line goes to the surer one. */
 export function mergeReadings(english: Word[], arabic: Word[]): Word[] {
-  // Digits and signs are the English model's strength, and the Arabic one is too sure of them.
+  const isArabicLine = arabic.some((word) => isArabic(word) && word.text.length > 2 && word.confidence > 85);
+  // Each model is too sure in the other's field: one of digits and signs, one of Arabic that looks like "pad".
+  const isOffItsGround = (word: Word): boolean =>
+    arabic.includes(word) ? !isArabic(word) : isArabicLine && /^[a-z]{2,4}$/.test(word.text);
   const worth = (word: Word): number =>
-    widthOf(word) * (10 + word.confidence) ** 2 * (arabic.includes(word) && !isArabic(word) ? 0.4 : 1);
+    widthOf(word) * (10 + word.confidence) ** 2 * (isOffItsGround(word) ? 0.4 : 1);
   const chains: { words: Word[]; worth: number }[] = [{ words: [], worth: 0 }];
   const best = (among: typeof chains): (typeof chains)[number] =>
     among.reduce((a, b) => (b.worth > a.worth ? b : a));
