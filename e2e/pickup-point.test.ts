@@ -24,6 +24,8 @@ test.for(LANGUAGES)(
     await phone.sees(t('branch.required'));
     await phone.look('branch-details');
     await phone.field(t('branch.nameEn')).fill('Raml Branch');
+    await phone.tap(t('common.close'));
+    await phone.tap(t('branch.keepEditing'));
     await save();
 
     await phone.tap(new RegExp(`^${locale.weekday(5)}`));

@@ -26,6 +26,7 @@ export function CapacitySheet({ branch, slot, onClose }: CapacitySheetProps): Re
     : { branch: { slotCapacity: capacity } };
   return (
     <ChangeSheet
+      typed={typed}
       title={slot ? slotName(slot) : t('branch.usualCapacity')}
       change={capacity === undefined ? null : change}
       removal={

@@ -10,6 +10,8 @@ import { StrandedSlots } from './StrandedSlots';
 
 interface ChangeSheetProps {
   title: string;
+  /** All that the form holds, to tell whether closing would lose anything. */
+  typed: unknown;
   /** What the form now says; null while it has a fault. */
   change: BranchChange | null;
   /** A second way out, such as deleting what is being edited. */
@@ -20,10 +22,19 @@ interface ChangeSheetProps {
 }
 
 /** Edits one part of the pickup point, and shows the bookings that the change would strand before saving it. */
-export function ChangeSheet({ title, change, removal, onClose, children }: ChangeSheetProps): ReactElement {
+export function ChangeSheet({
+  title,
+  typed,
+  change,
+  removal,
+  onClose,
+  children,
+}: ChangeSheetProps): ReactElement {
   const { t } = useLocale();
   const [showsFaults, setShowsFaults] = useState(false);
   const [warning, setWarning] = useState<{ slots: StrandedSlot[]; answer: (saves: boolean) => void }>();
+  const [untouched] = useState(JSON.stringify(typed));
+  const [isLeaving, setLeaving] = useState(false);
   const saving = useBranchChange((slots) =>
     new Promise<boolean>((answer) => setWarning({ slots, answer })).finally(() => setWarning(undefined)),
   );
@@ -39,8 +50,21 @@ export function ChangeSheet({ title, change, removal, onClose, children }: Chang
     });
   }
 
+  // The keys open a new sheet in place of one that was swiped away.
+  if (isLeaving) {
+    return (
+      <Sheet key="leaving" title={t('branch.discardTitle')} onClose={() => setLeaving(false)}>
+        <Button label={t('branch.keepEditing')} onPress={() => setLeaving(false)} />
+        <Button look="dangerLink" label={t('branch.discard')} onPress={onClose} />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      key="form"
+      title={title}
+      onClose={JSON.stringify(typed) === untouched ? onClose : () => setLeaving(true)}
+    >
       {warning ? (
         <>
           <Notice kind="warning" message={t('branch.wouldStrand')} />

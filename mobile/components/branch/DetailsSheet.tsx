@@ -25,7 +25,12 @@ export function DetailsSheet({ branch, onClose }: { branch: Branch; onClose: () 
   }
 
   return (
-    <ChangeSheet title={t('branch.details')} change={data ? { branch: data } : null} onClose={onClose}>
+    <ChangeSheet
+      typed={typed}
+      title={t('branch.details')}
+      change={data ? { branch: data } : null}
+      onClose={onClose}
+    >
       {(showsFaults) =>
         FIELDS.map((field) => (
           <Field

@@ -42,6 +42,7 @@ export function ExceptionSheet({ branch, today, exception, onClose }: ExceptionS
 
   return (
     <ChangeSheet
+      typed={[first, last, typed]}
       title={t('branch.exception')}
       change={edited && { branch: { exceptions: [...without(exception, edited), edited] } }}
       removal={

@@ -1,5 +1,6 @@
 import type { Branch } from '@dental/core/api/branch';
 import { lastDateOf, type HoursException } from '@dental/core/branch/hours';
+import { addDays } from '@dental/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
@@ -9,7 +10,6 @@ import { describeDates, describeSpans, WEEK } from './describe-hours';
 import { datesKey, ExceptionSheet } from './ExceptionSheet';
 import { SettingRow } from './SettingRow';
 import { WeekdaySheet } from './WeekdaySheet';
-import { addDays } from '@dental/core/calendar';
 
 export function HoursTab({ branch, today }: { branch: Branch; today: string }): ReactElement {
   const locale = useLocale();

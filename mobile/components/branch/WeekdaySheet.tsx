@@ -26,6 +26,7 @@ export function WeekdaySheet({ branch, weekday, onClose }: WeekdaySheetProps): R
       : { branch: { weeklyHours: branch.weeklyHours.map((old, day) => (days.includes(day) ? spans : old)) } };
   return (
     <ChangeSheet
+      typed={[typed, days]}
       title={locale.t('branch.hoursOf', { day: locale.weekday(weekday) })}
       change={change}
       onClose={onClose}
