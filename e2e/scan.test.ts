@@ -1,0 +1,136 @@
+import { SCAN_PATIENCE } from '@dental/core/api/scans';
+import { LANGUAGES } from '@dental/core/language';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { ReadingFailed, type ReadLine } from '../server/src/scans/list-reader';
+import { photoReader } from '../server/src/scans/photo-reader';
+import { openBranch } from '../server/test/branch';
+import { FIVE_LINE_LIST } from '../server/test/scans';
+import { openPhone, type Phone } from './support/phone';
+
+async function pickFromGallery(phone: Phone, buffer: Buffer = FIVE_LINE_LIST): Promise<void> {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap(phone.t('scan.pickPhoto'));
+  await (await chooser).setFiles({ name: 'list.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+function savedCart(phone: Phone): Promise<{ qty: number; source: string }[]> {
+  return phone.page.evaluate(
+    () =>
+      Object.values(
+        JSON.parse(localStorage.getItem('store:account:cart') ?? '{"state":{}}').state,
+      ).flat() as never,
+  );
+}
+
+test.for(LANGUAGES)(
+  'acceptance check 4: five typed lines are read, one is removed, four reach the cart (%s)',
+  async (language) => {
+    // The reader yields to every other test, so it is given longer than in service.
+    const branch = await openBranch({}, { reader: photoReader({ deadline: 150_000 }) });
+    const account = await branch.signIn('student', { language });
+    const phone = await openPhone(branch, {
+      language,
+      account,
+      path: 'scan',
+      permissions: ['camera'],
+      viewport: { width: 390, height: 1400 },
+    });
+    const { t, page } = phone;
+    await phone.sees(t('scan.invite'));
+    await phone.look('scan');
+    await pickFromGallery(phone);
+    await phone.tap(t('scan.read'));
+    await phone.sees(t('scan.reading'));
+    await phone.look('scan-reading');
+    // On a busy machine the app's 30 seconds can pass first; its retry then picks the same scan up.
+    await branch.context.background.finished();
+    await phone
+      .text(t('scan.reviewHelp'))
+      .or(phone.button(t('common.retry')))
+      .click();
+    await expect.poll(() => page.getByRole('checkbox', { checked: true }).count()).toBe(5);
+    await phone.look('scan-review');
+    expect(await savedCart(phone)).toEqual([]);
+
+    await phone.tap(t('common.remove', { name: 'Wax carver x2' }));
+    await phone.tap(t('scan.add'));
+    await phone.sees(t('cart.choosePickup'));
+    expect(await savedCart(phone)).toMatchObject([1, 10, 1, 3].map((qty) => ({ qty, source: 'scan' })));
+  },
+);
+
+test('acceptance check 5: with the camera denied, the screen explains and the gallery works', async () => {
+  const branch = await openBranch();
+  // Granting nothing denies everything.
+  const phone = await openPhone(branch, { account: await branch.signIn(), path: 'scan', permissions: [] });
+  const { t } = phone;
+  await phone.sees(t('scan.cameraDenied'));
+  await phone.look('scan-camera-denied');
+  await pickFromGallery(phone, Buffer.from('no picture'));
+  await phone.sees(t('scan.notAPicture'));
+  await pickFromGallery(phone);
+  await phone.sees(phone.control('img', t('scan.photo')));
+  await phone.page.context().setOffline(true);
+  phone.expectFailedRequest(/ERR_INTERNET_DISCONNECTED/);
+  await phone.sees(t('common.needsConnection'));
+  expect(await phone.button(t('scan.read')).isDisabled()).toBe(true);
+});
+
+test('a cropped photo is kept through a failure and a slow reading, and only confirmed lines are added', async () => {
+  const photos: Buffer[] = [];
+  let answer: (lines: ReadLine[]) => void = () => undefined;
+  const read = (photo: Buffer): Promise<ReadLine[]> =>
+    photos.push(photo) === 1
+      ? Promise.reject(new ReadingFailed('busy'))
+      : new Promise((resolve) => (answer = resolve));
+  const branch = await openBranch({}, { reader: { read, close: async () => answer([]) } });
+  const account = await branch.signIn('dentist', { language: 'ar' });
+  const phone = await openPhone(branch, { language: 'ar', account, path: 'scan' });
+  const { t, page } = phone;
+  await page.clock.install();
+  await pickFromGallery(phone, await sharp(FIVE_LINE_LIST).resize(2400).toBuffer());
+  await phone.sees(phone.control('img', t('scan.photo')));
+  await page.getByTestId('crop-right-bottom').hover();
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 4 });
+  await page.mouse.up();
+  await phone.tap(t('scan.read'));
+  await phone.sees(phone.button(t('common.retry')));
+  await phone.look('scan-failed');
+  expect(await sharp(photos[0]).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 1600,
+    height: expect.toSatisfy((height) => height < 1600),
+  });
+
+  await phone.tap(t('common.retry'));
+  await expect.poll(() => photos.length).toBe(2);
+  await page.waitForResponse(/\/scans\//);
+  await page.clock.fastForward(SCAN_PATIENCE);
+  await phone.sees(t('scan.tooSlow'));
+  answer([
+    { rawText: 'كمبوزيت A2 عدد ٣', qty: 3 },
+    { rawText: 'بنج عدد ٢', qty: 2, query: 'qqqq' },
+    { rawText: 'لفائف قطن عدد ١٠', qty: 10, isQtyDoubtful: true },
+  ]);
+  await phone.tap(t('common.retry'));
+  await phone.sees(t('scan.notFound'));
+  await phone.look('scan-doubtful');
+  expect(photos).toEqual([photos[0], photos[0]]);
+
+  await phone.tap(t('scan.add'));
+  await phone.sees(t('scan.leftOver'));
+  expect(await savedCart(phone)).toMatchObject([{ qty: 3 }]);
+  await phone.tap(t('scan.searchLine', { name: 'بنج عدد ٢' }));
+  await phone.field(t('search.title')).fill('mortar');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /هون|هاون/ })
+    .first()
+    .click();
+  await phone.tap(phone.control('checkbox', t('scan.include', { name: 'لفائف قطن عدد ١٠' })));
+  await phone.tap(t('scan.add'));
+  await phone.sees(t('cart.choosePickup'));
+  expect(await savedCart(phone)).toMatchObject([{ qty: 3 }, { qty: 2 }, { qty: 10 }]);
+});

@@ -1,0 +1,57 @@
+import { SCAN_PATIENCE, type Scan } from '@dental/core/api/scans';
+import { SECOND } from '@dental/core/duration';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { photoForm, shrinkPhoto, type Crop, type Photo } from '@/device/photo';
+import { i18n } from '@/i18n';
+import { api } from './api';
+
+const POLL_EVERY = 0.7 * SECOND;
+
+async function upload(photo: Photo, crop: Crop, signal: AbortSignal): Promise<Scan> {
+  const shrunk = await shrinkPhoto(photo, { crop }).catch(() => {
+    throw new Error(i18n.t('scan.notAPicture'));
+  });
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  // The signal sets the limit here, so a slow upload isn't taken for a lost connection.
+  return api('POST /scans', {}, { data: await photoForm(shrunk), headers, signal, timeout: 0 });
+}
+
+/** Sends a photo and waits for its lines. A retry first asks whether the last attempt has finished meanwhile. */
+export function useListReading(photo: Photo): UseMutationResult<Scan, Error, Crop> {
+  const last = useRef<{ id: string; crop: Crop }>(undefined);
+  const attempt = useRef<AbortController>(undefined);
+  useEffect(() => () => attempt.current?.abort(), []);
+
+  async function read(crop: Crop, signal: AbortSignal): Promise<Scan> {
+    const fetchScan = (id: string): Promise<Scan> => api('GET /scans/:id', { params: { id } }, { signal });
+    let scan = last.current?.crop === crop ? await fetchScan(last.current.id) : undefined;
+    if (!scan || scan.failure) scan = await upload(photo, crop, signal);
+    last.current = { id: scan.id, crop };
+    while (scan.status === 'recognising') {
+      await new Promise((resolve) => setTimeout(resolve, POLL_EVERY));
+      scan = await fetchScan(scan.id);
+    }
+    if (scan.failure) throw new Error(scan.failure.message);
+    return scan;
+  }
+
+  return useMutation({
+    mutationFn: async (crop) => {
+      const controller = (attempt.current = new AbortController());
+      const timer = setTimeout(() => controller.abort(), SCAN_PATIENCE);
+      try {
+        return await read(crop, controller.signal);
+      } catch (error) {
+        throw controller.signal.aborted ? new Error(i18n.t('scan.tooSlow')) : error;
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  });
+}
+
+/** Only the branch's record depends on this, so a failure needn't trouble the user. */
+export function markScanDone(id: string): void {
+  api('POST /scans/:id/done', { params: { id } }).catch(() => undefined);
+}
