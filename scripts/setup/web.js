@@ -10,9 +10,9 @@ import { buildIfStale } from './stale.js';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|wasm|svg)$/;
+/** Not the QR decoder's WebAssembly, which only staff need, and only online. */
 const OPENS_OFFLINE = /\.(js|css|html|ttf|ico)$/;
-/** The QR decoder is for staff, who are online when they scan. */
-const FETCHED_ON_USE = /service-worker|ponyfill|polyfill|zxing/;
+const WORKER = 'service-worker.js';
 
 /** @param {string} file */
 async function compress(file) {
@@ -27,11 +27,11 @@ async function compress(file) {
  * @param {string[]} built
  */
 async function stampServiceWorker(built) {
-  const files = built.filter((file) => OPENS_OFFLINE.test(file) && !FETCHED_ON_USE.test(file)).sort();
+  const files = built.filter((file) => OPENS_OFFLINE.test(file) && file !== WORKER).sort();
   const hash = createHash('sha256');
   for (const file of files) hash.update(await readFile(join(OUTPUT, file)));
   const release = { id: hash.digest('hex').slice(0, 16), files };
-  const worker = join(OUTPUT, 'service-worker.js');
+  const worker = join(OUTPUT, WORKER);
   await writeFile(worker, `const RELEASE = ${JSON.stringify(release)};\n${await readFile(worker, 'utf8')}`);
 }
 
