@@ -76,7 +76,7 @@ test('acceptance check 11: offline after a restart, category, search and cart wo
 
 test('a large catalog whose refresh is cut half-way reopens offline as the last whole one, with cart and token', async () => {
   const branch = await openBranch();
-  await growCatalog(branch.context.db, 12_000);
+  await growCatalog(branch.context.db, 15_000);
   const phone = await openSaved(branch);
   const catalog = await (await branch.manager()).send('GET /catalog');
   expect((await catalog.arrayBuffer()).byteLength).toBeGreaterThan(3_000_000);

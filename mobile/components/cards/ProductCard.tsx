@@ -8,6 +8,7 @@ import { AddButton } from '@/components/catalog/AddButton';
 import { ProductPicture } from '@/components/catalog/ProductPicture';
 import { StockBadge } from '@/components/catalog/StockBadge';
 import { Text } from '@/components/ui/Text';
+import { useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 
 interface ProductCardProps {
@@ -27,6 +28,12 @@ export const ProductCard = memo(function ProductCard({
   const { t, name, price, list } = useLocale();
   const { product, variant } = offer;
   const range = showsRange ? variantsOnSale(product) : [variant];
+  const levels = useStockLevels();
+  // One scarce size must not make the whole range look scarce.
+  const bestStocked = range.reduce(
+    (best, next) => ((levels[next.id] ?? 0) > (levels[best.id] ?? 0) ? next : best),
+    variant,
+  );
   const prices = range.map(({ priceEgp }) => fromDecimal(priceEgp));
   const lowest = Math.min(...prices);
   const size =
@@ -50,7 +57,7 @@ export const ProductCard = memo(function ProductCard({
             <Text bold tone="deep">
               {lowest < Math.max(...prices) ? t('browse.from', { price: price(lowest) }) : price(lowest)}
             </Text>
-            <StockBadge variantId={variant.id} />
+            <StockBadge variantId={bestStocked.id} />
           </View>
         </View>
       </Pressable>

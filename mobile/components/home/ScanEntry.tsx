@@ -10,7 +10,6 @@ export function ScanEntry(): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={t('home.scan')}
       onPress={() => router.push('/scan')}
       className="flex-row items-center gap-gap rounded-card border border-line p-gap active:opacity-70"
     >

@@ -37,7 +37,7 @@ export function SearchField({ typed, onSubmit }: { typed: TypedQuery; onSubmit?:
         value={typed.text}
         onChangeText={typed.type}
         onSubmitEditing={submit}
-        className="min-h-touch min-w-0 flex-1 web:outline-none"
+        className="min-h-touch min-w-0 flex-1 web:!outline-none"
       />
       {typed.text !== '' && (
         <IconButton icon="close-circle" color="muted" label={t('search.clear')} onPress={clear} />
