@@ -8,6 +8,7 @@ import type { User } from '../auth/tables';
 import { lockUser } from '../auth/users';
 import { bookSlot } from '../branch/bookings';
 import type { Change } from '../context';
+import { insertMany } from '../db/insert-many';
 import type { Db } from '../db/tables';
 import { sha256 } from '../hash';
 import { found } from '../http/refusal';
@@ -119,10 +120,11 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
     total,
     createdAt: now,
   });
-  await tx
-    .insertInto('orderLines')
-    .values(lines.map((line, position) => ({ ...line, orderId: id, position })))
-    .execute();
+  await insertMany(
+    tx,
+    'orderLines',
+    lines.map((line, position) => ({ ...line, orderId: id, position })),
+  ).execute();
   await recordEvent(change, id, 'placed');
   await saveOrderAsList(change, user, order, request.lines);
   // Every customer competes for these two locks, so they are taken last.

@@ -2,6 +2,7 @@ import type { StockLevel } from '@dental/core/api/stock';
 import type { Insertable } from 'kysely';
 import type { Change } from '../context';
 import { inBatches } from '../db/batches';
+import { insertMany } from '../db/insert-many';
 import { nextRevision } from '../db/revisions';
 import type { StockCause, StockRow, StockTables } from './tables';
 
@@ -65,9 +66,7 @@ export class LockedStock {
   async save(): Promise<void> {
     const { tx } = this.change;
     await inBatches([...this.changed.values()], (batch) =>
-      tx
-        .insertInto('stock')
-        .values(batch)
+      insertMany(tx, 'stock', batch)
         .onConflict((conflict) =>
           conflict.column('variantId').doUpdateSet(({ ref }) => ({
             onHand: ref('excluded.onHand'),
@@ -78,7 +77,7 @@ export class LockedStock {
         )
         .execute(),
     );
-    await inBatches(this.entries.splice(0), (batch) => tx.insertInto('stockLedger').values(batch).execute());
+    await inBatches(this.entries.splice(0), (batch) => insertMany(tx, 'stockLedger', batch).execute());
   }
 }
 
@@ -92,4 +91,10 @@ export async function lockStock(change: Change, variantIds: readonly number[]): 
     change.tx.selectFrom('stock').selectAll().where('variantId', 'in', batch).execute(),
   );
   return new LockedStock(change, revision, new Map(rows.map((row) => [row.variantId, row])));
+}
+
+/** Marks every variant's stock as changed, and moves none. */
+export async function republishStock(change: Change): Promise<void> {
+  const revision = await nextRevision(change, 'stock');
+  await change.tx.updateTable('stock').set({ revision }).execute();
 }
