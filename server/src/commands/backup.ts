@@ -1,3 +1,20 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { Command } from 'commander';
+import { backupName, writeBackup } from '../db/backups';
+import { SQLITE_FILE } from '../db/open';
+import { readSettings } from '../settings';
+import { withDatabase } from './with-database';
 
-export const backupCommand = new Command('backup');
+export const backupCommand = new Command('backup')
+  .description('write everything, photographs included, to one file; safe while the server runs')
+  .argument('[file]', 'by default, a dated file in BACKUP_DIR')
+  .action(async (file: string | undefined) => {
+    const { DATABASE_URL, DATA_DIR, BACKUP_DIR } = readSettings(process.env);
+    // A nightly job with the wrong settings must fail, not back up a new and empty database.
+    if (!DATABASE_URL && !existsSync(join(DATA_DIR, SQLITE_FILE)))
+      throw new Error(`There is no database in ${DATA_DIR}. Check DATA_DIR and DATABASE_URL.`);
+    const target = file ? resolve(file) : backupName(BACKUP_DIR, 'branch', Date.now());
+    await withDatabase(({ db }) => writeBackup(db, target));
+    console.log(`Backed up to ${target}`);
+  });

@@ -1,3 +1,41 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { Command } from 'commander';
+import { sql } from 'kysely';
+import { holdsData, replaceData } from '../db/backups';
+import { openDatabase, openSqliteFile, SQLITE_FILE } from '../db/open';
+import type { Db } from '../db/tables';
+import { readSettings } from '../settings';
 
-export const moveCommand = new Command('move-to-postgres');
+/** An order taken during or after the move would be left behind, so no other process may have the file open. */
+async function holdAlone(sqlite: Db): Promise<void> {
+  await sql`pragma locking_mode = exclusive`.execute(sqlite);
+  await sqlite
+    .transaction()
+    .execute(() => Promise.resolve())
+    .catch((cause: unknown) => {
+      throw new Error('The embedded database is in use. Stop the server first.', { cause });
+    });
+}
+
+export const moveCommand = new Command('move-to-postgres')
+  .description('copy the embedded database into an empty PostgreSQL database')
+  .argument('[url]', 'postgres://…; by default, DATABASE_URL')
+  .action(async (url = process.env.DATABASE_URL) => {
+    const settings = readSettings({ ...process.env, DATABASE_URL: url });
+    if (!settings.DATABASE_URL) throw new Error('Give the address of the PostgreSQL database.');
+    const file = join(settings.DATA_DIR, SQLITE_FILE);
+    if (!existsSync(file)) throw new Error(`There is no database in ${settings.DATA_DIR}. Check DATA_DIR.`);
+
+    const db = await openDatabase(settings);
+    try {
+      if (await holdsData(db)) throw new Error('That database already holds data. Create an empty one.');
+      const source = await openSqliteFile(file);
+      await holdAlone(source)
+        .then(() => replaceData({ db, clock: Date.now }, source))
+        .finally(() => source.destroy());
+    } finally {
+      await db.destroy();
+    }
+    console.log(`Moved. Start the server with DATABASE_URL set and, once all is well, delete ${file}.`);
+  });

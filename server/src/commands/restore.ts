@@ -1,3 +1,23 @@
 import { Command } from 'commander';
+import { backupName, holdsData, replaceData, withBackup, writeBackup } from '../db/backups';
+import { withDatabase } from './with-database';
 
-export const restoreCommand = new Command('restore');
+export const restoreCommand = new Command('restore')
+  .description('load a backup into the database that the settings name')
+  .argument('<file>', 'a backup of either kind of database')
+  .option('--replace', 'replace what the database holds, after backing that up')
+  .action((file: string, { replace }: { replace?: boolean }) =>
+    withDatabase(async (context) => {
+      const { db, settings, clock } = context;
+      await withBackup(file, settings.DATA_DIR, async (backup) => {
+        if (await holdsData(db)) {
+          if (!replace) throw new Error('The database already holds data. To replace it, add --replace.');
+          const kept = backupName(settings.BACKUP_DIR, 'before-restore', clock());
+          await writeBackup(db, kept);
+          console.log(`What the database held until now is in ${kept}`);
+        }
+        await replaceData(context, backup);
+      });
+      console.log(`Restored ${file}`);
+    }),
+  );

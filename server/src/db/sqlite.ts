@@ -59,3 +59,17 @@ export function sqliteDialect(file: string): Dialect {
     createDriver: () => new ImmediateDriver({ database }),
   });
 }
+
+/** Whether the file is an undamaged database that this server made. */
+export function checkSqliteFile(file: string): boolean {
+  const database = new Database(file, { fileMustExist: true });
+  try {
+    const isOurs = database.prepare('select name from kysely_migration').get() !== undefined;
+    return isOurs && database.pragma('integrity_check', { simple: true }) === 'ok';
+  } catch (error) {
+    if (error instanceof Database.SqliteError) return false;
+    throw error;
+  } finally {
+    database.close();
+  }
+}

@@ -1,0 +1,73 @@
+import { chmodSync, copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { sql } from 'kysely';
+import { change, type Context } from '../context';
+import { republishStock } from '../stock/ledger';
+import { copyDatabase } from './copy';
+import { isPostgres } from './engine';
+import { openSqliteFile } from './open';
+import { nextRevision } from './revisions';
+import { checkSqliteFile } from './sqlite';
+import type { Db } from './tables';
+
+async function withScratchFile(folder: string, work: (file: string) => Promise<void>): Promise<void> {
+  const scratch = mkdtempSync(join(folder, '.partial-'));
+  await work(join(scratch, 'copy.sqlite')).finally(() => rmSync(scratch, { recursive: true }));
+}
+
+export function backupName(folder: string, kind: string, now: number): string {
+  return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
+}
+
+/** A backup of either database is one SQLite file. It gets its name only once it is whole and on the disk. */
+export async function writeBackup(db: Db, file: string): Promise<void> {
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  await withScratchFile(dirname(file), async (partial) => {
+    if (isPostgres(db)) {
+      const copy = await openSqliteFile(partial);
+      await copy
+        .transaction()
+        .execute((tx) => copyDatabase(db, tx))
+        .finally(() => copy.destroy());
+    } else await sql`vacuum into ${partial}`.execute(db);
+    chmodSync(partial, 0o600);
+    const handle = await open(partial, 'r+');
+    await handle.sync().finally(() => handle.close());
+    renameSync(partial, file);
+  });
+}
+
+export async function holdsData(db: Db): Promise<boolean> {
+  const anyRow = (table: 'users' | 'categories') =>
+    db.selectFrom(table).select('id').limit(1).executeTakeFirst();
+  return Boolean((await anyRow('users')) ?? (await anyRow('categories')));
+}
+
+/** Whole or not at all. The revisions then move on, so that every phone fetches catalog and stock afresh. */
+export function replaceData(context: Pick<Context, 'db' | 'clock'>, source: Db): Promise<void> {
+  return change(context, null, async (current) => {
+    await copyDatabase(source, current.tx);
+    const afterwards = { ...current, now: context.clock() };
+    await nextRevision(afterwards, 'catalog');
+    await republishStock(afterwards);
+  });
+}
+
+/** Opens a copy, which is migrated if an earlier release wrote it. The backup itself is never changed. */
+export function withBackup(
+  file: string,
+  scratchFolder: string,
+  work: (backup: Db) => Promise<void>,
+): Promise<void> {
+  if (!existsSync(file)) throw new Error(`${file} does not exist.`);
+  return withScratchFile(scratchFolder, async (copy) => {
+    copyFileSync(file, copy);
+    chmodSync(copy, 0o600);
+    if (!checkSqliteFile(copy))
+      throw new Error(`${file} is damaged or is not a backup. Nothing was changed.`);
+    const backup = await openSqliteFile(copy);
+    await work(backup).finally(() => backup.destroy());
+  });
+}

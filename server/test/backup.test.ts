@@ -1,0 +1,93 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Kysely } from 'kysely';
+import { expect, inject, test } from 'vitest';
+import type { Db } from '../src/db/tables';
+import { sha256 } from '../src/hash';
+import { faultsInBooks } from './books';
+import { Client } from './client';
+import { photoForm } from './photo-form';
+import { connect, openRunningBranch, startBuiltServer, temporaryStorage } from './running-branch';
+import { runCommand } from './server-process';
+
+/** A fingerprint of each table. Revisions are left out, since a restore moves them on. */
+async function contentsOf(db: Db): Promise<Record<string, string>> {
+  const contents: Record<string, string> = {};
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = await (db as unknown as Kysely<Record<string, Record<string, unknown>>>)
+      .selectFrom(name)
+      .selectAll()
+      .execute();
+    const printed = rows.map(({ revision: _revision, ...row }) => JSON.stringify(row));
+    if (name !== 'revisions') contents[name] = sha256(printed.sort().join());
+  }
+  return contents;
+}
+
+async function branchWithHistory(clusterUrl?: string) {
+  const branch = await openRunningBranch(30, clusterUrl);
+  await new Client(branch.server.url, branch.tokens.pop()).call('POST /orders', branch.kitOrder());
+  await branch.manager.call('POST /admin/photos', { form: await photoForm() });
+  return { ...branch, BACKUP_DIR: (await temporaryStorage(undefined)).DATA_DIR };
+}
+
+test('a backup taken during a rush is whole, and a restore brings every table back', async () => {
+  const { environment, server, db, tokens, kitOrder, BACKUP_DIR } = await branchWithHistory();
+  const [busy, quiet] = [join(BACKUP_DIR, 'busy.sqlite'), join(BACKUP_DIR, 'quiet.sqlite')];
+  const backingUp = runCommand(['backup', busy], environment);
+  let isBackedUp = false;
+  void backingUp.then(() => (isBackedUp = true));
+  for (const student = new Client(server.url, tokens[1]); !isBackedUp;) {
+    const { id } = await student.call('POST /orders', kitOrder());
+    await student.call('POST /orders/:id/cancel', { params: { id } });
+  }
+  expect(await backingUp).toMatchObject({ exitCode: 0 });
+  await runCommand(['backup', quiet], environment);
+
+  const fresh = await temporaryStorage(inject('postgresUrl'));
+  expect(await runCommand(['restore', busy], fresh)).toMatchObject({ exitCode: 0 });
+  const restored = await connect(fresh);
+  expect(await faultsInBooks(restored)).toEqual([]);
+  expect(await runCommand(['restore', quiet, '--replace'], { ...fresh, BACKUP_DIR })).toMatchObject({
+    exitCode: 0,
+  });
+  expect(await contentsOf(restored)).toEqual(await contentsOf(db));
+  expect(readdirSync(BACKUP_DIR)).toContainEqual(expect.stringMatching(/^before-restore-/));
+
+  const student = new Client((await startBuiltServer(fresh)).url, tokens[0]);
+  expect(await student.outcome('POST /orders', kitOrder())).toBe('ok');
+});
+
+test('neither a backup nor a restore overwrites anything unasked', async () => {
+  const { environment, db, BACKUP_DIR } = await branchWithHistory();
+  const [backup, stranger] = [join(BACKUP_DIR, 'one.sqlite'), join(BACKUP_DIR, 'notes.txt')];
+  writeFileSync(stranger, 'Not a database');
+  await runCommand(['backup', backup], environment);
+  const before = await contentsOf(db);
+
+  for (const [args, complaint] of [
+    [['backup', backup], 'already exists'],
+    [['restore', backup], 'add --replace'],
+    [['restore', stranger, '--replace'], 'is not a backup'],
+  ] as const) {
+    const ended = await runCommand([...args], { ...environment, BACKUP_DIR });
+    expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining(complaint) });
+  }
+  expect(await contentsOf(db)).toEqual(before);
+});
+
+test.runIf(inject('postgresUrl'))('a stopped branch moves from SQLite to an empty PostgreSQL', async () => {
+  const { environment, server, db, tokens, kitOrder } = await branchWithHistory('');
+  const target = await temporaryStorage(inject('postgresUrl'));
+  const move = () => runCommand(['move-to-postgres', target.DATABASE_URL ?? ''], environment);
+  const before = await contentsOf(db);
+  await db.destroy();
+
+  expect((await move()).output).toContain('Stop the server first');
+  await server.stop();
+  expect(await move()).toMatchObject({ exitCode: 0 });
+  expect(await contentsOf(await connect(target))).toEqual(before);
+  expect((await move()).output).toContain('already holds data');
+  const student = new Client((await startBuiltServer(target)).url, tokens[0]);
+  expect(await student.outcome('POST /orders', kitOrder())).toBe('ok');
+});

@@ -1,0 +1,108 @@
+import { sql } from 'kysely';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { faultsInBooks } from './books';
+import { openBranch, orderOf } from './branch';
+import { Client } from './client';
+import { startPostgres } from './postgres-cluster';
+import { openRunningBranch, startBuiltServer } from './running-branch';
+import { runCommand } from './server-process';
+
+const UNAVAILABLE = { http: 503, error: 'unavailable' };
+type RunningBranch = Awaited<ReturnType<typeof openRunningBranch>>;
+
+/** Everyone orders, 16 at a time, and `interrupt` strikes at the tenth answer. */
+async function interruptedRush({ server, tokens, kitOrder }: RunningBranch, interrupt: () => unknown) {
+  const attempts = tokens.map((token) => ({ token, order: kitOrder(), outcome: 'not sent' }));
+  const waiting = [...attempts];
+  let answers = 0;
+  const work = async (): Promise<void> => {
+    for (let next = waiting.shift(); next; next = waiting.shift()) {
+      next.outcome = await new Client(server.url, next.token)
+        .outcome('POST /orders', next.order)
+        .catch(() => 'lost');
+      if (++answers === 10) await interrupt();
+    }
+  };
+  await Promise.all(Array.from({ length: 16 }, work));
+  return {
+    attempts,
+    acknowledged: attempts.filter(({ outcome }) => outcome === 'ok').map(({ order }) => order.body.id),
+  };
+}
+
+async function storedIds({ db }: RunningBranch): Promise<string[]> {
+  return (await db.selectFrom('orders').select('id').execute()).map(({ id }) => id);
+}
+
+test('kill -9 in a rush loses no acknowledged order, leaves no half order, and retries make no doubles', async () => {
+  const branch = await openRunningBranch(100);
+  const { attempts, acknowledged } = await interruptedRush(branch, () => branch.server.stop('SIGKILL'));
+  const { url } = await startBuiltServer(branch.environment);
+
+  expect(acknowledged.length).toBeLessThan(attempts.length);
+  expect(await storedIds(branch)).toEqual(expect.arrayContaining(acknowledged));
+  expect(await faultsInBooks(branch.db)).toEqual([]);
+  for (const { token, order } of attempts) await new Client(url, token).call('POST /orders', order);
+  expect(await storedIds(branch)).toHaveLength(attempts.length);
+});
+
+test('SIGTERM answers every order that it stores, exits cleanly, and has logged no token', async () => {
+  const branch = await openRunningBranch(100);
+  let ending: ReturnType<typeof branch.server.stop> | undefined;
+  const { acknowledged } = await interruptedRush(branch, () => (ending = branch.server.stop()));
+
+  expect(await ending).toMatchObject({ exitCode: 0 });
+  expect((await storedIds(branch)).sort()).toEqual(acknowledged.sort());
+  expect(branch.server.output()).toContain('/orders');
+  expect(branch.tokens.filter((token) => branch.server.output().includes(token))).toEqual([]);
+});
+
+test.runIf(inject('postgresUrl'))(
+  'PostgreSQL going away in a rush gives 503, and the server recovers',
+  async () => {
+    const cluster = await startPostgres();
+    onTestFinished(() => cluster.remove());
+    const branch = await openRunningBranch(60, cluster.url);
+    const health = async () => (await fetch(`${branch.server.url}/health`)).status;
+    const { attempts } = await interruptedRush(branch, () => cluster.stop());
+
+    expect(new Set(attempts.map(({ outcome }) => outcome))).toEqual(new Set(['ok', 'unavailable']));
+    expect(await health()).toBe(503);
+    cluster.start();
+    await expect.poll(health).toBe(200);
+    for (const { token, order } of attempts)
+      await new Client(branch.server.url, token).call('POST /orders', order);
+    expect(await storedIds(branch)).toHaveLength(attempts.length);
+    expect(await faultsInBooks(branch.db)).toEqual([]);
+  },
+);
+
+test.skipIf(inject('postgresUrl'))(
+  'a write that SQLite refuses gives 503, and the server recovers',
+  async () => {
+    const branch = await openBranch({ LOG_LEVEL: 'silent' });
+    const student = await branch.signIn();
+    const order = orderOf([{ variantId: await branch.variant('DS001-01'), qty: 1 }]);
+
+    await sql`pragma query_only = on`.execute(branch.context.db);
+    expect(await student.refused('POST /orders', order)).toMatchObject(UNAVAILABLE);
+    expect((await fetch(`${branch.url}/health`)).status).toBe(503);
+    await sql`pragma query_only = off`.execute(branch.context.db);
+    expect((await fetch(`${branch.url}/health`)).status).toBe(200);
+    expect(await student.outcome('POST /orders', order)).toBe('ok');
+  },
+);
+
+test('a busy port and a wrong setting are each one line', async () => {
+  const { environment, server } = await openRunningBranch(1);
+  const PORT = new URL(server.url).port;
+
+  expect(await runCommand(['start'], { ...environment, PORT })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^Port \d+ is in use.*\n$/),
+  });
+  expect(await runCommand(['start'], { ...environment, PORT: 'many', TRUST_PROXY: 'true' })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^These settings are wrong.*PORT.*TRUST_PROXY.*\n$/),
+  });
+});
