@@ -24,31 +24,23 @@ interface PhraseHit {
   words: string[];
 }
 
-function hitPhrases(
-  { phrasesByWord }: ProductIndex,
-  terms: Term[],
-  neededKind: Term['kind'],
-): Map<Phrase, PhraseHit> {
+function hitPhrases({ phrasesByWord }: ProductIndex, terms: Term[], order: number[]): Map<Phrase, PhraseHit> {
   const hits = new Map<Phrase, PhraseHit>();
   const none = terms.map(() => 0);
-  // The needed terms go first, so that their phrases have made the candidates before the others add to them.
-  const isNeeded = (at: number): number => Number(terms[at]!.kind === neededKind);
-  [...terms.keys()]
-    .sort((a, b) => isNeeded(b) - isNeeded(a))
-    .forEach((at) => {
-      terms[at]!.matches.forEach((quality, word) => {
-        for (const phrase of phrasesByWord.get(word) ?? []) {
-          let hit = hits.get(phrase);
-          if (!hit) hits.set(phrase, (hit = { qualities: none.slice(), words: [] }));
-          if (quality <= hit.qualities[at]!) continue;
-          // A word answers one term, or two that were joined into it and so match it equally.
-          const taken = hit.words.indexOf(word);
-          if (taken >= 0 && hit.qualities[taken]! > quality) continue;
-          hit.qualities[at] = quality;
-          hit.words[at] = word;
-        }
-      });
-    });
+  for (const at of order) {
+    for (const [word, quality] of terms[at]!.matches) {
+      for (const phrase of phrasesByWord.get(word) ?? []) {
+        let hit = hits.get(phrase);
+        if (!hit) hits.set(phrase, (hit = { qualities: none.slice(), words: [] }));
+        if (quality <= hit.qualities[at]!) continue;
+        // A word answers one term, or two that were joined into it and so match it equally.
+        const taken = hit.words.indexOf(word);
+        if (taken >= 0 && hit.qualities[taken]! > quality) continue;
+        hit.qualities[at] = quality;
+        hit.words[at] = word;
+      }
+    }
+  }
   return hits;
 }
 
@@ -59,8 +51,11 @@ export function blankCandidate(position: number, terms: Term[]): Candidate {
 /** Every product that has a term of the needed kind in a name, a search term, its brand or its shelf. */
 export function findCandidates(index: ProductIndex, terms: Term[], neededKind: Term['kind']): Candidate[] {
   const byPosition = new Map<number, Candidate>();
+  // The needed terms go first, so that their phrases have made the candidates before the others add to them.
+  const isNeeded = (at: number): number => Number(terms[at]!.kind === neededKind);
+  const order = [...terms.keys()].sort((a, b) => isNeeded(b) - isNeeded(a));
 
-  hitPhrases(index, terms, neededKind).forEach(({ qualities, words }, phrase) => {
+  hitPhrases(index, terms, order).forEach(({ qualities, words }, phrase) => {
     let found = 0;
     let covered = 0;
     let isTelling = false;

@@ -1,6 +1,7 @@
+import { bestQuality } from './matches';
 import { FILLER } from './spoken';
 import { MOST_WORDS, typedWords } from './typed-words';
-import { bestQuality, SAME_WORD, type WordMatcher } from './word-matches';
+import { SAME_WORD, type WordMatcher } from './word-matches';
 
 const LATIN_KEYS = "`qwertyuiop[]asdfghjkl;'zxcvnm,./";
 const ARABIC_KEYS = 'ذضصثقفغعهخحجدشسيبلاتنمكطئءؤرىةوزظ';

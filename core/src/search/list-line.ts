@@ -30,6 +30,10 @@ const WEIGHTS = 'kg|kilos?|lit(?:er|re)s?|كيلو|كجم|لتر';
 /** After a leading number, these make it part of the name: "3 way syringe", "2 spill amalgam". */
 const NAMED_BY_NUMBER = 'way|ply|prong|holes?|spill|shade|step|طبقات';
 const NOT_AFTER_SIZE_WORD = '(?<!(?:#|\\bno\\.?|number|size|taper|رقم|مقاس|نمر[ةه]|تيبر) ?)';
+const TIMES = '(?:(?<![a-z])x|[×*]) ?';
+/** Gauze, dam and wire are measured as 5 x 5, 6 x 6, 17 x 25 and .016 x 22. */
+const NOT_A_DIMENSION =
+  '(?<!\\.\\d{3} ?|(?<![\\d#]|no\\.? )(?:0?1[46-9]|21|[56]|10) ?(?=[x×*] ?(?:16|22|25|5|6|10)$))';
 const NUMBERING =
   /^(?:[-–—•*·▪●○◦☐✓>]+ ?|\(?\d{1,3} ?[-–.)/:](?!\d)[-.)]? ?|\(?\d{1,3}(?:[.)]| ?[-–]) |\(?(?:[a-z]|[ivx]{2,4})[.)] |[أابجده] ?[-.)] )/i;
 
@@ -52,12 +56,8 @@ const QUANTITY_FORMS: QuantityForm[] = [
   { pattern: form(`${NOT_AFTER_SIZE_WORD}(?<=^|[ (,،])(${COUNT}) ?(?:${PACKS})${END}(?: of\\b)?`) },
   { pattern: /^(\d{1,3}) ?[x×*] (?![\d.]+(?: |$))/i },
   { pattern: /^[x×] ?(\d{1,3}) /i },
-  // Not the second half of 5 x 5, .016 x 22 or 17 x 25.
-  {
-    pattern:
-      /(?<!\.\d{3} ?|(?<![\d#]|no\.? )(?:1[6-9]|[567]|10) ?(?=[x×*] ?(?:16|22|25|5|6|10)$))(?:(?<![a-z])x|[×*]) ?(\d{1,3})\)?$/i,
-    mayBeSize: true,
-  },
+  { pattern: form(`(?<!\\d ?)${TIMES}([1-9]\\d\\d)$`) },
+  { pattern: form(`${NOT_A_DIMENSION}${TIMES}([1-9]\\d?)\\)?$`), mayBeSize: true },
   { pattern: / (\d{1,2}) ?[x×]$/i },
   { pattern: /(?:\((\d{1,2})\)|(?: [-–—]|[:=…]|\.{2,}) ?(\d{1,2}))$/, mayBeSize: true },
   // A large count of pieces is more often the size of the pack.

@@ -1,12 +1,14 @@
 import { cleanTyped } from '../digits';
 import { fixLayout } from './keyboard';
+import { writeSpeltWords } from './letter-names';
 import { parseListLine } from './list-line';
+import type { Matches } from './matches';
 import type { ProductIndex } from './product-index';
 import { FILLER, WEAK_WORDS } from './spoken';
-import { isArabic, isSize } from './text';
+import { isArabic, isSize, normalise } from './text';
 import { MOST_WORDS, typedWords } from './typed-words';
 import { joinWords, splitWord } from './word-breaks';
-import { WordMatcher, type Matches } from './word-matches';
+import { WordMatcher } from './word-matches';
 
 /** A word of the query. Only `name` terms must be found; the others choose between products and variants. */
 export interface Term {
@@ -22,7 +24,7 @@ export interface Term {
 const WEIGHTS = { name: 1, size: 0.7, weak: 0.3, remark: 0.45, hint: 0.05 };
 const GARMENT_SIZES = ['s', 'm', 'l'];
 /** What follows one of these describes the thing, or is a second thing: "Dycal (base + catalyst)". */
-const REMARK = /[(+]| (?:for|with|and|or|و|او|أو|مع|عشان) (?=\S)/i;
+const REMARK = /[(+]| (?:for|with|and|or|و|او|مع|عشان) (?=\S)/i;
 
 function kindOf(word: string): Term['kind'] {
   const isModel = /^[a-z]+\d{3}/.test(word);
@@ -42,9 +44,10 @@ export function readQuery(index: ProductIndex, query: string): Term[] {
   const matcher = new WordMatcher(index.vocabulary);
   const text = fixLayout(matcher, cleanTyped(query).replace(/\s+/g, ' '));
   const line = parseListLine(text);
-  const typed = typedWords(line.text).slice(0, MOST_WORDS);
+  const spelt = writeSpeltWords(normalise(line.text), (word) => index.phrasesByWord.has(word));
+  const typed = typedWords(spelt).slice(0, MOST_WORDS);
   const isListLine = line.text !== text || typed.length > 2;
-  const firstRemark = wordsBeforeRemark(line.text);
+  const firstRemark = wordsBeforeRemark(spelt);
   const words = typed.flatMap((whole, at) =>
     splitWord(index, matcher, whole, at === typed.length - 1).map((word) => ({
       word,

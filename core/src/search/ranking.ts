@@ -1,6 +1,7 @@
 import type { Variant } from '../api/catalog';
 import { blankCandidate, findCandidates, type Candidate } from './candidates';
 import { fitVariants, labelFitter, touchesLabels, type LabelFit } from './labels';
+import { bestQuality } from './matches';
 import type { ProductIndex } from './product-index';
 import type { Term } from './query';
 
@@ -17,6 +18,8 @@ const BONUS = { likeness: 0.4, named: 0.06, staple: 0.012, leftInLabel: -0.02, m
 const OUT_OF_PLACE = 0.85;
 /** A word that matches this well is no accident. */
 const SURE = 0.84;
+/** Only a word's own start, or the word itself, matches this well. */
+const HALF_TYPED = 0.88;
 const DOUBTFUL = 0.55;
 
 /** What a product has of a query. `needed` covers the terms that say what is wanted. */
@@ -49,7 +52,7 @@ function tally(
     needed.sum += quality;
     if (quality > needed.best) needed.best = quality;
     if (quality === 0) needed.missing++;
-    if (isDistinctive && quality >= SURE) needed.isDistinctive = true;
+    if (isDistinctive && quality > SURE + 0.02) needed.isDistinctive = true;
   }
   return total;
 }
@@ -58,12 +61,17 @@ function tally(
 function isConvincing(
   { count, sum, best, missing, isDistinctive }: Tally['needed'],
   candidate: Candidate,
+  isFirm: boolean,
 ): boolean {
   const mean = sum / count;
   // "Composite" with an unknown brand is still composite, but a kitchen knife is no wax knife.
-  if (best >= SURE) return mean >= (candidate.hasWholePhrase && isDistinctive ? 0.3 : 0.52);
-  if (!candidate.hasWholePhrase && !candidate.isNamed) return count > 1 && missing === 0 && mean >= 0.8;
-  return missing === 0 ? mean >= (count === 1 ? 0.72 : 0.66) : best >= 0.8 && mean >= 0.5;
+  if (candidate.hasWholePhrase && isDistinctive) return mean >= 0.3;
+  const isMostOfQuery = mean >= 0.52;
+  const isSalient = candidate.hasWholePhrase || candidate.isNamed;
+  // A lone word has no neighbour to bear it out.
+  if (count === 1) return best >= (isSalient ? 0.755 : isFirm ? SURE : HALF_TYPED);
+  if (!isSalient) return isMostOfQuery && sum / (count - missing) >= SURE;
+  return isMostOfQuery && (best >= 0.8 || (missing === 0 && mean >= 0.72));
 }
 
 /** Scores every product that accounts for enough of the query. */
@@ -73,6 +81,10 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
   );
   if (!neededKind) return [];
   const fitLabel = labelFitter(index, terms);
+  // Long words, and words spelt exactly, are seldom matched by chance.
+  const isFirm = terms.some(
+    (term) => term.kind === neededKind && (term.isDistinctive || bestQuality(term.matches) === 1),
+  );
   const totalWeight = terms.reduce((sum, term) => sum + term.weight, 0);
 
   const score = (candidates: Candidate[]): Ranked[] => {
@@ -83,7 +95,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
       const all = index.products[position]!.variants;
       const { variants, fit } = fitVariants(all, candidate.qualities, terms, fitLabel);
       const { found, needed, wantedOfText, missesSize } = tally(terms, neededKind, candidate, fit);
-      if (!isConvincing(needed, candidate)) continue;
+      if (!isConvincing(needed, candidate, isFirm)) continue;
       const likeness = Math.min(1, candidate.likeness / (wantedOfText || 1));
       const confidence = (needed.sum / needed.count) * (0.85 + 0.15 * Math.min(1, 2 * likeness));
       ranked.push({

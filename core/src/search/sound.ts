@@ -12,7 +12,7 @@ const ARABIC_SOUNDS: Record<string, string> = {
 };
 // prettier-ignore
 const LATIN_SOUNDS: Record<string, string> = {
-  tion: 'cn', sion: 'cn', cial: 'cal', ture: 'cr', tch: 'c', igh: 'ai', chl: 'kl', chr: 'kr', ch: 'c', sh: 'c',
+  tion: 'cn', sion: 'cn', cial: 'cal', ture: 'cr', tch: 'c', tsh: 'c', dj: 'g', igh: 'ai', chl: 'kl', chr: 'kr', ch: 'c', sh: 'c',
   ph: 'f', th: 's', kh: 'x', gh: 'g', wh: 'u', dg: 'g', ck: 'k', qu: 'ku', ce: 'si', ci: 'si', cy: 'si',
   c: 'k', q: 'k', x: 'ks', p: 'b', v: 'f', z: 's', j: 'g', e: 'i', y: 'i', o: 'u', w: 'u',
   2: 'a', 3: 'a', 5: 'x', 6: 't', 7: 'h', 8: 'g', 9: 's',
@@ -37,18 +37,19 @@ function soundOf(word: string): string {
   return sound.replace(isArabic(word) ? /([aiu])\1+/g : /(.)\1+/g, '$1');
 }
 
-/** Letters with a second reading: Cairo's silent ق, "ch" as k, "th" as t, and the h that ends an Arabizi word. */
+/** Letters with a second reading, such as Cairo's silent ق, "ch" as k, and an alef that stands for e or i. */
 const OTHER_READINGS: [RegExp, string][] = [
   [/ق/g, 'ء'],
   [/2/g, 'q'],
-  [/ch/g, 'k'],
+  [/^ا(?![ليو])/g, 'ي'],
+  [/ch(?=.{4})|(?<=.{3})ch/g, 'k'],
   [/th/g, 't'],
   [/ذ/g, 'د'],
   [/([ae])h$/g, '$1'],
 ];
 
 export function soundsOf(word: string): string[] {
-  if (!/[قذh2]/.test(word)) return [soundOf(word)];
+  if (!/[قذh2]|^ا/.test(word)) return [soundOf(word)];
   const spellings = new Set([
     word,
     ...OTHER_READINGS.map(([letters, reading]) => word.replace(letters, reading)),

@@ -1,8 +1,10 @@
 /** Everyday language round a product's name. The trade's own words are catalog data: `searchTerms`. */
+import { writeSpeltSizes } from './letter-names';
 import { normalise } from './text';
 
-/** Words of variant labels, and how else they are said. */
+/** Words of labels and names, and how else they are said. */
 const SAID_AS: Record<string, string> = {
+  k: 'كي كيه',
   xs: 'xsmall',
   's small': 'small sm سمول صغير',
   'm medium': 'medium med ميديم ميديام وسط متوسط',
@@ -55,28 +57,12 @@ export const SPOKEN_FORMS = Object.entries(SAID_AS).flatMap(([meanings, forms]) 
     .map((form) => ({ form, meanings: meanings.split(' ') })),
 );
 
-// prettier-ignore
-const LETTER_NAMES: Record<string, string> = {
-  ايه: 'a', اي: 'a', ا: 'a', بي: 'b', سي: 'c', دي: 'd', اف: 'f', اس: 's', اكس: 'x', جي: 'g', ار: 'r', زد: 'z',
-};
-// prettier-ignore
-const DIGIT_NAMES: Record<string, string> = {
-  وان: '1', واحد: '1', تو: '2', اتنين: '2', ثري: '3', تري: '3', تلاته: '3', فور: '4', اربعه: '4',
-};
-const SPELT_CODE = new RegExp(
-  `(^| )(${Object.keys(LETTER_NAMES).join('|')})(?: ?(?=\\d)| )(\\d+|(?:${Object.keys(DIGIT_NAMES).join('|')})(?= |$))`,
-  'g',
-);
-
 /** Writes sizes that take several words to say as their labels do: "اكس لارج" is XL, and "ايه تو" is A2. */
 export function writeSpokenSizes(text: string): string {
-  return text
+  return writeSpeltSizes(text)
     .replace(/(^| )(?:xx|2 ?x|double x|[دض]بل اكس|2 ?اكس|اكس اكس)[ -]?(?:large|l|لارج)(?= |$)/g, '$1xxl')
     .replace(/(^| )(?:x|extra|اكس|اكسترا)[ -]?(?:large|لارج|ال)(?= |$)/g, '$1xl')
     .replace(/(^| )(?:x|extra|اكس|اكسترا)[ -]?(?:small|سمول)(?= |$)/g, '$1xs')
-    .replace(SPELT_CODE, (_, space: string, letter: string, digit: string) =>
-      [space, LETTER_NAMES[letter], DIGIT_NAMES[digit] ?? digit].join(''),
-    )
     .replace(/(\d)(?: ?و ?نصف?|,5(?!\d))/g, '$1.5')
     .replace(/(\d\d)\/(0\d)(?!\d)/g, '$1 .$2')
     .replace(/(\d) ?(?:زيرو|zero)/g, '$1-0')
@@ -97,11 +83,11 @@ export const FILLER = wordSet(`
   لو سمحت فضلك عندكم هات رقم نمره مقاس حجم لون درجه نوع ماركه شركه عدد سعر بكام كويس رخيص اصلي فقط يفضل امكن
   مطلوب لازم احضار هاتلي ابعتلي صيني باكستاني الماني هندي كوري مصري امريكي مستورد محلي نضيف كامل كامله جديد
   نص نصف ربع كيلو لتر دسته باكو باكت باكيت عبوه عبوات قطعه قطع حته ازازه زجاجه كرتونه واحد واحده اللي
-  3ayez 3ayz 3ayza 3awez me7tag el al lel bta3 beta3 ma2as rakam nemra`);
+  3ayez 3ayz 3ayza 3awez me7tag el al lel bta3 beta3 rakam nemra`);
 
 /** Words that name a product in some queries and only its packaging or field in others. */
 export const WEAK_WORDS = wordSet(`
   box boxes set sets kit pair pairs bag bags tube tubes jar dental dentist medical disposable
   clinic student students college material instrument instruments tool tools
   علبه علب طقم كيس اكياس لفه جوز زوج انبوبه اي اسنان الاسنان للاسنان سنان طبي طبيه ماده اداه ادوات جهاز
-  عياده للعياده كليه للكليه 3elba 3elbet 3lbt asnan snan senan`);
+  عياده للعياده كليه للكليه ma2as 3elba 3elbet 3lbt asnan snan senan`);

@@ -1,7 +1,6 @@
-import { toLatinDigits } from '../digits';
+import { cleanTyped } from '../digits';
 
-const MARKS =
-  /[\u0300-\u036f\u0610-\u061a\u061c\u0640\u064b-\u065f\u0670\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const MARKS = /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670]|ـ/g;
 // prettier-ignore
 const PLAIN_LETTERS: Record<string, string> = {
   ٱ: 'ا', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', گ: 'ج', چ: 'ج', پ: 'ب', ڤ: 'ف', '٫': '.', '×': 'x',
@@ -9,7 +8,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** Lower case, Latin digits, one form of each letter, and no diacritics, hamza seats or tatweel. */
 export function normalise(text: string): string {
-  return toLatinDigits(text)
+  return cleanTyped(text)
     .toLowerCase()
     .normalize('NFKD')
     .replace(MARKS, '')

@@ -1,8 +1,9 @@
 /** Mends spaces that were left out ("rubberdam") or put in ("hand peice"). */
+import { bestQuality, offer, type Matches } from './matches';
 import type { ProductIndex } from './product-index';
 import { FILLER } from './spoken';
 import { hasDigit, isArabic, isSize, wordsOf } from './text';
-import { bestQuality, offer, type Matches, type WordMatcher } from './word-matches';
+import type { WordMatcher } from './word-matches';
 
 /** A word that matches this well is left whole. */
 const GOOD_AS_IT_IS = 0.84;

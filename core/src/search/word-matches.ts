@@ -1,22 +1,12 @@
-import { soundDistance, soundKey, soundsOf } from './sound';
-import { editDistance, hasFewBits, letterMask } from './spelling';
+import { bestQuality, offer, type Matches } from './matches';
+import { addLooseSounds, addSoundAlikes } from './sound-matches';
 import { SPOKEN_FORMS } from './spoken';
-import { hasDigit, isArabic, isSize, singular, undotted, withoutPrefixes } from './text';
+import { hasDigit, isArabic, isSize, singular, withoutPrefixes } from './text';
+import { addTypos } from './typo-matches';
 import { stemOf, type Vocabulary } from './vocabulary';
 
-/** The catalog words that a typed word may mean, each with a quality from 0 to 1. */
-export type Matches = Map<string, number>;
-
 export const SAME_WORD = 0.94;
-const QUALITY = {
-  stem: 0.97,
-  sound: 0.9,
-  swap: 0.91,
-  oneTypo: 0.82,
-  twoTypos: 0.73,
-  shortSize: 0.7,
-  least: 0.6,
-};
+const QUALITY = { stem: 0.97, halfTyped: 0.86, shortened: 0.77, shortSize: 0.7, least: 0.6 };
 /** A reading this far behind the best one is noise. */
 const SPREAD = 0.22;
 const SIZE_LETTERS = new Map([
@@ -25,14 +15,6 @@ const SIZE_LETTERS = new Map([
   ['l', 'large'],
 ]);
 const MEANINGS = new Map(SPOKEN_FORMS.map(({ form, meanings }) => [form, meanings]));
-
-export function offer(matches: Matches, word: string, quality: number): void {
-  if (quality > (matches.get(word) ?? 0)) matches.set(word, quality);
-}
-
-export function bestQuality(matches: Matches): number {
-  return Math.max(0, ...matches.values());
-}
 
 /** The word itself, its plural or singular, and the same without ال, و or ب. */
 function sameWords(vocabulary: Vocabulary, typed: string): Matches {
@@ -53,92 +35,6 @@ function addCompletions(matches: Matches, vocabulary: Vocabulary, typed: string,
   }
 }
 
-function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string): void {
-  if (typed.length < 4) return;
-  for (const word of vocabulary.byUndotted.get(undotted(typed)) ?? []) {
-    if (editDistance(typed, word, 2) <= 2) offer(matches, word, QUALITY.oneTypo);
-  }
-  const edits = typed.length >= 7 ? 2 : 1;
-  const mask = letterMask(typed);
-  // Short words lie close together, and Arabic ones closer.
-  const shortness = typed.length <= (isArabic(typed) ? 5 : 4) ? 0.1 : 0;
-  for (let length = typed.length - edits; length <= typed.length + edits; length++) {
-    const { words, masks } = vocabulary.spelledLike(typed, length);
-    for (let i = 0; i < masks.length; i++) {
-      if (!hasFewBits(masks[i]! & ~mask, edits) || !hasFewBits(mask & ~masks[i]!, edits)) continue;
-      const word = words[i]!;
-      const distance = editDistance(typed, word, edits);
-      if (distance > edits) continue;
-      if (distance === 1 && word.length === typed.length && masks[i] === mask)
-        offer(matches, word, QUALITY.swap);
-      const quality = distance === 1 ? QUALITY.oneTypo : QUALITY.twoTypos + (typed.length > 8 ? 0.05 : 0);
-      offer(matches, word, quality - shortness - (word[0] === typed[0] ? 0 : 0.08));
-    }
-  }
-}
-
-/** Sounds that English lacks: a word that has one is Arabic, and its other spellings have the sound too. */
-const NATIVE_SOUNDS = /[عحخضق]|\d/;
-
-function mayBeSameWord(typed: string, word: string): boolean {
-  if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخغ]/.test(word) || typed.includes('غ');
-  return (
-    isArabic(word) &&
-    /[ع3]/.test(typed) === word.includes('ع') &&
-    (!typed.includes('7') || word.includes('ح'))
-  );
-}
-
-/** The fewer the consonants, the more the vowels must agree. */
-function soundQuality(sound: string, other: string, key: string): number {
-  return QUALITY.sound - (0.55 * soundDistance(sound, other)) / Math.max(key.length, 1.5);
-}
-
-function addSoundAlikes(matches: Matches, vocabulary: Vocabulary, typed: string, isKnown: boolean): void {
-  const bare = isArabic(typed) ? withoutPrefixes(typed) : [typed.replace(/^[ea]l(?=...)|^l[ei]l/, '')];
-  const spellings = new Set([typed, ...bare].flatMap((word) => [word, singular(word)]));
-  // Arabic endings in Latin letters (gawantyat, forshet), and English ones in Arabic letters.
-  spellings
-    .add(typed.replace(/(....)(?:at|[زس]|[زس]ات|ي?نج)$/, '$1'))
-    .add(typed.replace(/(...)[ei]t$/, '$1a'));
-  for (const spelling of spellings) {
-    for (const sound of soundsOf(spelling)) {
-      const key = soundKey(sound);
-      for (const other of vocabulary.withSoundKey(key)) {
-        // A word that the catalog has is not a misspelling of another, but it may be its other script.
-        const isSameScript = isArabic(other.word) === isArabic(typed);
-        if ((isKnown && isSameScript) || !mayBeSameWord(typed, other.word)) continue;
-        const isThin = isSameScript ? key.length < 3 : /ع./.test(other.word) && !typed.includes('3');
-        const doubt = (spelling === typed ? 0 : 0.05) + (isThin ? 0.07 : 0);
-        offer(matches, other.word, soundQuality(sound, other.sound, key) - doubt);
-      }
-    }
-  }
-}
-
-/** A word that is misheard by one consonant, or is both misspelt and half typed. */
-function addLooseSounds(matches: Matches, vocabulary: Vocabulary, typed: string, isLast: boolean): void {
-  const [sound = ''] = soundsOf(typed);
-  const key = soundKey(sound);
-  if (key.length < 3) return;
-  for (const other of vocabulary.withFirstSoundOf(key)) {
-    if (Math.abs(other.key.length - key.length) > 1 && !other.key.startsWith(key)) continue;
-    if (!mayBeSameWord(typed, other.word)) continue;
-    if (isLast && other.key.startsWith(key) && other.sound.length > sound.length) {
-      const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
-      const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
-      offer(matches, other.word, 0.64 + 0.03 * Math.min(key.length, 5) - (1.2 * distance) / key.length);
-    }
-    if (
-      key.length >= 4 &&
-      Math.abs(other.key.length - key.length) <= 1 &&
-      editDistance(key, other.key, 1) === 1
-    ) {
-      offer(matches, other.word, soundQuality(sound, other.sound, key) - 0.06);
-    }
-  }
-}
-
 function matchSize(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
   const matches: Matches = new Map(vocabulary.words.has(typed) ? [[typed, 1]] : []);
   for (const size of vocabulary.sizesByShortForm.get(typed) ?? []) offer(matches, size, QUALITY.shortSize);
@@ -155,7 +51,7 @@ function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
   const sizeWord = SIZE_LETTERS.get(typed);
   if (sizeWord) offer(matches, sizeWord, 0.9);
   if (isLast || typed.length >= 4)
-    addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? 0.86 : 0.77);
+    addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? QUALITY.halfTyped : QUALITY.shortened);
   const isSpeltRight = isKnown || (isLast && typed.length >= 4 && matches.size > 0);
   if (typed.length > (isArabic(typed) ? 1 : 2)) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
   if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);

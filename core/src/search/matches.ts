@@ -1,0 +1,10 @@
+/** The catalog words that a typed word may mean, each with a quality from 0 to 1. */
+export type Matches = Map<string, number>;
+
+export function offer(matches: Matches, word: string, quality: number): void {
+  if (quality > (matches.get(word) ?? 0)) matches.set(word, quality);
+}
+
+export function bestQuality(matches: Matches): number {
+  return Math.max(0, ...matches.values());
+}

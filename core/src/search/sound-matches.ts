@@ -1,0 +1,95 @@
+import { offer, type Matches } from './matches';
+import { soundDistance, soundKey, soundsOf } from './sound';
+import { editDistance } from './spelling';
+import { isArabic, singular, withoutPrefixes } from './text';
+import type { Vocabulary } from './vocabulary';
+
+const SAME_SOUND = 0.9;
+
+/** Sounds that English lacks: a word that has one is Arabic, and its other spellings have the sound too. */
+const NATIVE_SOUNDS = /[عحخضقطص]|\d/;
+
+function mayBeSameWord(typed: string, word: string): boolean {
+  if (!NATIVE_SOUNDS.test(typed)) return !isArabic(typed) || !/[عحخغ]/.test(word) || typed.includes('غ');
+  return isArabic(word) && /[ع3]/.test(typed) === word.includes('ع');
+}
+
+/** The fewer the consonants, the more the vowels must agree. */
+function soundQuality(sound: string, other: string, key: string): number {
+  return SAME_SOUND - (0.55 * soundDistance(sound, other)) / Math.max(key.length, 1.5);
+}
+
+/** With each heavy consonant as its light twin, since borrowed words are written with either: بونض, بوند. */
+function arabicConsonants(word: string): string {
+  return word
+    .replace(/^ال|ات$|[اويهء]/g, '')
+    .replace(/[ضصطذ]/g, (heavy) => 'دستز'.charAt('ضصطذ'.indexOf(heavy)));
+}
+
+/** Short words sound alike by chance, so their spelling has to bear the likeness out. */
+function doubtAbout(typed: string, word: string, key: string): number {
+  if (key.length > 3) return 0;
+  if (isArabic(typed) === isArabic(word)) {
+    if (isArabic(typed) && arabicConsonants(typed) !== arabicConsonants(word)) return 0.16;
+    return key.length < 3 ? 0.07 : 0;
+  }
+  if (/^[zز]/.test(typed) !== /^[zزذظ]/.test(word)) return 0.16;
+  const dropsLetter =
+    (/ع./.test(word) && !typed.includes('3')) || (/ق/.test(word) && !/[2qk]|^[ou]/.test(typed));
+  return dropsLetter ? 0.12 : 0;
+}
+
+/** Words with the same consonants, in either script. */
+export function addSoundAlikes(
+  matches: Matches,
+  vocabulary: Vocabulary,
+  typed: string,
+  isKnown: boolean,
+): void {
+  const bare = isArabic(typed) ? withoutPrefixes(typed) : [typed.replace(/^[ea]l(?=...)|^l[ei]l/, '')];
+  const spellings = new Set([typed, ...bare].flatMap((word) => [word, singular(word)]));
+  // Arabic endings in Latin letters (gawantyat, forshet), and English ones in Arabic letters.
+  spellings
+    .add(typed.replace(/(....)(?:at|[زس]|[زس]ات|ي?نج)$/, '$1'))
+    .add(typed.replace(/(...)[ei]t$/, '$1a'));
+  for (const spelling of spellings) {
+    for (const sound of soundsOf(spelling)) {
+      const key = soundKey(sound);
+      for (const other of vocabulary.withSoundKey(key)) {
+        // A word that the catalog has is not a misspelling of another, but it may be its other script.
+        if ((isKnown && isArabic(other.word) === isArabic(typed)) || !mayBeSameWord(typed, other.word))
+          continue;
+        const doubt = (spelling === typed ? 0 : 0.05) + doubtAbout(spelling, other.word, key);
+        offer(matches, other.word, soundQuality(sound, other.sound, key) - doubt);
+      }
+    }
+  }
+}
+
+/** A word that is misheard by one consonant, or is both misspelt and half typed. */
+export function addLooseSounds(
+  matches: Matches,
+  vocabulary: Vocabulary,
+  typed: string,
+  isLast: boolean,
+): void {
+  const [sound = ''] = soundsOf(typed);
+  const key = soundKey(sound);
+  if (key.length < 3) return;
+  for (const other of vocabulary.withFirstSoundOf(key)) {
+    if (Math.abs(other.key.length - key.length) > 1 && !other.key.startsWith(key)) continue;
+    if (!mayBeSameWord(typed, other.word)) continue;
+    if (isLast && other.key.startsWith(key) && other.sound.length > sound.length) {
+      const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
+      const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
+      offer(matches, other.word, 0.64 + 0.03 * Math.min(key.length, 5) - (1.2 * distance) / key.length);
+    }
+    if (
+      key.length >= 4 &&
+      Math.abs(other.key.length - key.length) <= 1 &&
+      editDistance(key, other.key, 1) === 1
+    ) {
+      offer(matches, other.word, soundQuality(sound, other.sound, key) - 0.06);
+    }
+  }
+}
