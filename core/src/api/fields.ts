@@ -17,13 +17,13 @@ export function parsedText<T>(parse: (text: string) => T | null): z.ZodType<T, s
     });
 }
 
-/** PostgreSQL can't store NUL, so no field accepts it. */
+/** No field accepts NUL, which PostgreSQL can't store, or half a surrogate pair, which UTF-8 can't. */
 export function text(max: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(max)
-    .refine((value) => !value.includes('\0'));
+    .refine((value) => !/[\0\ud800-\udfff]/u.test(value));
 }
 
 /** A number in a path or a query string. */
