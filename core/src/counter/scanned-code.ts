@@ -1,4 +1,4 @@
-import { parseOrderCode } from '../orders/code';
+import { ORDER_CODE_LENGTH, parseOrderCode } from '../orders/code';
 
 // A USB scanner presses keys, so with the layout on Arabic each letter arrives as what its key types there:
 // with Shift, then without. Windows and Linux differ on Shift+M and Shift+U.
@@ -26,7 +26,16 @@ const KEY_OF = new Map(
   Object.entries(ON_ARABIC_LAYOUT).flatMap(([key, typed]) => typed.map((text) => [text, key] as const)),
 );
 
+function asLatinKeys(text: string): string {
+  return text.replace(/لإ|./g, (typed) => KEY_OF.get(typed) ?? typed);
+}
+
 /** An order code from a person, a camera or a scanner, on either keyboard layout. */
 export function parseScannedCode(text: string): string | null {
-  return parseOrderCode(text.replace(/لإ|./g, (typed) => KEY_OF.get(typed) ?? typed));
+  return parseOrderCode(asLatinKeys(text));
+}
+
+/** The code that a scanner added to whatever the field held already. */
+export function parseCodeAtEnd(text: string): string | null {
+  return parseOrderCode(asLatinKeys(text).slice(-ORDER_CODE_LENGTH));
 }

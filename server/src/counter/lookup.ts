@@ -1,6 +1,6 @@
 import type { Answer } from '@dental/core/api/contract';
 import { matchName, nameWords, soundOf } from '@dental/core/counter/names';
-import { parseScannedCode } from '@dental/core/counter/scanned-code';
+import { parseCodeAtEnd, parseScannedCode } from '@dental/core/counter/scanned-code';
 import { cleanTyped } from '@dental/core/digits';
 import { parseIdentifier } from '@dental/core/identifier';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
@@ -61,14 +61,24 @@ async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
   );
 }
 
-export async function lookUp(db: Db, text: string, now: number): Promise<Answer<'GET /queue/lookup'>> {
-  const code = parseScannedCode(text);
-  const exact =
-    code && (await db.selectFrom('orders').select('id').where('code', '=', code).executeTakeFirst());
-  if (exact) return { orders: await readEntries(db, [exact.id], now), isCode: true };
+async function ordersWithCode(db: Db, code: string | null): Promise<string[]> {
+  if (!code) return [];
+  const rows = await db.selectFrom('orders').select('id').where('code', '=', code).execute();
+  return rows.map((row) => row.id);
+}
 
+async function ordersMatching(db: Db, text: string): Promise<string[]> {
   const open = await openOrdersMatching(db, text);
   const past = open.length < MOST_RESULTS ? await ordersOf(db, await customersMatching(db, text)) : [];
-  const ids = [...new Set([...open, ...past])].slice(0, MOST_RESULTS);
-  return { orders: await readEntries(db, ids, now), isCode: false };
+  return [...new Set([...open, ...past])].slice(0, MOST_RESULTS);
+}
+
+export async function lookUp(db: Db, text: string, now: number): Promise<Answer<'GET /queue/lookup'>> {
+  const exact = await ordersWithCode(db, parseScannedCode(text));
+  const matching = exact.length > 0 ? [] : await ordersMatching(db, text);
+  if (matching.length > 0) return { orders: await readEntries(db, matching, now), isCode: false };
+
+  // Tried last, since a name or a number can end in somebody else's code by chance.
+  const ids = exact.length > 0 ? exact : await ordersWithCode(db, parseCodeAtEnd(text));
+  return { orders: await readEntries(db, ids, now), isCode: ids.length > 0 };
 }
