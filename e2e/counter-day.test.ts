@@ -2,15 +2,16 @@ import { LANGUAGES, leftToRight } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
 import { COAT_M, COTTON, GAUZE, handOver, place } from '../server/test/counter';
-import { openAtCounter } from './support/counter';
+import { openAtCounter, seesChange } from './support/counter';
 import { openPhone, type Phone } from './support/phone';
 
 const MARKUP = '<img src=x> & <b>Test</b>';
 
 async function printed(phone: Phone, button: string): Promise<string> {
+  await phone.page.evaluate(() => document.querySelector('iframe')?.remove());
   await phone.tap(button);
   const page = phone.page.frameLocator('iframe').locator('body');
-  await page.locator('h1').waitFor({ state: 'attached' });
+  await page.locator('h1').first().waitFor({ state: 'attached' });
   expect(await page.locator('img, b').count()).toBe(0);
   return (await page.textContent()) ?? '';
 }
@@ -48,7 +49,11 @@ test.for(LANGUAGES)(
     await staff.sees(staff.button(t('counter.startAll', orders(3))));
     await staff.tap(staff.control('radio', new RegExp(locale.time('12:00').replace(/\s/, '\\s'))));
     await staff.sees(staff.button(t('counter.startAll', orders(2))));
+    await staff.tap(staff.page.getByRole('checkbox').first());
+    await staff.sees(staff.page.getByRole('checkbox', { checked: true }));
     await staff.look('counter-pick-list');
+    expect(await printed(staff, t('counter.printSlips'))).toContain(order.code);
+    expect(await staff.page.frameLocator('iframe').locator('h1').count()).toBe(2);
     await staff.tap(t('counter.startAll', orders(2)));
     await staff.tap(t('counter.start'));
     await staff.sees(t('counter.allStarted'));
@@ -127,8 +132,18 @@ test.for(LANGUAGES)(
     await staff.field(t('counter.lookup')).blur();
     // The focus is in no field. On the Arabic layout, the scanner's Shift+C, D, F and H type "}][أ".
     await page.keyboard.type(language === 'ar' ? 'A}3][أ\n' : 'AC3DFH\n');
-    await staff.tap(t('counter.collect'));
-    await staff.sees(t('counter.collected'));
+    const handed = staff.field(t('counter.handed'));
+    await expect.poll(() => handed.and(page.locator(':focus')).count()).toBe(1);
+    await page.keyboard.type('\n2000\n');
+    await staff.sees(t('counter.muchChange'));
+    await staff.look('counter-wide-cash');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Enter');
+    await seesChange(staff, 10_00);
+    await staff.look('counter-wide-collected');
+    await page.keyboard.type('AC3DFH\n');
+    const when = locale.slot({ date: '2027-01-10', time: '13:00' });
+    await staff.sees(t('counter.alreadyCollected', { name: account.profile.name, when }));
 
     await staff.tapTab(new RegExp(`^${t('status.ready')}`));
     await openAtCounter(staff, unclaimed);

@@ -2,6 +2,7 @@ import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
 import { COTTON, GAUZE, place, setPrice, shortOf, statusOf } from '../server/test/counter';
+import { seesChange } from './support/counter';
 import { cameraShowing } from './support/fake-camera';
 import { openPhone } from './support/phone';
 
@@ -38,10 +39,11 @@ test.for(LANGUAGES)(
     staff.taps = 0;
     await staff.tap(staff.control('radio', locale.number(500)));
     await staff.sees(staff.page.getByRole('status').filter({ hasText: locale.price(70_00) }));
+    await staff.sees(t('counter.notInBag'));
     await staff.look('counter-cash');
     await staff.tap(t('counter.collect'));
 
-    await staff.sees(t('counter.collectedWithChange', { change: locale.price(70_00) }));
+    await seesChange(staff, 70_00);
     expect(staff.taps).toBe(2);
     await student.sees(t('orders.paid'));
     await staff.look('counter-collected');

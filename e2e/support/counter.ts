@@ -1,4 +1,5 @@
 import type { Order } from '@dental/core/api/orders';
+import type { Piastres } from '@dental/core/money';
 import type { Phone } from './phone';
 
 // What staff do on screen, from the queue to the handover.
@@ -23,4 +24,9 @@ export async function collectOrder(staff: Phone): Promise<void> {
   await staff.tap(staff.t('counter.cash'));
   await staff.tap(staff.t('counter.collect'));
   await staff.seesNo(staff.button(staff.t('counter.collect')));
+}
+
+export async function seesChange(staff: Phone, change: Piastres): Promise<void> {
+  const figure = staff.page.getByRole('status').filter({ hasText: staff.t('counter.collected') });
+  await staff.sees(figure.filter({ hasText: staff.locale.price(change) }));
 }

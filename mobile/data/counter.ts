@@ -138,6 +138,10 @@ export function usePickList(query: Sent<'GET /queue/pick-list'>['query']): Query
   return useApiQuery('GET /queue/pick-list', { query }, { ...LIVE, placeholderData: keepPreviousData });
 }
 
+export function useOrdersToPack(): Mutation<'GET /queue/slips'> {
+  return useApiMutation('GET /queue/slips');
+}
+
 export function useStartOrders(): Mutation<'POST /queue/start'> {
   return useApiMutation('POST /queue/start', { onSettled: refreshCounter });
 }

@@ -127,6 +127,7 @@ export type Swap = z.output<typeof swap>;
 export const cashChange = z.object({ cashReceived: amountInput, note: note.min(1) });
 export type CashChange = z.output<typeof cashChange>;
 
+const dayOrSlot = z.object({ date: date.optional(), slotStart: instantInput.optional() });
 const onOrder = { access: 'staff', params: byUuid, response: order } as const;
 
 export const counterRoutes = {
@@ -157,8 +158,14 @@ export const counterRoutes = {
   'GET /queue/pick-list': {
     summary: "What a day's or a slot's orders still need; by default the first day with any",
     access: 'staff',
-    query: z.object({ date: date.optional(), slotStart: instantInput.optional() }),
+    query: dayOrSlot,
     response: pickList,
+  },
+  'GET /queue/slips': {
+    summary: 'The orders of the same pick list in full, for their packing slips',
+    access: 'staff',
+    query: dayOrSlot,
+    response: z.object({ orders: z.array(order) }),
   },
   'POST /queue/start': {
     summary: 'Start those of the orders that are still Placed',

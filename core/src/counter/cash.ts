@@ -2,11 +2,17 @@ import { parseAmount, type Piastres } from '../money';
 
 const ROUND_SUMS = [10_00, 50_00, 100_00, 200_00, 500_00];
 const SUGGESTIONS = 3;
+const LARGEST_NOTE = 200_00;
+
+/** Nobody hands over a note only to get it back, so this much change usually means a mistyped sum. */
+export function isUnlikelyChange(change: Piastres): boolean {
+  return change >= LARGEST_NOTE;
+}
 
 /** Round sums that a customer is likely to hand over for a total, smallest first. */
 export function likelyPayments(total: Piastres): Piastres[] {
   const sums = new Set(ROUND_SUMS.map((step) => Math.ceil(total / step) * step));
-  return [...sums].filter((sum) => sum > total).slice(-SUGGESTIONS);
+  return [...sums].filter((sum) => sum > total && !isUnlikelyChange(sum - total)).slice(-SUGGESTIONS);
 }
 
 export function needsCashNote(total: Piastres, kept: Piastres, note: string | undefined): boolean {

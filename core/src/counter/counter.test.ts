@@ -43,6 +43,10 @@ describe('cash', () => {
     expect(likelyPayments(430_00)).toEqual([450_00, 500_00, 600_00]);
   });
 
+  test('no sum is offered that would hand a whole note back', () => {
+    expect(likelyPayments(25_00)).toEqual([50_00, 100_00, 200_00]);
+  });
+
   test('too little, nonsense and an unexplained difference are each named', () => {
     expect(workOutCash(430_00, { ...form, handed: '400' }).problem).toBe('tooLittle');
     expect(workOutCash(430_00, { ...form, handed: '4x' }).problem).toBe('badHanded');

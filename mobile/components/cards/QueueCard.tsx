@@ -3,6 +3,7 @@ import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/orders/StatusPill';
+import { PanelRow } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
@@ -19,7 +20,7 @@ interface QueueCardProps {
 export function QueueCard({ order, onPress, showsSlot, selected }: QueueCardProps): ReactElement {
   const { t, price, slot } = useLocale();
   return (
-    <Card onPress={onPress} className={`!gap-0.5 ${selected ? '!border-accent !bg-page' : ''}`}>
+    <Card onPress={onPress} className={`!gap-0.5 !py-2 ${selected ? '!border-accent !bg-page' : ''}`}>
       <View className="flex-row flex-wrap items-center gap-2">
         <Text size="heading" className="grow">
           {leftToRight(order.code)}
@@ -27,18 +28,17 @@ export function QueueCard({ order, onPress, showsSlot, selected }: QueueCardProp
         {order.overdue && <Pill label={t('counter.overdue')} color="danger" />}
         <StatusPill status={order.status} />
       </View>
-      <Text numberOfLines={1}>{order.customerName || t('counter.noName')}</Text>
-      {showsSlot && <Text size="detail">{slot(order.slot)}</Text>}
-      <View className="flex-row items-center gap-gap">
-        <Text size="detail" tone="muted" className="flex-1">
+      <View className="flex-row items-baseline gap-gap">
+        <Text numberOfLines={1} className="flex-1">
+          {order.customerName || t('counter.noName')}
+        </Text>
+        <Text size="detail" tone="muted">
           {order.status === 'preparing'
             ? t('counter.picked', { done: order.pickedCount, all: order.lineCount })
             : t('common.items', { count: order.lineCount })}
         </Text>
-        <Text bold tone="deep">
-          {price(order.totalEgp)}
-        </Text>
       </View>
+      {showsSlot && <PanelRow label={slot(order.slot)} value={price(order.totalEgp)} />}
     </Card>
   );
 }

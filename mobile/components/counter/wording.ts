@@ -1,6 +1,7 @@
 import type { CashCorrection, Item } from '@dental/core/api/counter';
 import type { OrderLine } from '@dental/core/api/orders';
 import { leftToRight } from '@dental/core/language';
+import type { Piastres } from '@dental/core/money';
 import type { Locale } from '@/i18n/use-locale';
 
 // Phrases that the screens and the printed pages share.
@@ -14,6 +15,12 @@ export function shortsText({ t, list }: Locale, line: Pick<OrderLine, 'missingQt
     ...(line.missingQty > 0 ? [t('counter.missingUnits', { units: line.missingQty })] : []),
     ...(line.declinedQty > 0 ? [t('counter.declinedUnits', { units: line.declinedQty })] : []),
   ]);
+}
+
+/** In words, since a minus sign is easy to miss and moves about in Arabic text. */
+export function differenceText({ t, price }: Locale, difference: Piastres): string {
+  if (difference === 0) return t('closing.noDifference');
+  return t(difference > 0 ? 'closing.over' : 'closing.under', { amount: price(Math.abs(difference)) });
 }
 
 /** An event by nobody was the scheduled job's, or that of an account since deleted. */

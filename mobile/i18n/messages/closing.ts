@@ -19,6 +19,8 @@ export const closing = defineMessages(
     shorts: 'Shorts',
     noShows: 'No-shows',
     cancelled: 'Cancelled by the branch',
+    counted: 'Counted in the till',
+    signature: 'Name and signature',
     coverage: 'Kit coverage',
     coverageHint:
       'Whole kits that the stock on sale can fill. Kits share items, so each figure holds if only that kit is ordered.',
@@ -48,6 +50,8 @@ export const closing = defineMessages(
     shorts: 'النواقص',
     noShows: 'طلبات لم تُستلم',
     cancelled: 'طلبات ألغاها الفرع',
+    counted: 'الموجود في الدرج',
+    signature: 'الاسم والتوقيع',
     coverage: 'تغطية الشنط',
     coverageHint:
       'عدد الشنط الكاملة التي يكفيها المخزون المتاح. الشنط تشترك في أصناف، فكل رقم يفترض طلب هذه الشنطة وحدها.',

@@ -8,7 +8,7 @@ import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
 import type { OrderRow } from '../orders/tables';
 import { checkStatus } from '../orders/transitions';
-import { countBySlot } from './queue';
+import { countBySlot, type Orders } from './queue';
 
 export async function setPicks(
   { tx }: Change,
@@ -26,17 +26,29 @@ export async function setPicks(
   return order;
 }
 
-export async function readPickList(
+type DayOrSlot = Received<'GET /queue/pick-list'>['query'];
+
+/** The Placed and Preparing orders of a day or a slot; by default, of the first day with any. */
+async function chooseOrders(
   db: Db,
-  query: Received<'GET /queue/pick-list'>['query'],
+  query: DayOrSlot,
   now: number,
-): Promise<PickList> {
-  const unpacked = db.selectFrom('orders').where('status', 'in', ['placed', 'preparing']);
-  const slots = await countBySlot(unpacked);
+): Promise<Pick<PickList, 'date' | 'slots'> & { chosen: Orders }> {
+  const toPack = db.selectFrom('orders').where('status', 'in', ['placed', 'preparing']);
+  const slots = await countBySlot(toPack);
   const { slotStart } = query;
   const date = slotStart ? cairoDate(slotStart) : (query.date ?? slots[0]?.slot.date ?? cairoDate(now));
   const { from, until } = slotStart ? { from: slotStart, until: slotStart + 1 } : cairoDay(date);
-  const chosen = unpacked.where('slotStart', '>=', from).where('slotStart', '<', until);
+  return { date, slots, chosen: toPack.where('slotStart', '>=', from).where('slotStart', '<', until) };
+}
+
+export async function readOrdersToPack(db: Db, query: DayOrSlot, now: number): Promise<OrderRow[]> {
+  const { chosen } = await chooseOrders(db, query, now);
+  return chosen.selectAll().orderBy('slotStart').orderBy('createdAt').orderBy('id').execute();
+}
+
+export async function readPickList(db: Db, query: DayOrSlot, now: number): Promise<PickList> {
+  const { date, slots, chosen } = await chooseOrders(db, query, now);
   const left = sql<number>`qty - ${sql.ref('missingQty')} - ${sql.ref('declinedQty')}`;
   const [orders, lines] = await Promise.all([
     chosen.select(['id', 'status']).orderBy('slotStart').execute(),

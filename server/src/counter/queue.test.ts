@@ -63,6 +63,22 @@ test('lookup finds open and past orders by code, number or name, in any spelling
   for (const q of ['%', '_', "'; --", 'أحمد سمير', '01299999999']) expect(await find(q), q).toEqual([]);
 });
 
+test('a code scanned on to the end of an earlier search is found, unless the whole text matches something', async () => {
+  const { branch, staff, lines } = await shop();
+  const scanned = await place(branch, lines);
+  const named = await place(branch, lines, { by: await branch.signIn('student', { name: 'Test Maheyn' }) });
+  const find = (q: string) => staff.call('GET /queue/lookup', { query: { q } });
+  await branch.context.db
+    .updateTable('orders')
+    .set({ code: 'MAHEYN' })
+    .where('id', '=', scanned.id)
+    .execute();
+
+  for (const q of ['studentMAHEYN', '0101MAHEYN', 'طالبةشاثغى'])
+    expect(await find(q), q).toMatchObject({ isCode: true, orders: [{ id: scanned.id }] });
+  expect(await find('Test Maheyn')).toMatchObject({ isCode: false, orders: [{ id: named.id }] });
+});
+
 test('a name is not mistaken for the middle of an address', async () => {
   const { branch, staff, lines } = await shop();
   const { code, userId } = await place(branch, lines);
@@ -114,6 +130,19 @@ test('the pick list sums what a day or a slot still needs', async () => {
   });
   expect(slot).toMatchObject({ orderCount: 2, lines: [{ qty: 3 }, { qty: 1 }] });
   expect([day.placedIds.length, slot.placedIds.length, day.slots.length]).toEqual([2, 1, 3]);
+});
+
+test("a slot's slips are its orders that still need packing, oldest first", async () => {
+  const { branch, staff, lines } = await shop();
+  const first = await place(branch, lines);
+  branch.setTime(at('09:01'));
+  const second = await place(branch, lines);
+  await branch.makeReady(await place(branch, lines));
+  await place(branch, lines, { slot: at('15:00') });
+
+  expect(await staff.call('GET /queue/slips', { query: { slotStart: NOON } })).toMatchObject({
+    orders: [first, second].map(({ code, lines: ordered }) => ({ code, lines: ordered })),
+  });
 });
 
 test('Start for all skips an order that was cancelled meanwhile, and starts each once', async () => {

@@ -11,7 +11,7 @@ import { readEntries } from './entries';
 
 export const QUEUE_PAGE_SIZE = 40;
 
-type Orders = SelectQueryBuilder<Tables, 'orders', object>;
+export type Orders = SelectQueryBuilder<Tables, 'orders', object>;
 
 function ordersOn(db: Db, tab: QueueTab): Orders {
   return tab === 'unpack'

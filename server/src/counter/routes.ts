@@ -2,10 +2,11 @@ import { cairoDate } from '@dental/core/cairo';
 import { change, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act';
+import { viewOrders } from '../orders/view';
 import { readClosingSheet } from './closing';
 import { correctCash } from './corrections';
 import { lookUp } from './lookup';
-import { readPickList, setPicks, startOrders } from './picking';
+import { readOrdersToPack, readPickList, setPicks, startOrders } from './picking';
 import { readQueue } from './queue';
 import { setShort, takeOffSale } from './shorts';
 import { changeStatus, markUnpacked } from './status';
@@ -19,6 +20,10 @@ export function serveCounter(route: Router, context: Context): void {
   route('GET /queue/lookup', ({ query }) => lookUp(db, query.q, clock()));
   route('GET /queue/pick-list', ({ query }) => readPickList(db, query, clock()));
   route('GET /queue/:id', ({ user, params }) => viewAtCounter(context, params.id, user));
+
+  route('GET /queue/slips', async ({ user, query }) => ({
+    orders: await viewOrders(db, await readOrdersToPack(db, query, clock()), user),
+  }));
 
   route('GET /closing', ({ query }) => {
     const today = cairoDate(clock());

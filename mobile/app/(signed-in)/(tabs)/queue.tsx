@@ -22,7 +22,7 @@ export default function QueueScreen(): ReactElement {
 
   const detail = visit ? (
     <Loaded query={query}>
-      {(order) => <OrderDetail key={order.id} order={order} arrival={visit.arrival} />}
+      {(order) => <OrderDetail key={visit.number} order={order} arrival={visit.arrival} />}
     </Loaded>
   ) : (
     <EmptyState icon="bag-handle" title={t('counter.chooseOrder')} message={t('counter.chooseOrderHint')} />

@@ -24,7 +24,7 @@ export default function ClosingScreen(): ReactElement {
           title={locale.t('closing.title')}
           actions={
             sheet && (
-              <PrintButton label={locale.t('counter.print')} paper={() => closingPaper(locale, sheet)} />
+              <PrintButton label={locale.t('counter.print')} papers={() => [closingPaper(locale, sheet)]} />
             )
           }
         >

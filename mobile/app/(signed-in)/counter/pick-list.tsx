@@ -30,9 +30,7 @@ export default function PickListScreen(): ReactElement {
             current && (
               <PrintButton
                 label={t('counter.print')}
-                paper={(catalog) =>
-                  pickListPaper(locale, catalog, current, slot ? locale.slot(slot) : locale.day(current.date))
-                }
+                papers={(catalog) => [pickListPaper(locale, catalog, current, slot)]}
               />
             )
           }

@@ -1,45 +1,36 @@
 import { likelyPayments, type CashForm, type CashProblem } from '@dental/core/counter/cash';
 import { parseAmount, type Piastres } from '@dental/core/money';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Choice, Choices } from '@/components/ui/Choice';
-import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
+import { sizes } from '@/theme';
 import { AmountField, NoteField } from '../fields';
-
-function Figure({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View
-      role="status"
-      className="flex-row flex-wrap items-center justify-between gap-x-gap rounded-card bg-card px-padding py-2"
-    >
-      <Text bold>{label}</Text>
-      <Text size="display" tone="deep">
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { differenceText } from '../wording';
 
 interface CashFieldsProps {
   total: Piastres;
   form: CashForm;
   onChange: (form: CashForm) => void;
   problem: CashProblem | undefined;
-  /** Null while the form doesn't add up. */
-  change: Piastres | null;
+  onEnter: () => void;
 }
 
-export function CashFields({ total, form, onChange, problem, change }: CashFieldsProps): ReactElement {
-  const { t, price, number } = useLocale();
+export function CashFields({ total, form, onChange, problem, onEnter }: CashFieldsProps): ReactElement {
+  const locale = useLocale();
+  const { t, number } = locale;
+  const hasKeyboard = useWindowDimensions().width >= sizes.wideFrom && Platform.OS === 'web';
+  const kept = parseAmount(form.kept ?? '');
   const set = (fields: Partial<CashForm>): void => onChange({ ...form, ...fields });
   return (
     <>
-      <Figure label={t('counter.due')} value={price(total)} />
       <AmountField
         label={t('counter.handed')}
         placeholder={t('counter.exact')}
+        autoFocus={hasKeyboard}
+        blurOnSubmit={!hasKeyboard}
+        onSubmitEditing={hasKeyboard ? onEnter : undefined}
         value={form.handed}
         onChangeText={(handed) => set({ handed })}
         error={
@@ -77,7 +68,8 @@ export function CashFields({ total, form, onChange, problem, change }: CashField
           <AmountField
             label={t('counter.kept')}
             value={form.kept}
-            onChangeText={(kept) => set({ kept })}
+            onChangeText={(typed) => set({ kept: typed })}
+            hint={kept === null || kept === total ? undefined : differenceText(locale, kept - total)}
             error={problem === 'badKept' && t('counter.badAmount')}
           />
           <NoteField
@@ -88,7 +80,6 @@ export function CashFields({ total, form, onChange, problem, change }: CashField
           />
         </>
       )}
-      <Figure label={t('counter.change')} value={change === null ? '–' : price(change)} />
     </>
   );
 }

@@ -1,22 +1,34 @@
 import type { Order } from '@dental/core/api/orders';
-import { workOutCash, type CashForm } from '@dental/core/counter/cash';
+import { isUnlikelyChange, workOutCash, type CashForm } from '@dental/core/counter/cash';
 import { leftToRight } from '@dental/core/language';
-import { fromDecimal, toDecimal } from '@dental/core/money';
-import { useState, type ReactElement } from 'react';
+import { fromDecimal, toDecimal, type Piastres } from '@dental/core/money';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
 import { useOrderAction } from '@/data/counter';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 import { ActionBar } from '../ActionBar';
+import { TapGuard } from '../TapGuard';
+import { itemName, shortsText } from '../wording';
 import { CashFields } from './CashFields';
+import { Figure } from './Figure';
 import { linesToPack } from './lines';
 
+interface HandoverProps {
+  order: Order;
+  startsOpen: boolean;
+  /** Called before the server answers, since the handover may go through and its answer be lost. */
+  onConfirm: (change: Piastres) => void;
+  /** Shown in the bar, above its button. */
+  children?: ReactNode;
+}
+
 /** The bar of a Ready order, and the cash sheet that it opens. */
-export function Handover({ order, startsOpen }: { order: Order; startsOpen: boolean }): ReactElement {
-  const { t, price, list } = useLocale();
+export function Handover({ order, startsOpen, onConfirm, children }: HandoverProps): ReactElement {
+  const locale = useLocale();
+  const { t, price, list } = locale;
   const collection = useOrderAction('PATCH /orders/:id/status');
   const isEmpty = linesToPack(order).length === 0;
   const [isOpen, setOpen] = useState(startsOpen && !isEmpty);
@@ -24,29 +36,28 @@ export function Handover({ order, startsOpen }: { order: Order; startsOpen: bool
   const [hasTried, setTried] = useState(false);
   const total = fromDecimal(order.totalEgp);
   const cash = workOutCash(total, form);
+  const looksMistyped = !cash.problem && isUnlikelyChange(cash.change);
+  const shorts = order.lines
+    .filter((line) => line.shortQty > 0)
+    .map((line) => list([itemName(locale, line), shortsText(locale, line)]));
 
   function confirm(): void {
     setTried(true);
-    if (cash.problem) return;
+    if (cash.problem || collection.isPending) return;
     const cashNote = form.kept === null ? undefined : form.note;
-    // Success takes this component off the screen, so the outcome is awaited rather than subscribed to.
-    collection
-      .mutateAsync({
+    onConfirm(cash.change);
+    collection.mutate(
+      {
         params: { id: order.id },
         body: { status: 'collected', cashReceived: toDecimal(cash.kept), cashNote },
-      })
-      .then(
-        () => {
-          feelSuccess();
-          showToast(
-            cash.change > 0
-              ? t('counter.collectedWithChange', { change: price(cash.change) })
-              : t('counter.collected'),
-          );
-        },
-        // The sheet shows the failure, unless a colleague has ended the order and the sheet has gone.
-        (error: Error) => showToast(error.message),
-      );
+      },
+      { onSuccess: feelSuccess },
+    );
+  }
+
+  /** A scanner presses Enter too, so it confirms only a believable sum that was typed. */
+  function confirmTyped(): void {
+    if (form.handed.trim() && !looksMistyped) confirm();
   }
 
   return (
@@ -57,21 +68,31 @@ export function Handover({ order, startsOpen }: { order: Order; startsOpen: bool
         disabled={isEmpty}
         problem={isEmpty && t('counter.nothingLeft')}
         onPress={() => setOpen(true)}
-      />
+      >
+        {children}
+      </ActionBar>
       {isOpen && (
         <Sheet
           title={list([leftToRight(order.code), order.customer?.name || t('counter.noName')])}
           onClose={() => setOpen(false)}
         >
+          {shorts.length > 0 && (
+            <Notice kind="warning" message={[t('counter.notInBag'), ...shorts].join('\n')} />
+          )}
+          <Figure label={t('counter.due')} value={price(total)} />
           <CashFields
             total={total}
             form={form}
             onChange={setForm}
             problem={hasTried ? cash.problem : undefined}
-            change={cash.problem ? null : cash.change}
+            onEnter={confirmTyped}
           />
+          <Figure label={t('counter.change')} value={cash.problem ? '–' : price(cash.change)} />
+          {looksMistyped && <Notice kind="warning" message={t('counter.muchChange')} />}
           {collection.error && <Notice kind="error" message={collection.error.message} />}
-          <Button label={t('counter.collect')} busy={collection.isPending} onPress={confirm} />
+          <TapGuard key={total}>
+            <Button label={t('counter.collect')} busy={collection.isPending} onPress={confirm} />
+          </TapGuard>
         </Sheet>
       )}
     </>

@@ -24,7 +24,7 @@ export function LineCard({ line, isPicked, onPick, onEdit }: LineCardProps): Rea
   const qty = unitsToPack(line);
   const item = <ItemToPick item={line} qty={qty} />;
   return (
-    <Card className={`!py-gap ${onPick && isPicked ? '!bg-band' : ''}`}>
+    <Card className={`!gap-0 !py-2 ${onPick && isPicked ? '!bg-band' : ''}`}>
       <View className="flex-row items-center">
         <View className="flex-1">
           {onPick && qty > 0 ? (

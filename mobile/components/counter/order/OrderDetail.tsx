@@ -6,16 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { usePicks, useSetShorts } from '@/data/counter';
+import { useProfile } from '@/data/session';
 import { useLocale } from '@/i18n/use-locale';
 import type { Arrival } from '../arrival';
 import { ShelfList } from '../ShelfList';
+import { CancelOrder } from './CancelOrder';
+import { CorrectCash } from './CorrectCash';
 import { LineCard } from './LineCard';
 import { LineSheet } from './LineSheet';
 import { linesToPack } from './lines';
+import { NoShowButton } from './NoShowButton';
 import { OrderFacts } from './OrderFacts';
 import { OrderHistory } from './OrderHistory';
 import { OrderNotice } from './OrderNotice';
-import { OtherActions } from './OtherActions';
 
 export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: Arrival }): ReactElement {
   const { t } = useLocale();
@@ -25,20 +28,18 @@ export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: 
   const [editedId, setEditedId] = useState<number>();
   const edited = order.lines.find((line) => line.variantId === editedId);
   const toPack = linesToPack(order).map((line) => line.variantId);
-  const done = toPack.filter((id) => picked.has(id)).length;
+  const isManager = useProfile()?.role === 'manager';
   const isPicking = order.status === 'preparing';
 
   const header = (
     <>
       <OrderNotice order={order} arrival={arrival} />
       <OrderFacts order={order} />
+      {order.status === 'ready' && order.noShow !== 'too_early' && <NoShowButton order={order} />}
+      {order.status === 'collected' && isManager && <CorrectCash order={order} />}
       <View className="min-h-touch flex-row items-center">
-        <Heading className="flex-1">
-          {isPicking
-            ? t('counter.picked', { done, all: toPack.length })
-            : t('common.items', { count: toPack.length })}
-        </Heading>
-        {isPicking && done < toPack.length && (
+        <Heading className="flex-1">{t('common.items', { count: toPack.length })}</Heading>
+        {isPicking && toPack.some((id) => !picked.has(id)) && (
           <Button
             compact
             look="link"
@@ -58,7 +59,7 @@ export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: 
         header={header}
         footer={
           <>
-            <OtherActions order={order} />
+            {isOpen(order.status) && <CancelOrder order={order} />}
             <OrderHistory order={order} />
           </>
         }

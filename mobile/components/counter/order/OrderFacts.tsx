@@ -2,15 +2,40 @@ import type { CounterOrder } from '@dental/core/api/counter';
 import { formatIdentifier } from '@dental/core/identifier';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { StatusPill } from '@/components/orders/StatusPill';
+import { IconButton } from '@/components/ui/IconButton';
 import { Divider, Panel, PanelRow } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Heading, Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
 import { useLocale } from '@/i18n/use-locale';
 import { packingSlip } from '../reports/packing-slip';
 import { PrintButton } from '../reports/PrintButton';
 import { correctionText } from '../wording';
+
+function Customer({ customer }: Pick<CounterOrder, 'customer'>): ReactElement {
+  const { t } = useLocale();
+  const contact = customer?.contact ?? '';
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">
+        <Text bold>{customer?.name || t('counter.noName')}</Text>
+        <Text selectable size="detail" tone="muted">
+          {leftToRight(formatIdentifier(contact))}
+        </Text>
+      </View>
+      {/^\+\d+$/.test(contact) && (
+        <IconButton
+          icon="call-outline"
+          label={t('counter.call')}
+          onPress={() => Linking.openURL(`tel:${contact}`).catch(() => showToast(t('counter.callFailed')))}
+          className="-me-2"
+        />
+      )}
+    </View>
+  );
+}
 
 export function OrderFacts({ order }: { order: CounterOrder }): ReactElement {
   const locale = useLocale();
@@ -26,13 +51,10 @@ export function OrderFacts({ order }: { order: CounterOrder }): ReactElement {
         <StatusPill status={order.status} />
         <PrintButton
           label={t('counter.printSlip')}
-          paper={(catalog) => packingSlip(locale, catalog, order)}
+          papers={(catalog) => [packingSlip(locale, catalog, order)]}
         />
       </View>
-      <PanelRow
-        label={customer?.name || t('counter.noName')}
-        value={leftToRight(formatIdentifier(customer?.contact ?? ''))}
-      />
+      <Customer customer={customer} />
       <PanelRow label={t('counter.pickup')} value={slot(order.slot)} />
       {order.status === 'ready' && <PanelRow label={t('counter.keptUntil')} value={slot(order.collectBy)} />}
       <Divider />

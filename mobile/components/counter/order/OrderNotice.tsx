@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/i18n/use-locale';
 import type { Arrival } from '../arrival';
 import { workerText } from '../wording';
+import { endingOf, useIsHandedOverByMe } from './ending';
 
 /** Says plainly why an order can't be handed over. */
 export function OrderNotice({
@@ -16,18 +17,19 @@ export function OrderNotice({
 }): ReactElement | null {
   const locale = useLocale();
   const { t, slot } = locale;
-  const { status, history, cancelReason } = order;
-  // One's own handover is good news; a pass that was used before is a warning.
+  const { status, cancelReason } = order;
+  // One's own handover is good news; a pass that was used before, or by a colleague just now, is a warning.
   const [wasOpen] = useState(isOpen(status));
+  const isMine = useIsHandedOverByMe(order);
   if (isOpen(status)) {
     const isEarly = arrival === 'pass' && status !== 'ready';
     return isEarly ? <Notice kind="warning" message={t('counter.notReady')} /> : null;
   }
 
-  const ending = history.find((event) => event.kind === status);
+  const ending = endingOf(order);
   const facts = { name: workerText(locale, ending?.by ?? null), when: ending ? slot(ending.when) : '' };
   if (status === 'collected') {
-    const isReused = arrival === 'pass' && !wasOpen;
+    const isReused = arrival === 'pass' && !(wasOpen && isMine);
     return (
       <Notice
         kind={isReused ? 'error' : 'info'}

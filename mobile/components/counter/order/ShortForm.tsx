@@ -21,12 +21,14 @@ export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElemen
   const { t, price } = useLocale();
   const { variantId, qty } = line;
   const from: Shorts = { missing: line.missingQty, declined: line.declinedQty };
-  const [to, setTo] = useState(from);
+  // Only what was touched here is kept, so that saving doesn't undo a colleague's change to the other number.
+  const [edits, setEdits] = useState<Partial<Shorts>>({});
+  const to = { ...from, ...edits };
   const [wantsOffSale, setWantsOffSale] = useState(false);
   const [problem, setProblem] = useState<string>();
   const onSale = useStock(variantId) ?? 0;
   const offersOffSale = to.missing > 0 && onSale > 0;
-  const left = qty - to.missing - to.declined;
+  const left = Math.max(0, qty - to.missing - to.declined);
 
   function undo(): void {
     shorts.mutate({ variantId, from: to, to: from }, { onError: (error) => showToast(error.message) });
@@ -56,7 +58,7 @@ export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElemen
         min={0}
         max={qty - to.declined}
         value={to.missing}
-        onChange={(missing) => setTo({ ...to, missing })}
+        onChange={(missing) => setEdits({ ...edits, missing })}
       />
       <UnitsRow
         name={t('counter.declined')}
@@ -64,14 +66,14 @@ export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElemen
         min={0}
         max={qty - to.missing}
         value={to.declined}
-        onChange={(declined) => setTo({ ...to, declined })}
+        onChange={(declined) => setEdits({ ...edits, declined })}
       />
       {left > 1 && (
         <Button
           compact
           look="outline"
           label={t('counter.allMissing')}
-          onPress={() => setTo({ ...to, missing: qty - to.declined })}
+          onPress={() => setEdits({ ...edits, missing: qty - to.declined })}
         />
       )}
       {offersOffSale && (

@@ -1,12 +1,15 @@
 import type { PickList } from '@dental/core/api/counter';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card } from '@/components/cards/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import { ItemToPick, ShelfList } from '../ShelfList';
+import { itemName } from '../wording';
+import { PrintSlipsButton } from './PrintSlipsButton';
 
 interface PickListViewProps {
   list: PickList;
@@ -15,7 +18,12 @@ interface PickListViewProps {
 }
 
 export function PickListView({ list, slotStart, onChooseSlot }: PickListViewProps): ReactElement {
-  const { t, time, list: join } = useLocale();
+  const locale = useLocale();
+  const { t, time, number, list: join } = locale;
+  // These ticks only keep one worker's place on the round. A line whose quantity changes loses its tick.
+  const [fetched, setFetched] = useState<Record<string, boolean>>({});
+  const tickKey = ({ variantId, qty }: PickList['lines'][number]): string =>
+    [slotStart ?? list.date, variantId, qty].join();
   const orders = (count: number): string => t('counter.orders', { count });
   const slots = list.slots.filter(({ slot }) => slot.date === list.date);
   const header = (
@@ -39,6 +47,7 @@ export function PickListView({ list, slotStart, onChooseSlot }: PickListViewProp
           ))}
         </View>
       </ScrollView>
+      {list.orderCount > 0 && <PrintSlipsButton query={{ date: list.date, slotStart }} />}
       {list.lines.length > 0 ? (
         <Heading>{join([orders(list.orderCount), t('common.items', { count: list.lines.length })])}</Heading>
       ) : (
@@ -55,11 +64,17 @@ export function PickListView({ list, slotStart, onChooseSlot }: PickListViewProp
       lines={list.lines}
       header={header}
       renderLine={(line) => (
-        <Card className="!gap-0 !py-gap">
-          <ItemToPick item={line} qty={line.qty} />
-          <Text size="detail" tone="muted">
-            {orders(line.orders)}
-          </Text>
+        <Card className={`!py-2 ${fetched[tickKey(line)] ? '!bg-band' : ''}`}>
+          <Checkbox
+            label={join([itemName(locale, line), number(line.qty)])}
+            checked={fetched[tickKey(line)] ?? false}
+            onChange={(isFetched) => setFetched({ ...fetched, [tickKey(line)]: isFetched })}
+          >
+            <ItemToPick item={line} qty={line.qty} />
+            <Text size="detail" tone="muted">
+              {orders(line.orders)}
+            </Text>
+          </Checkbox>
         </Card>
       )}
     />

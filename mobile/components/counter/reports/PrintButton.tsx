@@ -7,15 +7,19 @@ import { printPage } from '@/device/print';
 import { useLocale } from '@/i18n/use-locale';
 import { toHtml, type Paper } from './paper';
 
-interface PrintButtonProps {
-  label: string;
-  paper: (catalog: Catalog | null) => Paper;
-}
-
-export function PrintButton({ label, paper }: PrintButtonProps): ReactElement {
+export function usePrint(): (papers: (catalog: Catalog | null) => Paper[]) => Promise<void> {
   const locale = useLocale();
   const catalog = useCatalog();
-  const print = (): Promise<void> =>
-    printPage(toHtml(locale, paper(catalog))).catch(() => showToast(locale.t('counter.printFailed')));
-  return <IconButton icon="print-outline" label={label} onPress={print} className="-me-2" />;
+  return (papers) =>
+    printPage(toHtml(locale, papers(catalog))).catch(() => showToast(locale.t('counter.printFailed')));
+}
+
+interface PrintButtonProps {
+  label: string;
+  papers: (catalog: Catalog | null) => Paper[];
+}
+
+export function PrintButton({ label, papers }: PrintButtonProps): ReactElement {
+  const print = usePrint();
+  return <IconButton icon="print-outline" label={label} onPress={() => print(papers)} className="-me-2" />;
 }

@@ -1,18 +1,12 @@
 import type { ClosingSheet } from '@dental/core/api/counter';
 import { leftToRight } from '@dental/core/language';
-import { fromDecimal, type Piastres } from '@dental/core/money';
+import { fromDecimal } from '@dental/core/money';
 import type { Locale } from '@/i18n/use-locale';
-import { correctionText, itemName, shortsText, workerText } from '../wording';
+import { correctionText, differenceText, itemName, shortsText, workerText } from '../wording';
 import type { Paper, PaperRow } from './paper';
 
 type Ended = ClosingSheet['noShows'][number];
 type Collected = ClosingSheet['collected'][number];
-
-/** In words, since a minus sign is easy to miss and moves about in Arabic text. */
-function differenceText({ t, price }: Locale, difference: Piastres): string {
-  if (difference === 0) return t('closing.noDifference');
-  return t(difference > 0 ? 'closing.over' : 'closing.under', { amount: price(Math.abs(difference)) });
-}
 
 function orderRow(locale: Locale, order: Ended, amount: string, details: string[] = []): PaperRow {
   const { list, time, price } = locale;
@@ -70,6 +64,7 @@ export function closingPaper(locale: Locale, sheet: ClosingSheet): Paper {
   return {
     title: t('closing.title'),
     facts: [`${day(sheet.date)} ${number(sheet.date.slice(0, 4))}`],
+    blanks: [t('closing.counted'), t('closing.signature')],
     sections: Object.entries(sections)
       .filter(([, rows]) => rows.length > 0)
       .map(([name, rows]) => ({ title: t(`closing.${name as keyof typeof sections}`), rows })),

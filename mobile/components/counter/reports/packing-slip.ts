@@ -1,3 +1,4 @@
+import type { SlotTime } from '@dental/core/api/branch';
 import type { Item, PickList } from '@dental/core/api/counter';
 import type { Order } from '@dental/core/api/orders';
 import type { Catalog } from '@dental/core/catalog/catalog';
@@ -28,6 +29,10 @@ function checklist<Line extends Item>(
 /** Goes on the bag, where other customers can see it, so it carries no number or address. */
 export function packingSlip(locale: Locale, catalog: Catalog | null, order: Order): Paper {
   const { t, slot, price } = locale;
+  const rows = checklist(locale, catalog, linesToPack(order), (line) => ({
+    qty: unitsToPack(line),
+    detail: price(line.priceSnapshot),
+  })).flatMap((shelf) => shelf.rows);
   const shorts = order.lines
     .filter((line) => line.shortQty > 0)
     .map((line) => ({ label: itemName(locale, line), value: shortsText(locale, line) }));
@@ -39,20 +44,23 @@ export function packingSlip(locale: Locale, catalog: Catalog | null, order: Orde
       `${t('counter.due')}: ${price(order.totalEgp)}`,
     ],
     sections: [
-      ...checklist(locale, catalog, linesToPack(order), (line) => ({
-        qty: unitsToPack(line),
-        detail: price(line.priceSnapshot),
-      })),
+      // In shelf order but without the shelves' names, which would take a kit on to a second sheet.
+      { title: t('common.items', { count: rows.length }), isChecklist: true, rows },
       ...(shorts.length > 0 ? [{ title: t('closing.shorts'), rows: shorts }] : []),
     ],
   };
 }
 
-export function pickListPaper(locale: Locale, catalog: Catalog | null, list: PickList, when: string): Paper {
+export function pickListPaper(
+  locale: Locale,
+  catalog: Catalog | null,
+  list: PickList,
+  slot?: SlotTime,
+): Paper {
   const orders = (count: number): string => locale.t('counter.orders', { count });
   return {
     title: locale.t('counter.pickList'),
-    facts: [when, orders(list.orderCount)],
+    facts: [slot ? locale.slot(slot) : locale.day(list.date), orders(list.orderCount)],
     sections: checklist(locale, catalog, list.lines, (line) => ({
       qty: line.qty,
       detail: orders(line.orders),

@@ -23,15 +23,22 @@ export interface Paper {
   title: string;
   facts: string[];
   sections: PaperSection[];
+  /** Lines to fill in by pen, at the end. */
+  blanks?: string[];
 }
 
-// Fits an 80 mm receipt roll as well as A4.
+// One column on an 80 mm receipt roll, and two on A4.
 const STYLE = `
-  body { font: 11pt/1.4 sans-serif; margin: 0; overflow-wrap: anywhere }
-  h1 { font-size: 20pt; margin: 0 }
-  h2 { font-size: 11pt; margin: 12pt 0 2pt; break-after: avoid }
+  @page { margin: 6mm }
+  article + article { break-before: page }
+  main { columns: 85mm; column-gap: 8mm; margin-top: 8pt }
+  footer p { margin-top: 22pt; max-width: 95mm; border-bottom: 1px solid; break-inside: avoid }
+  body { font: 10pt/1.3 sans-serif; margin: 0; overflow-wrap: anywhere }
+  h1 { font-size: 26pt; margin: 0 }
+  article > p { font-size: 13pt }
+  h2 { font-size: 11pt; margin: 0 0 2pt; break-after: avoid }
   p { margin: 0 }
-  table { width: 100%; border-collapse: collapse }
+  table { width: 100%; border-collapse: collapse; margin-bottom: 8pt }
   tr { border-top: 1px solid ${colors.muted}; break-inside: avoid }
   td { padding: 3pt; vertical-align: top }
   td p { font-size: 9pt }
@@ -56,11 +63,14 @@ function sectionHtml({ title, rows, isChecklist }: PaperSection): string {
   return `${element('h2', title)}<table>${cells.join('')}</table>`;
 }
 
-export function toHtml(
-  { language, isRtl }: Pick<Locale, 'language' | 'isRtl'>,
-  { title, facts, sections }: Paper,
-): string {
+function paperHtml({ title, facts, sections, blanks = [] }: Paper): string {
+  return `<article>${element('h1', title)}${paragraphs(facts)}
+    <main>${sections.map(sectionHtml).join('')}</main><footer>${paragraphs(blanks)}</footer></article>`;
+}
+
+/** Each paper starts a new sheet. */
+export function toHtml({ language, isRtl }: Pick<Locale, 'language' | 'isRtl'>, papers: Paper[]): string {
   return `<!doctype html><html lang="${language}" dir="${isRtl ? 'rtl' : 'ltr'}">
-    <head><meta charset="utf-8">${element('title', title)}<style>${STYLE}</style></head>
-    <body>${element('h1', title)}${paragraphs(facts)}${sections.map(sectionHtml).join('')}</body></html>`;
+    <head><meta charset="utf-8">${element('title', papers[0]?.title ?? '')}<style>${STYLE}</style></head>
+    <body>${papers.map(paperHtml).join('')}</body></html>`;
 }

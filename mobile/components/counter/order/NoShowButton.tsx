@@ -1,16 +1,12 @@
 import type { CounterOrder } from '@dental/core/api/counter';
-import { canMove } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
 import { useOrderAction } from '@/data/counter';
-import { useProfile } from '@/data/session';
 import { useLocale } from '@/i18n/use-locale';
-import { CancelOrder } from './CancelOrder';
-import { CorrectCash } from './CorrectCash';
 
-function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
+export function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
   const { t, slot } = useLocale();
   const change = useOrderAction('PATCH /orders/:id/status');
   const needsTheirWord = order.noShow === 'if_confirmed';
@@ -39,19 +35,5 @@ function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
       busy={change.isPending}
       onPress={mark}
     />
-  );
-}
-
-/** The rarer things to do with an order, kept away from the thumb. */
-export function OtherActions({ order }: { order: CounterOrder }): ReactElement {
-  const isManager = useProfile()?.role === 'manager';
-  return (
-    <>
-      {canMove(order.status, 'no_show', 'branch') && order.noShow !== 'too_early' && (
-        <NoShowButton order={order} />
-      )}
-      {canMove(order.status, 'cancelled', 'branch') && <CancelOrder order={order} />}
-      {order.status === 'collected' && isManager && <CorrectCash order={order} />}
-    </>
   );
 }
