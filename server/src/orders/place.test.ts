@@ -26,6 +26,7 @@ test('an order freezes its lines, reserves stock and books the slot', async () =
   expect(order.lines).toMatchObject([
     { nameSnapshot: 'Cotton Rolls (500 pcs)', sku: COTTON, priceSnapshot: '190.00', qty: 3, shortQty: 0 },
   ]);
+  expect(await student.call('GET /orders/:id', { params: { id: order.id } })).toEqual(order);
   expect(await branch.stockOf(variantId)).toEqual({ onHand: 10, reserved: 3, stock: 7 });
   expect(await branch.bookedAt(NOON)).toBe(1);
 });

@@ -20,10 +20,20 @@ import type { OrderLineRow, OrderRow } from './tables';
 import { viewOrder } from './view';
 
 export type OrderRequest = Received<'POST /orders'>['body'];
+/** `newLines` is absent where the request repeats an earlier one. */
+type PlacedOrder = OrderRow & { newLines?: OrderLineRow[] };
 type FrozenLine = Pick<
   OrderLineRow,
   'variantId' | 'nameAr' | 'nameEn' | 'brand' | 'label' | 'sku' | 'price' | 'qty'
 >;
+
+const UNTOUCHED = {
+  missingQty: 0,
+  declinedQty: 0,
+  countsWhenMarked: 0,
+  missingCounted: 0,
+  picked: 0,
+} as const;
 
 async function checkOpenOrders(db: Db, userId: string): Promise<void> {
   const open = await db
@@ -96,7 +106,7 @@ async function reserve(change: Change, orderId: string, lines: Line[]): Promise<
   await stock.save();
 }
 
-export async function placeOrder(change: Change, user: User, request: OrderRequest): Promise<OrderRow> {
+export async function placeOrder(change: Change, user: User, request: OrderRequest): Promise<PlacedOrder> {
   const { tx, now } = change;
   const { id, slotStart } = request;
   const requestHash = sha256(`${slotStart} ${linesKey(request.lines)}`);
@@ -120,15 +130,12 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
     total,
     createdAt: now,
   });
-  await insertMany(
-    tx,
-    'orderLines',
-    lines.map((line, position) => ({ ...line, orderId: id, position })),
-  ).execute();
+  const rows = lines.map((line, position) => ({ ...line, orderId: id, position }));
+  await insertMany(tx, 'orderLines', rows).execute();
   await recordEvent(change, id, 'placed');
   await saveOrderAsList(change, user, order, request.lines);
   // Every customer competes for these two locks, so they are taken last.
   await bookSlot(change, slotStart);
   await reserve(change, id, lines);
-  return order;
+  return { ...order, newLines: rows.map((row) => ({ ...row, ...UNTOUCHED })) };
 }

@@ -6,14 +6,14 @@ import { readCollected, readOwnOrders } from './history';
 import { placeOrder } from './place';
 import { findOrder, visibleTo } from './records';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
-import { viewOrder } from './view';
+import { viewNewOrder, viewOrder } from './view';
 
 export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
 
   route('POST /orders', async ({ user, body }) => {
     const order = await change(context, user.id, (current) => placeOrder(current, user, body));
-    return viewOrder(db, order, user);
+    return order.newLines ? viewNewOrder(order, order.newLines, user) : viewOrder(db, order, user);
   });
 
   route('GET /orders', ({ user, query }) => readOwnOrders(db, user, query));

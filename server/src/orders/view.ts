@@ -1,5 +1,5 @@
 import { isStaff } from '@dental/core/accounts';
-import type { Order, OrderLine } from '@dental/core/api/orders';
+import type { Order, OrderEvent, OrderLine } from '@dental/core/api/orders';
 import { SLOT_LENGTH } from '@dental/core/branch/slots';
 import { toMoment } from '@dental/core/cairo';
 import { groupBy } from '@dental/core/group-by';
@@ -71,6 +71,22 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
           )
           .execute(),
   ]);
+  return present(orders, { lines, events, owners }, viewer);
+}
+
+interface OrderParts {
+  lines: OrderLineRow[];
+  events: {
+    orderId: string;
+    kind: OrderEvent['kind'];
+    at: number;
+    name: string | null;
+    authId: string | null;
+  }[];
+  owners: User[];
+}
+
+function present(orders: OrderRow[], { lines, events, owners }: OrderParts, viewer: User): Order[] {
   const linesByOrder = groupBy(lines, (line) => line.orderId);
   const eventsByOrder = groupBy(events, (event) => event.orderId);
   const ownerById = new Map<string | null, User>(owners.map((owner) => [owner.id, owner]));
@@ -102,6 +118,13 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
       updatedAt: new Date(order.updatedAt).toISOString(),
     };
   });
+}
+
+/** An order that its owner has just placed, with no query: in a rush, reading it back would slow everyone. */
+export function viewNewOrder(order: OrderRow, lines: OrderLineRow[], owner: User): Order {
+  const { name, authId } = owner;
+  const events = [{ orderId: order.id, kind: 'placed' as const, at: order.createdAt, name, authId }];
+  return found(present([order], { lines, events, owners: [owner] }, owner)[0]);
 }
 
 export async function viewOrder(db: Db, order: OrderRow, viewer: User): Promise<Order> {
