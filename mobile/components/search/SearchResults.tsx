@@ -17,6 +17,8 @@ import { FilterSheet } from './FilterSheet';
 
 // A browser would also take the focus from the field when new results scroll the list to its top.
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
+/** Less than a list usually draws ahead, since each query redraws every card. */
+const DRAWN_BEYOND_SCREEN = 40;
 
 /** Memoised, so that a keystroke redraws only the field. */
 export const SearchResults = memo(function SearchResults({
@@ -77,6 +79,7 @@ export const SearchResults = memo(function SearchResults({
       <CardList
         ref={list}
         data={offers}
+        drawDistance={DRAWN_BEYOND_SCREEN}
         keyboardDismissMode={KEYBOARD_ON_SCROLL}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
         renderItem={({ item }) => (

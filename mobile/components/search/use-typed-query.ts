@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 export const DEBOUNCE_MS = 250;
 
@@ -15,16 +15,22 @@ export interface TypedQuery {
 export function useTypedQuery(initial = ''): TypedQuery {
   const [text, setText] = useState(initial);
   const [settled, setSettled] = useState(initial);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  // The pause counts from the keystroke; an effect would start it only after the field had been redrawn.
+  function type(value: string): void {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setSettled(value), DEBOUNCE_MS);
+    setText(value);
+  }
 
   function submit(value: string): void {
+    clearTimeout(timer.current);
     setText(value);
     setSettled(value);
   }
 
-  return { text, query: settled.trim(), type: setText, submit };
+  return { text, query: settled.trim(), type, submit };
 }
