@@ -29,9 +29,7 @@ function limitStore(): void {
 }
 
 async function openSaved(branch: TestBranch): Promise<Phone> {
-  const phone = await openPhone(branch, { account: await branch.signIn(), path: '../health' });
-  await phone.page.addInitScript(limitStore);
-  await phone.open();
+  const phone = await openPhone(branch, { account: await branch.signIn(), beforeApp: limitStore });
   phone.expectFailedRequest(/ERR_INTERNET_DISCONNECTED|ERR_FAILED/);
   await phone.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await expect.poll(() => phone.page.evaluate(() => window.store.switches)).toBe(1);
@@ -85,7 +83,7 @@ test('a large catalog whose refresh is cut half-way reopens offline as the last 
   await renameEndodontics(branch, 'Endodontics', 'Root Canal');
 
   // First the download is cut, and the old catalog stays on screen.
-  await phone.page.route('**/catalog', (route) => route.abort(), { times: 1 });
+  await phone.page.route('**/catalog', (route) => route.abort());
   const cut = phone.page.waitForEvent('requestfailed', (request) => request.url().endsWith('/catalog'));
   await phone.open();
   await phone.page.evaluate(() => (window.store.failsAfter = 1));
@@ -93,6 +91,7 @@ test('a large catalog whose refresh is cut half-way reopens offline as the last 
   await phone.sees(phone.button('Endodontics'));
 
   // Then it arrives, and the save is cut after its first chunk.
+  await phone.page.unroute('**/catalog');
   await phone.sees(phone.button('Root Canal'));
   await expect
     .poll(() => phone.page.evaluate(() => window.store))

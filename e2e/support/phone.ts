@@ -21,6 +21,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   account?: Account;
   path?: string;
   browserArgs?: string[];
+  /** Runs in each page before the app does. */
+  beforeApp?: () => void;
 }
 
 /** One user's browser. Its test fails on any console error, and on any request to another host. */
@@ -124,7 +126,7 @@ export class Phone {
 
 export async function openPhone(
   branch: TestBranch,
-  { language = 'en', account, path, browserArgs = [], ...options }: PhoneOptions = {},
+  { language = 'en', account, path, browserArgs = [], beforeApp, ...options }: PhoneOptions = {},
 ): Promise<Phone> {
   const browser = await chromium.launch({ executablePath: findBrowser(), args: [...QUIET, ...browserArgs] });
   const session = account && { state: { token: account.token, profile: account.profile }, version: 1 };
@@ -136,6 +138,7 @@ export async function openPhone(
     storageState: { cookies: [], origins: [{ origin: branch.url, localStorage }] },
     ...options,
   });
+  if (beforeApp) await context.addInitScript(beforeApp);
   const phone = new Phone(await context.newPage(), LOCALES[language], branch.url);
   onTestFinished(async ({ task }) => {
     if (task.result?.state === 'fail')

@@ -6,7 +6,7 @@ export async function cardsInOrder(phone: Phone): Promise<Locator[]> {
   const cards = await phone.button(/EGP|ج\.م/).all();
   const tops = await Promise.all(cards.map(async (card) => (await card.boundingBox())?.y ?? Infinity));
   return cards
-    .map((card, index) => ({ card, top: tops[index] }))
+    .map((card, index) => ({ card, top: tops[index]! }))
     .sort((a, b) => a.top - b.top)
     .map(({ card }) => card);
 }

@@ -18,7 +18,6 @@ function watchAppState(onChange: () => void): () => void {
 }
 
 function repeat(work: () => unknown, every: number): () => void {
-  work();
   const timer = setInterval(work, every);
   return () => clearInterval(timer);
 }
@@ -40,9 +39,11 @@ export function useBackgroundSync(): void {
   useEffect(() => focusManager.setFocused(isInFront), [isInFront]);
   useEffect(() => {
     if (!isInFront) return;
+    // Not at once: a download that keeps failing would otherwise be retried without a pause.
     if (!online) return repeat(probeServer, PROBE_EVERY);
     if (!isSignedIn) return;
     syncProfile().catch(() => undefined);
+    void syncShop();
     return repeat(syncShop, SHOP_EVERY);
   }, [isSignedIn, online, isInFront]);
 }
