@@ -1,3 +1,4 @@
+import { addDays } from '@dental/core/calendar';
 import { expect, test } from 'vitest';
 import { NOON, openBranch, orderOf } from '../server/test/branch';
 import {
@@ -87,4 +88,30 @@ test('in Arabic, today is the rightmost of seven days, and closed, full and near
     locale.list([locale.day('2027-01-13'), t('checkout.full')]),
     ...['14', '15', '16'].map((day) => locale.day(`2027-01-${day}`)),
   ]);
+});
+
+test('the day strip runs through both clock changes on a phone set to another zone', async () => {
+  const branch = await openBranch();
+  const lines = [{ variantId: await branch.variant(COTTON), qty: 1 }];
+  for (const [today, threePmTomorrow] of [
+    ['2027-04-29', '2027-04-30T12:00:00.000Z'],
+    ['2027-10-28', '2027-10-29T13:00:00.000Z'],
+  ]) {
+    branch.setTime(`${today}T18:00:00+02:00`);
+    const account = await branch.signIn();
+    const student = await openCart(branch, account, lines);
+    const { t, locale } = student;
+    await student.tap(t('cart.choosePickup'));
+    await student.tap(student.control('radio', locale.day(addDays(today, 1))));
+    const days = student.control('radiogroup', t('checkout.day')).getByRole('radio');
+
+    expect(await days.evaluateAll((boxes) => boxes.map((box) => box.ariaLabel?.split(',')[0]))).toEqual(
+      Array.from({ length: 7 }, (_, n) => locale.day(addDays(today, n))),
+    );
+    await student.tap(slotAt(student, '15:00'));
+    await student.tap(t('checkout.review'));
+    await student.tap(t('checkout.place'));
+    await seesPass(student);
+    expect(await ordersOf(account)).toMatchObject([{ slotStart: threePmTomorrow }]);
+  }
 });

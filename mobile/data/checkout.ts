@@ -16,8 +16,11 @@ import { syncShop } from './stock';
 import { storesWritten } from './store';
 import { LIVE, refresh } from './use-api';
 
-/** `unanswered`: it may or may not have gone through. `lost`: the server has since said that it never came. */
-export type AttemptState = 'unanswered' | 'lost' | 'refused';
+/**
+ * `unanswered`: it may or may not have gone through. `lost`: the server has since said that it never came.
+ * `closed`: it made no order, and the user knows.
+ */
+export type AttemptState = 'unanswered' | 'lost' | 'closed';
 
 export interface Placement {
   order: Order;
@@ -43,6 +46,11 @@ function mark(id: string, state: AttemptState): void {
   if (attempt.get()?.id === id) attempt.set({ id, state });
 }
 
+export function closeAttempt(): void {
+  const last = attempt.get();
+  if (last) mark(last.id, 'closed');
+}
+
 /** Acts once, though both the reply and a later look-up may bring the order. */
 function settle(placement: Placement, onPlaced: OnPlaced): void {
   const { order } = placement;
@@ -63,7 +71,7 @@ async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
     if (!isRefusal(error)) throw error;
     if (error.body.order) return { order: error.body.order as Order, isRecovered: true };
     if (error.code === 'id_reused') attempt.set(null);
-    mark(id, 'refused');
+    mark(id, 'closed');
     refresh('GET /slots/week');
     // The new prices and stock are what explain the refusal, so they are on screen before it is.
     await syncShop();

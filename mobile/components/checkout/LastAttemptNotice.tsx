@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useLastAttempt } from '@/data/checkout';
+import { closeAttempt, useLastAttempt } from '@/data/checkout';
 import { useLocale } from '@/i18n/use-locale';
 import { showPlaced } from './show-placed';
 
@@ -12,7 +13,17 @@ export function LastAttemptNotice({ className }: { className?: string }): ReactE
   if (state !== 'unanswered' && state !== 'lost') return null;
   return (
     <View className={className}>
-      <Notice kind={state === 'lost' ? 'error' : 'warning'} message={t(`checkout.${state}`)} />
+      <Notice kind={state === 'lost' ? 'error' : 'warning'} message={t(`checkout.${state}`)}>
+        {state === 'lost' && (
+          <Button
+            compact
+            look="link"
+            label={t('common.close')}
+            onPress={closeAttempt}
+            className="-my-2 self-end"
+          />
+        )}
+      </Notice>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { SlotTime } from '@dental/core/api/branch';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import { BottomBar } from '@/components/ui/Screen';
 import { isRefusal } from '@/data/api-error';
@@ -16,6 +16,18 @@ const ABOUT_THE_SLOT = ['slot_full', 'slot_unavailable'];
 function leaveIfSlotIsGone(error: Error): void {
   // Pickup says what happened to the slot, beside the ones that are left.
   if (isRefusal(error) && ABOUT_THE_SLOT.includes(error.code)) router.dismissTo('/pickup');
+}
+
+const DOUBLE_TAP_MS = 400;
+
+/** It appears where the last screen's button was, and a browser has no transition to swallow a second tap. */
+function PlaceButton(props: ButtonProps): ReactElement {
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button {...props} className={isArmed ? '' : 'web:pointer-events-none'} />;
 }
 
 interface PlaceOrderBarProps {
@@ -59,7 +71,7 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
       {onAcceptPrices && !obstacle && !isPending ? (
         <Button look="outline" label={t('checkout.acceptPrices')} onPress={acceptPrices} />
       ) : (
-        <Button
+        <PlaceButton
           label={t(isRetry ? 'common.retry' : 'checkout.place')}
           disabled={Boolean(obstacle) && !isPending}
           busy={isPending}
