@@ -90,21 +90,22 @@ test('in Arabic, today is the rightmost of seven days, and closed, full and near
   ]);
 });
 
-test('the day strip runs through both clock changes on a phone set to another zone', async () => {
-  const branch = await openBranch();
-  const lines = [{ variantId: await branch.variant(COTTON), qty: 1 }];
-  for (const [today, threePmTomorrow] of [
-    ['2027-04-29', '2027-04-30T12:00:00.000Z'],
-    ['2027-10-28', '2027-10-29T13:00:00.000Z'],
-  ]) {
+test.for([
+  ['2027-04-29', '2027-04-30T12:00:00.000Z'],
+  ['2027-10-28', '2027-10-29T13:00:00.000Z'],
+])(
+  'on %s the day strip runs through the clock change, on a phone set to another zone',
+  async ([today, threePmTomorrow]) => {
+    const branch = await openBranch();
     branch.setTime(`${today}T18:00:00+02:00`);
     const account = await branch.signIn();
-    const student = await openCart(branch, account, lines);
+    const student = await openCart(branch, account, [{ variantId: await branch.variant(COTTON), qty: 1 }]);
     const { t, locale } = student;
+
     await student.tap(t('cart.choosePickup'));
     await student.tap(student.control('radio', locale.day(addDays(today, 1))));
-    const days = student.control('radiogroup', t('checkout.day')).getByRole('radio');
 
+    const days = student.control('radiogroup', t('checkout.day')).getByRole('radio');
     expect(await days.evaluateAll((boxes) => boxes.map((box) => box.ariaLabel?.split(',')[0]))).toEqual(
       Array.from({ length: 7 }, (_, n) => locale.day(addDays(today, n))),
     );
@@ -113,5 +114,5 @@ test('the day strip runs through both clock changes on a phone set to another zo
     await student.tap(t('checkout.place'));
     await seesPass(student);
     expect(await ordersOf(account)).toMatchObject([{ slotStart: threePmTomorrow }]);
-  }
-});
+  },
+);

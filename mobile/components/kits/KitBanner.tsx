@@ -25,7 +25,7 @@ interface ActionBannerProps {
 
 function ActionBanner({ icon, title, message, action, link, mark }: ActionBannerProps): ReactElement {
   return (
-    <Banner picture={<Icon name={icon} size={56} color="page" />}>
+    <Banner picture={<Icon name={icon} size={44} color="page" />}>
       <Heading tone="page">{title}</Heading>
       <Text size="detail" tone="page">
         {message}
@@ -35,7 +35,7 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
         <Pressable
           role="button"
           onPress={() => link.onPress()}
-          className="min-h-touch justify-center px-gap active:opacity-70"
+          className="min-h-touch justify-center ps-gap active:opacity-70"
         >
           <Text size="detail" tone="page" bold className="underline">
             {link.label}
