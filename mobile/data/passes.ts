@@ -11,7 +11,8 @@ function isOwnPass(order: Order): boolean {
 }
 
 export function keepPasses(orders: Order[]): void {
-  passes.set(orders.filter(isOwnPass));
+  // The store outlives a sign-out, so the customer's name and number stay out of it.
+  passes.set(orders.filter(isOwnPass).map((order) => ({ ...order, customer: null })));
 }
 
 export function keepPass(order: Order): void {
