@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { z } from 'zod';
+import { useUnsavedQuestion } from '@/components/account/use-unsaved-question';
 import { goBack } from '@/components/ui/Band';
-import { ask } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
 import { warnBeforeClosing } from '@/device/closing-warning';
 import { useLocale } from '@/i18n/use-locale';
@@ -25,24 +24,17 @@ export function useForm<Draft extends object>(
   validate: (draft: Draft) => z.ZodSafeParseResult<unknown>,
 ): Form<Draft> {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const [initial] = useState(start);
   const [draft, setDraft] = useState(start);
   const [hasTried, setTried] = useState(false);
-  const isSaved = useRef(false);
-  const isChanged = JSON.stringify(draft) !== JSON.stringify(initial);
+  const [saved, setSaved] = useState<{ leave: () => void }>();
+  const isChanged = !saved && JSON.stringify(draft) !== JSON.stringify(initial);
   const faults = (hasTried && validate(draft).error?.issues.map(({ path }) => `${path.join('.')}.`)) || [];
 
   useEffect(() => (isChanged ? warnBeforeClosing() : undefined), [isChanged]);
-  usePreventRemove(isChanged, async ({ data }) => {
-    const question = {
-      title: t('admin.discardTitle'),
-      confirmLabel: t('admin.discard'),
-      dismissLabel: t('admin.keepEditing'),
-      destructive: true,
-    };
-    if (isSaved.current || (await ask(question))) navigation.dispatch(data.action);
-  });
+  useUnsavedQuestion(isChanged);
+  // Only after the render that lifts the question.
+  useEffect(() => saved?.leave(), [saved]);
 
   return {
     draft,
@@ -57,9 +49,8 @@ export function useForm<Draft extends object>(
       return validate(draft).success;
     },
     finish: (leave = goBack) => {
-      isSaved.current = true;
       showToast(t('admin.saved'));
-      leave();
+      setSaved({ leave });
     },
   };
 }
