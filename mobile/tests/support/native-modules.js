@@ -22,3 +22,6 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+// Compiling a screen can stall Jest for longer than the server keeps an idle connection.
+require('node:http').globalAgent.keepAlive = false;
