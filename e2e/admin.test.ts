@@ -84,9 +84,9 @@ test('an edit asks before it is dropped or overwrites another, and never undoes 
 
   await phone.tap(t('common.back'));
   await phone.look('admin-discard');
-  await phone.tap(t('profile.keepEditing'));
+  await phone.tap(t('common.keepEditing'));
   await phone.page.evaluate('history.back()');
-  await phone.tap(t('profile.keepEditing'));
+  await phone.tap(t('common.keepEditing'));
   phone.expectFailedRequest(/409/);
   await phone.tap(t('common.save'));
   await phone.tap(t('admin.overwrite'));

@@ -33,12 +33,12 @@ test('a student edits their details and turns the app to Arabic, where the numbe
   await phone.tap(t('profile.edit'));
   await phone.field(t('account.name')).fill('Abandoned');
   await phone.tap(t('common.back'));
-  await phone.tap(t('profile.leave'));
+  await phone.tap(t('common.leave'));
   await phone.tap(t('profile.edit'));
   await phone.field(t('account.name')).fill('Renamed student');
   await phone.tap(phone.control('radio', studyYearName(locale, 6)));
   await phone.tap(t('common.back'));
-  await phone.tap(t('profile.keepEditing'));
+  await phone.tap(t('common.keepEditing'));
   await phone.look('my-details');
   await phone.tap(t('common.save'));
   await phone.sees('Student, Intern');

@@ -9,7 +9,7 @@ import { useUpdateProfile } from '@/data/account';
 import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
 import { RoleChoices } from './RoleChoices';
-import { useUnsavedQuestion } from './use-unsaved-question';
+import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
 
 interface ProfileFormProps {
   profile: Profile;

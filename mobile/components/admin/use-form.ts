@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { z } from 'zod';
-import { useUnsavedQuestion } from '@/components/account/use-unsaved-question';
+import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
 import { goBack } from '@/components/ui/Band';
 import { showToast } from '@/components/ui/toast';
 import { warnBeforeClosing } from '@/device/closing-warning';

@@ -4,9 +4,6 @@ export const profile = defineMessages(
   {
     edit: 'Edit my details',
     saved: 'Details saved',
-    unsaved: 'Leave without saving?',
-    leave: 'Leave',
-    keepEditing: 'Keep editing',
     branch: 'Pickup point and hours',
     specialHours: 'Hours may differ on holidays. The pickup times on offer allow for that.',
     delete: 'Delete my account',
@@ -20,9 +17,6 @@ export const profile = defineMessages(
   {
     edit: 'تعديل بياناتي',
     saved: 'تم حفظ البيانات',
-    unsaved: 'تخرج بدون حفظ؟',
-    leave: 'خروج',
-    keepEditing: 'أكمل التعديل',
     branch: 'الفرع ومواعيده',
     specialHours: 'قد تختلف المواعيد في الإجازات، ومواعيد الاستلام المعروضة تراعي ذلك.',
     delete: 'حذف حسابي',

@@ -8,9 +8,9 @@ export function useUnsavedQuestion(isUnsaved: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(isUnsaved, async ({ data }) => {
     const isConfirmed = await ask({
-      title: t('profile.unsaved'),
-      confirmLabel: t('profile.leave'),
-      dismissLabel: t('profile.keepEditing'),
+      title: t('common.unsaved'),
+      confirmLabel: t('common.leave'),
+      dismissLabel: t('common.keepEditing'),
       destructive: true,
     });
     if (isConfirmed) navigation.dispatch(data.action);
