@@ -67,7 +67,7 @@ const config: ExpoConfig = {
       { cameraPermission: en.camera, photosPermission: en.photos, microphonePermission: false },
     ],
   ],
-  experiments: { typedRoutes: true, baseUrl: '/app' },
+  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_URL },
   extra: { apiUrl: process.env.API_URL, developmentApiPort: process.env.DEVELOPMENT_API_PORT },
 };
 

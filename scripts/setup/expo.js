@@ -6,21 +6,24 @@ export const MOBILE = join(ROOT, 'mobile');
 
 export const EXPO_CLI = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
 
-/** @param {string[]} args */
-export function expo(...args) {
+/**
+ * @param {string[]} args
+ * @param {Record<string, string>} [settings]
+ */
+export function expo(args, settings) {
   run(process.execPath, [EXPO_CLI, ...args], {
     cwd: MOBILE,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
   });
 }
 
 /** Expo writes the types of its routes as a side effect of this command. */
 export function writeRouteTypes() {
-  expo('customize', 'tsconfig.json');
+  expo(['customize', 'tsconfig.json']);
 }
 
 export function exportPhoneBundles() {
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  expo('export', '-p', 'android', '-p', 'ios', '--output-dir', '../.cache/phones', ...bytecode);
+  expo(['export', '-p', 'android', '-p', 'ios', '--output-dir', '../.cache/phones', ...bytecode]);
 }

@@ -37,8 +37,8 @@ async function stampServiceWorker(built) {
 
 export function buildWebApp() {
   return buildIfStale('web', ['core/src', 'mobile'], async () => {
-    console.log('Building the web app.');
-    expo('export', '-p', 'web', '--output-dir', OUTPUT);
+    console.error('Building the web app.');
+    expo(['export', '-p', 'web', '--output-dir', OUTPUT], { WEB_BASE_URL: '/app' });
     const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).map((file) =>
       file.replaceAll(sep, '/'),
     );

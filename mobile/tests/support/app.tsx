@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { api } from '@/data/api';
 import { setLanguage } from '@/data/language';
 import { useSession } from '@/data/session';
@@ -57,9 +57,19 @@ export async function openApp(path = '/') {
   render(<ExpoRoot context={getMockContext('./app')} location={path} />);
 }
 
+function takesTaps(element) {
+  return (
+    !element ||
+    (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && takesTaps(element.parent))
+  );
+}
+
 export async function tap(name, role = 'button', position = 0) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(position));
+  const control = controls.at(position);
+  // The counter's buttons let no tap through for a moment after they appear.
+  await waitFor(() => expect(takesTaps(control)).toBe(true));
+  fireEvent.press(control);
 }
 
 export async function type(label, text) {
