@@ -11,6 +11,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { api } from './api';
+import { isRefusal } from './api-error';
 import { queryClient } from './query-client';
 import { syncShop } from './stock';
 import { LIVE, refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
@@ -108,7 +109,12 @@ export function useSetShorts(id: string): UseMutationResult<void, Error, ShortsC
   });
 }
 
-/** Ticks show at once and reach the server in the order in which they were made. One that fails falls back. */
+const PICK_RETRIES = 40;
+
+/**
+ * Ticks show at once and reach the server in the order in which they were made. They wait out a dead spot between
+ * the shelves for about two minutes; one that is refused, or waits longer, falls back.
+ */
 export function usePicks(
   order: Order,
   onError?: (error: Error) => void,
@@ -117,6 +123,8 @@ export function usePicks(
   const { mutate } = useApiMutation('POST /orders/:id/picks', {
     mutationKey,
     scope: { id: order.id },
+    retry: (failures, error) => failures < PICK_RETRIES && !isRefusal(error),
+    retryDelay: LIVE.refetchInterval,
     onSuccess: rememberAtCounter,
     onError,
   });

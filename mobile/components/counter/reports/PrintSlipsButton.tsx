@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useOrdersToPack } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import { packingSlip } from './packing-slip';
-import { usePrint } from './PrintButton';
+import { usePrint } from './use-print';
 
 /** One print job with a slip for every bag of a day or a slot. */
 export function PrintSlipsButton({ query }: Sent<'GET /queue/slips'>): ReactElement {
