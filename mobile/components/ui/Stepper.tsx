@@ -62,6 +62,7 @@ export function Stepper({
         aria-label={t('common.quantityOf', { name })}
         inputMode="numeric"
         selectTextOnFocus
+        maxFontSizeMultiplier={1.5}
         maxLength={String(max).length}
         value={isBlank ? '' : number(value)}
         onChangeText={type}

@@ -14,7 +14,7 @@ export function UnderlineTab({ label, selected, onPress }: UnderlineTabProps): R
       role="tab"
       aria-selected={selected}
       onPress={() => onPress()}
-      className={`min-h-touch shrink grow justify-center border-b-2 px-2 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
+      className={`min-h-touch shrink grow justify-center border-b-2 px-2 py-1 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
     >
       <Text center size="detail" bold={selected} tone={selected ? 'accent' : 'muted'}>
         {label}

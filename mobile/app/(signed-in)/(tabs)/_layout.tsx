@@ -36,6 +36,8 @@ export default function TabsLayout(): ReactElement {
         tabBarActiveTintColor: colors.deep,
         tabBarInactiveTintColor: colors.muted,
         tabBarHideOnKeyboard: true,
+        // Five labels in a bar of fixed height have no room to grow.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize, lineHeight },
         tabBarBadgeStyle: {
