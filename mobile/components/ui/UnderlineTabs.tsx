@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from './Text';
 
 interface UnderlineTabProps {
@@ -14,7 +14,7 @@ export function UnderlineTab({ label, selected, onPress }: UnderlineTabProps): R
       role="tab"
       aria-selected={selected}
       onPress={() => onPress()}
-      className={`min-h-touch shrink grow justify-center border-b-2 px-2 py-1 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
+      className={`min-h-touch min-w-touch grow justify-center border-b-2 px-2 py-1 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
     >
       <Text center size="detail" bold={selected} tone={selected ? 'accent' : 'muted'}>
         {label}
@@ -35,15 +35,25 @@ export function UnderlineTabs<Value extends string | number>({
   onSelect,
 }: UnderlineTabsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row border-b border-band px-gutter">
-      {tabs.map(({ value, label }) => (
-        <UnderlineTab
-          key={value}
-          label={label}
-          selected={value === selected}
-          onPress={() => onSelect(value)}
-        />
-      ))}
+    <View className="border-b border-band">
+      {/* Scrolls only where large text leaves the labels no room. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View role="tablist" className="grow flex-row px-gap">
+          {tabs.map(({ value, label }) => (
+            <UnderlineTab
+              key={value}
+              label={label}
+              selected={value === selected}
+              onPress={() => onSelect(value)}
+            />
+          ))}
+        </View>
+      </ScrollView>
     </View>
   );
 }
