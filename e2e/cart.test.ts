@@ -41,6 +41,7 @@ test.for(LANGUAGES)(
     await student.tap(t('cart.reduceAll'));
 
     await student.sees(student.button(t('cart.choosePickup')));
+    await student.sees(t('cart.removed', { name: '' }).trim());
     expect(await savedCart(student)).toEqual([
       { variantId: otherGloves, qty: 3 },
       { variantId: cotton, qty: 2 },
@@ -85,4 +86,21 @@ test('offline, Review and the cart both keep their lines and disable Place order
   await student.sees(COTTON_NAME.name);
   expect(await student.button(t('checkout.place')).isDisabled()).toBe(true);
   await student.look('cart-offline');
+});
+
+test("a line that the catalog lacks isn't counted, and after a reload Back retraces the checkout", async () => {
+  const branch = await openBranch();
+  const lines = [await branch.variant(COTTON), 999_999].map((variantId) => ({ variantId, qty: 1 }));
+  const student = await openCart(branch, await branch.signIn(), lines);
+  const { t } = student;
+  await reviewFor(student, '12:00');
+
+  await student.page.reload();
+  await student.tap(t('common.back'));
+  await student.sees(student.control('heading', t('checkout.pickupTitle')));
+  await student.tap(t('common.back'));
+
+  await student.sees(student.control('heading', t('cart.title')));
+  await student.sees(student.control('tab', new RegExp(`^1\\s*${t('tabs.cart')}`)));
+  expect(await savedCart(student)).toEqual(lines);
 });

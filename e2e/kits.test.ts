@@ -103,7 +103,10 @@ test.for(LANGUAGES)(
     await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
     await student.look('cart-sizes');
     await student.tap(student.control('radio', /Teal/));
-    await student.sees(t('cart.sizeSaved', { size: leftToRight('Teal M') }));
+    await student.sees(t('cart.checkSize', { size: leftToRight('Teal M') }));
+    await student.tap(student.control('radio', /^\W?M\b/).first());
+    await student.tap(student.control('radio', /Black/));
+    await student.sees(t('cart.sizeSaved', { size: leftToRight('Black M') }));
     await student.sees(flag);
     await student.tap(student.control('radio', /^\W?S\b/).last());
     await student.seesNo(flag);
@@ -118,7 +121,7 @@ test.for(LANGUAGES)(
   },
 );
 
-test('a year without a kit, and a dentist, are offered scanning a list instead', async () => {
+test('a year without a kit, and a dentist, get another first step, with scanning offered once', async () => {
   const branch = await openBranch();
   await reviseCatalog(branch, (tx) =>
     tx.updateTable('kits').set({ active: 0 }).where('studyYear', '=', 2).execute(),
@@ -129,6 +132,7 @@ test('a year without a kit, and a dentist, are offered scanning a list instead',
   const noKit = t('kits.noKit', { year: studyYearName(locale, 2) });
 
   await phone.sees(noKit);
+  expect(await phone.text(t('home.scan')).count()).toBe(1);
   await phone.look('home-no-kit');
   await phone.tap(t('kits.allKits'));
   await phone.sees(phone.control('heading', studyYearName(locale, 1)));
@@ -138,5 +142,6 @@ test('a year without a kit, and a dentist, are offered scanning a list instead',
   await account.call('PATCH /me', { body: { role: 'dentist' } });
   await phone.open();
   await phone.sees(t('kits.restock'));
+  expect(await phone.text(t('home.scan')).count()).toBe(1);
   await phone.look('home-dentist');
 });

@@ -59,12 +59,19 @@ test('acceptance check 9: cancelling a Placed order restores stock and slot; Pre
   expect(await student.button(t('orders.cancel')).count()).toBe(0);
 });
 
-test('a Placed order moves to another day and keeps its stock', async () => {
+test('a Placed order, opened from Home, moves to another day and keeps its stock', async () => {
   const { branch, variantId, order, student, t } = await withOrder();
   const { locale } = student;
 
-  await student.tap(cardOf(student, order, 'placed'));
+  await student.sees(cardOf(student, order, 'placed'));
+  await student.tapTab(t('tabs.home'));
+  await student.look('home-next-pickup');
+  await student.tap(new RegExp(t('orders.nextPickup')));
+  await student.sees(order.code);
   await student.tap(t('checkout.changeTime'));
+  await student.tap(slotAt(student, '12:00'));
+  await student.sees(t('orders.sameSlot'));
+  expect(await student.button(t('orders.move')).isDisabled()).toBe(true);
   await student.tap(student.control('radio', locale.day('2027-01-11')));
   await student.tap(slotAt(student, '09:30'));
   await student.look('reschedule');

@@ -10,15 +10,26 @@ import {
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import type { Line } from '@dental/core/orders/lines';
 import { withOwnSize, type OwnSizes } from '@dental/core/orders/sizes';
+import { useMemo } from 'react';
 import { accountStore } from './account-store';
+import { useCatalog } from './catalog';
 
 export type Undo = () => void;
 
 const cart = accountStore<CartLine[]>('cart', []);
 const ownSizes = accountStore<OwnSizes>('sizes', {});
 
-export const useCartLines = cart.useValue;
 export const useOwnSizes = ownSizes.useValue;
+
+/** Leaves out a line that this catalog lacks, as after a restored backup. It stays saved, since a newer one may have it. */
+export function useCartLines(): CartLine[] {
+  const catalog = useCatalog();
+  const lines = cart.useValue();
+  return useMemo(
+    () => (catalog ? lines.filter((line) => catalog.offerByVariantId.has(line.variantId)) : lines),
+    [catalog, lines],
+  );
+}
 
 function edit(change: (lines: CartLine[]) => CartLine[]): Undo {
   const before = cart.get();

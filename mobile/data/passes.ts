@@ -3,7 +3,7 @@ import { isOpen } from '@dental/core/orders/status';
 import { accountStore } from './account-store';
 import { useSession } from './session';
 
-/** The user's open orders as last seen, so that a pickup pass opens without a network. */
+/** The user's open orders as last seen, soonest first, so that a pickup pass opens without a network. */
 export const passes = accountStore<Order[]>('passes', []);
 
 function isOwnPass(order: Order): boolean {
@@ -11,8 +11,9 @@ function isOwnPass(order: Order): boolean {
 }
 
 export function keepPasses(orders: Order[]): void {
+  const own = orders.filter(isOwnPass).sort((a, b) => a.slotStart.localeCompare(b.slotStart));
   // The store outlives a sign-out, so the customer's name and number stay out of it.
-  passes.set(orders.filter(isOwnPass).map((order) => ({ ...order, customer: null })));
+  passes.set(own.map((order) => ({ ...order, customer: null })));
 }
 
 export function keepPass(order: Order): void {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BranchPanel } from '@/components/checkout/BranchPanel';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
+import { backToCart } from '@/components/checkout/steps-back';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
@@ -26,7 +27,7 @@ export default function PickupScreen(): ReactElement {
     />
   );
   return (
-    <Screen band={<TitleBand back title={t('checkout.pickupTitle')} />} bar={bar}>
+    <Screen band={<TitleBand back={backToCart} title={t('checkout.pickupTitle')} />} bar={bar}>
       <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>

@@ -10,7 +10,7 @@ import { useCartEdits } from '@/components/cart/use-cart-edits';
 import { openProduct } from '@/components/catalog/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { setCartQty, useOwnSizes } from '@/data/cart';
+import { setCartQty, swapCartLine, useOwnSizes } from '@/data/cart';
 import type { PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from './Card';
@@ -22,6 +22,10 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
   const { product, variant } = line;
   const isSizeUnchecked = needsSizeCheck(line, useOwnSizes());
   const sizes = { catalog, offer: line, onPick: (offer: Offer) => edits.resize(line, offer) };
+  // A colour says nothing about the size, so the line changes and its question stays.
+  const keepAsking = (offer: Offer): void => void swapCartLine(line.variantId, offer.variant.id);
+  // Sold out is said first. Too few is said under the stepper, which must not move while it is tapped.
+  const shortage = <ShortageHelp catalog={catalog} line={line} />;
   return (
     <Card>
       <View className="flex-row items-start">
@@ -36,6 +40,7 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
           className="-me-3 -mt-3"
         />
       </View>
+      {line.available === 0 && shortage}
       {isWornKitLine(line) ? (
         <Notice
           kind={isSizeUnchecked ? 'warning' : 'info'}
@@ -43,13 +48,13 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
             size: leftToRight(variant.label),
           })}
         >
-          <SizePicker {...sizes} />
+          <SizePicker {...sizes} onPickColor={isSizeUnchecked ? keepAsking : undefined} />
         </Notice>
       ) : (
         product.personalSize && hasOtherSizes(line) && <ChangeSizeButton {...sizes} />
       )}
       {line.onSale && <QuantityRow line={line} onChange={(qty) => setCartQty(line.variantId, qty)} />}
-      {line.available !== undefined && <ShortageHelp catalog={catalog} line={line} />}
+      {Boolean(line.available) && shortage}
     </Card>
   );
 }

@@ -23,27 +23,29 @@ export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCar
     void list.current?.scrollToIndex({ index, animated: true });
   }
 
+  // It scrolls with the lines: pinned, it would leave them no room under large text.
+  const shortages =
+    cart.blocked.length > 0 ? (
+      <View className="pb-gap">
+        <Notice
+          kind="warning"
+          message={t('cart.overStock', { items: t('common.items', { count: cart.blocked.length }) })}
+        >
+          <View className="flex-row flex-wrap gap-2">
+            <Button compact label={t('cart.reduceAll')} onPress={() => reduce(cart.blocked)} />
+            <Button compact look="outline" label={t('cart.showShort')} onPress={showFirstBlocked} />
+          </View>
+        </Notice>
+      </View>
+    ) : null;
+
   return (
-    <>
-      {cart.blocked.length > 0 && (
-        <View className="px-gutter pb-1 pt-gap">
-          <Notice
-            kind="warning"
-            message={t('cart.overStock', { items: t('common.items', { count: cart.blocked.length }) })}
-          >
-            <View className="flex-row flex-wrap gap-2">
-              <Button compact label={t('cart.reduceAll')} onPress={() => reduce(cart.blocked)} />
-              <Button compact look="outline" label={t('cart.showShort')} onPress={showFirstBlocked} />
-            </View>
-          </Notice>
-        </View>
-      )}
-      <CardList
-        ref={list}
-        data={lines}
-        keyExtractor={(line) => String(line.variantId)}
-        renderItem={({ item }) => <CartLineCard catalog={catalog} line={item} />}
-      />
-    </>
+    <CardList
+      ref={list}
+      data={lines}
+      keyExtractor={(line) => String(line.variantId)}
+      ListHeaderComponent={shortages}
+      renderItem={({ item }) => <CartLineCard catalog={catalog} line={item} />}
+    />
   );
 }

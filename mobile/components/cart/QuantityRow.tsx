@@ -8,15 +8,14 @@ import { useLocale } from '@/i18n/use-locale';
 interface QuantityRowProps {
   line: Priced;
   onChange: (qty: number) => void;
-  onRemove?: () => void;
 }
 
 /** The foot of a kit or cart card: the stepper, and what the line comes to. */
-export function QuantityRow({ line, onChange, onRemove }: QuantityRowProps): ReactElement {
+export function QuantityRow({ line, onChange }: QuantityRowProps): ReactElement {
   const { t, name, price } = useLocale();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-      <Stepper name={name(line.product)} value={line.qty} onChange={onChange} onRemove={onRemove} />
+      <Stepper name={name(line.product)} value={line.qty} onChange={onChange} />
       <View className="items-end">
         <Text bold tone="deep">
           {price(line.price * line.qty)}

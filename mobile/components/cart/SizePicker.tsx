@@ -13,17 +13,22 @@ interface SizePickerProps {
   onPick: (offer: Offer) => void;
 }
 
-export function SizePicker({ catalog, offer, onPick }: SizePickerProps): ReactElement {
-  function pick(variantId: number): void {
+export function SizePicker({
+  catalog,
+  offer,
+  onPick,
+  onPickColor = onPick,
+}: SizePickerProps & { onPickColor?: (offer: Offer) => void }): ReactElement {
+  const asOffer = (pick: (offer: Offer) => void) => (variantId: number) => {
     const picked = catalog.offerByVariantId.get(variantId);
-    if (picked) onPick(picked);
-  }
-
+    if (picked) pick(picked);
+  };
   return (
     <VariantPicker
       variants={offer.product.variants.filter((variant) => variant.active)}
       selectedId={offer.variant.id}
-      onSelect={pick}
+      onSelect={asOffer(onPick)}
+      onSelectFirst={asOffer(onPickColor)}
     />
   );
 }

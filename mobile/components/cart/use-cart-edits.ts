@@ -25,7 +25,14 @@ export function useCartEdits(): CartEdits {
     first && rest.length === 0 ? name(first.product) : t('common.items', { count: rest.length + 1 });
   return {
     remove: (lines) => report(t('cart.removed', { name: describe(lines) }), removeFromCart(lines)),
-    reduce: (lines) => report(t('cart.reduced', { items: describe(lines) }), removeFromCart(excessOf(lines))),
+    reduce: (lines) => {
+      const [kept, gone] = [lines.filter((line) => line.available), lines.filter((line) => !line.available)];
+      const news = [
+        gone.length > 0 && t('cart.removed', { name: describe(gone) }),
+        kept.length > 0 && t('cart.reduced', { items: describe(kept) }),
+      ];
+      report(news.filter(Boolean).join('\n'), removeFromCart(excessOf(lines)));
+    },
     substitute: (line, { product, variant }) =>
       report(
         t('cart.swapped', { brand: leftToRight(product.brand) }),

@@ -27,15 +27,16 @@ export function DaySlots({ slots, selectedStart, onSelect }: DaySlotsProps): Rea
       </Text>
       <Choices label={locale.t(`checkout.${part}`)}>
         {group.map((slot) => (
-          <Choice
-            key={slot.start}
-            label={locale.time(slot.time)}
-            detail={placesIn(locale, slot)}
-            disabled={!slot.bookable}
-            selected={slot.bookable && slot.start === selectedStart}
-            onPress={() => onSelect(slot)}
-            className="basis-[31%]"
-          />
+          <View key={slot.start} className="min-w-[31%]">
+            <Choice
+              label={locale.time(slot.time)}
+              detail={placesIn(locale, slot)}
+              disabled={!slot.bookable}
+              selected={slot.bookable && slot.start === selectedStart}
+              onPress={() => onSelect(slot)}
+              className="grow"
+            />
+          </View>
         ))}
       </Choices>
     </View>

@@ -1,5 +1,4 @@
 import type { SlotTime } from '@dental/core/api/branch';
-import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
@@ -10,12 +9,13 @@ import { useOnline } from '@/data/connection';
 import type { PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { showPlaced } from './show-placed';
+import { backToOrders, backToPickup } from './steps-back';
 
 const ABOUT_THE_SLOT = ['slot_full', 'slot_unavailable'];
 
 function leaveIfSlotIsGone(error: Error): void {
   // Pickup says what happened to the slot, beside the ones that are left.
-  if (isRefusal(error) && ABOUT_THE_SLOT.includes(error.code)) router.dismissTo('/pickup');
+  if (isRefusal(error) && ABOUT_THE_SLOT.includes(error.code)) backToPickup();
 }
 
 const DOUBLE_TAP_MS = 400;
@@ -60,12 +60,7 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
   return (
     <BottomBar problem={!isPending && (obstacle || refusal?.message)}>
       {refusal?.code === 'too_many_open_orders' && (
-        <Button
-          compact
-          look="outline"
-          label={t('checkout.seeOrders')}
-          onPress={() => router.dismissTo('/orders')}
-        />
+        <Button compact look="outline" label={t('checkout.seeOrders')} onPress={backToOrders} />
       )}
       <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />
       {onAcceptPrices && !obstacle && !isPending ? (

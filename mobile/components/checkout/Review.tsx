@@ -1,6 +1,5 @@
 import { pricesOf, repricedSince } from '@dental/core/orders/pricing';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineRow } from '@/components/orders/LineRow';
@@ -17,6 +16,7 @@ import { BranchRows } from './BranchPanel';
 import { LastAttemptNotice } from './LastAttemptNotice';
 import { PlaceOrderBar } from './PlaceOrderBar';
 import { BlockedNotice, RepricedNotice, SizesNotice } from './review-notices';
+import { backToCart, backToPickup } from './steps-back';
 
 export function Review({ cart }: { cart: PricedCart }): ReactElement {
   const locale = useLocale();
@@ -47,25 +47,19 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
           look="outline"
           icon="calendar-outline"
           label={t(slot ? 'checkout.changeTime' : 'cart.choosePickup')}
-          onPress={() => router.dismissTo('/pickup')}
+          onPress={backToPickup}
         />
       </Panel>
       <View className="flex-row items-center justify-between">
         <Heading>{t('common.items', { count: cart.lines.length })}</Heading>
-        <Button
-          compact
-          look="link"
-          label={t('checkout.editCart')}
-          onPress={() => router.dismissTo('/cart')}
-          className="-me-4"
-        />
+        <Button compact look="link" label={t('checkout.editCart')} onPress={backToCart} className="-me-4" />
       </View>
     </View>
   );
 
   return (
     <Screen
-      band={<TitleBand back title={t('checkout.reviewTitle')} />}
+      band={<TitleBand back={backToPickup} title={t('checkout.reviewTitle')} />}
       bar={<PlaceOrderBar cart={cart} slot={slot} onAcceptPrices={acceptPrices} />}
     >
       <LastAttemptNotice className="px-gutter pt-gap" />

@@ -10,17 +10,20 @@ import { useLocale } from '@/i18n/use-locale';
 interface SlotBarProps {
   days: SlotDay[];
   selected: SlotTime | null;
+  /** The slot that an order being moved has now. */
+  bookedStart?: string;
   action: ButtonProps;
   /** Why the action last failed. */
   failure?: string;
 }
 
 /** Goes on with the selected slot, for as long as the live slots say that it can be had. */
-export function SlotBar({ days, selected, action, failure }: SlotBarProps): ReactElement {
+export function SlotBar({ days, selected, bookedStart, action, failure }: SlotBarProps): ReactElement {
   const { t, slot } = useLocale();
   const online = useOnline();
   const standing = selected ? standingOf(selected.start, days) : 'chooseSlot';
-  const obstacle = standing !== 'bookable' && t(`checkout.${standing}`);
+  const isBooked = selected !== null && selected.start === bookedStart;
+  const obstacle = isBooked ? t('orders.sameSlot') : standing !== 'bookable' && t(`checkout.${standing}`);
   return (
     <BottomBar problem={(!online && t('common.needsConnection')) || obstacle || failure}>
       {selected && !obstacle && <PanelRow label={t('checkout.time')} value={slot(selected)} />}

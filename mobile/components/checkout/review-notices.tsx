@@ -1,7 +1,6 @@
 import { totalOf } from '@dental/core/orders/lines';
 import type { Repriced } from '@dental/core/orders/pricing';
 import { needsSizeCheck } from '@dental/core/orders/sizes';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { lineName, shortageOf } from '@/components/cart/line-words';
@@ -12,10 +11,7 @@ import { Divider, PanelRow } from '@/components/ui/Panel';
 import { useOwnSizes } from '@/data/cart';
 import type { PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-
-function backToCart(): void {
-  router.dismissTo('/cart');
-}
+import { backToCart } from './steps-back';
 
 export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): ReactElement | null {
   const locale = useLocale();

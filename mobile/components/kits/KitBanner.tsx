@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
+import { NextPickup } from '@/components/orders/NextPickup';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -18,7 +19,7 @@ interface ActionBannerProps {
   title: string;
   message: string;
   action: ButtonProps;
-  link: Pick<ButtonProps, 'label' | 'onPress'>;
+  link?: Pick<ButtonProps, 'label' | 'onPress'>;
   /** Shown last, so that the buttons stay under the thumb when it appears. */
   mark?: ReactNode;
 }
@@ -32,15 +33,17 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
       </Text>
       <View className="mt-2 flex-row flex-wrap items-center">
         <Button compact look="light" {...action} />
-        <Pressable
-          role="button"
-          onPress={() => link.onPress()}
-          className="min-h-touch justify-center ps-gap active:opacity-70"
-        >
-          <Text size="detail" tone="page" bold className="underline">
-            {link.label}
-          </Text>
-        </Pressable>
+        {link && (
+          <Pressable
+            role="button"
+            onPress={() => link.onPress()}
+            className="min-h-touch justify-center ps-gap active:opacity-70"
+          >
+            <Text size="detail" tone="page" bold className="underline">
+              {link.label}
+            </Text>
+          </Pressable>
+        )}
       </View>
       {mark}
     </Banner>
@@ -62,38 +65,36 @@ export function KitBanner(props: KitProps): ReactElement {
   );
 }
 
-/** The kit of the user's year or, where there is none, the quickest other way to fill a cart. */
+/** The kit of the user's year or another way to fill a cart. Scanning has its own entry, just below. */
 function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const year = useProfile()?.studyYear;
   const kit = catalog.kits.find((candidate) => candidate.studyYear === year);
   if (kit) return <KitBanner catalog={catalog} kit={kit} />;
-  const scan: ButtonProps = { icon: 'camera', label: t('kits.scan'), onPress: () => router.push('/scan') };
   return year ? (
     <ActionBanner
       icon="school"
       title={t('kits.noKit', { year: studyYearName(locale, year) })}
-      message={t('kits.noKitHelp')}
-      action={scan}
-      link={{ label: t('kits.allKits'), onPress: () => router.navigate('/kits') }}
+      message={t('kits.otherYears')}
+      action={{ label: t('kits.allKits'), onPress: () => router.navigate('/kits') }}
     />
   ) : (
     <ActionBanner
       icon="clipboard"
       title={t('kits.restock')}
       message={t('kits.restockHelp')}
-      action={scan}
-      link={{ label: t('kits.myLists'), onPress: () => router.push('/lists') }}
+      action={{ icon: 'bookmark', label: t('kits.myLists'), onPress: () => router.navigate('/lists') }}
     />
   );
 }
 
-/** Home's banner. A restart lands here, so an order whose reply was lost is settled before another kit is offered. */
+/** Home's banner. An order under way, or one whose reply was lost, comes first, so that no kit is ordered twice. */
 export function YearKitBanner({ catalog }: { catalog: Catalog }): ReactElement {
   return (
     <View className="gap-gap">
       <LastAttemptNotice />
+      <NextPickup />
       <FirstStepBanner catalog={catalog} />
     </View>
   );

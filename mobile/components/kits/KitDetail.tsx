@@ -31,7 +31,7 @@ function KitBar({ catalog, lines }: Pick<KitProps, 'catalog'> & { lines: DraftLi
       <View className="flex-row gap-2">
         <Button
           look={isInCart ? 'outline' : 'primary'}
-          label={t('kits.addSelected')}
+          label={t(isInCart ? 'kits.addAgain' : 'kits.addSelected')}
           disabled={count === 0}
           onPress={() => addToCart(ticked, 'kit')}
           className="shrink grow"

@@ -32,6 +32,6 @@ export function useKit({ catalog, kit }: KitProps): KitOnOffer {
     summary: list([t('common.items', { count }), price(total)]),
     isInCart: isKitInCart(catalog, items, useCartLines()),
     add: () => addToCart(items, 'kit'),
-    open: () => router.push(`/kit/${kit.id}`),
+    open: () => router.navigate(`/kit/${kit.id}`),
   };
 }

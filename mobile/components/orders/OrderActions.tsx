@@ -40,7 +40,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
             icon="calendar-outline"
             label={t('checkout.changeTime')}
             disabled={!online}
-            onPress={() => router.push(`/reschedule/${order.id}`)}
+            onPress={() => router.navigate(`/reschedule/${order.id}`)}
             className="grow"
           />
           <Button

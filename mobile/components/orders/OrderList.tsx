@@ -24,7 +24,7 @@ function section(heading: string, orders: Order[]): Row[] {
 
 function openOrder(order: Order): void {
   rememberOrder(order);
-  router.push(`/order/${order.id}`);
+  router.navigate(`/order/${order.id}`);
 }
 
 export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
@@ -33,9 +33,7 @@ export function OrderList({ tab }: { tab: OrderTab }): ReactElement {
   const ended = useEndedOrders(tab === 'all' || tab === 'open' ? 'ended' : tab);
   const endedOrders = ended.data ?? [];
   // The two lists are read apart, so for a moment an order that has just ended can be in both.
-  const openOrders = (open.data ?? [])
-    .filter(({ id }) => !endedOrders.some((order) => order.id === id))
-    .sort((a, b) => a.slotStart.localeCompare(b.slotStart));
+  const openOrders = (open.data ?? []).filter(({ id }) => !endedOrders.some((order) => order.id === id));
   const openRows = NEAREST_TO_PICKUP_FIRST.flatMap((status) =>
     section(
       t(`orders.group_${status}`),

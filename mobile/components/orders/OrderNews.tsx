@@ -32,7 +32,7 @@ function Confirmation({ arrival }: { arrival: Arrival }): ReactElement {
 
 /** What the customer should read before the pass. */
 export function OrderNews({ order, arrival }: { order: Order; arrival?: Arrival }): ReactElement | null {
-  const { t, price } = useLocale();
+  const { t, price, name, list } = useLocale();
   const before = totalBeforeShorts(order);
   if (order.cancelReason)
     return <Notice kind="error" message={t('orders.branchReason', { reason: order.cancelReason })} />;
@@ -42,7 +42,11 @@ export function OrderNews({ order, arrival }: { order: Order; arrival?: Arrival 
       <Notice
         kind="warning"
         message={t('orders.revised', { before: price(before), after: price(order.totalEgp) })}
-      />
+      >
+        <Text size="detail" bold numberOfLines={3}>
+          {list(order.lines.filter((line) => line.shortQty > 0).map(name))}
+        </Text>
+      </Notice>
     );
   return arrival && order.status === 'placed' ? <Confirmation arrival={arrival} /> : null;
 }

@@ -18,7 +18,7 @@ export const cart = defineMessages(
     onlyAvailable: 'Only {{available}} available',
     soldOut: 'Out of stock',
     discontinued: 'No longer sold',
-    overStock: 'Not available as asked: {{items}}.',
+    overStock: 'Short of stock: {{items}}.',
     reduceAll: 'Reduce to available',
     showShort: 'Show',
     reduced: 'Reduced to what is available: {{items}}',

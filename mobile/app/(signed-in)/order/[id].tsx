@@ -3,6 +3,7 @@ import { isOpen } from '@dental/core/orders/status';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Arrival } from '@/components/checkout/show-placed';
+import { backToOrders } from '@/components/checkout/steps-back';
 import { OrderDetail } from '@/components/orders/OrderDetail';
 import { ReorderBar } from '@/components/orders/ReorderBar';
 import { TitleBand } from '@/components/ui/Band';
@@ -18,7 +19,9 @@ export default function OrderScreen(): ReactElement {
   const order = query.data;
   return (
     <Screen
-      band={<TitleBand back title={t('orders.order', { code: leftToRight(order?.code ?? '') })} />}
+      band={
+        <TitleBand back={backToOrders} title={t('orders.order', { code: leftToRight(order?.code ?? '') })} />
+      }
       bar={order && !isOpen(order.status) && <ReorderBar order={order} />}
     >
       <Loaded query={query}>{(loaded) => <OrderDetail order={loaded} arrival={arrival} />}</Loaded>

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
-import { goBack, TitleBand } from '@/components/ui/Band';
+import { TitleBand } from '@/components/ui/Band';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
@@ -21,7 +21,8 @@ export default function RescheduleScreen(): ReactElement {
   const week = useSlotWeek();
   const move = useReschedule();
   const [selected, setSelected] = useState<SlotTime | null>(null);
-  const band = <TitleBand back title={t('checkout.changeTime')} />;
+  const backToOrder = (): void => router.dismissTo(`/order/${id}`);
+  const band = <TitleBand back={backToOrder} title={t('checkout.changeTime')} />;
 
   function select(next: SlotTime): void {
     move.reset();
@@ -31,7 +32,7 @@ export default function RescheduleScreen(): ReactElement {
   function finish(moved: Order): void {
     feelSuccess();
     showToast(t('orders.moved', { slot: slot(moved.slot) }));
-    router.dismissTo(`/order/${id}`);
+    backToOrder();
   }
 
   function confirm(): void {
@@ -44,7 +45,7 @@ export default function RescheduleScreen(): ReactElement {
         <EmptyState
           icon="time"
           title={t('orders.tooLateToMove')}
-          action={{ label: t('common.back'), onPress: goBack }}
+          action={{ label: t('common.back'), onPress: backToOrder }}
         />
       </Screen>
     );
@@ -52,6 +53,7 @@ export default function RescheduleScreen(): ReactElement {
     <SlotBar
       days={week.data.days}
       selected={selected}
+      bookedStart={order?.slot.start}
       failure={move.error?.message}
       action={{ label: t('orders.move'), busy: move.isPending, onPress: confirm }}
     />
