@@ -26,13 +26,15 @@ async function atReview(language: Language = 'en') {
   return { branch, account, student, cotton, lines, t: student.t, network: student.page.context() };
 }
 
-test('a double tap on Place order makes one order', async () => {
+test('a double tap on Place order makes one order, and leaves no checkout to return to', async () => {
   const { account, student, t } = await atReview();
 
   await student.button(t('checkout.place')).dblclick();
 
   await seesPass(student);
   expect(await ordersOf(account)).toHaveLength(1);
+  await student.open('pickup');
+  await student.sees(t('cart.empty'));
 });
 
 test("the reply for a slot's last place is lost and the app restarts: it shows the first order, unasked", async () => {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { EmptyCart } from '@/components/cart/EmptyCart';
 import { BranchPanel } from '@/components/checkout/BranchPanel';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
@@ -8,6 +9,7 @@ import { TitleBand } from '@/components/ui/Band';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
 import { useSlotWeek } from '@/data/branch';
+import { useCartLines } from '@/data/cart';
 import { chosenSlot } from '@/data/checkout';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -19,6 +21,14 @@ export default function PickupScreen(): ReactElement {
   const { t } = useLocale();
   const week = useSlotWeek();
   const selected = chosenSlot.useValue();
+  const band = <TitleBand back={backToCart} title={t('checkout.pickupTitle')} />;
+  // A browser's own Back can return here from a placed order.
+  if (useCartLines().length === 0)
+    return (
+      <Screen band={band}>
+        <EmptyCart />
+      </Screen>
+    );
   const bar = week.data && (
     <SlotBar
       days={week.data.days}
@@ -27,7 +37,7 @@ export default function PickupScreen(): ReactElement {
     />
   );
   return (
-    <Screen band={<TitleBand back={backToCart} title={t('checkout.pickupTitle')} />} bar={bar}>
+    <Screen band={band} bar={bar}>
       <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>
