@@ -9,6 +9,8 @@ export type SearchFilters = Pick<SearchOptions, 'categoryId' | 'brand' | 'inStoc
 export const NO_FILTERS: SearchFilters = {};
 const MOST_RESULTS = 300;
 const MOST_RECENT = 8;
+/** Has a size, a typo and both scripts, so that it runs most of the engine. */
+const WARM_UP_QUERY = 'mirorr مقاس 4';
 
 /** Stock is read at the moment of the search, so that a refresh never reorders the list under a thumb. */
 export function useSearchResults(catalog: Catalog, query: string, filters = NO_FILTERS): Offer[] {
@@ -20,10 +22,10 @@ export function useSearchResults(catalog: Catalog, query: string, filters = NO_F
   }, [catalog, query, filters]);
 }
 
-/** Builds the index once the screen has been drawn, so that the first keystroke doesn't wait for it. */
+/** Builds the index and runs the engine once the screen has been drawn, so that the first query waits for neither. */
 export function useReadyIndex(catalog: Catalog): void {
   useEffect(() => {
-    const timer = setTimeout(() => searchEngineFor(catalog), 100);
+    const timer = setTimeout(() => searchEngineFor(catalog).search(WARM_UP_QUERY), 100);
     return () => clearTimeout(timer);
   }, [catalog]);
 }

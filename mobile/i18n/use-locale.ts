@@ -4,7 +4,7 @@ import { formatDigits } from '@dental/core/digits';
 import { nameIn, type Language } from '@dental/core/language';
 import { formatPrice, fromDecimal, type Piastres } from '@dental/core/money';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { i18n } from '.';
 
 /** Words and formats in one language. Dates ("YYYY-MM-DD") and times ("HH:mm") are Cairo's, as the server sent them. */
@@ -27,6 +27,7 @@ export interface Locale {
 function createLocale(language: Language): Locale {
   const t = i18n.getFixedT(language);
   const [weekdays, months] = [t('calendar.weekdays').split(','), t('calendar.months').split(',')];
+  const comma = t('common.comma');
   const locale: Locale = {
     t,
     language,
@@ -35,7 +36,7 @@ function createLocale(language: Language): Locale {
     price: (amount) => formatPrice(typeof amount === 'string' ? fromDecimal(amount) : amount, language),
     name: (named) => nameIn(language, named),
     pick: (arabic, english) => (language === 'ar' ? arabic : english),
-    list: (items) => items.join(t('common.comma')),
+    list: (items) => items.join(comma),
     weekday: (weekday) => weekdays[weekday] ?? '',
     dayAndMonth: (date) => `${locale.number(Number(date.slice(8)))} ${months[Number(date.slice(5, 7)) - 1]}`,
     day: (date) => `${locale.weekday(weekdayOf(date))} ${locale.dayAndMonth(date)}`,
@@ -50,6 +51,16 @@ function createLocale(language: Language): Locale {
 
 export const LOCALES: Record<Language, Locale> = { ar: createLocale('ar'), en: createLocale('en') };
 
+export function currentLocale(): Locale {
+  return LOCALES[i18n.language as Language];
+}
+
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Every Text calls this, so it is a bare subscription: `useTranslation` copies the i18n instance for each caller. */
 export function useLocale(): Locale {
-  return LOCALES[useTranslation(undefined, { i18n }).i18n.language as Language];
+  return useSyncExternalStore(onLanguageChange, currentLocale);
 }

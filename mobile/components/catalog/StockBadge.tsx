@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useStock } from '@/data/stock';
@@ -6,11 +6,8 @@ import { useLocale } from '@/i18n/use-locale';
 
 const FEW_UNITS = 5;
 
-/** Shows nothing until the stock is known. */
-export function StockBadge({ variantId }: { variantId: number }): ReactElement | null {
+const Badge = memo(function Badge({ units }: { units: number }): ReactElement {
   const { t } = useLocale();
-  const units = useStock(variantId);
-  if (units === undefined) return null;
   const { label, tone } =
     units === 0
       ? ({ label: t('browse.outOfStock'), tone: 'danger' } as const)
@@ -24,4 +21,11 @@ export function StockBadge({ variantId }: { variantId: number }): ReactElement |
       </Text>
     </View>
   );
+});
+
+/** Shows nothing until the stock is known. */
+export function StockBadge({ variantId }: { variantId: number }): ReactElement | null {
+  const units = useStock(variantId);
+  // Any amount above a few reads the same, so a reused card mostly keeps its badge.
+  return units === undefined ? null : <Badge units={Math.min(units, FEW_UNITS + 1)} />;
 }

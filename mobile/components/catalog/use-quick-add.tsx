@@ -6,6 +6,7 @@ import { useAddToCart } from '@/components/cart/use-add-to-cart';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocale } from '@/i18n/use-locale';
 import { AddBar } from './AddBar';
+import { useCardHandler } from './use-card-handler';
 import { VariantChooser } from './VariantChooser';
 
 /** Adds from a list without leaving it: at once, or through `sheet` where there is a size to confirm. */
@@ -15,14 +16,14 @@ export function useQuickAdd(catalog: Catalog): { add: (offer: Offer) => void; sh
   const [chosen, setChosen] = useState<Offer>();
   const close = (): void => setChosen(undefined);
 
-  function add(offer: Offer): void {
+  const add = useCardHandler((offer) => {
     if (variantsOnSale(offer.product).length === 1) {
       addToCart([{ variantId: offer.variant.id, qty: 1 }], 'manual');
       return;
     }
     Keyboard.dismiss();
     setChosen(offer);
-  }
+  });
 
   const sheet = chosen && (
     <Sheet title={t('browse.variant')} onClose={close}>

@@ -5,6 +5,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { ProductCard } from '@/components/cards/ProductCard';
 import { openProduct } from '@/components/catalog/links';
+import { useCardHandler } from '@/components/catalog/use-card-handler';
 import { useQuickAdd } from '@/components/catalog/use-quick-add';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
@@ -42,6 +43,8 @@ export const SearchResults = memo(function SearchResults({
     rememberSearch(query);
     act(offer);
   };
+  const onOpen = useCardHandler(remembering(openProduct));
+  const onAdd = useCardHandler(remembering(add));
 
   const nothing =
     filterCount > 0 ? (
@@ -82,9 +85,7 @@ export const SearchResults = memo(function SearchResults({
         drawDistance={DRAWN_BEYOND_SCREEN}
         keyboardDismissMode={KEYBOARD_ON_SCROLL}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
-        renderItem={({ item }) => (
-          <ProductCard offer={item} onOpen={remembering(openProduct)} onAdd={remembering(add)} />
-        )}
+        renderItem={({ item }) => <ProductCard offer={item} onOpen={onOpen} onAdd={onAdd} />}
         ListEmptyComponent={nothing}
       />
       {sheet}

@@ -6,8 +6,11 @@ import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
 
 const PADDING = { padding: sizes.gutter };
 
+const GAP = <View className="h-gap" />;
+
+/** Always the same element, which React then skips when the cards round it change. */
 function Gap(): ReactElement {
-  return <View className="h-gap" />;
+  return GAP;
 }
 
 /** A virtualised list with the gutter round it and the gap between its cards. */

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLocale } from '@/i18n/use-locale';
 import { colors, type ColorName } from '@/theme';
 
@@ -14,9 +14,9 @@ interface IconProps {
 const POINTS_ALONG_THE_TEXT = /-(back|forward)|^log-(in|out)/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
-export function Icon({ name, size = 24, color = 'accent' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color = 'accent' }: IconProps): ReactElement {
   const isMirrored = useLocale().isRtl && POINTS_ALONG_THE_TEXT.test(name);
   return (
     <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={isMirrored && MIRRORED} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -32,7 +32,8 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-export function Text({
+/** Memoised, since most words stay the same when a list reuses a card. */
+export const Text = memo(function Text({
   size = 'body',
   tone = 'ink',
   bold = size === 'display' || size === 'title' || size === 'heading',
@@ -53,7 +54,7 @@ export function Text({
       className={`${SIZES[size]} ${TONES[tone]} ${bold ? 'font-strong' : 'font-regular'} ${center ? 'text-center' : 'native:text-left'} ${className}`}
     />
   );
-}
+});
 
 export function Heading(props: TextProps): ReactElement {
   return <Text role="heading" aria-level={2} size="heading" {...props} />;
