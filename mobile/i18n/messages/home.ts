@@ -9,6 +9,8 @@ export const home = defineMessages(
     categories: 'Shop by category',
     emptyShop: 'Nothing is on sale yet',
     emptyShopHint: 'The branch is filling its shelves. Look again soon.',
+    newRelease: 'A new version of the app is ready.',
+    update: 'Update',
   },
   {
     greeting: 'أهلًا، {{name}}',
@@ -18,5 +20,7 @@ export const home = defineMessages(
     categories: 'تسوّق حسب القسم',
     emptyShop: 'لا توجد أصناف للبيع بعد',
     emptyShopHint: 'الفرع يجهّز أصنافه. عُد إلينا قريبًا.',
+    newRelease: 'إصدار جديد من التطبيق جاهز.',
+    update: 'تحديث',
   },
 );
