@@ -2,6 +2,7 @@ import { LANGUAGES, leftToRight } from '@dental/core/language';
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
+import { photoForm } from '../server/test/photo-form';
 import { openPhone, type Phone } from './support/phone';
 import { cardsInOrder, cartButton, searchFor } from './support/shop';
 
@@ -60,6 +61,7 @@ test('acceptance check 3: the Arabic word for gloves lists gloves, which can be 
   const { t } = phone;
   await searchFor(phone, 'قفازات');
   await expect.poll(() => topResults(phone, 4)).toEqual(Array(4).fill(expect.stringMatching(/^قفازات/)));
+  expect(await topResults(phone, 1)).toEqual([expect.stringContaining(t('browse.options', { count: 5 }))]);
   await phone.look('search-results');
 
   await phone.tap(t('search.filters'));
@@ -120,3 +122,32 @@ test.for(LANGUAGES)(
     await phone.sees(t('browse.missing'));
   },
 );
+
+test('a product shows its photographs, and its drawing where they cannot be loaded', async () => {
+  const branch = await openBranch();
+  const manager = await branch.manager();
+  const { id } = (await manager.call('GET /catalog')).products.find(({ nameEn }) =>
+    nameEn.startsWith('K-Files'),
+  )!;
+  const product = await manager.call('GET /admin/products/:id', { params: { id } });
+  const upload = async (): Promise<string> =>
+    (await manager.call('POST /admin/photos', { form: await photoForm() })).url;
+  const imageUrls = [await upload(), await upload()];
+  await manager.call('PUT /admin/products/:id', { params: { id }, body: { ...product, imageUrls } });
+  const phone = await openPhone(branch, { account: await branch.signIn(), path: `product/${id}` });
+  await phone.tap(phone.t('browse.photo', { number: 2 }));
+  await phone.sees(phone.control('img', product.nameEn).and(phone.page.locator(`[src$="${imageUrls[1]}"]`)));
+  await phone.look('product-photographs');
+
+  await phone.tap(phone.t('search.placeholder'));
+  await searchFor(phone, product.variants[0]!.sku);
+  const card = phone.button(/^K-Files/).first();
+  await phone.sees(card.locator('img'));
+  await phone.look('search-photographs');
+
+  phone.expectFailedRequest(/\/images\//);
+  await phone.page.context().route('**/images/*', (route) => route.abort());
+  await phone.open('search');
+  await searchFor(phone, product.variants[0]!.sku);
+  await phone.sees(card.locator('svg'));
+});

@@ -27,7 +27,8 @@ export const ProductCard = memo(function ProductCard({
 }: ProductCardProps): ReactElement {
   const { t, name, price, list } = useLocale();
   const { product, variant } = offer;
-  const range = showsRange ? variantsOnSale(product) : [variant];
+  const onSale = variantsOnSale(product);
+  const range = showsRange ? onSale : [variant];
   const levels = useStockLevels();
   // One scarce size must not make the whole range look scarce.
   const bestStocked = range.reduce(
@@ -36,10 +37,12 @@ export const ProductCard = memo(function ProductCard({
   );
   const prices = range.map(({ priceEgp }) => fromDecimal(priceEgp));
   const lowest = Math.min(...prices);
-  const size =
-    range.length > 1
-      ? t('browse.options', { count: range.length })
-      : variant.label && leftToRight(variant.label);
+  // A search that names no size finds the first, which must not pass for the only one.
+  const details = [
+    product.brand && leftToRight(product.brand),
+    range.length === 1 && variant.label && leftToRight(variant.label),
+    onSale.length > 1 && t('browse.options', { count: onSale.length }),
+  ].filter((detail): detail is string => Boolean(detail));
   return (
     <View>
       <Pressable
@@ -51,7 +54,7 @@ export const ProductCard = memo(function ProductCard({
         <View className="flex-1">
           <Text bold>{name(product)}</Text>
           <Text size="detail" tone="muted">
-            {list([product.brand && leftToRight(product.brand), size].filter(Boolean))}
+            {list(details)}
           </Text>
           <View className="min-h-touch justify-end pe-touch">
             <Text bold tone="deep">

@@ -1,13 +1,15 @@
 import type { Product } from '@dental/core/api/catalog';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Drawing } from '@/components/drawings/Drawing';
 import { useCatalog } from '@/data/catalog';
 import { SERVER_URL } from '@/data/server-address';
 
+/** The first photograph, or the shelf's drawing if there is none or it can't be loaded, as when offline. */
 export function ProductPicture({ product, size }: { product: Product; size: number }): ReactElement {
   const [photo] = product.imageUrls;
+  const [failed, setFailed] = useState<string>();
   const shelf = useCatalog()?.categoryById.get(product.categoryId);
   const square = { width: size, height: size };
   return (
@@ -16,8 +18,15 @@ export function ProductPicture({ product, size }: { product: Product; size: numb
       className="items-center justify-center overflow-hidden rounded-box bg-page"
       style={square}
     >
-      {photo ? (
-        <Image source={SERVER_URL + photo} style={square} />
+      {photo && photo !== failed ? (
+        <Image
+          source={SERVER_URL + photo}
+          recyclingKey={photo}
+          accessibilityLabel=""
+          contentFit="contain"
+          onError={() => setFailed(photo)}
+          style={square}
+        />
       ) : (
         <Drawing name={shelf?.icon ?? ''} size={size * 0.75} />
       )}
