@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { keepAppCurrent } from '@/components/shell/keep-app-current';
 import { useProfile } from '@/data/session';
 import { startUp } from '@/data/start-up';
 
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactElement | null {
     void startUp().then(() => {
       setReady(true);
       hide();
+      keepAppCurrent();
     });
   }, []);
 

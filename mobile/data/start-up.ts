@@ -3,7 +3,6 @@ import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arab
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { keepAppOffline } from '@/device/offline-app';
 import { colors } from '@/theme';
 import { loadSavedCatalog } from './catalog';
 import { applyLanguage } from './language';
@@ -19,5 +18,4 @@ export async function startUp(): Promise<void> {
     loadSavedStock(),
     setBackgroundColorAsync(colors.page),
   ]);
-  keepAppOffline();
 }

@@ -1,2 +1,2 @@
 /** An installed app already has its code on the phone; only the web twin has work to do. */
-export function keepAppOffline(): void {}
+export const keepAppOffline: (offerUpdate: (update: () => void) => void) => void = () => undefined;

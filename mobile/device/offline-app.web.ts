@@ -1,11 +1,4 @@
 import Constants from 'expo-constants';
-import { showToast } from '@/components/ui/toast';
-import { currentLocale } from '@/i18n/use-locale';
-
-function offerUpdate(): void {
-  const { t } = currentLocale();
-  showToast(t('home.newRelease'), { label: t('home.update'), onPress: () => location.reload() });
-}
 
 /** An untouched page has nothing to lose. It reloads only once, in case two servers disagree about the release. */
 function canReloadUnasked(): boolean {
@@ -14,22 +7,23 @@ function canReloadUnasked(): boolean {
 }
 
 /** Lets the web app reopen with no network, and keeps it current. Browsers allow that only over HTTPS and on localhost. */
-export function keepAppOffline(): void {
+export function keepAppOffline(offerUpdate: (update: () => void) => void): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;
+  const reload = (): void => location.reload();
   let isOutdated = false;
 
   // The worker that holds this page's release becomes redundant once a newer one is whole.
   function onWorkerChange({ target }: Event): void {
     if ((target as ServiceWorker).state !== 'redundant') return;
     isOutdated = true;
-    if (canReloadUnasked()) location.reload();
-    else offerUpdate();
+    if (canReloadUnasked()) reload();
+    else offerUpdate(reload);
   }
 
   function check(): void {
     if (document.hidden || !navigator.onLine) return;
-    if (isOutdated) offerUpdate();
+    if (isOutdated) offerUpdate(reload);
     serviceWorker
       .register(`${Constants.expoConfig?.experiments?.baseUrl}/service-worker.js`)
       .then((registration) => registration.update())
