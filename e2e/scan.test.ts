@@ -54,6 +54,9 @@ test.for(LANGUAGES)(
     expect(await savedCart(phone)).toEqual([]);
 
     await phone.tap(t('common.remove', { name: 'Wax carver x2' }));
+    await phone.tap(t('common.back'));
+    await phone.sees(t('common.unsaved'));
+    await phone.tap(t('common.keepEditing'));
     await phone.tap(t('scan.add'));
     await phone.sees(t('cart.choosePickup'));
     expect(await savedCart(phone)).toMatchObject([1, 10, 1, 3].map((qty) => ({ qty, source: 'scan' })));

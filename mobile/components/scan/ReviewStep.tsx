@@ -3,7 +3,7 @@ import type { Catalog } from '@dental/core/catalog/catalog';
 import { totalOf } from '@dental/core/orders/lines';
 import { confirmedLines, rematch, startReview, type ReviewLine } from '@dental/core/scan-review';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAddToCart } from '@/components/cart/use-add-to-cart';
 import { ProductPicker } from '@/components/search/ProductPicker';
@@ -15,6 +15,7 @@ import { PanelRow } from '@/components/ui/Panel';
 import { BottomBar, Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/states';
 import { showToast } from '@/components/ui/toast';
+import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
 import { markScanDone } from '@/data/scan';
 import { useLocale } from '@/i18n/use-locale';
 import { ScanLineCard } from './ScanLineCard';
@@ -33,7 +34,14 @@ export function ReviewStep({ catalog, scan, onBack, onRestart }: ReviewStepProps
   const addToCart = useAddToCart(catalog);
   const [lines, setLines] = useState(() => startReview(scan.lines));
   const [searched, setSearched] = useState<ReviewLine>();
-  const [hasAdded, setAdded] = useState(false);
+  const [added, setAdded] = useState<'none' | 'some' | 'all'>('none');
+  const [isEdited, setEdited] = useState(false);
+  const askThen = useUnsavedQuestion(isEdited && lines.some((line) => added === 'none' || line.isConfirmed));
+  // After the render that lifts the question, so that a finished review doesn't ask.
+  useEffect(() => {
+    if (added === 'all') goToCart();
+  }, [added]);
+  const hasAdded = added !== 'none';
   const confirmed = confirmedLines(lines);
   const total = totalOf(
     confirmed.map(({ variantId, qty }) => ({
@@ -43,10 +51,12 @@ export function ReviewStep({ catalog, scan, onBack, onRestart }: ReviewStepProps
   );
 
   function update(changed: ReviewLine): void {
+    setEdited(true);
     setLines((all) => all.map((line) => (line.position === changed.position ? changed : line)));
   }
 
   function remove(removed: ReviewLine): void {
+    setEdited(true);
     setLines((all) => all.filter((line) => line.position !== removed.position));
     showToast(t('scan.removed'), {
       label: t('common.undo'),
@@ -59,13 +69,12 @@ export function ReviewStep({ catalog, scan, onBack, onRestart }: ReviewStepProps
     markScanDone(scan.id);
     const leftOver = lines.filter((line) => !line.isConfirmed);
     setLines(leftOver);
-    setAdded(true);
-    if (leftOver.length === 0) goToCart();
+    setAdded(leftOver.length === 0 ? 'all' : 'some');
   }
 
   return (
     <Screen
-      band={<TitleBand back={hasAdded || onBack} title={t('scan.title')} />}
+      band={<TitleBand back={hasAdded || (() => void askThen(onBack))} title={t('scan.title')} />}
       bar={
         <BottomBar problem={confirmed.length === 0 && lines.length > 0 && !hasAdded && t('scan.tickSome')}>
           {confirmed.length > 0 && (

@@ -2,17 +2,21 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { ask } from '@/components/ui/dialog';
 import { useLocale } from '@/i18n/use-locale';
 
-/** Asks before going back would throw a form's edits away. */
-export function useUnsavedQuestion(isUnsaved: boolean): void {
+/** Asks before going back would throw a form's edits away. The result guards a way back that stays on the screen. */
+export function useUnsavedQuestion(isUnsaved: boolean): (leave: () => void) => Promise<void> {
   const { t } = useLocale();
   const navigation = useNavigation();
-  usePreventRemove(isUnsaved, async ({ data }) => {
-    const isConfirmed = await ask({
-      title: t('common.unsaved'),
-      confirmLabel: t('common.leave'),
-      dismissLabel: t('common.keepEditing'),
-      destructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  async function askThen(leave: () => void): Promise<void> {
+    const isConfirmed =
+      !isUnsaved ||
+      (await ask({
+        title: t('common.unsaved'),
+        confirmLabel: t('common.leave'),
+        dismissLabel: t('common.keepEditing'),
+        destructive: true,
+      }));
+    if (isConfirmed) leave();
+  }
+  usePreventRemove(isUnsaved, ({ data }) => void askThen(() => navigation.dispatch(data.action)));
+  return askThen;
 }

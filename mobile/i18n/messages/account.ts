@@ -17,7 +17,7 @@ export const account = defineMessages(
     useEarlierCode: 'Use the code that we already sent you.',
     changeIdentifier: 'Use another number or e-mail',
     otherLanguage: 'العربية',
-    welcome: 'Tell us about you',
+    welcome: 'Tell us about yourself',
     name: 'Your name',
     nameMissing: 'Enter your name, so that staff can find your bag.',
     role: 'I am a',
