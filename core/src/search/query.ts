@@ -3,6 +3,7 @@ import { fixLayout } from './keyboard';
 import { writeSpeltWords } from './letter-names';
 import { parseListLine } from './list-line';
 import type { Matches } from './matches';
+import { OTHER_TRADES } from './other-trades';
 import type { ProductIndex } from './product-index';
 import { FILLER, WEAK_WORDS } from './spoken';
 import { isArabic, isSize, normalise } from './text';
@@ -18,6 +19,7 @@ export interface Term {
   isHint?: boolean;
   /** Long enough, or in a line so plainly from a list, that it is no everyday word met by chance. */
   isDistinctive?: boolean;
+  isOtherTrade?: boolean;
   matches: Matches;
 }
 
@@ -74,6 +76,7 @@ export function readQuery(index: ProductIndex, query: string): Term[] {
       weight: WEIGHTS[kind],
       matches,
       isDistinctive: isListLine || word.length >= (isArabic(word) ? 5 : 6),
+      isOtherTrade: OTHER_TRADES.has(word),
     };
   });
   for (let at = 1; at < words.length; at++) {

@@ -4,6 +4,7 @@ import { fitVariants, labelFitter, touchesLabels, type LabelFit } from './labels
 import { bestQuality } from './matches';
 import type { ProductIndex } from './product-index';
 import type { Term } from './query';
+import { SAME_WORD } from './word-matches';
 
 export interface Ranked {
   position: number;
@@ -74,6 +75,11 @@ function isConvincing(
   return isMostOfQuery && (best >= 0.8 || (missing === 0 && mean >= 0.72));
 }
 
+/** A query with another trade's word in it must name the product, or say which accessory it wants. */
+function outweighsOtherTrade({ count, best }: Tally['needed'], candidate: Candidate): boolean {
+  return count === 1 ? candidate.isNamed && best >= SAME_WORD : candidate.isNamed || candidate.hasWholePhrase;
+}
+
 /** Scores every product that accounts for enough of the query. */
 export function rank(index: ProductIndex, terms: Term[], accepts: (position: number) => boolean): Ranked[] {
   const neededKind = (['name', 'weak', 'size'] as const).find((kind) =>
@@ -89,6 +95,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
 
   const score = (candidates: Candidate[]): Ranked[] => {
     const ranked: Ranked[] = [];
+    let isSoldHere = !terms.some((term) => term.isOtherTrade);
     for (const candidate of candidates) {
       const { position } = candidate;
       if (!accepts(position)) continue;
@@ -96,6 +103,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
       const { variants, fit } = fitVariants(all, candidate.qualities, terms, fitLabel);
       const { found, needed, wantedOfText, missesSize } = tally(terms, neededKind, candidate, fit);
       if (!isConvincing(needed, candidate, isFirm)) continue;
+      isSoldHere ||= outweighsOtherTrade(needed, candidate);
       const likeness = Math.min(1, candidate.likeness / (wantedOfText || 1));
       const confidence = (needed.sum / needed.count) * (0.85 + 0.15 * Math.min(1, 2 * likeness));
       ranked.push({
@@ -111,7 +119,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
         confidence: missesSize && all.length > 1 ? Math.min(confidence, DOUBTFUL) : confidence,
       });
     }
-    return ranked;
+    return isSoldHere ? ranked : [];
   };
 
   const ranked = score(findCandidates(index, terms, neededKind));

@@ -153,3 +153,8 @@ test.for(['sample', 'tuned', 'held-out'] as const)(
     expect(Object.entries(accuracy).filter(([, share]) => share < 0.75)).toEqual([]);
   },
 );
+
+test('what another trade sells finds nothing, but the supplies for it are found', () => {
+  expect(['بنج', 'dental chair', 'implant'].flatMap((query) => find(query))).toEqual([]);
+  expect(find('ابر بنج')[0]?.product.item).toBe('dental-needle');
+});
