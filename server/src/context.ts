@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { CatalogCache } from './catalog/cache';
+import { withSharedCommit } from './db/shared-commit';
 import type { Db } from './db/tables';
 import type { BackgroundWork } from './jobs/background';
 import type { ListReader } from './scans/list-reader';
@@ -34,3 +35,7 @@ export function change<T>(
 ): Promise<T> {
   return db.transaction().execute((tx) => work({ tx, now: clock(), actorId }));
 }
+
+/** A change that many people make at once. It is as atomic and durable as any, but may share its commit. */
+export const crowdedChange: typeof change = ({ db, clock }, actorId, work) =>
+  withSharedCommit(db, (tx) => work({ tx, now: clock(), actorId }));

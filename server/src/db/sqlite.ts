@@ -54,6 +54,8 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  // Each checkpoint rewrites the same busy pages and syncs twice, so let the log grow to 16 MB between them.
+  connection.pragma('wal_autocheckpoint = 4000');
   const database = withPreparedStatements(connection);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),

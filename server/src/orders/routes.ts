@@ -1,5 +1,5 @@
 import { isStaff } from '@dental/core/accounts';
-import { change, type Context } from '../context';
+import { crowdedChange, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act';
 import { readCollected, readOwnOrders } from './history';
@@ -12,7 +12,7 @@ export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
 
   route('POST /orders', async ({ user, body }) => {
-    const order = await change(context, user.id, (current) => placeOrder(current, user, body));
+    const order = await crowdedChange(context, user.id, (current) => placeOrder(current, user, body));
     return order.newLines ? viewNewOrder(order, order.newLines, user) : viewOrder(db, order, user);
   });
 
