@@ -48,10 +48,11 @@ test('a backup taken during a rush is whole, and a restore brings every table ba
   expect(await runCommand(['restore', busy], fresh)).toMatchObject({ exitCode: 0 });
   const restored = await connect(fresh);
   expect(await faultsInBooks(restored)).toEqual([]);
+  await restored.destroy();
   expect(await runCommand(['restore', quiet, '--replace'], { ...fresh, BACKUP_DIR })).toMatchObject({
     exitCode: 0,
   });
-  expect(await contentsOf(restored)).toEqual(await contentsOf(db));
+  expect(await contentsOf(await connect(fresh))).toEqual(await contentsOf(db));
   expect(readdirSync(BACKUP_DIR)).toContainEqual(expect.stringMatching(/^before-restore-/));
 
   const student = new Client((await startBuiltServer(fresh)).url, tokens[0]);
@@ -69,12 +70,26 @@ test('neither a backup nor a restore overwrites anything unasked', async () => {
     [['backup', backup], 'already exists'],
     [['restore', backup], 'add --replace'],
     [['restore', stranger, '--replace'], 'is not a backup'],
+    [['backup', join(stranger, 'two.sqlite')], 'as a folder'],
   ] as const) {
     const ended = await runCommand([...args], { ...environment, BACKUP_DIR });
     expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining(complaint) });
   }
   expect(await contentsOf(db)).toEqual(before);
 });
+
+test.skipIf(inject('postgresUrl'))(
+  'a restore is refused while a server has the embedded database open',
+  async () => {
+    const { environment, db, BACKUP_DIR } = await branchWithHistory();
+    const backup = join(BACKUP_DIR, 'one.sqlite');
+    await runCommand(['backup', backup], environment);
+    await db.destroy();
+
+    const ended = await runCommand(['restore', backup, '--replace'], { ...environment, BACKUP_DIR });
+    expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('Stop the server first') });
+  },
+);
 
 test.runIf(inject('postgresUrl'))('a stopped branch moves from SQLite to an empty PostgreSQL', async () => {
   const { environment, server, db, tokens, kitOrder } = await branchWithHistory('');

@@ -1,22 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { sql } from 'kysely';
-import { holdsData, replaceData } from '../db/backups';
+import { holdAlone, holdsData, replaceData } from '../db/backups';
 import { openDatabase, openSqliteFile, SQLITE_FILE } from '../db/open';
-import type { Db } from '../db/tables';
 import { readSettings } from '../settings';
-
-/** An order taken during or after the move would be left behind, so no other process may have the file open. */
-async function holdAlone(sqlite: Db): Promise<void> {
-  await sql`pragma locking_mode = exclusive`.execute(sqlite);
-  await sqlite
-    .transaction()
-    .execute(() => Promise.resolve())
-    .catch((cause: unknown) => {
-      throw new Error('The embedded database is in use. Stop the server first.', { cause });
-    });
-}
 
 export const moveCommand = new Command('move-to-postgres')
   .description('copy the embedded database into an empty PostgreSQL database')

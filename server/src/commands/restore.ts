@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { backupName, holdsData, replaceData, withBackup, writeBackup } from '../db/backups';
+import { backupName, holdAlone, holdsData, replaceData, withBackup, writeBackup } from '../db/backups';
 import { withDatabase } from './with-database';
 
 export const restoreCommand = new Command('restore')
@@ -10,8 +10,11 @@ export const restoreCommand = new Command('restore')
     withDatabase(async (context) => {
       const { db, settings, clock } = context;
       await withBackup(file, settings.DATA_DIR, async (backup) => {
-        if (await holdsData(db)) {
-          if (!replace) throw new Error('The database already holds data. To replace it, add --replace.');
+        const isReplacing = await holdsData(db);
+        if (isReplacing && !replace)
+          throw new Error('The database already holds data. To replace it, add --replace.');
+        if (!settings.DATABASE_URL) await holdAlone(db);
+        if (isReplacing) {
           const kept = backupName(settings.BACKUP_DIR, 'before-restore', clock());
           await writeBackup(db, kept);
           console.log(`What the database held until now is in ${kept}`);

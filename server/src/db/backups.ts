@@ -1,4 +1,4 @@
-import { chmodSync, copyFileSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
@@ -6,6 +6,7 @@ import { change, type Context } from '../context';
 import { republishStock } from '../stock/ledger';
 import { copyDatabase } from './copy';
 import { isPostgres } from './engine';
+import { makePrivateFolder } from './folder';
 import { openSqliteFile } from './open';
 import { nextRevision } from './revisions';
 import { checkSqliteFile } from './sqlite';
@@ -23,7 +24,7 @@ export function backupName(folder: string, kind: string, now: number): string {
 /** A backup of either database is one SQLite file. It gets its name only once it is whole and on the disk. */
 export async function writeBackup(db: Db, file: string): Promise<void> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  makePrivateFolder(dirname(file), 'Check the file’s name and BACKUP_DIR.');
   await withScratchFile(dirname(file), async (partial) => {
     if (isPostgres(db)) {
       const copy = await openSqliteFile(partial);
@@ -37,6 +38,17 @@ export async function writeBackup(db: Db, file: string): Promise<void> {
     await handle.sync().finally(() => handle.close());
     renameSync(partial, file);
   });
+}
+
+/** An order taken during a move or a restore would be lost, so no other process may have the file open. */
+export async function holdAlone(sqlite: Db): Promise<void> {
+  await sql`pragma locking_mode = exclusive`.execute(sqlite);
+  await sqlite
+    .transaction()
+    .execute(() => Promise.resolve())
+    .catch((cause: unknown) => {
+      throw new Error('The embedded database is in use. Stop the server first.', { cause });
+    });
 }
 
 export async function holdsData(db: Db): Promise<boolean> {

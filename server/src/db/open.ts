@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely, Migrator, type Dialect } from 'kysely';
 import type { Settings } from '../settings';
+import { makePrivateFolder } from './folder';
 import { migrations } from './migrations';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -35,7 +35,7 @@ export async function openDatabase(
   settings: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>,
   { patience, onQuery }: DatabaseOptions = {},
 ): Promise<Db> {
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  makePrivateFolder(settings.DATA_DIR, 'Check DATA_DIR.');
   const dialect = settings.DATABASE_URL
     ? postgresDialect(settings.DATABASE_URL, patience)
     : sqliteDialect(join(settings.DATA_DIR, SQLITE_FILE));
