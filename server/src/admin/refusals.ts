@@ -21,12 +21,6 @@ export const adminRefusal = defineRefusals({
     en: 'Choose a JPEG, PNG or WebP picture of up to {megapixels} megapixels.',
     ar: 'اختر صورة JPEG أو PNG أو WebP لا تزيد على {megapixels} ميجابكسل.',
   },
-  file_too_large: {
-    status: 413,
-    code: 'too_large',
-    en: 'The file is larger than the limit of {megabytes} MB.',
-    ar: 'حجم الملف أكبر من الحد المسموح، وهو {megabytes} ميجابايت.',
-  },
   invalid_csv: {
     status: 400,
     en: 'Nothing was imported. {firstProblem}',

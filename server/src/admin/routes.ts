@@ -2,6 +2,7 @@ import { MAX_CSV_MEGABYTES, MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api
 import { cairoDate } from '@dental/core/cairo';
 import { change, type Context } from '../context';
 import type { Router } from '../http/router';
+import { readUpload } from '../http/upload';
 import { saveCategory } from './categories';
 import { exportProducts } from './csv/export';
 import { importFile } from './csv/import';
@@ -10,7 +11,6 @@ import { readAllKits, saveKit } from './kits';
 import { readPhoto, storePhoto } from './photos';
 import { readManagedProduct } from './read-product';
 import { saveProduct } from './save-product';
-import { readUpload } from './upload';
 
 export function serveAdmin(route: Router, context: Context): void {
   const { db, clock } = context;

@@ -5,8 +5,8 @@ import { LANGUAGES, type Language } from '@dental/core/language';
 import { Command, Option } from 'commander';
 import { importFile } from '../admin/csv/import';
 import { InvalidCsv, quoteCell } from '../admin/csv/problems';
-import { adminRefusal } from '../admin/refusals';
 import { loadStarterIfEmpty } from '../catalog/starter';
+import { refusal } from '../http/refusal';
 import { withDatabase } from './with-database';
 
 interface ImportOptions {
@@ -59,9 +59,7 @@ async function importPath(path: string, { dryRun, language }: ImportOptions): Pr
   // One byte past the limit is enough to refuse a file, however large it is.
   const bytes = await buffer(createReadStream(path, { end: MAX_CSV_MEGABYTES * MEGABYTE }));
   if (bytes.length > MAX_CSV_MEGABYTES * MEGABYTE)
-    throw new Error(
-      adminRefusal('file_too_large', { megabytes: MAX_CSV_MEGABYTES }).bodyIn(language).message,
-    );
+    throw new Error(refusal('file_too_large', { megabytes: MAX_CSV_MEGABYTES }).bodyIn(language).message);
   const report = await withDatabase((context) => importFile(context, bytes, { actorId: null, dryRun })).catch(
     (error: unknown) => {
       throw error instanceof InvalidCsv ? listProblems(error, language) : error;

@@ -61,6 +61,12 @@ export const refusal = defineRefusals({
     en: 'That is too large to send. The limit is {kilobytes} KB.',
     ar: 'الحجم أكبر من المسموح. الحد الأقصى {kilobytes} كيلوبايت.',
   },
+  file_too_large: {
+    status: 413,
+    code: 'too_large',
+    en: 'The file is larger than the limit of {megabytes} MB.',
+    ar: 'حجم الملف أكبر من الحد المسموح، وهو {megabytes} ميجابايت.',
+  },
   too_many_calls: {
     status: 429,
     en: 'Too many requests from this account. Try again in {retryAfterSeconds} s.',

@@ -10,7 +10,7 @@ import { matchLines } from './match';
 import { READING_DEADLINE } from './photo-reader';
 import { scanRefusal } from './refusals';
 import type { ScanJob } from './tables';
-import type { UploadedPhoto } from './upload';
+import type { UploadedPhoto } from './photo-type';
 
 export const SCANS_AN_HOUR = 30;
 export const SCANS_AT_ONCE = 3;

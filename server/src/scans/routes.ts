@@ -1,10 +1,12 @@
+import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
 import { change, type Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { readUpload } from '../http/upload';
 import { SoldOutVariants } from '../search/sold-out';
 import { createJob, runJob, toScan } from './jobs';
+import { asPhoto } from './photo-type';
 import type { ScanJob } from './tables';
-import { receivePhoto } from './upload';
 
 export function serveScans(route: Router, context: Context): void {
   const { db, clock, background } = context;
@@ -22,7 +24,7 @@ export function serveScans(route: Router, context: Context): void {
   }
 
   route('POST /scans', async ({ request, user, language }) => {
-    const photo = await receivePhoto(request);
+    const photo = asPhoto(await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES));
     const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
     background.run(runJob(context, soldOut, job.id, photo.bytes));
     return toScan(job, clock(), language);

@@ -1,6 +1,3 @@
-import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
-import type { FastifyRequest } from 'fastify';
-import { readUpload } from '../admin/upload';
 import { scanRefusal } from './refusals';
 
 export interface UploadedPhoto {
@@ -15,8 +12,7 @@ const SIGNATURES = {
 };
 
 /** Only the first bytes are looked at here. Decoding is left to the reader's own process. */
-export async function receivePhoto(request: FastifyRequest): Promise<UploadedPhoto> {
-  const bytes = await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES);
+export function asPhoto(bytes: Buffer): UploadedPhoto {
   const start = bytes.toString('hex', 0, 12);
   const [mediaType] = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start)) ?? [];
   if (!mediaType) throw scanRefusal('bad_image');

@@ -1,10 +1,10 @@
 import { MEGABYTE } from '@dental/core/api/admin';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { refusal } from '../http/refusal';
-import { adminRefusal } from './refusals';
+import { refusal } from './refusal';
 
+/** The one file of a multipart request. Reading stops at the limit. */
 export async function readUpload(request: FastifyRequest, field: string, megabytes: number): Promise<Buffer> {
-  const tooLarge = adminRefusal('file_too_large', { megabytes });
+  const tooLarge = refusal('file_too_large', { megabytes });
   const refuse = (error: FastifyError): never => {
     throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge : refusal('unreadable_request');
   };
