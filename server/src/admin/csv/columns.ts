@@ -83,13 +83,17 @@ function headingKey(heading: string): string {
   return heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-const COLUMN_BY_HEADING = new Map<string, Column>([
-  ...COLUMNS.map((column) => [headingKey(column), column] as const),
-  ['price', 'price_egp'],
-  ['السعر', 'price_egp'],
-  ['الكود', 'sku'],
-  ['الوارد', 'received'],
-]);
+const OTHER_HEADINGS: Partial<Record<Column, string[]>> = {
+  sku: ['الكود', 'كود', 'كود الصنف'],
+  price_egp: ['price', 'السعر', 'سعر', 'سعر البيع'],
+  received: ['الوارد', 'وارد', 'الكمية الواردة'],
+};
+
+const COLUMN_BY_HEADING = new Map(
+  COLUMNS.flatMap((column) =>
+    [column, ...(OTHER_HEADINGS[column] ?? [])].map((heading) => [headingKey(heading), column] as const),
+  ),
+);
 
 /** "Price (EGP)" and " price_egp" name the same column. */
 export function columnOf(heading: string): Column | undefined {

@@ -1,17 +1,20 @@
 import { cleanTyped } from '@dental/core/digits';
 import { parseAmount } from '@dental/core/money';
 
-const POUNDS = /egp|l\.?e\.?|e£|ج\.?\s?م\.?|جنيه(?: مصري)?/i;
+const POUNDS = /egp|l\.?e\.?|e£|ج\.?\s?م\.?|جنيه(?: مصري)?|ج/.source;
+// Only at either end: without its word, "12جنيه50" would be 1250.
+const POUNDS_BESIDE = new RegExp(`^(?:${POUNDS})|(?:${POUNDS})$`, 'i');
 const SPACED_THOUSANDS = /(?<=\d)[\s'’](?=\d{3}(?!\d))/g;
 const DECIMAL_COMMA = /^(\d+|\d{1,3}(?:\.\d{3})+),(\d{1,2})$/;
 
 /**
- * Rewrites a spreadsheet's number as the forms take it. A comma before one or two last digits can only be
- * a decimal mark. "1.250" could be either, so it is left for the price rule to refuse.
+ * Rewrites a spreadsheet's number as the forms take it. A comma before one or two last digits, or after a lone
+ * zero, can only be a decimal mark. "1.250" could be either, so it is left for the price rule to refuse.
  */
 function plainNumber(cell: string): string {
   return cleanTyped(cell)
     .replace(/^\+/, '')
+    .replace(/^0,/, '0.')
     .replace(SPACED_THOUSANDS, '')
     .replace(
       DECIMAL_COMMA,
@@ -20,7 +23,7 @@ function plainNumber(cell: string): string {
 }
 
 export function plainPrice(cell: string): string {
-  return plainNumber(cell.replace(POUNDS, ''));
+  return plainNumber(cleanTyped(cell).replace(POUNDS_BESIDE, ''));
 }
 
 /** Reads "1200", "1,200" or "1200.00"; null for a fraction or anything else. */

@@ -16,6 +16,10 @@ const WORDINGS = {
     en: 'None of the columns beside sku is known. The names are: {value}.',
     ar: 'لا يوجد عمود معروف غير sku. أسماء الأعمدة هي: {value}.',
   },
+  one_column: {
+    en: 'Each whole row is in one cell. In Excel, split them with Data, Text to Columns, and save again.',
+    ar: 'كل صف مكتوب بأكمله في خلية واحدة. في Excel قسّمه من «بيانات» ثم «النص إلى أعمدة» واحفظ من جديد.',
+  },
   no_rows: { en: 'There are no rows under the header.', ar: 'لا توجد صفوف تحت صف العناوين.' },
   too_many_rows: {
     en: 'The file has more than {limit} rows. Split it.',
@@ -37,6 +41,10 @@ const WORDINGS = {
   spreadsheet_error: {
     en: 'The cell holds the spreadsheet error {value}.',
     ar: 'في الخلية خطأ من برنامج الجداول: {value}.',
+  },
+  rewritten: {
+    en: 'The spreadsheet turned this into a date or a rounded number (“{value}”). Format the column as Text and type it again.',
+    ar: 'حوّل برنامج الجداول هذه القيمة إلى تاريخ أو رقم مقرّب («{value}»). اجعل تنسيق العمود «نص» واكتبها من جديد.',
   },
   not_text: {
     en: 'The text must be at most {limit} characters, with no control characters.',

@@ -35,6 +35,7 @@ test.for([
   ],
   ['loose headings', ' SKU , Name AR ,"Price (EGP)",Received,\rA-1 , قطن, "1,250.00" ,"1,200",', 2],
   ['Arabic digits', 'الكود,name_ar,السعر,الوارد\nA-١,قطن,١٬٢٥٠٫٠٠ ج.م,١٢٠٠', 2],
+  ['a shop’s own headings', 'كود الصنف;name_ar;سعر البيع;الكمية الواردة\nA-1;قطن;1250 ج;1200', 2],
   ['a currency and an empty first column', ',sku,name_ar,price,received\n,A-1,قطن,EGP 1250,1200.00', 2],
   ['tabs and an empty cell', 'sku\tbrand\tname_ar\tprice_egp\treceived\nA-1\t\tقطن\t1250 LE\t+1200', 2],
 ] as const)('a file with %s reads as a clean one', ([, text, row]) => {
@@ -50,6 +51,12 @@ test.for([
   ['sku,received\nA,2.5', 'Row 2, column received: “2.5” is not a whole number'],
   ['sku,active\nA,maybe', 'Row 2, column active: “maybe” is neither'],
   ['sku,name_ar\nA,??? (50)', 'Row 2, column name_ar: Letters were lost'],
+  ['sku,name_ar\nA,مقاس ?', 'Row 2, column name_ar: Letters were lost'],
+  ['sku;price_egp\nA;0,500', 'is not a price'],
+  ['sku,price_egp\nA,12جنيه50', 'is not a price'],
+  ['sku,variant\nA,01-Feb', 'Row 2, column variant: The spreadsheet turned this into a date'],
+  ['sku,price_egp\n6.22123E+12,5', 'Row 2, column sku: The spreadsheet turned this into a date'],
+  ['"sku,price_egp"\n"A,5"', 'Each whole row is in one cell'],
   ['sku,brand\nA,#N/A', 'Row 2, column brand: The cell holds the spreadsheet error'],
   ['sku,brand\nA,a\0b', 'Row 2, column brand: The text must be'],
   ['sku,brand\nA,x\nB,"y\nC,z', 'Row 3: A quotation mark is not closed'],
@@ -80,11 +87,13 @@ test('text that a spreadsheet would run or rewrite is guarded, and comes back ex
     '6221234567890',
     '2.50',
     '1E5',
+    '01-Feb',
+    'Why ?',
     "'quoted",
   ];
   expect(risky.map(guardCell)).toEqual(risky.map((text) => `'${text}`));
-  const safe = ['A3.5', '25 mm', '6.5', '10%', 'قطن'];
+  const safe = ['A3.5', '25 mm', '6.5', '10%', 'قطن', 'Why?'];
   expect(safe.map(guardCell)).toEqual(safe);
-  const texts = fc.string({ unit: fc.constantFrom(..."'=-0.1/a") });
+  const texts = fc.string({ unit: fc.constantFrom(..."'=-0.1/a? ") });
   fc.assert(fc.property(texts, (text) => unguardCell(guardCell(text)) === text));
 });

@@ -1,5 +1,5 @@
 import { COLUMN_RULES, columnOf, COLUMNS, type Cells, type Column } from './columns';
-import { SPREADSHEET_ERROR, unguardCell } from './guard';
+import { damageIn, unguardCell } from './guard';
 import { InvalidCsv, quoteCell, type Problem } from './problems';
 import { splitRecords, type Records } from './records';
 
@@ -16,6 +16,7 @@ export interface Sheet {
 }
 
 function readHeader({ headings, headerRow: row }: Records): (Column | undefined)[] {
+  if (headings.length === 1) throw new InvalidCsv([{ kind: 'one_column', row }]);
   const columns = headings.map(columnOf);
   const known = columns.filter((column) => column !== undefined);
   const repeated = known.find((column, index) => known.indexOf(column) < index);
@@ -24,14 +25,10 @@ function readHeader({ headings, headerRow: row }: Records): (Column | undefined)
   return columns;
 }
 
-/** Undecodable bytes become U+FFFD, and a code page without Arabic turns every Arabic letter into "?". */
-function lostLettersIn(file: string): RegExp {
-  return /[ء-ي]/.test(file) ? /\ufffd/ : /\ufffd|\?{3}/;
-}
-
 /** Reads one cell into `cells`, or says what is wrong with it. */
 function readCell(cells: Record<string, unknown>, column: Column, text: string): Problem | undefined {
-  if (SPREADSHEET_ERROR.test(text)) return { kind: 'spreadsheet_error' };
+  const damage = damageIn(text);
+  if (damage) return { kind: damage };
   const { read, problem } = COLUMN_RULES[column];
   cells[column] = read(unguardCell(text));
   return cells[column] === undefined ? problem : undefined;
@@ -44,7 +41,6 @@ export function readSheet(text: string): Sheet {
   const skuIndex = columns.indexOf('sku');
   const isUnderHeading = (index: number): boolean => Boolean(file.headings[index]?.trim());
   const width = file.headings.findLastIndex((_, index) => isUnderHeading(index)) + 1;
-  const lostLetters = lostLettersIn(text);
   const rows: SheetRow[] = [];
   const problems: Problem[] = [];
 
@@ -62,9 +58,7 @@ export function readSheet(text: string): Sheet {
     columns.forEach((column, index) => {
       const value = record[index];
       if (!column || !value) return;
-      const problem = lostLetters.test(value)
-        ? { kind: 'lost_letters' as const }
-        : readCell(cells, column, value);
+      const problem = readCell(cells, column, value);
       if (problem) problems.push({ ...problem, row, column, value });
     });
     if (problems.length === problemsBefore) rows.push({ row, cells: cells as SheetRow['cells'] });
