@@ -25,7 +25,7 @@ test.for(LANGUAGES)(
     await phone.look('branch-details');
     await phone.field(t('branch.nameEn')).fill('Raml Branch');
     await phone.tap(t('common.close'));
-    await phone.tap(t('branch.keepEditing'));
+    await phone.tap(t('common.keepEditing'));
     await save();
 
     await phone.tap(new RegExp(`^${locale.weekday(5)}`));
@@ -59,7 +59,7 @@ test.for(LANGUAGES)(
     await phone.field(t('branch.ordersPerSlot')).fill('٣');
     await phone.look('branch-slot');
     await save();
-    await phone.sees(t('branch.bookedOf', { booked: 0, capacity: 3 }));
+    await phone.sees(t('branch.noneBooked', { capacity: 3 }));
     await phone.look('branch-capacity');
 
     const saved = await account.call('GET /branch');

@@ -28,7 +28,9 @@ test.for([
 
 test.for([
   ['2027-02-08', ['8/2', '8/2/27', '08-02-2027', '8.2.2027', '2027-02-08', '٨/٢/٢٠٢٧', '٢٠٢٧/٢/٨']],
-  ['2028-01-07', ['7/1']],
+  ['2027-01-07', ['7/1']],
+  ['2026-12-30', ['30/12']],
+  ['2027-10-06', ['6/10']],
   [null, ['', '8', '31/2', '2/13', '8/2/1999', '2027/2', 'Monday']],
 ] as const)('dates typed on 10 January 2027 for %s', ([date, spellings]) => {
   expect(spellings.filter((typed) => parseDate(typed, '2027-01-10') !== date)).toEqual([]);
@@ -41,6 +43,10 @@ test("a day's spans are sorted, or refused with the reason", () => {
     { open: '20:00', close: '01:00' },
   ]);
   expect(parse(['9', '9'])).toBe('sameTime');
+  expect([parse(['9', '5']), parse(['١٠ ص', '٢:٣٠'])]).toEqual(['amOrPm', 'amOrPm']);
+  for (const close of ['01:00', '1 am', '١ ص'])
+    expect(parse(['10', close])).toEqual([{ open: '10:00', close: '01:00' }]);
+  expect(parse(['20', '1'])).toEqual([{ open: '20:00', close: '01:00' }]);
   expect(parse(['9:10', '9:50'])).toBe('tooShort');
   expect(parse(['9', '15'], ['14', '18'])).toBe('overlap');
   expect(parse(['9', ''])).toBe('notATime');

@@ -1,3 +1,4 @@
+import { addDays } from '../calendar';
 import { cleanTyped } from '../digits';
 
 const NAMED_TIMES: Record<string, string> = {
@@ -10,6 +11,7 @@ const CLOCK = /^(\d{1,2}?)(?:\s*[:.,٫،h ]?\s*(\d{2}))?(?::00)?\s*([^\d\s:].*)?
 const MORNING = /^(a\.? ?m?\.?|ص|صباحا|الصبح|فجرا|الفجر)$/;
 const EVENING = /^(p\.? ?m?\.?|م|مساءا?|ظهرا|الظهر|عصرا|العصر)$/;
 const NIGHT = /^(ليلا|بالليل)$/;
+const RECENT_DAYS = 60;
 
 const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
 
@@ -31,14 +33,18 @@ export function parseTime(text: string): string | null {
   return hour === null || Number(minutes) > 59 ? null : `${twoDigits(hour)}:${minutes}`;
 }
 
-/** "YYYY-MM-DD" from that form or from day, month and year. Without a year, the first such date from `today`. */
+/**
+ * "YYYY-MM-DD" from that form or from day, month and year. Without a year it is the next such date, unless one
+ * has just passed: a Ramadan that began yesterday is this year's, and a last day before the first is a slip.
+ */
 export function parseDate(text: string, today: string): string | null {
   const typed = cleanTyped(text);
   if (!/^\d+(\s*[-/.\\٫ ]\s*\d+){1,2}$/.test(typed)) return null;
   const parts = typed.split(/\D+/);
   const [day = '', month = '', year] = parts[0]?.length === 4 ? parts.reverse() : parts;
   const monthAndDay = `${twoDigits(month)}-${twoDigits(day)}`;
-  const comingYear = Number(today.slice(0, 4)) + (monthAndDay < today.slice(5) ? 1 : 0);
+  const earliest = addDays(today, -RECENT_DAYS);
+  const comingYear = Number(earliest.slice(0, 4)) + (monthAndDay < earliest.slice(5) ? 1 : 0);
   const date = `${year?.length === 2 ? `20${year}` : (year ?? comingYear)}-${monthAndDay}`;
   const instant = /^20\d\d-\d\d-\d\d$/.test(date) ? Date.parse(date) : NaN;
   // 31 February would otherwise roll over into March.

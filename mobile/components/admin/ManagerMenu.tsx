@@ -9,7 +9,7 @@ const ENTRIES = [
   { icon: 'albums-outline', label: 'admin.categories', href: '/admin/categories' },
   { icon: 'swap-vertical-outline', label: 'admin.csv', href: '/admin/csv' },
   { icon: 'pie-chart-outline', label: 'closing.coverage', href: '/counter/coverage' },
-  { icon: 'storefront-outline', label: 'admin.branch', href: '/admin/branch' },
+  { icon: 'storefront-outline', label: 'branch.title', href: '/admin/branch' },
   { icon: 'people-outline', label: 'team.title', href: '/admin/team' },
 ] as const;
 

@@ -39,7 +39,10 @@ export function CapacityTab({ branch, days }: { branch: Branch; days: SlotDay[] 
           <SettingRow
             key={slot.start}
             label={time(slot.time)}
-            value={t('branch.bookedOf', { booked: slot.booked, capacity: slot.capacity })}
+            value={t(slot.booked > 0 ? 'branch.bookedOf' : 'branch.noneBooked', {
+              booked: slot.booked,
+              capacity: slot.capacity,
+            })}
             onPress={() => setEdited({ slot })}
           />
         ))}

@@ -53,9 +53,9 @@ export function ChangeSheet({
   // The keys open a new sheet in place of one that was swiped away.
   if (isLeaving) {
     return (
-      <Sheet key="leaving" title={t('branch.discardTitle')} onClose={() => setLeaving(false)}>
-        <Button label={t('branch.keepEditing')} onPress={() => setLeaving(false)} />
-        <Button look="dangerLink" label={t('branch.discard')} onPress={onClose} />
+      <Sheet key="leaving" title={t('common.unsaved')} onClose={() => setLeaving(false)}>
+        <Button label={t('common.keepEditing')} onPress={() => setLeaving(false)} />
+        <Button look="dangerLink" label={t('common.leave')} onPress={onClose} />
       </Sheet>
     );
   }
@@ -70,7 +70,7 @@ export function ChangeSheet({
           <Notice kind="warning" message={t('branch.wouldStrand')} />
           <StrandedSlots slots={warning.slots} />
           <Button label={t('branch.saveAnyway')} onPress={() => warning.answer(true)} />
-          <Button look="outline" label={t('branch.keepEditing')} onPress={() => warning.answer(false)} />
+          <Button look="outline" label={t('common.keepEditing')} onPress={() => warning.answer(false)} />
         </>
       ) : (
         <>
