@@ -29,7 +29,9 @@ function StockPanel({ variant, level, onAction }: StockPanelProps): ReactElement
         <View className="flex-1">
           <Text bold>{leftToRight(variant.label || variant.sku)}</Text>
           <Text size="detail" tone="muted">
-            {list([leftToRight(variant.sku), price(variant.priceEgp)])}
+            {variant.label
+              ? list([leftToRight(variant.sku), price(variant.priceEgp)])
+              : price(variant.priceEgp)}
           </Text>
         </View>
         {!variant.active && <Pill color="muted" label={t('admin.inactive')} />}
