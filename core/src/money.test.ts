@@ -26,7 +26,7 @@ test('prices read as the shop writes them', () => {
   ]);
 });
 
-test.for(['', '-1', '1.234', '1,25', '1e3', '12 50', 'NaN'])('"%s" is no amount', (text) => {
+test.for(['', '-1', '1.234', '1,25', '0,500', '1e3', '12 50', 'NaN'])('"%s" is no amount', (text) => {
   expect(parseAmount(text)).toBeNull();
 });
 

@@ -4,7 +4,7 @@ import type { Language } from './language';
 /** A whole number of piastres: 100 to the pound. */
 export type Piastres = number;
 
-const AMOUNT = /^(\d{1,10}|\d{1,3}(?:,\d{3}){1,3})(?:\.(\d{1,2}))?$/;
+const AMOUNT = /^(\d{1,10}|[1-9]\d{0,2}(?:,\d{3}){1,3})(?:\.(\d{1,2}))?$/;
 
 /** Reads "1250", "1,250.5" or "١٬٢٥٠٫٥٠"; null for anything else. */
 export function parseAmount(text: string): Piastres | null {

@@ -30,6 +30,10 @@ const WORDINGS = {
     en: 'A quotation mark is not closed, or has text after it.',
     ar: 'علامة تنصيص لم تُغلق، أو بعدها نص زائد.',
   },
+  split_price: {
+    en: '“{value}” may be one price or two cells. Put a price that holds a comma in quotation marks.',
+    ar: 'القيمة «{value}» قد تكون سعرًا واحدًا أو خليتين. السعر الذي فيه فاصلة يُكتب بين علامتي تنصيص.',
+  },
   extra_cell: {
     en: '“{value}” is under no column. A cell that holds the separator, as 1,250.00 does, needs quotation marks.',
     ar: 'القيمة «{value}» ليست تحت أي عمود. الخلية التي فيها فاصلة تُكتب بين علامتي تنصيص.',

@@ -97,3 +97,10 @@ test('text that a spreadsheet would run or rewrite is guarded, and comes back ex
   const texts = fc.string({ unit: fc.constantFrom(..."'=-0.1/a? ") });
   fc.assert(fc.property(texts, (text) => unguardCell(guardCell(text)) === text));
 });
+
+test('a price whose comma was left unquoted is refused, not read as its thousands', () => {
+  const { rows, problems } = readSheet('sku,price_egp,received\nA,1,250.00\nB,1,250,\nC,95,250');
+
+  expect(problems).toMatchObject([2, 3].map((row) => ({ kind: 'split_price', row, column: 'price_egp' })));
+  expect(rows).toMatchObject([{ cells: { sku: 'C', received: 250 } }]);
+});

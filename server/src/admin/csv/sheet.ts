@@ -25,6 +25,14 @@ function readHeader({ headings, headerRow: row }: Records): (Column | undefined)
   return columns;
 }
 
+/** An unquoted 1,250.00 spills into the next column: its decimals, or the row's length, give it away. */
+function splitPrice(record: string[], columns: (Column | undefined)[]): string | undefined {
+  const index = columns.indexOf('price_egp');
+  const joined = index < 0 ? '' : record.slice(index, index + 2).join();
+  const [price, decimals] = /^\d{1,3},\d{3}(\.\d\d)?$/.exec(joined) ?? [];
+  return decimals || record.length > columns.length ? price : undefined;
+}
+
 /** Reads one cell into `cells`, or says what is wrong with it. */
 function readCell(cells: Record<string, unknown>, column: Column, text: string): Problem | undefined {
   const damage = damageIn(text);
@@ -51,6 +59,8 @@ export function readSheet(text: string): Sheet {
     if (isRepeatedHeader || !record.some(Boolean)) return;
     const extra = record.slice(width).find(Boolean);
     if (extra) return problems.push({ kind: 'extra_cell', row, value: extra });
+    const price = splitPrice(record, columns);
+    if (price) return problems.push({ kind: 'split_price', row, column: 'price_egp', value: price });
     if (!record[skuIndex]) return problems.push({ kind: 'no_sku', row, column: 'sku' });
 
     const cells = {};
