@@ -25,6 +25,12 @@ function openDatabaseOf(release: string): Promise<TestBranch> {
   return openBranch({ DATA_DIR });
 }
 
+function failEveryCall(): void {
+  XMLHttpRequest.prototype.send = function () {
+    this.dispatchEvent(new Event('error'));
+  };
+}
+
 // At a release: RECORD_RELEASE=<version> npx vitest run e2e/stored-data.test.ts
 const { RECORD_RELEASE } = process.env;
 if (RECORD_RELEASE) {
@@ -82,14 +88,14 @@ test.for(readdirSync(FIXTURES))(
     const branch = await openDatabaseOf(release);
     const { storage, code } = JSON.parse(readFixture(release, DEVICE).toString());
     storage.origins[0].origin = branch.url;
-    const phone = await openPhone(branch, { language: 'ar', storageState: storage, path: 'metadata.json' });
-    await phone.page.context().route(
-      (url) => !url.pathname.startsWith('/app/'),
-      (route) => route.abort(),
-    );
-    phone.expectFailedRequest(/ERR_FAILED|favicon/);
+    const phone = await openPhone(branch, {
+      language: 'ar',
+      storageState: storage,
+      path: 'cart',
+      beforeApp: failEveryCall,
+    });
 
-    await phone.open('cart');
+    await phone.sees(phone.t('common.offline'));
     await phone.sees(phone.locale.price('5215.00'));
     expect(await savedCart(phone)).toHaveLength(31);
     await phone.tapTab(phone.t('tabs.orders'));
