@@ -10,7 +10,8 @@ function findServer(): string {
     return `http://${isWeb ? window.location.hostname : hostUri?.replace(/:\d+.*$/, '')}:${developmentApiPort}`;
   }
   if (isWeb) return window.location.origin;
-  if (typeof apiUrl !== 'string') throw new Error('Build the app with API_URL set to the address of the server.');
+  if (typeof apiUrl !== 'string')
+    throw new Error('Build the app with API_URL set to the address of the server.');
   return apiUrl.replace(/\/$/, '');
 }
 
