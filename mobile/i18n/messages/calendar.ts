@@ -7,7 +7,6 @@ export const calendar = defineMessages(
     am: 'am',
     pm: 'pm',
     today: 'Today',
-    tomorrow: 'Tomorrow',
   },
   {
     weekdays: 'الأحد,الاثنين,الثلاثاء,الأربعاء,الخميس,الجمعة,السبت',
@@ -15,6 +14,5 @@ export const calendar = defineMessages(
     am: 'ص',
     pm: 'م',
     today: 'اليوم',
-    tomorrow: 'غدًا',
   },
 );
