@@ -6,21 +6,13 @@ import { ReadingFailed, type ReadLine } from '../server/src/scans/list-reader';
 import { photoReader } from '../server/src/scans/photo-reader';
 import { openBranch } from '../server/test/branch';
 import { FIVE_LINE_LIST } from '../server/test/scans';
+import { savedCartLines } from './support/ordering';
 import { openPhone, type Phone } from './support/phone';
 
 async function pickFromGallery(phone: Phone, buffer: Buffer = FIVE_LINE_LIST): Promise<void> {
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap(phone.t('scan.pickPhoto'));
   await (await chooser).setFiles({ name: 'list.jpg', mimeType: 'image/jpeg', buffer });
-}
-
-function savedCart(phone: Phone): Promise<{ qty: number; source: string }[]> {
-  return phone.page.evaluate(
-    () =>
-      Object.values(
-        JSON.parse(localStorage.getItem('store:account:cart') ?? '{"state":{}}').state,
-      ).flat() as never,
-  );
 }
 
 test.for(LANGUAGES)(
@@ -51,7 +43,7 @@ test.for(LANGUAGES)(
       .click();
     await expect.poll(() => page.getByRole('checkbox', { checked: true }).count()).toBe(5);
     await phone.look('scan-review');
-    expect(await savedCart(phone)).toEqual([]);
+    expect(await savedCartLines(phone)).toEqual([]);
 
     await phone.tap(t('common.remove', { name: 'Wax carver x2' }));
     await phone.tap(t('common.back'));
@@ -59,7 +51,7 @@ test.for(LANGUAGES)(
     await phone.tap(t('common.keepEditing'));
     await phone.tap(t('scan.add'));
     await phone.sees(t('cart.choosePickup'));
-    expect(await savedCart(phone)).toMatchObject([1, 10, 1, 3].map((qty) => ({ qty, source: 'scan' })));
+    expect(await savedCartLines(phone)).toMatchObject([1, 10, 1, 3].map((qty) => ({ qty, source: 'scan' })));
   },
 );
 
@@ -124,7 +116,7 @@ test('a cropped photo is kept through a failure and a slow reading, and only con
 
   await phone.tap(t('scan.add'));
   await phone.sees(t('scan.leftOver'));
-  expect(await savedCart(phone)).toMatchObject([{ qty: 3 }]);
+  expect(await savedCartLines(phone)).toMatchObject([{ qty: 3 }]);
   await phone.tap(t('scan.searchLine', { name: 'بنج عدد ٢' }));
   await phone.field(t('search.title')).fill('mortar');
   await page
@@ -135,5 +127,5 @@ test('a cropped photo is kept through a failure and a slow reading, and only con
   await phone.tap(phone.control('checkbox', t('scan.include', { name: 'لفائف قطن عدد ١٠' })));
   await phone.tap(t('scan.add'));
   await phone.sees(t('cart.choosePickup'));
-  expect(await savedCart(phone)).toMatchObject([{ qty: 3 }, { qty: 2 }, { qty: 10 }]);
+  expect(await savedCartLines(phone)).toMatchObject([{ qty: 3 }, { qty: 2 }, { qty: 10 }]);
 });

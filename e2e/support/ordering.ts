@@ -24,10 +24,14 @@ export async function openCart(
 }
 
 /** The cart as the device has saved it; the list on screen holds only the lines in view. */
-export async function savedCart(phone: Phone): Promise<Line[]> {
+export async function savedCartLines(phone: Phone): Promise<CartLine[]> {
   const saved = await phone.page.evaluate(() => localStorage.getItem('store:account:cart'));
   const byAccount: Record<string, CartLine[]> = JSON.parse(saved ?? '{"state":{}}').state;
-  return Object.values(byAccount).flatMap((lines) => lines.map(({ variantId, qty }) => ({ variantId, qty })));
+  return Object.values(byAccount).flat();
+}
+
+export async function savedCart(phone: Phone): Promise<Line[]> {
+  return (await savedCartLines(phone)).map(({ variantId, qty }) => ({ variantId, qty }));
 }
 
 /** A slot's box, whatever it says about its places. */
