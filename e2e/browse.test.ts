@@ -4,11 +4,7 @@ import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
 import { photoForm } from '../server/test/photo-form';
 import { openPhone, type Phone } from './support/phone';
-import { cardsInOrder, cartButton, searchFor } from './support/shop';
-
-async function topResults(phone: Phone, count: number): Promise<string[]> {
-  return Promise.all((await cardsInOrder(phone)).slice(0, count).map((card) => card.innerText()));
-}
+import { cartButton, productCards, searchFor, topResults } from './support/shop';
 
 function chosenSize(phone: Phone, label: string): Locator {
   return phone.page.getByRole('radio', { name: leftToRight(label), checked: true });
@@ -31,7 +27,7 @@ test('acceptance check 2: "compozit" lists composites in the top five; acceptanc
 
   await searchFor(phone, 'compozit a3');
   await expect.poll(() => topResults(phone, 1)).toEqual([expect.stringContaining(leftToRight('A3'))]);
-  await phone.tap((await cardsInOrder(phone))[0]);
+  await phone.tap(productCards(phone).first());
   await phone.sees(chosenSize(phone, 'A3'));
   await phone.look('product');
   const shades = phone.control('group', t('browse.otherSizes'));

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
 import { reviseVariant } from '../server/test/revise-catalog';
 import { COTTON, openCart, reviewFor, savedCart } from './support/ordering';
+import { cartTab } from './support/shop';
 
 const COTTON_NAME = { name: 'Cotton Rolls (500 pcs)' };
 
@@ -101,6 +102,6 @@ test("a line that the catalog lacks isn't counted, and after a reload Back retra
   await student.tap(t('common.back'));
 
   await student.sees(student.control('heading', t('cart.title')));
-  await student.sees(student.control('tab', new RegExp(`^1\\s*${t('tabs.cart')}`)));
+  await student.sees(cartTab(student, 1));
   expect(await savedCart(student)).toEqual(lines);
 });

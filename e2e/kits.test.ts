@@ -5,6 +5,7 @@ import { openBranch, orderOf, type Account } from '../server/test/branch';
 import { reviseCatalog, reviseVariant } from '../server/test/revise-catalog';
 import { savedCart } from './support/ordering';
 import { openPhone } from './support/phone';
+import { cartTab } from './support/shop';
 
 async function kitOf(account: Account, year: number) {
   return (await account.call('GET /kits', { query: { year } })).kits[0];
@@ -26,7 +27,7 @@ test("acceptance check 1: Add kit puts every active line of the Year 2 kit in th
   await student.sees(t('cart.skipped', { names: product?.nameEn }));
   expect(await savedCart(student)).toEqual(active);
   await student.tap(t('common.close'));
-  await student.sees(student.control('tab', new RegExp(`^${active.length}\\s*${t('tabs.cart')}`)));
+  await student.sees(cartTab(student, active.length));
 });
 
 test('a double tap adds a kit once, and Undo takes it out again', async () => {

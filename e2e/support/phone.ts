@@ -86,11 +86,11 @@ export class Phone {
   }
 
   tapTab(name: string | RegExp): Promise<void> {
-    // The cart's tab starts with its count.
+    // The cart's tab ends with its count.
     return this.tap(
       this.control(
         'tab',
-        typeof name === 'string' ? new RegExp(`^[\\d٠-٩ ]*${name.replace(/[()]/g, '\\$&')}$`) : name,
+        typeof name === 'string' ? new RegExp(`^${name.replace(/[()]/g, '\\$&')}(: .*)?$`) : name,
       ),
     );
   }

@@ -1,14 +1,12 @@
 import type { Locator } from 'playwright-core';
 import type { Phone } from './phone';
 
-/** The product cards on screen, from the top down. A virtualised list keeps them in any order. */
-export async function cardsInOrder(phone: Phone): Promise<Locator[]> {
-  const cards = await phone.button(/EGP|ج\.م/).all();
-  const tops = await Promise.all(cards.map(async (card) => (await card.boundingBox())?.y ?? Infinity));
-  return cards
-    .map((card, index) => ({ card, top: tops[index]! }))
-    .sort((a, b) => a.top - b.top)
-    .map(({ card }) => card);
+export function productCards(phone: Phone): Locator {
+  return phone.button(/EGP|ج\.م/);
+}
+
+export async function topResults(phone: Phone, count: number): Promise<string[]> {
+  return (await productCards(phone).allTextContents()).slice(0, count);
 }
 
 export async function searchFor(phone: Phone, query: string): Promise<void> {
@@ -16,6 +14,14 @@ export async function searchFor(phone: Phone, query: string): Promise<void> {
   await phone.page.keyboard.press('Enter');
 }
 
+function cartName({ t }: Phone, count: number): string {
+  return t('browse.cart', { items: t('common.items', { count }) });
+}
+
 export function cartButton(phone: Phone, count: number): Locator {
-  return phone.button(phone.t('browse.cart', { items: phone.t('common.items', { count }) }));
+  return phone.button(cartName(phone, count));
+}
+
+export function cartTab(phone: Phone, count: number): Locator {
+  return phone.control('tab', cartName(phone, count));
 }

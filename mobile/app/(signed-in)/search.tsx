@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { ShopBand } from '@/components/catalog/ShopBand';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
 import { SearchField } from '@/components/search/SearchField';
-import { SearchResults } from '@/components/search/SearchResults';
-import { SearchStart } from '@/components/search/SearchStart';
+import { SearchBody } from '@/components/search/SearchBody';
 import { useTypedQuery } from '@/components/search/use-typed-query';
 import { Screen } from '@/components/ui/Screen';
 import { rememberSearch } from '@/data/search';
@@ -17,15 +16,7 @@ export default function SearchScreen(): ReactElement {
   );
   return (
     <Screen band={band}>
-      <WithCatalog>
-        {(catalog) =>
-          typed.query ? (
-            <SearchResults catalog={catalog} query={typed.query} />
-          ) : (
-            <SearchStart catalog={catalog} onSearch={typed.submit} />
-          )
-        }
-      </WithCatalog>
+      <WithCatalog>{(catalog) => <SearchBody catalog={catalog} typed={typed} />}</WithCatalog>
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Card } from './Card';
 
 export function KitCard(props: KitProps): ReactElement {
   const { t } = useLocale();
-  const { title, summary, isInCart, add, open } = useKit(props);
+  const { title, summary, items, add, open } = useKit(props);
   return (
     <Card>
       <View className="flex-row gap-gap">
@@ -42,7 +42,7 @@ export function KitCard(props: KitProps): ReactElement {
           className="grow basis-0"
         />
       </View>
-      {isInCart && <InCartMark tone="deep" />}
+      <InCartMark catalog={props.catalog} items={items} tone="deep" />
     </Card>
   );
 }

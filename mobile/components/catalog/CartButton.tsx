@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCartLines } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
 import { CountBubble } from './CountBubble';
 
-/** The way to the cart from a screen that covers the tabs. */
-export function CartButton(): ReactElement {
+/** The way to the cart from a screen that covers the tabs. Memoised, since typing a search redraws its band. */
+export const CartButton = memo(function CartButton(): ReactElement {
   const { t } = useLocale();
   const count = useCartLines().length;
   return (
@@ -20,4 +20,4 @@ export function CartButton(): ReactElement {
       <CountBubble count={count} />
     </View>
   );
-}
+});

@@ -1,15 +1,28 @@
+import type { Catalog } from '@dental/core/catalog/catalog';
+import { isKitInCart } from '@dental/core/orders/kits';
+import type { Line } from '@dental/core/orders/lines';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useCartLines } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
 
-export function InCartMark({ tone }: { tone: 'page' | 'deep' }): ReactElement {
+interface InCartMarkProps {
+  catalog: Catalog;
+  items: readonly Line[];
+  tone: 'page' | 'deep';
+}
+
+/** Watches the cart itself, so that a change there redraws no kit's card. */
+export function InCartMark({ catalog, items, tone }: InCartMarkProps): ReactElement | null {
+  const { t } = useLocale();
+  if (!isKitInCart(catalog, items, useCartLines())) return null;
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="checkmark-circle" size={16} color={tone} />
       <Text size="caption" bold tone={tone}>
-        {useLocale().t('kits.inCart')}
+        {t('kits.inCart')}
       </Text>
     </View>
   );

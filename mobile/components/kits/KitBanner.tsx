@@ -52,7 +52,7 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
 
 export function KitBanner(props: KitProps): ReactElement {
   const { t } = useLocale();
-  const { title, summary, isInCart, add, open } = useKit(props);
+  const { title, summary, items, add, open } = useKit(props);
   return (
     <ActionBanner
       icon="medkit"
@@ -60,7 +60,7 @@ export function KitBanner(props: KitProps): ReactElement {
       message={summary}
       action={{ icon: 'add', label: t('kits.add'), onPress: add }}
       link={{ label: t('kits.details'), onPress: open }}
-      mark={isInCart && <InCartMark tone="page" />}
+      mark={<InCartMark catalog={props.catalog} items={items} tone="page" />}
     />
   );
 }

@@ -1,10 +1,11 @@
 import type { Kit } from '@dental/core/api/catalog';
 import type { Catalog } from '@dental/core/catalog/catalog';
-import { isKitInCart, summariseKit } from '@dental/core/orders/kits';
+import { summariseKit } from '@dental/core/orders/kits';
+import type { Line } from '@dental/core/orders/lines';
 import { inOwnSizes } from '@dental/core/orders/sizes';
 import { router } from 'expo-router';
 import { useAddToCart } from '@/components/cart/use-add-to-cart';
-import { useCartLines, useOwnSizes } from '@/data/cart';
+import { useOwnSizes } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
 
 export interface KitProps {
@@ -16,7 +17,7 @@ interface KitOnOffer {
   title: string;
   /** The count and the total. */
   summary: string;
-  isInCart: boolean;
+  items: readonly Line[];
   add(): void;
   open(): void;
 }
@@ -30,7 +31,7 @@ export function useKit({ catalog, kit }: KitProps): KitOnOffer {
   return {
     title: pick(kit.titleAr, kit.titleEn),
     summary: list([t('common.items', { count }), price(total)]),
-    isInCart: isKitInCart(catalog, items, useCartLines()),
+    items,
     add: () => addToCart(items, 'kit'),
     open: () => router.navigate(`/kit/${kit.id}`),
   };

@@ -2,44 +2,42 @@ import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { variantsOnSale } from '@dental/core/catalog/shelves';
 import { useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
-import { ProductCard } from '@/components/cards/ProductCard';
+import { useCardHandler } from '@/components/catalog/use-card-handler';
 import { VariantChooser } from '@/components/catalog/VariantChooser';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
 import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/states';
-import { useReadyIndex, useSearchResults } from '@/data/search';
 import { useLocale } from '@/i18n/use-locale';
+import { OfferList } from './OfferList';
 import { SearchField } from './SearchField';
-import { useTypedQuery } from './use-typed-query';
+import { SearchLayers } from './SearchLayers';
+import { useSearchAhead } from './use-search-ahead';
+import { useTypedQuery, type TypedQuery } from './use-typed-query';
 
 interface CandidatesProps {
   catalog: Catalog;
-  query: string;
+  typed: TypedQuery;
   onOpen: (offer: Offer) => void;
 }
 
-function Candidates({ catalog, query, onOpen }: CandidatesProps): ReactElement {
+function Candidates({ catalog, typed, onOpen }: CandidatesProps): ReactElement {
   const { t } = useLocale();
-  const offers = useSearchResults(catalog, query);
-  useReadyIndex(catalog);
-  if (offers.length === 0) {
-    return (
-      <EmptyState
-        icon="search"
-        title={t(query ? 'search.noMatches' : 'search.title')}
-        message={t('search.hint')}
-      />
-    );
-  }
   return (
-    <CardList
-      key={query}
-      data={offers}
-      renderItem={({ item }) => <ProductCard offer={item} onOpen={onOpen} />}
-    />
+    <SearchLayers {...useSearchAhead(catalog, typed)}>
+      {({ query, offers }, isShown) =>
+        offers.length > 0 ? (
+          <OfferList offers={offers} isShown={isShown} onOpen={onOpen} />
+        ) : (
+          <EmptyState
+            icon="search"
+            title={t(query ? 'search.noMatches' : 'search.title')}
+            message={t('search.hint')}
+          />
+        )
+      }
+    </SearchLayers>
   );
 }
 
@@ -56,7 +54,9 @@ export function ProductPicker({ title, initialQuery, onPick, onClose }: ProductP
   const typed = useTypedQuery(initialQuery);
   const [chosen, setChosen] = useState<Offer>();
   const back = chosen ? () => setChosen(undefined) : onClose;
-  const open = (offer: Offer): void => (variantsOnSale(offer.product).length > 1 ? setChosen : onPick)(offer);
+  const open = useCardHandler((offer) =>
+    (variantsOnSale(offer.product).length > 1 ? setChosen : onPick)(offer),
+  );
 
   const band = (
     <TitleBand title={title} back={back}>
@@ -78,7 +78,7 @@ export function ProductPicker({ title, initialQuery, onPick, onClose }: ProductP
                 <VariantChooser catalog={catalog} offer={chosen} onChange={setChosen} />
               </ScrollBody>
             ) : (
-              <Candidates catalog={catalog} query={typed.query} onOpen={open} />
+              <Candidates catalog={catalog} typed={typed} onOpen={open} />
             )
           }
         </WithCatalog>

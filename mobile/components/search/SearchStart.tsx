@@ -1,5 +1,5 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { CategoryGrid } from '@/components/catalog/CategoryGrid';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { forgetSearch, forgetSearches, useReadyIndex, useRecentSearches } from '@/data/search';
+import { forgetSearch, forgetSearches, useRecentSearches } from '@/data/search';
 import { useLocale } from '@/i18n/use-locale';
 
 interface SearchStartProps {
@@ -16,10 +16,9 @@ interface SearchStartProps {
 }
 
 /** The search screen before anything is typed. */
-export function SearchStart({ catalog, onSearch }: SearchStartProps): ReactElement {
+export const SearchStart = memo(function SearchStart({ catalog, onSearch }: SearchStartProps): ReactElement {
   const { t } = useLocale();
   const recent = useRecentSearches();
-  useReadyIndex(catalog);
   return (
     <ScrollBody>
       {recent.length === 0 ? (
@@ -61,4 +60,4 @@ export function SearchStart({ catalog, onSearch }: SearchStartProps): ReactEleme
       <CategoryGrid catalog={catalog} />
     </ScrollBody>
   );
-}
+});

@@ -1,36 +1,22 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export const DEBOUNCE_MS = 250;
 
 export interface TypedQuery {
-  /** What the field shows. */
   text: string;
-  /** What is searched for: the text, once typing has paused. */
-  query: string;
+  /** When the text's results are due, on the clock of `performance.now`. */
+  dueAt: number;
+  /** Results wait for a pause in the typing. */
   type: (text: string) => void;
-  /** Sets both at once. */
+  /** Results are due at once. */
   submit: (text: string) => void;
 }
 
 export function useTypedQuery(initial = ''): TypedQuery {
-  const [text, setText] = useState(initial);
-  const [settled, setSettled] = useState(initial);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  // The pause counts from the keystroke; an effect would start it only after the field had been redrawn.
-  function type(value: string): void {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => setSettled(value), DEBOUNCE_MS);
-    setText(value);
-  }
-
-  function submit(value: string): void {
-    clearTimeout(timer.current);
-    setText(value);
-    setSettled(value);
-  }
-
-  return { text, query: settled.trim(), type, submit };
+  const [entry, setEntry] = useState({ text: initial, dueAt: 0 });
+  return {
+    ...entry,
+    type: (text) => setEntry({ text, dueAt: performance.now() + DEBOUNCE_MS }),
+    submit: useCallback((text) => setEntry({ text, dueAt: 0 }), []),
+  };
 }

@@ -4,8 +4,8 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CartTabButton } from '@/components/shell/CartTabButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useCartLines } from '@/data/cart';
 import { useProfile } from '@/data/session';
 import { useLocale } from '@/i18n/use-locale';
 import { colors, fonts, sizes, typeScale } from '@/theme';
@@ -13,20 +13,18 @@ import { colors, fonts, sizes, typeScale } from '@/theme';
 const BAR_HEIGHT = 62;
 const [fontSize, lineHeight] = typeScale.caption;
 
-function tab(title: string, icon: IconName, badge?: string): BottomTabNavigationOptions {
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
     // A browser names the tab from what it shows; iOS would add its own English words to the title.
-    tabBarAccessibilityLabel: Platform.OS === 'web' ? undefined : [title, badge].filter(Boolean).join(' '),
-    tabBarBadge: badge,
+    tabBarAccessibilityLabel: Platform.OS === 'web' ? undefined : title,
     tabBarIcon: ({ focused }) => <Icon name={icon} size={25} color={focused ? 'accent' : 'muted'} />,
   };
 }
 
 export default function TabsLayout(): ReactElement {
-  const { t, number } = useLocale();
+  const { t } = useLocale();
   const role = useProfile()?.role ?? 'student';
-  const cartCount = useCartLines().length;
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - sizes.column) / 2);
   return (
@@ -40,12 +38,6 @@ export default function TabsLayout(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize, lineHeight },
-        tabBarBadgeStyle: {
-          fontFamily: fonts.bold,
-          fontSize,
-          backgroundColor: colors.danger,
-          color: colors.page,
-        },
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,
           paddingHorizontal,
@@ -59,7 +51,7 @@ export default function TabsLayout(): ReactElement {
         <Tabs.Screen name="kits" options={tab(t('tabs.kits'), 'medkit')} />
         <Tabs.Screen
           name="cart"
-          options={tab(t('tabs.cart'), 'cart', cartCount > 0 ? number(cartCount) : undefined)}
+          options={{ ...tab(t('tabs.cart'), 'cart'), tabBarButton: (props) => <CartTabButton {...props} /> }}
         />
         <Tabs.Screen name="orders" options={tab(t('tabs.orders'), 'receipt')} />
       </Tabs.Protected>

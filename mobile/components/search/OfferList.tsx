@@ -1,0 +1,41 @@
+import type { Offer } from '@dental/core/catalog/catalog';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { FlatList, Platform } from 'react-native';
+import { ProductCard } from '@/components/cards/ProductCard';
+import { KEYBOARD_SCROLLABLE } from '@/components/ui/keyboard-scrollable';
+import { sizes } from '@/theme';
+
+// In a browser this would take the focus from the field at any scroll, even by a wheel.
+const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
+const SPACING = { padding: sizes.gutter, paddingTop: sizes.gap, gap: sizes.gap };
+const CARDS_ON_A_SCREEN = 6;
+
+interface OfferListProps {
+  offers: Offer[];
+  isShown: boolean;
+  onOpen: (offer: Offer) => void;
+  onAdd?: (offer: Offer) => void;
+}
+
+// A FlatList, because FlashList draws its first cards while it measures, which no keystroke can interrupt.
+const Cards = memo(function Cards({ offers, isShown, onOpen, onAdd }: OfferListProps): ReactElement {
+  return (
+    <FlatList
+      {...KEYBOARD_SCROLLABLE}
+      data={isShown ? offers : offers.slice(0, CARDS_ON_A_SCREEN)}
+      keyExtractor={({ product }) => String(product.id)}
+      renderItem={({ item }) => <ProductCard offer={item} onOpen={onOpen} onAdd={onAdd} />}
+      initialNumToRender={CARDS_ON_A_SCREEN}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_ON_SCROLL}
+      contentContainerStyle={SPACING}
+    />
+  );
+});
+
+/** A search's results. Cards past the first screen wait until that screen has been shown. */
+export function OfferList(props: OfferListProps): ReactElement {
+  return <Cards {...props} isShown={useDeferredValue(props.isShown)} />;
+}
