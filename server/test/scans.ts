@@ -2,15 +2,10 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Scan } from '@dental/core/api/scans';
 import type { Client } from './client';
+import { uploadOf } from './uploads';
 
 export const PHOTOS = new URL('../../bench/scan-photos/', import.meta.url);
 export const FIVE_LINE_LIST = readFileSync(new URL('tuning/07.jpg', PHOTOS));
-
-export function photoUpload(photo: Buffer, field = 'photo'): { form: FormData } {
-  const form = new FormData();
-  form.append(field, new Blob([new Uint8Array(photo)]), 'list.jpg');
-  return { form };
-}
 
 export async function finishedScan(client: Client, params: { id: string }): Promise<Scan> {
   for (;;) {
@@ -21,5 +16,5 @@ export async function finishedScan(client: Client, params: { id: string }): Prom
 }
 
 export async function scanPhoto(client: Client, photo: Buffer): Promise<Scan> {
-  return finishedScan(client, await client.call('POST /scans', photoUpload(photo)));
+  return finishedScan(client, await client.call('POST /scans', uploadOf('photo', photo)));
 }

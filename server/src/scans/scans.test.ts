@@ -2,7 +2,8 @@ import { DAY, HOUR, MINUTE } from '@dental/core/duration';
 import { expect, onTestFinished, test } from 'vitest';
 import { openBranch, TestBranch } from '../../test/branch';
 import { Client } from '../../test/client';
-import { finishedScan, FIVE_LINE_LIST, photoUpload, scanPhoto } from '../../test/scans';
+import { finishedScan, FIVE_LINE_LIST, scanPhoto } from '../../test/scans';
+import { uploadOf } from '../../test/uploads';
 import { PHOTOS_KEPT, SCANS_AN_HOUR, SCANS_AT_ONCE } from './jobs';
 import type { ListReader, ReadLine } from './list-reader';
 import { tidyScans } from './upkeep';
@@ -57,14 +58,14 @@ test('a scan and its photo reach their owner only, and are gone after a week', a
 test('an upload that is too large, no picture or missing is refused with the reason', async () => {
   const student = await (await openBranch({}, { reader: fixedReader(GLOVES) })).signIn();
   expect(
-    await student.refused('POST /scans', photoUpload(Buffer.concat([JPEG_START], 4 * 1024 * 1024 + 1))),
+    await student.refused('POST /scans', uploadOf('photo', Buffer.concat([JPEG_START], 4 * 1024 * 1024 + 1))),
   ).toMatchObject({
     http: 413,
     message: expect.stringContaining('4 MB'),
   });
-  expect(await student.outcome('POST /scans', photoUpload(Buffer.from('<svg/>')))).toBe('bad_image');
-  expect(await student.outcome('POST /scans', photoUpload(Buffer.alloc(0)))).toBe('bad_image');
-  expect(await student.outcome('POST /scans', photoUpload(JPEG_START, 'file'))).toBe('invalid_input');
+  expect(await student.outcome('POST /scans', uploadOf('photo', Buffer.from('<svg/>')))).toBe('bad_image');
+  expect(await student.outcome('POST /scans', uploadOf('photo', Buffer.alloc(0)))).toBe('bad_image');
+  expect(await student.outcome('POST /scans', uploadOf('file', JPEG_START))).toBe('invalid_input');
   expect(await student.outcome('POST /scans')).toBe('invalid_input');
 });
 
@@ -72,14 +73,14 @@ test('an account has so many scans an hour, and only its newest photos are kept'
   const branch = await openBranch({}, { reader: fixedReader(GLOVES) });
   const student = await branch.signIn();
   for (let count = 0; count < SCANS_AN_HOUR; count++) {
-    await student.call('POST /scans', photoUpload(JPEG_START));
+    await student.call('POST /scans', uploadOf('photo', JPEG_START));
     await branch.context.background.finished();
   }
-  expect(await student.outcome('POST /scans', photoUpload(JPEG_START))).toBe('too_many_scans');
+  expect(await student.outcome('POST /scans', uploadOf('photo', JPEG_START))).toBe('too_many_scans');
   expect(await branch.context.db.selectFrom('scanPhotos').select('id').execute()).toHaveLength(PHOTOS_KEPT);
-  expect(await (await branch.signIn()).outcome('POST /scans', photoUpload(JPEG_START))).toBe('ok');
+  expect(await (await branch.signIn()).outcome('POST /scans', uploadOf('photo', JPEG_START))).toBe('ok');
   branch.now += HOUR;
-  expect(await student.outcome('POST /scans', photoUpload(JPEG_START))).toBe('ok');
+  expect(await student.outcome('POST /scans', uploadOf('photo', JPEG_START))).toBe('ok');
 });
 
 test('a second instance shares the limit, and fails the scans of one that never answers', async () => {
@@ -91,12 +92,12 @@ test('a second instance shares the limit, and fails the scans of one that never 
   onTestFinished(() => second.close());
   const atSecond = new Client(second.url, student.token);
 
-  const params = await student.call('POST /scans', photoUpload(JPEG_START));
+  const params = await student.call('POST /scans', uploadOf('photo', JPEG_START));
   const outcomes = await Promise.all(
-    Array.from({ length: 6 }, () => student.outcome('POST /scans', photoUpload(JPEG_START))),
+    Array.from({ length: 6 }, () => student.outcome('POST /scans', uploadOf('photo', JPEG_START))),
   );
   expect(outcomes.filter((outcome) => outcome === 'ok')).toHaveLength(SCANS_AT_ONCE - 1);
-  expect(await atSecond.outcome('POST /scans', photoUpload(JPEG_START))).toBe('still_reading');
+  expect(await atSecond.outcome('POST /scans', uploadOf('photo', JPEG_START))).toBe('still_reading');
   expect(await atSecond.call('GET /scans/:id', { params })).toMatchObject({ status: 'recognising' });
 
   second.now += 2 * MINUTE;
