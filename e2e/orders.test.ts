@@ -39,6 +39,18 @@ test('acceptance check 8: the customer sees each status in Orders as staff prepa
   expect(await account.call('GET /orders/:id', { params: order })).toMatchObject({ cashReceived: '570.00' });
 });
 
+test('a watched order is downloaded again only when it has changed', async () => {
+  const { account, order, student, t } = await withOrder();
+  await student.tap(cardOf(student, order, 'placed'));
+  await student.page.waitForResponse(
+    (response) => response.url().endsWith(order.id) && response.status() === 304,
+  );
+  await student.sees(student.button(t('orders.cancel')));
+
+  await account.call('POST /orders/:id/cancel', { params: order });
+  await student.sees(t('status.cancelled'));
+});
+
 test('acceptance check 9: cancelling a Placed order restores stock and slot; Preparing has no cancel button', async () => {
   const { branch, account, manager, variantId, order, student, t } = await withOrder();
 
