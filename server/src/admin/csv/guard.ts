@@ -25,7 +25,7 @@ function needsGuard(text: string): boolean {
 
 /**
  * Puts an apostrophe before text that a spreadsheet would run (=A1) or rewrite: the size 1/2 would come
- * back as a date, and the SKU 0042 as 42. csv-stringify's own escape covers formulas only, and can't be undone exactly.
+ * back as a date, and the SKU 0042 as 42.
  */
 export function guardCell(text: string): string {
   return needsGuard(text) ? `'${text}` : text;

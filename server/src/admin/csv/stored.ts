@@ -30,7 +30,8 @@ export const PRODUCT_FIELDS = {
 
 export const VARIANT_FIELDS = { variant: 'label', price_egp: 'price', active: 'active' } as const;
 
-export async function readStoredCatalog(db: Db): Promise<StoredCatalog> {
+/** SQLite holds the event loop while it reads, so a caller outside a transaction may `pause` after each long read. */
+export async function readStoredCatalog(db: Db, pause?: () => Promise<void>): Promise<StoredCatalog> {
   // Rows are never deleted, so reading children first leaves none without its parent.
   const variants = await db
     .selectFrom('variants')
@@ -43,7 +44,9 @@ export async function readStoredCatalog(db: Db): Promise<StoredCatalog> {
     .orderBy('productId')
     .orderBy('id')
     .execute();
+  await pause?.();
   const products = await db.selectFrom('products').selectAll().execute();
+  await pause?.();
   const shelves = await db.selectFrom('categories').selectAll().where('parentId', 'is not', null).execute();
   return { shelves, products, variants };
 }
