@@ -1,13 +1,16 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
 import { sql } from 'kysely';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { faultsInBooks } from './books';
 import { openBranch, orderOf } from './branch';
 import { Client } from './client';
 import { startPostgres } from './postgres-cluster';
-import { openRunningBranch, startBuiltServer } from './running-branch';
+import { openRunningBranch, startBuiltServer, storedOrderIds } from './running-branch';
 import { runCommand } from './server-process';
 
 const UNAVAILABLE = { http: 503, error: 'unavailable' };
+const SYNCHRONOUS_FULL = 2;
 type RunningBranch = Awaited<ReturnType<typeof openRunningBranch>>;
 
 /** Everyone orders, 16 at a time, and `interrupt` strikes at the tenth answer. */
@@ -30,8 +33,8 @@ async function interruptedRush({ server, tokens, kitOrder }: RunningBranch, inte
   };
 }
 
-async function storedIds({ db }: RunningBranch): Promise<string[]> {
-  return (await db.selectFrom('orders').select('id').execute()).map(({ id }) => id);
+function loggedTokens({ server, tokens }: RunningBranch): string[] {
+  return tokens.filter((token) => server.output().includes(token));
 }
 
 test('kill -9 in a rush loses no acknowledged order, leaves no half order, and retries make no doubles', async () => {
@@ -40,10 +43,10 @@ test('kill -9 in a rush loses no acknowledged order, leaves no half order, and r
   const { url } = await startBuiltServer(branch.environment);
 
   expect(acknowledged.length).toBeLessThan(attempts.length);
-  expect(await storedIds(branch)).toEqual(expect.arrayContaining(acknowledged));
+  expect(await storedOrderIds(branch.db)).toEqual(expect.arrayContaining(acknowledged));
   expect(await faultsInBooks(branch.db)).toEqual([]);
   for (const { token, order } of attempts) await new Client(url, token).call('POST /orders', order);
-  expect(await storedIds(branch)).toHaveLength(attempts.length);
+  expect(await storedOrderIds(branch.db)).toHaveLength(attempts.length);
 });
 
 test('SIGTERM answers every order that it stores, exits cleanly, and has logged no token', async () => {
@@ -52,9 +55,36 @@ test('SIGTERM answers every order that it stores, exits cleanly, and has logged 
   const { acknowledged } = await interruptedRush(branch, () => (ending = branch.server.stop()));
 
   expect(await ending).toMatchObject({ exitCode: 0 });
-  expect((await storedIds(branch)).sort()).toEqual(acknowledged.sort());
+  expect(await storedOrderIds(branch.db)).toEqual(acknowledged.sort());
   expect(branch.server.output()).toContain('/orders');
-  expect(branch.tokens.filter((token) => branch.server.output().includes(token))).toEqual([]);
+  expect(loggedTokens(branch)).toEqual([]);
+});
+
+test('SIGTERM stops taking calls, and waits for an order that is still arriving', async () => {
+  const { server, db, tokens, kitOrder } = await openRunningBranch(1);
+  const { body } = kitOrder();
+  const headers = { authorization: `Bearer ${tokens[0]}`, 'content-type': 'application/json' };
+  const slow = request(`${server.url}/orders`, {
+    method: 'POST',
+    headers: { ...headers, expect: '100-continue' },
+  });
+  const answered = once(slow, 'response') as Promise<[IncomingMessage]>;
+  await once(slow, 'continue');
+
+  const ending = server.stop();
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'closed')).toBe('closed');
+  slow.end(JSON.stringify(body));
+
+  expect((await answered)[0].resume().statusCode).toBe(200);
+  expect(await ending).toMatchObject({ exitCode: 0 });
+  expect(await storedOrderIds(db)).toEqual([body.id]);
+});
+
+// A killed process leaves its unsynced writes with the kernel, so only a power cut would show this one.
+test.skipIf(inject('postgresUrl'))('SQLite syncs every commit', async () => {
+  const { db } = (await openBranch()).context;
+
+  expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: SYNCHRONOUS_FULL }]);
 });
 
 test.runIf(inject('postgresUrl'))(
@@ -68,11 +98,13 @@ test.runIf(inject('postgresUrl'))(
 
     expect(new Set(attempts.map(({ outcome }) => outcome))).toEqual(new Set(['ok', 'unavailable']));
     expect(await health()).toBe(503);
+    expect(branch.server.output()).toContain('request failed');
+    expect(loggedTokens(branch)).toEqual([]);
     cluster.start();
     await expect.poll(health).toBe(200);
     for (const { token, order } of attempts)
       await new Client(branch.server.url, token).call('POST /orders', order);
-    expect(await storedIds(branch)).toHaveLength(attempts.length);
+    expect(await storedOrderIds(branch.db)).toHaveLength(attempts.length);
     expect(await faultsInBooks(branch.db)).toEqual([]);
   },
 );
@@ -92,6 +124,31 @@ test.skipIf(inject('postgresUrl'))(
     expect(await student.outcome('POST /orders', order)).toBe('ok');
   },
 );
+
+test('a token that is misplaced, or sent with a call that is refused, is not logged', async () => {
+  const branch = await openRunningBranch(1);
+  const {
+    server,
+    tokens: [token = ''],
+  } = branch;
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+
+  for (const path of [
+    '/me?token=',
+    '/nowhere/',
+    '/app/nowhere.js?',
+    '/docs/static/',
+    '/orders/',
+    '/orders/%zz',
+    '/admin/team?',
+  ])
+    await fetch(server.url + path + token, { headers });
+  await fetch(`${server.url}/orders`, { method: 'POST', headers, body: `{${token}` });
+  await server.stop();
+
+  expect(server.output()).toContain('/admin/team');
+  expect(loggedTokens(branch)).toEqual([]);
+});
 
 test('a busy port and a wrong setting are each one line', async () => {
   const { environment, server } = await openRunningBranch(1);

@@ -20,10 +20,17 @@ export async function connect(environment: Storage['environment']): Promise<Db> 
   return db;
 }
 
-export async function startBuiltServer(environment: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const server = await startServerProcess(environment);
+export async function startBuiltServer(
+  environment: NodeJS.ProcessEnv,
+  command?: string[],
+): Promise<ServerProcess> {
+  const server = await startServerProcess(environment, command);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
+}
+
+export async function storedOrderIds(db: Db): Promise<string[]> {
+  return (await db.selectFrom('orders').select('id').execute()).map(({ id }) => id).sort();
 }
 
 /** The built server in a process of its own, and students who are ready to order the year 2 kit. */

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@dental/core/duration';
 import type { Change, Context } from '../context';
 import type { Db } from '../db/tables';
+import { DatabaseUnavailable } from '../db/unavailable';
 import { sha256 } from '../hash';
 import type { User } from './tables';
 
@@ -32,7 +33,11 @@ export async function userOfToken({ db, clock }: Context, token: string): Promis
   if (!row) return null;
   const { lastUsedAt, ...user } = row;
   if (now - lastUsedAt >= USE_RECORDED_EVERY) {
-    await db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash).execute();
+    const recording = db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash);
+    await recording.execute().catch((error: unknown) => {
+      // While the disk is full the counter must still see its orders, and a later call records the use.
+      if (!(error instanceof DatabaseUnavailable)) throw error;
+    });
   }
   return user;
 }

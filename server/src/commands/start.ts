@@ -10,6 +10,8 @@ function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settin
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  // A log line that can't be written is dropped, since the branch must go on serving.
+  process.stdout.on('error', () => undefined);
   const { app } = await createServer({ settings, sender: chooseSender(settings) });
   const address = await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error) => {
     await app.close();

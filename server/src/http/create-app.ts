@@ -7,13 +7,15 @@ import { drainOnClose } from './draining';
 import { answerError } from './errors';
 import { validatorCompiler } from './invalid-input';
 import { MAX_JSON_BYTES, readJsonBodies } from './json-bodies';
-import { setSecurityHeaders } from './security-headers';
+import { setSecurityHeaders, UNROUTED_HEADERS } from './security-headers';
 
 /** Fastify with all that holds for every route, and no route yet. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
   const app = fastify({
     logger: {
       level: settings.LOG_LEVEL,
+      // Pino's own stream freezes the process once a write fails, as it does on a full disk.
+      stream: process.stdout,
       // Headers hold tokens, and an address may hold a customer's name or number, so only the route is logged.
       serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
       // PostgreSQL quotes the offending row here.
@@ -23,7 +25,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 2 * MINUTE,
     return503OnClosing: false,
-    frameworkErrors: answerError,
+    frameworkErrors: (error, request, reply) => answerError(error, request, reply.headers(UNROUTED_HEADERS)),
   });
   app.setValidatorCompiler(validatorCompiler);
   // Answers are checked against the contract by their types and in tests, not again on every call.

@@ -13,7 +13,12 @@ test('the API reference lists every route, and every answer has the security hea
   );
   expect(listed).toEqual(expect.arrayContaining(Object.keys(contract)));
 
-  for (const [path, status] of Object.entries({ '/docs': 200, '/me': 401, '/nowhere': 404 })) {
+  for (const [path, status] of Object.entries({
+    '/docs': 200,
+    '/me': 401,
+    '/nowhere': 404,
+    '/orders/%zz': 400,
+  })) {
     const response = await fetch(url + path);
     expect(response.status).toBe(status);
     expect(response.headers.get('content-security-policy')).toContain("default-src 'self'");

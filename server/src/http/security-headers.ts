@@ -3,6 +3,12 @@ import type { FastifyInstance } from 'fastify';
 
 const SELF = "'self'";
 
+/** For an address that the router can't read, which is refused before Helmet's hook runs. */
+export const UNROUTED_HEADERS = {
+  'content-security-policy': `default-src ${SELF}; frame-ancestors ${SELF}`,
+  'x-content-type-options': 'nosniff',
+};
+
 /** Nothing here upgrades requests to HTTPS, since a branch may serve its own network over plain http. */
 export async function setSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
