@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import { contract, type RouteKey } from '@dental/core/api/contract';
 import { fillPath, splitRoute, type Route } from '@dental/core/api/route';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
@@ -32,20 +33,19 @@ const ODD_VALUES = [
   '\ud800',
   'x'.repeat(3000),
 ];
-const NOT_A_BODY = [
-  '{"id":',
-  '"text"',
-  '{"__proto__":{"role":"manager"}}',
-  '['.repeat(100_000) + ']'.repeat(100_000),
-];
+const DEEP_ARRAY = '['.repeat(100_000) + ']'.repeat(100_000);
+const DEEPLY_NESTED = [DEEP_ARRAY, '{"a":'.repeat(50_000) + '1' + '}'.repeat(50_000)];
+const NOT_A_BODY = ['{"id":', '"text"', '{"__proto__":{"role":"manager"}}', DEEP_ARRAY];
+/** Stands for a value that is too deep for JSON.stringify. */
+const HOLE = '(hole)';
 
 /** The value with each of its parts in turn, the first item standing for an array's, replaced by each odd one. */
-function* corruptions(value: unknown): Generator<unknown> {
-  yield* ODD_VALUES;
-  if (Array.isArray(value)) for (const odd of corruptions(value[0])) yield [odd, ...value.slice(1)];
+function* corruptions(value: unknown, odds: unknown[] = ODD_VALUES): Generator<unknown> {
+  yield* odds;
+  if (Array.isArray(value)) for (const odd of corruptions(value[0], odds)) yield [odd, ...value.slice(1)];
   else if (value && typeof value === 'object')
     for (const [key, part] of Object.entries(value))
-      for (const odd of corruptions(part)) yield { ...value, [key]: odd };
+      for (const odd of corruptions(part, odds)) yield { ...value, [key]: odd };
 }
 
 let stage: Stage;
@@ -72,8 +72,9 @@ test.for(KEYS)('%s refuses bad input with 4xx and never fails', async (key) => {
     const response = await answer;
     const text = await response.text();
     const isRefused = response.status >= 400 && /"error":"\w+"/.test(text) && text.includes('"message"');
-    if (response.status >= 500 || (isMalformed && !isRefused))
-      faults.push(`${response.status} for ${JSON.stringify(sent).slice(0, 300)}`);
+    const what = JSON.stringify(sent).slice(0, 300);
+    if (!response.headers.has('content-security-policy')) faults.push(`no security headers for ${what}`);
+    if (response.status >= 500 || (isMalformed && !isRefused)) faults.push(`${response.status} for ${what}`);
   };
   const sendRaw = (body: string, type: string) =>
     fetch(caller.url + fillPath(path, valid.params), {
@@ -95,6 +96,12 @@ test.for(KEYS)('%s refuses bad input with 4xx and never fails', async (key) => {
   }
   for (const body of route.body ? corruptions(valid.body) : [])
     await judge(body, !route.body?.safeParse(body).success, caller.send(key, { ...input, body } as never));
+  for (const body of route.body ? corruptions(valid.body, [HOLE]) : []) {
+    for (const deep of DEEPLY_NESTED) {
+      const text = JSON.stringify(body).replace(`"${HOLE}"`, deep);
+      await judge(body, !route.body?.safeParse(JSON.parse(text)).success, sendRaw(text, 'application/json'));
+    }
+  }
   if (route.body ?? route.upload) {
     for (const body of NOT_A_BODY) await judge(body, true, sendRaw(body, 'application/json'));
     await judge('XML', true, sendRaw('<order/>', 'application/xml'));
@@ -109,6 +116,8 @@ test.for(KEYS)('%s refuses bad input with 4xx and never fails', async (key) => {
   }
   if (method !== 'GET')
     await judge('too much', true, sendRaw(' '.repeat(MAX_JSON_BYTES + 1), 'application/json'));
+  const padded = await caller.send(key, { ...input, query: { padding: 'x'.repeat(maxHeaderSize) } } as never);
+  if (padded.status !== 431) faults.push(`${padded.status} for an oversized address`);
   await judge('the valid call', false, caller.send(key, input));
 
   expect(faults).toEqual([]);

@@ -19,6 +19,7 @@ const FAIR_REFUSALS = [
   'too_many_open_orders',
   'invalid_input',
   'slot_unavailable',
+  'cash_mismatch',
 ];
 
 const action = fc.record({
@@ -52,6 +53,7 @@ test.for([1, 2, 3])(
     for (const sku of SKUS) variants.push(await branch.variant(sku, 25));
     const model: ModelOrder[] = [];
     const succeeded = new Set<string>();
+    const refusals = new Set<string>();
 
     function perform(
       kind: string,
@@ -121,7 +123,7 @@ test.for([1, 2, 3])(
           const [sent, record] = perform(kind, picks, slots);
           const response = await sent;
           const answer = (await response.json()) as Order & { error: string };
-          if (!response.ok) return expect([...FAIR_REFUSALS, 'cash_mismatch']).toContain(answer.error);
+          if (!response.ok) return void refusals.add(answer.error);
           succeeded.add(kind);
           record?.(answer);
         });
@@ -150,6 +152,12 @@ test.for([1, 2, 3])(
     const cashTaken = model.reduce((sum, { cash }) => sum + cash, 0);
     expect(sheets.reduce((sum, sheet) => sum + fromDecimal(sheet.cashEgp), 0)).toBe(cashTaken);
     expect(cashTaken).toBeGreaterThan(0);
+    expect(FAIR_REFUSALS).toEqual(expect.arrayContaining([...refusals]));
+    // A run that never met a limit, or never ended an order in each way, would prove nothing about it.
     expect(succeeded.size).toBe(7);
+    expect([...refusals]).toEqual(expect.arrayContaining(['slot_full', 'stock_short']));
+    expect(model.map(({ seen }) => seen.status)).toEqual(
+      expect.arrayContaining(['collected', 'cancelled', 'no_show']),
+    );
   },
 );
