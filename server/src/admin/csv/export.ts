@@ -37,7 +37,7 @@ function cellWriter<Field extends string>(fields: Partial<Record<Column, Field>>
 }
 
 export async function exportProducts(db: Db): Promise<string> {
-  const stored = await readStoredCatalog(db, letOthersRun);
+  const stored = await readStoredCatalog(db, { pause: letOthersRun });
   const products = new Map(stored.products.map((product) => [product.id, product]));
   const writeProduct = cellWriter({ ...PRODUCT_FIELDS, product: 'code' } as const, stored);
   const writeVariant = cellWriter({ ...VARIANT_FIELDS, sku: 'sku' } as const, stored);

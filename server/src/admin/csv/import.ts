@@ -7,10 +7,11 @@ import { found } from '../../http/refusal';
 import { lockStock } from '../../stock/ledger';
 import { overwriting } from '../rows';
 import { writeVariants } from '../variants';
+import { readNamedProducts } from './named';
 import { planImport, type Plan, type PlannedProduct } from './plan';
 import { decode } from './records';
 import { readSheet, type Sheet } from './sheet';
-import { PRODUCT_FIELDS, readStoredCatalog } from './stored';
+import { PRODUCT_FIELDS } from './stored';
 
 const MOST_CHANGES_LISTED = 100;
 
@@ -67,7 +68,7 @@ async function receive(current: Change, receipts: { variantId: number; units: nu
 export async function applySheet(current: Change, sheet: Sheet): Promise<ImportReport> {
   const { tx } = current;
   await lockCatalog(tx);
-  const stored = await readStoredCatalog(tx);
+  const stored = await readNamedProducts(tx, sheet);
   const plan = planImport(sheet, stored);
   if (plan.products.length + plan.variants.length > 0) await nextRevision(current, 'catalog');
 
@@ -94,6 +95,6 @@ export async function importFile(
   { actorId, dryRun }: { actorId: string | null; dryRun?: boolean },
 ): Promise<ImportReport> {
   const sheet = readSheet(decode(bytes));
-  if (dryRun) return reportOf(sheet, planImport(sheet, await readStoredCatalog(context.db)));
+  if (dryRun) return reportOf(sheet, planImport(sheet, await readNamedProducts(context.db, sheet)));
   return change(context, actorId, (current) => applySheet(current, sheet));
 }

@@ -30,8 +30,16 @@ export const PRODUCT_FIELDS = {
 
 export const VARIANT_FIELDS = { variant: 'label', price_egp: 'price', active: 'active' } as const;
 
-/** SQLite holds the event loop while it reads, so a caller outside a transaction may `pause` after each long read. */
-export async function readStoredCatalog(db: Db, pause?: () => Promise<void>): Promise<StoredCatalog> {
+interface Reading {
+  /** All products by default. */
+  productIds?: number[];
+  /** Awaited after each long read, during which SQLite holds the event loop. */
+  pause?: () => Promise<void>;
+}
+
+export async function readStoredCatalog(db: Db, { productIds, pause }: Reading = {}): Promise<StoredCatalog> {
+  // PostgreSQL takes no empty list, and no product has the id 0.
+  const wanted = productIds && [0, ...productIds];
   // Rows are never deleted, so reading children first leaves none without its parent.
   const variants = await db
     .selectFrom('variants')
@@ -41,11 +49,16 @@ export async function readStoredCatalog(db: Db, pause?: () => Promise<void>): Pr
       fn.coalesce('onHand', lit(0)).as('onHand'),
       fn.coalesce('reserved', lit(0)).as('reserved'),
     ])
+    .$call((query) => (wanted ? query.where('productId', 'in', wanted) : query))
     .orderBy('productId')
     .orderBy('id')
     .execute();
   await pause?.();
-  const products = await db.selectFrom('products').selectAll().execute();
+  const products = await db
+    .selectFrom('products')
+    .selectAll()
+    .$call((query) => (wanted ? query.where('id', 'in', wanted) : query))
+    .execute();
   await pause?.();
   const shelves = await db.selectFrom('categories').selectAll().where('parentId', 'is not', null).execute();
   return { shelves, products, variants };
