@@ -1,5 +1,6 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { contract, type RouteKey } from '@dental/core/api/contract';
 import type { Kysely } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import type { Db } from '../src/db/tables';
@@ -8,7 +9,9 @@ import { faultsInBooks } from './books';
 import { Client } from './client';
 import { photoForm } from './photo-form';
 import { connect, openRunningBranch, startBuiltServer, temporaryStorage } from './running-branch';
+import { sampleCall } from './sample-calls';
 import { runCommand } from './server-process';
+import { openStage } from './stage';
 
 /** A fingerprint of each table. Revisions are left out, since a restore moves them on. */
 async function contentsOf(db: Db): Promise<Record<string, string>> {
@@ -57,6 +60,32 @@ test('a backup taken during a rush is whole, and a restore brings every table ba
 
   const student = new Client((await startBuiltServer(fresh)).url, tokens[0]);
   expect(await student.outcome('POST /orders', kitOrder())).toBe('ok');
+});
+
+test('with rows in every table, a restore and a move each bring all of them', async () => {
+  const environment = await temporaryStorage(inject('postgresUrl'));
+  const stage = await openStage(environment);
+  for (const key of Object.keys(contract) as RouteKey[]) {
+    const { caller, input } = await sampleCall(stage, key);
+    await caller.outcome(key, input);
+  }
+  await stage.close();
+  const db = await connect(environment);
+  // These three hold only unfinished work.
+  const { id: orderId } = await db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
+  await db.insertInto('bagsToUnpack').values({ orderId }).execute();
+  await db.insertInto('pendingNotices').values({ orderId, kind: 'ready', dueAt: Date.now() }).execute();
+  await db.insertInto('pendingScrubs').values({ id: orderId }).execute();
+  const before = await contentsOf(db);
+  expect(Object.keys(before).filter((table) => before[table] === sha256(''))).toEqual([]);
+
+  const [embedded, last] = [await temporaryStorage(undefined), await temporaryStorage(inject('postgresUrl'))];
+  const backup = join(environment.DATA_DIR, 'all.sqlite');
+  expect(await runCommand(['backup', backup], environment)).toMatchObject({ exitCode: 0 });
+  expect(await runCommand(['restore', backup], embedded)).toMatchObject({ exitCode: 0 });
+  if (last.DATABASE_URL) await runCommand(['move-to-postgres', last.DATABASE_URL], embedded);
+
+  expect(await contentsOf(await connect(last.DATABASE_URL ? last : embedded))).toEqual(before);
 });
 
 test('neither a backup nor a restore overwrites anything unasked', async () => {
