@@ -1,7 +1,6 @@
 import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import { PlatformPressable } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { CountBubble } from '@/components/catalog/CountBubble';
 import { useCartLines } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
@@ -14,9 +13,8 @@ export function CartTabButton({ children, ...props }: BottomTabBarButtonProps): 
   return (
     <PlatformPressable {...props} aria-label={label}>
       {children}
-      <View className="pointer-events-none absolute top-1.5 w-12">
-        <CountBubble count={count} />
-      </View>
+      {/* Held by its start, so that a long count grows away from the icon. */}
+      <CountBubble count={count} className="start-1/2 top-0.5 ms-1" />
     </PlatformPressable>
   );
 }
