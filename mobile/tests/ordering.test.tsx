@@ -1,7 +1,11 @@
 import { leftToRight } from '@dental/core/language';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { api } from '@/data/api';
 import { openApp, placeOrder, sees, signInAs, t, tap, tapTab, type } from './support/app';
+
+const GLOVES = /Gloves|قفازات/;
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 test('a student orders the year kit, gets a pass, and cancels', async () => {
   await signInAs('student');
@@ -50,6 +54,22 @@ test('a misspelt search opens the shade asked for, which is added to the cart', 
   await tap(t('browse.add'));
 
   await sees(t('browse.inCart', { qty: 1 }));
+});
+
+test('a second search replaces the first, and the cart tab speaks the count of what was added', async () => {
+  await signInAs('dentist');
+  await openApp();
+  await tap(t('search.placeholder'));
+  await type(t('search.title'), 'gloves');
+  await sees(GLOVES);
+  await type(t('search.title'), 'tropicalgin');
+  await tap(new RegExp(t('browse.addNamed', { name: '.*Zhermack' })));
+  await waitFor(() => expect(screen.queryAllByText(GLOVES, { includeHiddenElements: true })).toHaveLength(0));
+
+  const cart = t('browse.cart', { items: t('common.items', { count: 1 }) });
+  await tap(cart);
+  await sees(/Tropicalgin|تروبيكالجين/);
+  expect(screen.getByRole(TAB_ROLE, { name: cart, selected: true })).toBeOnTheScreen();
 });
 
 test('a group is opened from Home', async () => {
