@@ -12,6 +12,10 @@ const MOST_RECENT = 8;
 /** Has a size, a typo and both scripts, so that it runs most of the engine. */
 const WARM_UP_QUERY = 'mirorr مقاس 4';
 
+export function countFilters(filters = NO_FILTERS): number {
+  return Object.values(filters).filter(Boolean).length;
+}
+
 /** Stock is read at the moment of the search, so that a refresh never reorders the list under a thumb. */
 export function useSearchResults(catalog: Catalog, query: string, filters = NO_FILTERS): Offer[] {
   return useMemo(() => {

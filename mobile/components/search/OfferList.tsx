@@ -7,7 +7,14 @@ import { sizes } from '@/theme';
 
 // In a browser this would take the focus from the field at any scroll, even by a wheel.
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
-const SPACING = { padding: sizes.gutter, paddingTop: sizes.gap, gap: sizes.gap };
+// Without it the toast would cover the last card's plus, with Undo in its place.
+const ROOM_FOR_TOAST = sizes.touch + 2 * sizes.gap;
+const SPACING = {
+  paddingHorizontal: sizes.gutter,
+  paddingTop: sizes.gap,
+  paddingBottom: ROOM_FOR_TOAST,
+  gap: sizes.gap,
+};
 const CARDS_ON_A_SCREEN = 6;
 
 interface OfferListProps {

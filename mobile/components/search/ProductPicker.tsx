@@ -1,7 +1,7 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { variantsOnSale } from '@dental/core/catalog/shelves';
-import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Modal, View, type TextInput } from 'react-native';
 import { useCardHandler } from '@/components/catalog/use-card-handler';
 import { VariantChooser } from '@/components/catalog/VariantChooser';
 import { WithCatalog } from '@/components/catalog/WithCatalog';
@@ -30,11 +30,13 @@ function Candidates({ catalog, typed, onOpen }: CandidatesProps): ReactElement {
         offers.length > 0 ? (
           <OfferList offers={offers} isShown={isShown} onOpen={onOpen} />
         ) : (
-          <EmptyState
-            icon="search"
-            title={t(query ? 'search.noMatches' : 'search.title')}
-            message={t('search.hint')}
-          />
+          <ScrollBody>
+            <EmptyState
+              icon="search"
+              title={t(query ? 'search.noMatches' : 'search.title')}
+              message={t(query ? 'search.noMatchesHint' : 'search.hint')}
+            />
+          </ScrollBody>
         )
       }
     </SearchLayers>
@@ -52,6 +54,7 @@ interface ProductPickerProps {
 export function ProductPicker({ title, initialQuery, onPick, onClose }: ProductPickerProps): ReactElement {
   const { t } = useLocale();
   const typed = useTypedQuery(initialQuery);
+  const field = useRef<TextInput>(null);
   const [chosen, setChosen] = useState<Offer>();
   const back = chosen ? () => setChosen(undefined) : onClose;
   const open = useCardHandler((offer) =>
@@ -60,7 +63,7 @@ export function ProductPicker({ title, initialQuery, onPick, onClose }: ProductP
 
   const band = (
     <TitleBand title={title} back={back}>
-      {!chosen && <SearchField typed={typed} />}
+      {!chosen && <SearchField ref={field} typed={typed} />}
     </TitleBand>
   );
   const bar = chosen && (
@@ -69,18 +72,35 @@ export function ProductPicker({ title, initialQuery, onPick, onClose }: ProductP
     </BottomBar>
   );
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={back}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      // No sooner, or a browser would not learn which control to give the focus back to.
+      onShow={() => field.current?.focus()}
+      onRequestClose={back}
+    >
       <Screen band={band} bar={bar}>
         <WithCatalog>
-          {(catalog) =>
-            chosen ? (
-              <ScrollBody>
-                <VariantChooser catalog={catalog} offer={chosen} onChange={setChosen} />
-              </ScrollBody>
-            ) : (
-              <Candidates catalog={catalog} typed={typed} onOpen={open} />
-            )
-          }
+          {(catalog) => (
+            <>
+              {/* Stays under the sizes, so that going back finds the list where it was. */}
+              <View
+                collapsable={false}
+                aria-hidden={Boolean(chosen)}
+                className={`flex-1 ${chosen ? 'web:invisible' : ''}`}
+              >
+                <Candidates catalog={catalog} typed={typed} onOpen={open} />
+              </View>
+              {chosen && (
+                <View className="absolute inset-0 bg-page">
+                  <ScrollBody>
+                    <VariantChooser catalog={catalog} offer={chosen} onChange={setChosen} />
+                  </ScrollBody>
+                </View>
+              )}
+            </>
+          )}
         </WithCatalog>
       </Screen>
     </Modal>

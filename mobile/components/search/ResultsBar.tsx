@@ -4,8 +4,12 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
+// In a browser the count stays for screen readers, which announce a status only if it was there before it changed.
+const PUT_AWAY = 'native:hidden web:sr-only web:[&>button]:hidden';
+
 interface ResultsBarProps {
-  found: number;
+  /** Undefined before a search. */
+  found: number | undefined;
   filterCount: number;
   onFilter: () => void;
 }
@@ -26,14 +30,11 @@ const FiltersButton = memo(function FiltersButton({ filterCount, onFilter }: Omi
 /** Hidden, not unmounted, while there is nothing to filter, so that the first results needn't wait for it. */
 export function ResultsBar({ found, filterCount, onFilter }: ResultsBarProps): ReactElement {
   const { t } = useLocale();
-  const isNeeded = found > 0 || filterCount > 0;
+  const isNeeded = found !== undefined && (found > 0 || filterCount > 0);
   return (
-    <View
-      aria-hidden={!isNeeded}
-      className={`flex-row items-center gap-gap px-gutter pb-1 pt-2 ${isNeeded ? '' : 'hidden'}`}
-    >
+    <View className={isNeeded ? 'flex-row items-center gap-gap px-gutter pb-1 pt-2' : PUT_AWAY}>
       <Text role="status" size="detail" tone="muted" className="flex-1">
-        {t('search.results', { count: found })}
+        {found !== undefined && t('search.results', { count: found })}
       </Text>
       <FiltersButton filterCount={filterCount} onFilter={onFilter} />
     </View>

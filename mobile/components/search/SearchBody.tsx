@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { openProduct } from '@/components/catalog/links';
 import { useCardHandler } from '@/components/catalog/use-card-handler';
 import { useQuickAdd } from '@/components/catalog/use-quick-add';
-import { NO_FILTERS, rememberSearch } from '@/data/search';
+import { countFilters, NO_FILTERS, rememberSearch } from '@/data/search';
 import { FilterSheet } from './FilterSheet';
 import { NoMatches } from './NoMatches';
 import { OfferList } from './OfferList';
@@ -20,7 +20,6 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
   const { shown, ahead } = useSearchAhead(catalog, typed, filters);
   const { add, sheet } = useQuickAdd(catalog);
   const openFilters = useCallback(() => setFiltering(true), []);
-  const filterCount = Object.values(filters).filter(Boolean).length;
   // An emptied field starts afresh.
   if (!shown.query && filters !== NO_FILTERS) setFilters(NO_FILTERS);
 
@@ -33,12 +32,21 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
 
   return (
     <>
-      <ResultsBar found={shown.offers.length} filterCount={filterCount} onFilter={openFilters} />
+      <ResultsBar
+        found={shown.query ? shown.offers.length : undefined}
+        filterCount={countFilters(shown.filters)}
+        onFilter={openFilters}
+      />
       <SearchLayers shown={shown} ahead={ahead}>
-        {({ query, offers }, isShown) => {
+        {({ query, offers, filters: applied }, isShown) => {
           if (!query) return <SearchStart catalog={catalog} onSearch={typed.submit} />;
           if (offers.length === 0)
-            return <NoMatches isFiltered={filterCount > 0} onClearFilters={() => setFilters(NO_FILTERS)} />;
+            return (
+              <NoMatches
+                isFiltered={countFilters(applied) > 0}
+                onClearFilters={() => setFilters(NO_FILTERS)}
+              />
+            );
           return <OfferList offers={offers} isShown={isShown} onOpen={onOpen} onAdd={onAdd} />;
         }}
       </SearchLayers>

@@ -1,16 +1,25 @@
 import { LONGEST_QUERY } from '@dental/core/search/engine';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
+import { usesScreenKeyboard } from '@/device/screen-keyboard';
 import { useLocale } from '@/i18n/use-locale';
 import { PILL } from './SearchPill';
 import type { TypedQuery } from './use-typed-query';
 
-export function SearchField({ typed, onSubmit }: { typed: TypedQuery; onSubmit?: () => void }): ReactElement {
+interface SearchFieldProps {
+  typed: TypedQuery;
+  onSubmit?: () => void;
+  /** For a caller that gives the field its first focus; otherwise it takes it on appearing. */
+  ref?: RefObject<TextInput | null>;
+}
+
+export function SearchField({ typed, onSubmit, ref }: SearchFieldProps): ReactElement {
   const { t } = useLocale();
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
 
   function clear(): void {
     typed.submit('');
@@ -27,7 +36,7 @@ export function SearchField({ typed, onSubmit }: { typed: TypedQuery; onSubmit?:
       <Icon name="search" size={20} />
       <Input
         ref={input}
-        autoFocus
+        autoFocus={!ref}
         aria-label={t('search.title')}
         placeholder={t('search.placeholder')}
         enterKeyHint="search"
@@ -37,6 +46,10 @@ export function SearchField({ typed, onSubmit }: { typed: TypedQuery; onSubmit?:
         value={typed.text}
         onChangeText={typed.type}
         onSubmitEditing={submit}
+        // Not `submitBehavior`, which a browser ignores.
+        blurOnSubmit={usesScreenKeyboard()}
+        // Tab ends the pause, or the focus would reach results that are covered or about to go.
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Tab' && typed.submit(typed.text)}
         className="min-h-touch min-w-0 flex-1 web:!outline-none"
       />
       {typed.text !== '' && (
