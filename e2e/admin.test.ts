@@ -153,7 +153,7 @@ test('a new kit and a new shelf reach a phone that is already open', async () =>
   await phone.field(t('admin.nameAr')).fill('أكواب');
   await phone.field(t('admin.nameEn')).fill('Cups');
   await phone.look('admin-category');
-  await phone.tap(phone.control('radio', 'gloves'));
+  await phone.tap(phone.control('radio', 'قفازات'));
   await phone.tap(t('common.save'));
   await phone.sees(phone.button(/أكواب/));
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { Drawing, DRAWING_NAMES } from '@/components/drawings/Drawing';
+import { DRAWING_TITLES } from '@/components/drawings/titles';
 import { Choices } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
 import { useLocale } from '@/i18n/use-locale';
@@ -12,7 +13,8 @@ export function IconChoices({
   selected: string;
   onSelect: (icon: string) => void;
 }): ReactElement {
-  const label = useLocale().t('admin.icon');
+  const { t, name } = useLocale();
+  const label = t('admin.icon');
   return (
     <Labelled label={label}>
       <Choices label={label}>
@@ -20,7 +22,7 @@ export function IconChoices({
           <Pressable
             key={icon}
             role="radio"
-            aria-label={icon}
+            aria-label={name(DRAWING_TITLES[icon])}
             aria-checked={icon === selected}
             onPress={() => onSelect(icon)}
             className={`rounded-box p-2 active:opacity-70 ${icon === selected ? 'bg-accent' : 'bg-card'}`}
