@@ -16,7 +16,7 @@ export function GroupDisc({ group }: { group: Category }): ReactElement {
       <View className="h-disc w-disc items-center justify-center rounded-full border border-line bg-card">
         <Drawing name={group.icon} size={44} color="deep" />
       </View>
-      <Text center size="caption">
+      <Text center size="caption" className="max-w-full">
         {useLocale().name(group)}
       </Text>
     </Pressable>

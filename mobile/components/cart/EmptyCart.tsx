@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/ui/states';
+import { EmptyPage } from '@/components/ui/states';
 import { useLocale } from '@/i18n/use-locale';
 import { goToTab } from './go-to-tab';
 
 export function EmptyCart(): ReactElement {
   const { t } = useLocale();
   return (
-    <EmptyState
+    <EmptyPage
       icon="cart"
       title={t('cart.empty')}
       message={t('cart.emptyHelp')}

@@ -16,7 +16,7 @@ export function QuantityRow({ line, onChange }: QuantityRowProps): ReactElement 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <Stepper name={name(line.product)} value={line.qty} onChange={onChange} />
-      <View className="items-end">
+      <View className="grow items-end">
         <Text bold tone="deep">
           {price(line.price * line.qty)}
         </Text>

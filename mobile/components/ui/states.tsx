@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useLocale } from '@/i18n/use-locale';
 import { colors } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -30,6 +30,15 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
+/** For a screen's whole body, where large text on a small phone would push the action under the bottom bar. */
+export function EmptyPage(props: EmptyStateProps & { action: ButtonProps }): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }} keyboardShouldPersistTaps="handled">
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 export function Loading(): ReactElement {
   return (
     <View className="grow items-center justify-center p-10">
@@ -49,7 +58,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
   if (data !== undefined && data !== null) return children(data);
   if (!error) return <Loading />;
   return (
-    <EmptyState
+    <EmptyPage
       icon="cloud-offline"
       title={t('common.loadFailed')}
       message={error.message}

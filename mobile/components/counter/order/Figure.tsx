@@ -10,8 +10,9 @@ export function Figure({ label, value }: { label: string; value: string }): Reac
       className="flex-row flex-wrap items-center justify-between gap-x-gap rounded-card bg-card px-padding py-2"
     >
       <Text bold>{label}</Text>
-      <Text size="display" tone="deep">
-        {value}
+      <Text size="display" tone="deep" className="shrink">
+        {/* With large text the currency takes a line of its own, and the number stays whole. */}
+        {value.replace('\u00a0', ' ')}
       </Text>
     </View>
   );
