@@ -3,40 +3,51 @@ import { weekdayOf } from '@dental/core/calendar';
 import { dayState } from '@dental/core/orders/pickup';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { EvenGrid } from '@/components/ui/EvenGrid';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/i18n/use-locale';
+import { useLocale, type Locale } from '@/i18n/use-locale';
+
+interface DayWords {
+  weekday: string;
+  dayOfMonth: string;
+  month: string;
+  /** Closed or full, in the month's place. */
+  mark?: string;
+}
+
+function wordsFor(locale: Locale, day: SlotDay, isToday: boolean): DayWords {
+  const [dayOfMonth, month] = locale.dayAndMonth(day.date).split(' ');
+  const state = dayState(day);
+  return {
+    weekday: isToday ? locale.t('calendar.today') : locale.weekday(weekdayOf(day.date)),
+    dayOfMonth,
+    month,
+    mark: state === 'open' ? undefined : locale.t(`checkout.${state}`),
+  };
+}
 
 interface DayBoxProps {
-  day: SlotDay;
-  isToday: boolean;
+  date: string;
+  words: DayWords;
   selected: boolean;
   onPress: () => void;
 }
 
-function DayBox({ day, isToday, selected, onPress }: DayBoxProps): ReactElement {
+function DayBox({ date, words, selected, onPress }: DayBoxProps): ReactElement {
   const locale = useLocale();
-  const { t } = locale;
-  const [dayOfMonth, month] = locale.dayAndMonth(day.date).split(' ');
-  const state = dayState(day);
-  const mark = state === 'open' ? undefined : t(`checkout.${state}`);
+  const { weekday, dayOfMonth, month, mark } = words;
   const box = selected ? 'border-accent bg-accent' : mark ? 'border-band bg-band' : 'border-line bg-page';
   const tone = selected ? 'page' : mark ? 'muted' : 'ink';
-  const small = {
-    size: 'caption',
-    tone,
-    center: true,
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-  } as const;
+  const small = { size: 'caption', tone, center: true, numberOfLines: 1 } as const;
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={locale.list([locale.day(day.date), ...(mark ? [mark] : [])])}
+      aria-label={locale.list([locale.day(date), ...(mark ? [mark] : [])])}
       onPress={() => onPress()}
-      className={`min-h-[72px] flex-1 justify-center rounded-box border active:opacity-70 ${box}`}
+      className={`min-h-[72px] justify-center rounded-box border active:opacity-70 ${box}`}
     >
-      <Text {...small}>{isToday ? t('calendar.today') : locale.weekday(weekdayOf(day.date))}</Text>
+      <Text {...small}>{weekday}</Text>
       <Text center size="heading" tone={tone}>
         {dayOfMonth}
       </Text>
@@ -51,19 +62,28 @@ interface DayStripProps {
   onSelect: (date: string) => void;
 }
 
-/** All seven days side by side, so that a closed or full one is seen without scrolling. */
+/** All seven days at once, so that a closed or full one is seen without scrolling. */
 export function DayStrip({ days, selected, onSelect }: DayStripProps): ReactElement {
+  const locale = useLocale();
+  const words = days.map((day, index) => wordsFor(locale, day, index === 0));
+  const ruler = (
+    <Text size="caption" className="min-w-touch px-px">
+      {words.flatMap(({ weekday, month, mark }) => [weekday, mark ?? month]).join('\n')}
+    </Text>
+  );
   return (
-    <View role="radiogroup" aria-label={useLocale().t('checkout.day')} className="flex-row gap-0.5">
-      {days.map((day, index) => (
-        <DayBox
-          key={day.date}
-          day={day}
-          isToday={index === 0}
-          selected={day.date === selected}
-          onPress={() => onSelect(day.date)}
-        />
-      ))}
+    <View role="radiogroup" aria-label={locale.t('checkout.day')}>
+      <EvenGrid columns={[7, 4, 3]} gap={2} ruler={ruler}>
+        {days.map(({ date }, index) => (
+          <DayBox
+            key={date}
+            date={date}
+            words={words[index]}
+            selected={date === selected}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </EvenGrid>
     </View>
   );
 }
