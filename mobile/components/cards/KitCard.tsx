@@ -31,7 +31,7 @@ export function KitCard(props: KitProps): ReactElement {
           label={t('kits.details')}
           spokenLabel={t('kits.detailsNamed', { title })}
           onPress={open}
-          className="grow basis-0"
+          className="min-w-[48%] grow"
         />
         <Button
           compact
@@ -39,7 +39,7 @@ export function KitCard(props: KitProps): ReactElement {
           label={t('kits.add')}
           spokenLabel={t('kits.addNamed', { title })}
           onPress={add}
-          className="grow basis-0"
+          className="min-w-[48%] grow"
         />
       </View>
       <InCartMark catalog={props.catalog} items={items} tone="deep" />

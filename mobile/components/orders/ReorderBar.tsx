@@ -16,9 +16,11 @@ export function ReorderBar({ order }: { order: Order }): ReactElement | null {
   if (!catalog) return null;
   return (
     <BottomBar>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <ReorderOrderButton catalog={catalog} order={order} className="shrink grow" />
-        {hasCart && <Button look="outline" label={t('cart.view')} onPress={() => goToTab('/cart')} />}
+        {hasCart && (
+          <Button look="outline" label={t('cart.view')} onPress={() => goToTab('/cart')} className="grow" />
+        )}
       </View>
     </BottomBar>
   );
