@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { Drawing, DRAWING_NAMES } from '@/components/drawings/Drawing';
+import { Drawing } from '@/components/drawings/Drawing';
 import { DRAWING_TITLES } from '@/components/drawings/titles';
 import { Choices } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
@@ -18,11 +18,11 @@ export function IconChoices({
   return (
     <Labelled label={label}>
       <Choices label={label}>
-        {DRAWING_NAMES.map((icon) => (
+        {Object.entries(DRAWING_TITLES).map(([icon, title]) => (
           <Pressable
             key={icon}
             role="radio"
-            aria-label={name(DRAWING_TITLES[icon])}
+            aria-label={name(title)}
             aria-checked={icon === selected}
             onPress={() => onSelect(icon)}
             className={`rounded-box p-2 active:opacity-70 ${icon === selected ? 'bg-accent' : 'bg-card'}`}

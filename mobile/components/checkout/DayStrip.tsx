@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale, type Locale } from '@/i18n/use-locale';
 
 interface DayWords {
+  date: string;
   weekday: string;
   dayOfMonth: string;
   month: string;
@@ -16,9 +17,10 @@ interface DayWords {
 }
 
 function wordsFor(locale: Locale, day: SlotDay, isToday: boolean): DayWords {
-  const [dayOfMonth, month] = locale.dayAndMonth(day.date).split(' ');
+  const [dayOfMonth = '', month = ''] = locale.dayAndMonth(day.date).split(' ');
   const state = dayState(day);
   return {
+    date: day.date,
     weekday: isToday ? locale.t('calendar.today') : locale.weekday(weekdayOf(day.date)),
     dayOfMonth,
     month,
@@ -27,15 +29,14 @@ function wordsFor(locale: Locale, day: SlotDay, isToday: boolean): DayWords {
 }
 
 interface DayBoxProps {
-  date: string;
   words: DayWords;
   selected: boolean;
   onPress: () => void;
 }
 
-function DayBox({ date, words, selected, onPress }: DayBoxProps): ReactElement {
+function DayBox({ words, selected, onPress }: DayBoxProps): ReactElement {
   const locale = useLocale();
-  const { weekday, dayOfMonth, month, mark } = words;
+  const { date, weekday, dayOfMonth, month, mark } = words;
   const box = selected ? 'border-accent bg-accent' : mark ? 'border-band bg-band' : 'border-line bg-page';
   const tone = selected ? 'page' : mark ? 'muted' : 'ink';
   const small = { size: 'caption', tone, center: true, numberOfLines: 1 } as const;
@@ -65,22 +66,21 @@ interface DayStripProps {
 /** All seven days at once, so that a closed or full one is seen without scrolling. */
 export function DayStrip({ days, selected, onSelect }: DayStripProps): ReactElement {
   const locale = useLocale();
-  const words = days.map((day, index) => wordsFor(locale, day, index === 0));
+  const week = days.map((day, index) => wordsFor(locale, day, index === 0));
   const ruler = (
     <Text size="caption" className="min-w-touch px-px">
-      {words.flatMap(({ weekday, month, mark }) => [weekday, mark ?? month]).join('\n')}
+      {week.flatMap(({ weekday, month, mark }) => [weekday, mark ?? month]).join('\n')}
     </Text>
   );
   return (
     <View role="radiogroup" aria-label={locale.t('checkout.day')}>
       <EvenGrid columns={[7, 4, 3]} gap={2} ruler={ruler}>
-        {days.map(({ date }, index) => (
+        {week.map((words) => (
           <DayBox
-            key={date}
-            date={date}
-            words={words[index]}
-            selected={date === selected}
-            onPress={() => onSelect(date)}
+            key={words.date}
+            words={words}
+            selected={words.date === selected}
+            onPress={() => onSelect(words.date)}
           />
         ))}
       </EvenGrid>

@@ -5,8 +5,6 @@ import { groups } from './groups';
 import type { Sketch } from './shapes';
 import { SKETCHES } from './sketches';
 
-export const DRAWING_NAMES = [...SKETCHES.keys()];
-
 interface DrawingProps {
   /** A category's `icon`. One that this version of the app doesn't know is drawn as a parcel. */
   name: string;
