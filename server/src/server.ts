@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { CatalogCache } from './catalog/cache';
 import { loadStarterIfEmpty } from './catalog/starter';
 import type { Clock, Context } from './context';
-import { openDatabase } from './db/open';
+import { openDatabase, type DatabaseOptions } from './db/open';
 import { createApp } from './http/create-app';
 import { serveHealth } from './http/health';
 import { serveOpenApi } from './http/openapi';
@@ -24,7 +24,7 @@ export interface ServerParts {
   sender: CodeSender;
   reader?: ListReader;
   clock?: Clock;
-  onQuery?: () => void;
+  onQuery?: DatabaseOptions['onQuery'];
 }
 
 export interface Server {

@@ -49,6 +49,22 @@ test('kill -9 in a rush loses no acknowledged order, leaves no half order, and r
   expect(await storedOrderIds(branch.db)).toHaveLength(attempts.length);
 });
 
+// In a rush the signal may well land between two orders, so this one is aimed.
+test('kill -9 in the middle of an order leaves nothing of it', async () => {
+  const { environment, server, db, tokens, kitOrder } = await openRunningBranch(1);
+  const dying = await startBuiltServer(environment, [
+    process.execPath,
+    '--import=tsx',
+    'server/test/dying-server.ts',
+  ]);
+  const order = kitOrder();
+
+  await expect(new Client(dying.url, tokens[0]).send('POST /orders', order)).rejects.toThrow('fetch failed');
+  expect(await storedOrderIds(db)).toEqual([]);
+  expect(await faultsInBooks(db)).toEqual([]);
+  expect(await new Client(server.url, tokens[0]).outcome('POST /orders', order)).toBe('ok');
+});
+
 test('SIGTERM answers every order that it stores, exits cleanly, and has logged no token', async () => {
   const branch = await openRunningBranch(100);
   let ending: ReturnType<typeof branch.server.stop> | undefined;

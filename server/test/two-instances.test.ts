@@ -1,5 +1,7 @@
 import { DAY } from '@dental/core/duration';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
+import { change } from '../src/context';
+import { queueNotice } from '../src/counter/notices';
 import { runJobs } from '../src/jobs/schedule';
 import { faultsInBooks } from './books';
 import { orderOf, TestBranch } from './branch';
@@ -69,10 +71,14 @@ describe.runIf(inject('postgresUrl'))('two instances on one PostgreSQL', () => {
     const variantId = await one.variant('DS001-01', 10);
     const order = await (await one.signIn()).call('POST /orders', orderOf([{ variantId, qty: 4 }]));
     await one.makeReady(order);
+    // That message went at once. One that is still owed is there for both instances' jobs to find.
+    await one.context.background.finished();
+    one.printed.length = 0;
+    await change(one.context, null, (current) => queueNotice(current, order.id, 'ready'));
     for (const wait of [0, 2 * DAY]) {
       for (const instance of pair) instance.now += wait;
       await Promise.all(
-        pair.map(({ context }) => runJobs(context).then(() => context.background.finished())),
+        [...pair, ...pair].map(({ context }) => runJobs(context).then(() => context.background.finished())),
       );
     }
 

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Kysely, Migrator, type Dialect } from 'kysely';
+import { Kysely, Migrator, type Dialect, type Logger } from 'kysely';
 import type { Settings } from '../settings';
 import { makePrivateFolder } from './folder';
 import { migrations } from './migrations';
@@ -12,10 +12,10 @@ export const SQLITE_FILE = 'branch.sqlite';
 export interface DatabaseOptions {
   /** How many milliseconds a PostgreSQL query may take; no limit by default. */
   patience?: number;
-  onQuery?: () => void;
+  onQuery?: Logger;
 }
 
-async function migrated(dialect: Dialect, onQuery?: () => void): Promise<Db> {
+async function migrated(dialect: Dialect, onQuery?: Logger): Promise<Db> {
   const db = new Kysely<Tables>({ dialect, log: onQuery });
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
