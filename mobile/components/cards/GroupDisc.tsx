@@ -11,7 +11,7 @@ export function GroupDisc({ group }: { group: Category }): ReactElement {
     <Pressable
       role="button"
       onPress={() => openCategory(group.id)}
-      className="w-1/4 items-center gap-1 active:opacity-70"
+      className="items-center gap-1 pb-gap active:opacity-70"
     >
       <View className="h-disc w-disc items-center justify-center rounded-full border border-line bg-card">
         <Drawing name={group.icon} size={44} color="deep" />

@@ -3,22 +3,30 @@ import { groupsOf } from '@dental/core/catalog/shelves';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GroupDisc } from '@/components/cards/GroupDisc';
+import { EvenGrid } from '@/components/ui/EvenGrid';
 import { EmptyState } from '@/components/ui/states';
-import { Heading } from '@/components/ui/Text';
+import { Heading, Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
 export const CategoryGrid = memo(function CategoryGrid({ catalog }: { catalog: Catalog }): ReactElement {
-  const { t } = useLocale();
+  const { t, name } = useLocale();
   const groups = groupsOf(catalog);
   if (groups.length === 0)
     return <EmptyState icon="storefront" title={t('home.emptyShop')} message={t('home.emptyShopHint')} />;
+  const ruler = (
+    <Text size="caption" className="min-w-disc">
+      {groups.flatMap((group) => name(group).split(' ')).join('\n')}
+    </Text>
+  );
   return (
     <View className="gap-gap">
       <Heading>{t('home.categories')}</Heading>
-      <View className="-mx-2 flex-row flex-wrap gap-y-gap">
-        {groups.map((group) => (
-          <GroupDisc key={group.id} group={group} />
-        ))}
+      <View className="-mx-2 -mb-gap">
+        <EvenGrid columns={[4, 3, 2]} gap={0} ruler={ruler}>
+          {groups.map((group) => (
+            <GroupDisc key={group.id} group={group} />
+          ))}
+        </EvenGrid>
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ export function CountBubble({ count, className = '-top-1 end-0' }: CountBubblePr
       aria-hidden
       className={`pointer-events-none absolute min-w-[18px] rounded-full bg-danger px-1 ${className}`}
     >
-      <Text bold center size="caption" tone="page">
+      <Text bold center size="caption" tone="page" maxFontSizeMultiplier={1.15}>
         {number(count)}
       </Text>
     </View>
