@@ -14,14 +14,10 @@ export async function searchFor(phone: Phone, query: string): Promise<void> {
   await phone.page.keyboard.press('Enter');
 }
 
-function cartName({ t }: Phone, count: number): string {
-  return t('browse.cart', { items: t('common.items', { count }) });
-}
-
 export function cartButton(phone: Phone, count: number): Locator {
-  return phone.button(cartName(phone, count));
+  return phone.button(phone.t('browse.cart', { count }));
 }
 
 export function cartTab(phone: Phone, count: number): Locator {
-  return phone.control('tab', cartName(phone, count));
+  return phone.control('tab', phone.t('browse.cart', { count }));
 }

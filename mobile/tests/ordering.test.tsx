@@ -66,7 +66,7 @@ test('a second search replaces the first, and the cart tab speaks the count of w
   await tap(new RegExp(t('browse.addNamed', { name: '.*Zhermack' })));
   await waitFor(() => expect(screen.queryAllByText(GLOVES, { includeHiddenElements: true })).toHaveLength(0));
 
-  const cart = t('browse.cart', { items: t('common.items', { count: 1 }) });
+  const cart = t('browse.cart', { count: 1 });
   await tap(cart);
   await sees(/Tropicalgin|تروبيكالجين/);
   expect(screen.getByRole(TAB_ROLE, { name: cart, selected: true })).toBeOnTheScreen();

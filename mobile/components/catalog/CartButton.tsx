@@ -12,11 +12,7 @@ export const CartButton = memo(function CartButton(): ReactElement {
   const count = useCartLines().length;
   return (
     <View className="-me-2">
-      <IconButton
-        icon="cart"
-        label={t('browse.cart', { items: t('common.items', { count }) })}
-        onPress={() => router.dismissTo('/cart')}
-      />
+      <IconButton icon="cart" label={t('browse.cart', { count })} onPress={() => router.dismissTo('/cart')} />
       <CountBubble count={count} />
     </View>
   );

@@ -9,7 +9,7 @@ import { useLocale } from '@/i18n/use-locale';
 export function CartTabButton({ children, ...props }: BottomTabBarButtonProps): ReactElement {
   const { t } = useLocale();
   const count = useCartLines().length;
-  const label = count > 0 ? t('browse.cart', { items: t('common.items', { count }) }) : t('tabs.cart');
+  const label = count > 0 ? t('browse.cart', { count }) : t('tabs.cart');
   return (
     <PlatformPressable {...props} aria-label={label}>
       {children}
