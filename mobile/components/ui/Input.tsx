@@ -4,7 +4,7 @@ import { use, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '@/i18n/use-locale';
 import { colors } from '@/theme';
-import { InSheet } from './Sheet';
+import { InSheet } from './in-sheet';
 
 // A sheet needs its own input to make way for the keyboard, but that one throws in a browser.
 const SheetInput =

@@ -3,16 +3,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '@/i18n/use-locale';
 import { colors, radii, sizes } from '@/theme';
 import { IconButton } from './IconButton';
+import { InSheet } from './in-sheet';
 import { Heading } from './Text';
-
-export const InSheet = createContext(false);
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
