@@ -7,6 +7,7 @@ import { WithCatalog } from '@/components/catalog/WithCatalog';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
+import { RestsWhileCovered } from '@/components/ui/RestsWhileCovered';
 import { Screen } from '@/components/ui/Screen';
 import { usePricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
@@ -26,14 +27,16 @@ export default function CartScreen(): ReactElement {
     />
   );
   return (
-    <Screen
-      band={<TitleBand title={t('cart.title')} actions={clear} />}
-      bar={hasLines && <CartBar cart={cart} />}
-    >
-      <LastAttemptNotice className="px-gutter pt-gap" />
-      <WithCatalog>
-        {(catalog) => (hasLines ? <CartLines catalog={catalog} cart={cart} /> : <EmptyCart />)}
-      </WithCatalog>
-    </Screen>
+    <RestsWhileCovered>
+      <Screen
+        band={<TitleBand title={t('cart.title')} actions={clear} />}
+        bar={hasLines && <CartBar cart={cart} />}
+      >
+        <LastAttemptNotice className="px-gutter pt-gap" />
+        <WithCatalog>
+          {(catalog) => (hasLines ? <CartLines catalog={catalog} cart={cart} /> : <EmptyCart />)}
+        </WithCatalog>
+      </Screen>
+    </RestsWhileCovered>
   );
 }
