@@ -1,3 +1,4 @@
+import type { StockOf } from '@dental/core/catalog/shelves';
 import { create } from 'zustand';
 import { api } from './api';
 import { updateCatalog, useCatalogState } from './catalog';
@@ -13,8 +14,13 @@ export function useStockLevels(): StockLevels {
   return useStockState((state) => state.levels);
 }
 
+/** For cards in a list: a refresh of the stock redraws only those whose answer it changes. */
+export function useFromStock<Answer>(read: (stockOf: StockOf) => Answer): Answer {
+  return useStockState(({ levels }) => read((variantId) => levels[variantId]));
+}
+
 export function useStock(variantId: number): number | undefined {
-  return useStockState((state) => state.levels[variantId]);
+  return useFromStock((stockOf) => stockOf(variantId));
 }
 
 export function stockOf(variantId: number): number | undefined {

@@ -8,7 +8,7 @@ import { AddButton } from '@/components/catalog/AddButton';
 import { ProductPicture } from '@/components/catalog/ProductPicture';
 import { StockBadge } from '@/components/catalog/StockBadge';
 import { Text } from '@/components/ui/Text';
-import { useStockLevels } from '@/data/stock';
+import { useFromStock } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 
 interface ProductCardProps {
@@ -29,11 +29,9 @@ export const ProductCard = memo(function ProductCard({
   const { product, variant } = offer;
   const onSale = variantsOnSale(product);
   const range = showsRange ? onSale : [variant];
-  const levels = useStockLevels();
   // One scarce size must not make the whole range look scarce.
-  const bestStocked = range.reduce(
-    (best, next) => ((levels[next.id] ?? 0) > (levels[best.id] ?? 0) ? next : best),
-    variant,
+  const bestStocked = useFromStock((stockOf) =>
+    range.reduce((best, next) => ((stockOf(next.id) ?? 0) > (stockOf(best.id) ?? 0) ? next : best), variant),
   );
   const prices = range.map(({ priceEgp }) => fromDecimal(priceEgp));
   const lowest = Math.min(...prices);

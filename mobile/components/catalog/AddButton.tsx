@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCartLines } from '@/data/cart';
-import { useStockLevels } from '@/data/stock';
+import { useFromStock } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 import { CountBubble } from './CountBubble';
 
@@ -12,13 +12,13 @@ import { CountBubble } from './CountBubble';
 export function AddButton({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement | null {
   const { t, name } = useLocale();
   const { product } = offer;
-  const levels = useStockLevels();
   const variantIds = variantsOnSale(product).map(({ id }) => id);
   const inCart = useCartLines().reduce(
     (sum, line) => sum + (variantIds.includes(line.variantId) ? line.qty : 0),
     0,
   );
-  if (variantIds.every((id) => levels[id] === 0)) return null;
+  const isSoldOut = useFromStock((stockOf) => variantIds.every((id) => stockOf(id) === 0));
+  if (isSoldOut) return null;
   return (
     <View className="absolute bottom-gap end-gap">
       <IconButton
