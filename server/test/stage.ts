@@ -1,6 +1,6 @@
 import type { Role } from '@dental/core/accounts';
 import { localSender } from '../src/senders/local-sender';
-import { createServer } from '../src/server';
+import { createServer, type ServerParts } from '../src/server';
 import { readSettings } from '../src/settings';
 import { Client } from './client';
 import { openSlots } from './open-slots';
@@ -9,7 +9,7 @@ import { issueTokens, stockKit } from './seed';
 export type Stage = Awaited<ReturnType<typeof openStage>>;
 
 /** A server in this process with all that a valid call to any route needs. Its reader of photos reads one line. */
-export async function openStage(environment: NodeJS.ProcessEnv, onQuery?: () => void) {
+export async function openStage(environment: NodeJS.ProcessEnv, onQuery?: ServerParts['onQuery']) {
   const printed: string[] = [];
   const { app, context } = await createServer({
     settings: readSettings({ LOG_LEVEL: 'error', ...environment }),

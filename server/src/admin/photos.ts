@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PRODUCT_PHOTO_EDGE } from '@dental/core/api/admin';
 import { DAY } from '@dental/core/duration';
 import type { Context } from '../context';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import { adminRefusal } from './refusals';
@@ -52,7 +53,7 @@ export async function attachPhotos(tx: Db, productId: number, urls: string[]): P
   const { numUpdatedRows } = await tx
     .updateTable('productPhotos')
     .set({ productId })
-    .where('id', 'in', ids)
+    .where('id', ...oneOf(tx, ids))
     .where('productId', 'is', null)
     .executeTakeFirstOrThrow();
   if (Number(numUpdatedRows) < ids.length) throw adminRefusal('unknown_photo');

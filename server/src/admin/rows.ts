@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Change } from '../context';
+import { oneOf } from '../db/one-of';
 import type { Db, Flag } from '../db/tables';
 import { refusal } from '../http/refusal';
 
@@ -17,7 +18,11 @@ export async function requireRows(
   field: string,
 ): Promise<void> {
   if (ids.length === 0) return;
-  const rows = await db.selectFrom(table).select('id').where('id', 'in', ids).execute();
+  const rows = await db
+    .selectFrom(table)
+    .select('id')
+    .where('id', ...oneOf(db, ids))
+    .execute();
   if (rows.length < new Set(ids).size) throw refusal('invalid_input', { fields: [field] });
 }
 

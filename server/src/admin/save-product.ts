@@ -1,6 +1,8 @@
 import { skuKey, type ManagedProduct, type ProductInput } from '@dental/core/api/admin';
 import { relatedKind } from '@dental/core/api/catalog';
 import type { Change } from '../context';
+import { insertMany } from '../db/insert-many';
+import { oneOf } from '../db/one-of';
 import { nextRevision } from '../db/revisions';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
@@ -26,7 +28,7 @@ async function requireFreeSkus(tx: Db, variants: ProductInput['variants']): Prom
   const stored = await tx
     .selectFrom('variants')
     .select(['id', 'sku'])
-    .where((eb) => eb('sku', 'in', skus).or(eb.fn('lower', ['sku']), 'in', skus.map(skuKey)))
+    .where((eb) => eb('sku', ...oneOf(tx, skus)).or(eb.fn('lower', ['sku']), ...oneOf(tx, skus.map(skuKey))))
     .execute();
   const holders = new Map(stored.map(({ id, sku }) => [skuKey(sku), id]));
   const seen = new Set<string>();
@@ -77,7 +79,7 @@ async function writeLinks(tx: Db, productId: number, related: ProductInput['rela
       .map((relatedProductId) => ({ productId, relatedProductId, kind })),
   );
   await tx.deleteFrom('relatedLinks').where('productId', '=', productId).execute();
-  if (links.length > 0) await tx.insertInto('relatedLinks').values(links).execute();
+  if (links.length > 0) await insertMany(tx, 'relatedLinks', links).execute();
 }
 
 /** A phone asks only for stock rows that are new to it, so a new variant needs one to show as sold out. */

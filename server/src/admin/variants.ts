@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { CatalogTables } from '../catalog/tables';
 import { inBatches } from '../db/batches';
+import { insertMany } from '../db/insert-many';
 import type { Db } from '../db/tables';
 import { overwriting } from './rows';
 
@@ -11,9 +12,7 @@ export async function writeVariants(tx: Db, variants: VariantRow[]): Promise<Map
   await inBatches(
     variants.filter(({ id }) => id !== undefined),
     (batch) =>
-      tx
-        .insertInto('variants')
-        .values(batch)
+      insertMany(tx, 'variants', batch)
         .onConflict((conflict) =>
           conflict.column('id').doUpdateSet(overwriting(['sku', 'label', 'price', 'active'])),
         )
@@ -21,7 +20,7 @@ export async function writeVariants(tx: Db, variants: VariantRow[]): Promise<Map
   );
   const created = await inBatches(
     variants.filter(({ id }) => id === undefined),
-    (batch) => tx.insertInto('variants').values(batch).returning(['id', 'sku']).execute(),
+    (batch) => insertMany(tx, 'variants', batch).returning(['id', 'sku']).execute(),
   );
   return new Map(created.map(({ sku, id }) => [sku, id]));
 }

@@ -1,5 +1,6 @@
 import type { Change } from '../context';
 import { lockingRows } from '../db/engine';
+import { oneOf } from '../db/one-of';
 import { moveOrder } from '../orders/transitions';
 import { checkAnotherManager, lockWithManagers } from '../team/managers';
 import type { User } from './tables';
@@ -18,7 +19,11 @@ async function cancelPlacedOrders(change: Change, userId: string): Promise<void>
   const starts = orders.map((order) => order.slotStart);
   await lockingRows(
     tx,
-    tx.selectFrom('slots').select('start').where('start', 'in', starts).orderBy('start'),
+    tx
+      .selectFrom('slots')
+      .select('start')
+      .where('start', ...oneOf(tx, starts))
+      .orderBy('start'),
   ).execute();
   for (const order of orders) await moveOrder(change, order, 'cancelled', 'customer');
 }

@@ -2,6 +2,7 @@ import { toMoment } from '@dental/core/cairo';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { isPostgres } from '../db/engine';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 
 /** A rebuild holds up every request, so a file larger than this waits for the night. */
@@ -39,5 +40,8 @@ export async function scrubFiles({ db, clock }: Context): Promise<void> {
   if (ids.length === 0) return;
   // PostgreSQL's files are its own autovacuum's to clear.
   if (isPostgres(db) || (await scrubSqlite(db, clock())))
-    await db.deleteFrom('pendingScrubs').where('id', 'in', ids).execute();
+    await db
+      .deleteFrom('pendingScrubs')
+      .where('id', ...oneOf(db, ids))
+      .execute();
 }

@@ -2,7 +2,7 @@ import type { ClosingSheet } from '@dental/core/api/counter';
 import { cairoDay, toMoment } from '@dental/core/cairo';
 import { groupBy } from '@dental/core/group-by';
 import { toDecimal, type Piastres } from '@dental/core/money';
-import { inBatches } from '../db/batches';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import type { OrderRow } from '../orders/tables';
@@ -31,16 +31,14 @@ async function readEndedOrders(db: Db, date: string): Promise<EndedOrder[]> {
 
 async function readShorts(db: Db, orders: EndedOrder[]): Promise<ClosingSheet['shorts']> {
   const codeById = new Map(orders.map((order) => [order.id, order.code]));
-  const lines = await inBatches([...codeById.keys()], (batch) =>
-    db
-      .selectFrom('orderLines')
-      .select(['orderId', 'variantId', 'nameAr', 'nameEn', 'brand', 'label', 'sku'])
-      .select(['price', 'missingQty', 'declinedQty'])
-      .where('orderId', 'in', batch)
-      .where((line) => line.or([line('missingQty', '>', 0), line('declinedQty', '>', 0)]))
-      .orderBy('sku')
-      .execute(),
-  );
+  const lines = await db
+    .selectFrom('orderLines')
+    .select(['orderId', 'variantId', 'nameAr', 'nameEn', 'brand', 'label', 'sku'])
+    .select(['price', 'missingQty', 'declinedQty'])
+    .where('orderId', ...oneOf(db, [...codeById.keys()]))
+    .where((line) => line.or([line('missingQty', '>', 0), line('declinedQty', '>', 0)]))
+    .orderBy('sku')
+    .execute();
   return lines.map(({ orderId, price, ...line }) => ({
     ...line,
     code: found(codeById.get(orderId)),

@@ -3,6 +3,7 @@ import { SLOT_LENGTH } from '@dental/core/branch/slots';
 import { toDecimal } from '@dental/core/money';
 import { isOpen } from '@dental/core/orders/status';
 import { toSlotTime } from '../branch/slots';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import type { OrderRow } from '../orders/tables';
 
@@ -24,7 +25,7 @@ export async function readEntries(db: Db, ids: string[], now: number): Promise<Q
         .where((line) => line('qty', '>', line('missingQty', '+', line.ref('declinedQty'))));
       return [toPack.as('lineCount'), toPack.where('picked', '=', 1).as('pickedCount')];
     })
-    .where('orders.id', 'in', ids)
+    .where('orders.id', ...oneOf(db, ids))
     .execute();
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))

@@ -1,6 +1,6 @@
 import type { OrderEvent } from '@dental/core/api/orders';
 import type { Selectable } from 'kysely';
-import { inBatches } from '../db/batches';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import type { OrderTables } from '../orders/tables';
 
@@ -14,15 +14,13 @@ export function readEvents(
   orderIds: string[],
   kinds: OrderEvent['kind'][],
 ): Promise<EventWithWorker[]> {
-  return inBatches(orderIds, (batch) =>
-    db
-      .selectFrom('orderEvents')
-      .leftJoin('users', 'users.id', 'orderEvents.actorId')
-      .selectAll('orderEvents')
-      .select(['name', 'authId'])
-      .where('orderId', 'in', batch)
-      .where('kind', 'in', kinds)
-      .orderBy('orderEvents.id')
-      .execute(),
-  );
+  return db
+    .selectFrom('orderEvents')
+    .leftJoin('users', 'users.id', 'orderEvents.actorId')
+    .selectAll('orderEvents')
+    .select(['name', 'authId'])
+    .where('orderId', ...oneOf(db, orderIds))
+    .where('kind', 'in', kinds)
+    .orderBy('orderEvents.id')
+    .execute();
 }

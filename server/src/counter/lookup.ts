@@ -4,6 +4,7 @@ import { parseCodeAtEnd, parseScannedCode } from '@dental/core/counter/scanned-c
 import { cleanTyped } from '@dental/core/digits';
 import { parseIdentifier } from '@dental/core/identifier';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { readEntries } from './entries';
 import { customersWith } from './name-index';
@@ -17,7 +18,7 @@ async function ordersOf(db: Db, userIds: string[]): Promise<string[]> {
   const rows = await db
     .selectFrom('orders')
     .select('id')
-    .where('userId', 'in', userIds)
+    .where('userId', ...oneOf(db, userIds))
     .orderBy('createdAt', 'desc')
     .limit(MOST_RESULTS)
     .execute();

@@ -1,4 +1,5 @@
 import { nameWords, soundOf } from '@dental/core/counter/names';
+import { insertMany } from '../db/insert-many';
 import type { Db } from '../db/tables';
 
 const MOST_WORDS = 6;
@@ -14,9 +15,7 @@ export async function indexCustomerName(tx: Db, userId: string, endedAt: number)
   const rows = indexedWords(user?.name ?? '').map((word) => ({ userId, word, endedAt }));
   await tx.deleteFrom('customerWords').where('userId', '=', userId).execute();
   if (rows.length === 0) return;
-  await tx
-    .insertInto('customerWords')
-    .values(rows)
+  await insertMany(tx, 'customerWords', rows)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -4,6 +4,8 @@ import { cairoDate, cairoDay } from '@dental/core/cairo';
 import { sql } from 'kysely';
 import type { Change } from '../context';
 import { lockingRows } from '../db/engine';
+import { insertMany } from '../db/insert-many';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
 import type { OrderRow } from '../orders/tables';
@@ -20,7 +22,7 @@ export async function setPicks(
     .updateTable('orderLines')
     .set({ picked: picked ? 1 : 0 })
     .where('orderId', '=', order.id)
-    .where('variantId', 'in', variantIds)
+    .where('variantId', ...oneOf(tx, variantIds))
     .executeTakeFirstOrThrow();
   if (Number(numUpdatedRows) < new Set(variantIds).size) throw refusal('not_found');
   return order;
@@ -83,7 +85,7 @@ export async function startOrders({ tx, now, actorId }: Change, orderIds: string
     tx
       .selectFrom('orders')
       .select('id')
-      .where('id', 'in', orderIds)
+      .where('id', ...oneOf(tx, orderIds))
       .where('status', '=', 'placed')
       .orderBy('id'),
   ).execute();
@@ -92,11 +94,9 @@ export async function startOrders({ tx, now, actorId }: Change, orderIds: string
   await tx
     .updateTable('orders')
     .set({ status: 'preparing', updatedAt: now })
-    .where('id', 'in', ids)
+    .where('id', ...oneOf(tx, ids))
     .execute();
-  await tx
-    .insertInto('orderEvents')
-    .values(ids.map((orderId) => ({ orderId, kind: 'preparing' as const, actorId, at: now })))
-    .execute();
+  const events = ids.map((orderId) => ({ orderId, kind: 'preparing' as const, actorId, at: now }));
+  await insertMany(tx, 'orderEvents', events).execute();
   return ids.length;
 }

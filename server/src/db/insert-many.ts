@@ -11,7 +11,9 @@ export function insertMany<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): InsertQueryBuilder<Tables, Table, InsertResult> {
-  const columns = Object.keys(rows[0] ?? {});
+  const columns = Object.entries(rows[0] ?? {}).flatMap(([column, value]) =>
+    value === undefined ? [] : column,
+  );
   const json = JSON.stringify(rows);
   const picks = (pick: (column: string) => string) => sql.raw(columns.map(pick).join());
   // Without a WHERE, SQLite would read a following ON CONFLICT as part of a join.

@@ -2,8 +2,8 @@ const MOST_STATEMENTS = 500;
 const LONGEST_SQL = 2000;
 
 /**
- * Remembers what `prepare` makes of each statement. Lists of parameters give SQL endless shapes,
- * so a long statement, or one that finds the cache full, gets undefined and runs unprepared.
+ * Remembers what `prepare` makes of each statement. A long one, or one that finds the cache full, gets undefined
+ * and runs unprepared. `oneOf` and `insertMany` keep lists of every length from filling it.
  */
 export function statementCache<T>(
   prepare: (sql: string, index: number) => T,

@@ -9,6 +9,7 @@ import { lockUser } from '../auth/users';
 import { bookSlot } from '../branch/bookings';
 import type { Change } from '../context';
 import { insertMany } from '../db/insert-many';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { sha256 } from '../hash';
 import { found } from '../http/refusal';
@@ -46,20 +47,17 @@ async function checkOpenOrders(db: Db, userId: string): Promise<void> {
 }
 
 export async function freezeLines(db: Db, lines: Line[]): Promise<FrozenLine[]> {
+  const ids = lines.map((line) => line.variantId);
   const offers = await db
     .selectFrom('variants')
     .innerJoin('products', 'products.id', 'variants.productId')
     .select(['variants.id as variantId', 'nameAr', 'nameEn', 'brand', 'label', 'sku', 'price'])
-    .where(
-      'variants.id',
-      'in',
-      lines.map((line) => line.variantId),
-    )
+    .where('variants.id', ...oneOf(db, ids))
     .where('variants.active', '=', 1)
     .where('products.active', '=', 1)
     .execute();
   const offerById = new Map(offers.map((offer) => [offer.variantId, offer]));
-  const variantIds = lines.map((line) => line.variantId).filter((id) => !offerById.has(id));
+  const variantIds = ids.filter((id) => !offerById.has(id));
   if (variantIds.length > 0) throw orderRefusal('discontinued', { variantIds });
   return lines.map(({ variantId, qty }) => ({ ...found(offerById.get(variantId)), qty }));
 }

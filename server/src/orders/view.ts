@@ -8,6 +8,7 @@ import { toDecimal } from '@dental/core/money';
 import { collectionDeadline } from '@dental/core/orders/status';
 import type { User } from '../auth/tables';
 import { toSlotTime } from '../branch/slots';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import type { OrderLineRow, OrderRow } from './tables';
@@ -44,11 +45,12 @@ function toLine(line: OrderLineRow, language: Language): OrderLine {
 export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Order[]> {
   if (orders.length === 0) return [];
   const ids = orders.map((order) => order.id);
+  const ownerIds = orders.flatMap((order) => order.userId ?? []);
   const [lines, events, owners] = await Promise.all([
     db
       .selectFrom('orderLines')
       .selectAll()
-      .where('orderId', 'in', ids)
+      .where('orderId', ...oneOf(db, ids))
       .orderBy('position')
       .orderBy('variantId')
       .execute(),
@@ -56,7 +58,7 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
       .selectFrom('orderEvents')
       .leftJoin('users', 'users.id', 'orderEvents.actorId')
       .select(['orderId', 'kind', 'at', 'name', 'authId'])
-      .where('orderId', 'in', ids)
+      .where('orderId', ...oneOf(db, ids))
       .orderBy('orderEvents.id')
       .execute(),
     orders.every((order) => order.userId === viewer.id)
@@ -64,11 +66,7 @@ export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Prom
       : db
           .selectFrom('users')
           .selectAll()
-          .where(
-            'id',
-            'in',
-            orders.map((order) => order.userId ?? ''),
-          )
+          .where('id', ...oneOf(db, ownerIds))
           .execute(),
   ]);
   return present(orders, { lines, events, owners }, viewer);

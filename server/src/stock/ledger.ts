@@ -3,6 +3,7 @@ import type { Insertable } from 'kysely';
 import type { Change } from '../context';
 import { inBatches } from '../db/batches';
 import { insertMany } from '../db/insert-many';
+import { oneOf } from '../db/one-of';
 import { nextRevision } from '../db/revisions';
 import type { StockCause, StockRow, StockTables } from './tables';
 
@@ -86,10 +87,13 @@ export class LockedStock {
  * Locks are taken in this order: catalog, user, order, slots, stock.
  */
 export async function lockStock(change: Change, variantIds: readonly number[]): Promise<LockedStock> {
+  const { tx } = change;
   const revision = await nextRevision(change, 'stock');
-  const rows = await inBatches(variantIds, (batch) =>
-    change.tx.selectFrom('stock').selectAll().where('variantId', 'in', batch).execute(),
-  );
+  const rows = await tx
+    .selectFrom('stock')
+    .selectAll()
+    .where('variantId', ...oneOf(tx, variantIds))
+    .execute();
   return new LockedStock(change, revision, new Map(rows.map((row) => [row.variantId, row])));
 }
 

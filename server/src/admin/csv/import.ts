@@ -1,6 +1,7 @@
 import type { ImportReport } from '@dental/core/api/admin';
 import { change, type Change, type Context } from '../../context';
 import { inBatches } from '../../db/batches';
+import { insertMany } from '../../db/insert-many';
 import { nextRevision } from '../../db/revisions';
 import type { Db } from '../../db/tables';
 import { found } from '../../http/refusal';
@@ -42,16 +43,14 @@ async function writeProducts(tx: Db, products: PlannedProduct[]): Promise<{ id: 
   await inBatches(
     products.filter((product) => !isNew(product)),
     (batch) =>
-      tx
-        .insertInto('products')
-        .values(batch)
+      insertMany(tx, 'products', batch)
         .onConflict((conflict) =>
           conflict.column('id').doUpdateSet(overwriting(Object.values(PRODUCT_FIELDS))),
         )
         .execute(),
   );
   return inBatches(products.filter(isNew), (batch) =>
-    tx.insertInto('products').values(batch).returning(['id', 'code']).execute(),
+    insertMany(tx, 'products', batch).returning(['id', 'code']).execute(),
   );
 }
 

@@ -1,6 +1,7 @@
 import { toDecimal } from '@dental/core/money';
 import type { Selectable } from 'kysely';
 import type { CatalogTables } from '../../catalog/tables';
+import { oneOf } from '../../db/one-of';
 import type { Db } from '../../db/tables';
 import { TERM_SEPARATOR, type Column } from './columns';
 
@@ -38,8 +39,7 @@ interface Reading {
 }
 
 export async function readStoredCatalog(db: Db, { productIds, pause }: Reading = {}): Promise<StoredCatalog> {
-  // PostgreSQL takes no empty list, and no product has the id 0.
-  const wanted = productIds && [0, ...productIds];
+  const wanted = productIds && oneOf(db, productIds);
   // Rows are never deleted, so reading children first leaves none without its parent.
   const variants = await db
     .selectFrom('variants')
@@ -49,7 +49,7 @@ export async function readStoredCatalog(db: Db, { productIds, pause }: Reading =
       fn.coalesce('onHand', lit(0)).as('onHand'),
       fn.coalesce('reserved', lit(0)).as('reserved'),
     ])
-    .$call((query) => (wanted ? query.where('productId', 'in', wanted) : query))
+    .$call((query) => (wanted ? query.where('productId', ...wanted) : query))
     .orderBy('productId')
     .orderBy('id')
     .execute();
@@ -57,7 +57,7 @@ export async function readStoredCatalog(db: Db, { productIds, pause }: Reading =
   const products = await db
     .selectFrom('products')
     .selectAll()
-    .$call((query) => (wanted ? query.where('id', 'in', wanted) : query))
+    .$call((query) => (wanted ? query.where('id', ...wanted) : query))
     .execute();
   await pause?.();
   const shelves = await db.selectFrom('categories').selectAll().where('parentId', 'is not', null).execute();
