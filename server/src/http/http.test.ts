@@ -1,6 +1,7 @@
 import { contract } from '@dental/core/api/contract';
 import { expect, test } from 'vitest';
 import { openBranch, orderOf } from '../../test/branch';
+import { openRunningBranch } from '../../test/running-branch';
 import { readSettings } from '../settings';
 import { createApp } from './create-app';
 import { MAX_JSON_BYTES } from './json-bodies';
@@ -64,6 +65,15 @@ test('a long answer is compressed, and a poll gets 304 until it changes', async 
   expect((await student.send('GET /stock', { headers })).status).toBe(304);
   await branch.variant('DS001-01', 1);
   expect((await student.send('GET /stock', { headers })).status).toBe(200);
+});
+
+test('a route that sends its own answer is not answered again, which would log a warning', async () => {
+  const { server, manager } = await openRunningBranch(1);
+  await manager.call('GET /catalog');
+  await manager.call('GET /orders/collected');
+
+  await expect.poll(server.output).toContain('/orders/collected');
+  expect(server.output()).not.toContain('already sent');
 });
 
 test('a runaway account is slowed, and others at its address are not', async () => {

@@ -68,7 +68,9 @@ export async function createRouter(app: FastifyInstance, context: Context): Prom
       handler: async (request, reply) => {
         const { params, query, body, user } = request;
         const call = { params, query, body, user, language: languageOf(request), request, reply };
-        return (await handler(call as unknown as Call<typeof key>)) ?? reply.code(204).send();
+        const answer = await handler(call as unknown as Call<typeof key>);
+        // Awaiting a reply that the handler has sent gives undefined too.
+        return answer ?? (reply.sent ? reply : reply.code(204).send());
       },
     });
   };
