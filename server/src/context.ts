@@ -6,6 +6,7 @@ import type { BackgroundWork } from './jobs/background';
 import type { ListReader } from './scans/list-reader';
 import type { CodeSender } from './senders/code-sender';
 import type { Settings } from './settings';
+import type { StockCache } from './stock/levels';
 
 /** Milliseconds since 1970. Nothing else on the server asks the time. */
 export type Clock = () => number;
@@ -18,6 +19,7 @@ export interface Context {
   reader: ListReader;
   background: BackgroundWork;
   catalog: CatalogCache;
+  stock: StockCache;
   log: FastifyBaseLogger;
 }
 

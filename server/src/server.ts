@@ -16,6 +16,7 @@ import type { ListReader } from './scans/list-reader';
 import { photoReader } from './scans/photo-reader';
 import type { CodeSender } from './senders/code-sender';
 import { isProduction, type Settings } from './settings';
+import { StockCache } from './stock/levels';
 
 const DATABASE_PATIENCE = 30 * SECOND;
 
@@ -50,6 +51,7 @@ export async function createServer({
     reader,
     background: new BackgroundWork(app.log),
     catalog: new CatalogCache(db),
+    stock: new StockCache(db),
     log: app.log,
   };
   if (!isProduction(settings)) await loadStarterIfEmpty(context);

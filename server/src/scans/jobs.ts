@@ -4,7 +4,6 @@ import { HOUR, SECOND } from '@dental/core/duration';
 import type { Language } from '@dental/core/language';
 import type { Change, Context } from '../context';
 import { lockingRows } from '../db/engine';
-import type { SoldOutVariants } from '../search/sold-out';
 import { ReadingFailed } from './list-reader';
 import { matchLines } from './match';
 import { READING_DEADLINE } from './photo-reader';
@@ -64,18 +63,13 @@ export async function createJob(change: Change, userId: string, photo: UploadedP
 }
 
 export async function runJob(
-  { db, reader, catalog, log }: Context,
-  soldOut: SoldOutVariants,
+  { db, reader, catalog, stock, log }: Context,
   id: string,
   photo: Buffer,
 ): Promise<void> {
   let outcome: Partial<ScanJob>;
   try {
-    const lines = await matchLines(
-      await reader.read(photo),
-      await catalog.current(),
-      await soldOut.current(),
-    );
+    const lines = await matchLines(await reader.read(photo), await catalog.current(), await stock.current());
     if (lines.length === 0) throw new ReadingFailed('no_text');
     outcome = { status: 'review', lines: JSON.stringify(lines) };
   } catch (err) {

@@ -4,6 +4,7 @@ import { SURE_CONFIDENCE, type ScanLine } from '@dental/core/api/scans';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { searchEngineFor } from '@dental/core/search/engine';
 import { parseListLine } from '@dental/core/search/list-line';
+import type { StockLevels } from '../stock/levels';
 import type { ReadLine } from './list-reader';
 
 const DOUBTFUL = 0.5;
@@ -19,9 +20,9 @@ function countMayBeSize({ rawText, qty }: ReadLine, product: Product | undefined
 export async function matchLines(
   lines: ReadLine[],
   catalog: Catalog,
-  soldOut: ReadonlySet<number>,
+  { stock }: StockLevels,
 ): Promise<ScanLine[]> {
-  const stockOf = (variantId: number): number => (soldOut.has(variantId) ? 0 : 1);
+  const stockOf = (variantId: number): number => stock[variantId] ?? 0;
   const matched: ScanLine[] = [];
   for (const line of lines) {
     await yieldToRequests();

@@ -3,14 +3,12 @@ import { change, type Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
-import { SoldOutVariants } from '../search/sold-out';
 import { createJob, runJob, toScan } from './jobs';
 import { asPhoto } from './photo-type';
 import type { ScanJob } from './tables';
 
 export function serveScans(route: Router, context: Context): void {
   const { db, clock, background } = context;
-  const soldOut = new SoldOutVariants(db);
 
   async function ownJob(id: string, userId: string): Promise<ScanJob> {
     return found(
@@ -26,7 +24,7 @@ export function serveScans(route: Router, context: Context): void {
   route('POST /scans', async ({ request, user, language }) => {
     const photo = asPhoto(await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES));
     const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
-    background.run(runJob(context, soldOut, job.id, photo.bytes));
+    background.run(runJob(context, job.id, photo.bytes));
     return toScan(job, clock(), language);
   });
 

@@ -3,7 +3,9 @@ import { change, type Context } from '../context';
 import { currentRevisions } from '../db/revisions';
 import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
-import { lockStock, unitsOnSale } from './ledger';
+import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
+import { lockStock } from './ledger';
+import { readUnitsOnSale, type StockLevels } from './levels';
 
 const stockRefusal = defineRefusals({
   too_many_units: {
@@ -15,19 +17,19 @@ const stockRefusal = defineRefusals({
 });
 
 export function serveStock(route: Router, context: Context): void {
-  route('GET /stock', async ({ query: { since } }) => {
-    // The revision is read first, so a commit between the two reads is sent twice rather than missed.
-    const { stock: revision, catalog: catalogVersion } = await currentRevisions(context.db);
-    const stock: Record<string, number> = {};
-    if (since === revision) return { stock, revision, catalogVersion };
-    const levels = context.db
-      .selectFrom('variants')
-      .leftJoin('stock', 'stock.variantId', 'variants.id')
-      .select(['id', 'onHand', 'reserved']);
-    const rows = await (since && since < revision ? levels.where('revision', '>', since) : levels).execute();
-    for (const row of rows)
-      stock[row.id] = unitsOnSale({ onHand: row.onHand ?? 0, reserved: row.reserved ?? 0 });
-    return { stock, revision, catalogVersion };
+  const packedLevels = new WeakMap<StockLevels, PackedAnswer>();
+
+  route('GET /stock', async ({ query: { since }, reply }) => {
+    if (since) {
+      const { stock: revision, catalog: catalogVersion } = await currentRevisions(context.db);
+      if (since === revision) return { stock: {}, revision, catalogVersion };
+      if (since < revision)
+        return { stock: await readUnitsOnSale(context.db, since), revision, catalogVersion };
+    }
+    const levels = await context.stock.current();
+    const packed = packedLevels.get(levels) ?? packAnswer(levels);
+    packedLevels.set(levels, packed);
+    return sendPacked(reply, packed);
   });
 
   route('PUT /admin/stock', ({ user, body }) =>
