@@ -7,9 +7,9 @@ export class Watcher {
   status = 0;
   private readonly last = new Map<RouteKey, { etag: string; answer: unknown }>();
 
-  async poll<K extends RouteKey>(client: Client, key: K, input?: Input<K>): Promise<Answer<K>> {
+  async poll<K extends RouteKey>(client: Client, key: K, input: Input<K> = {}): Promise<Answer<K>> {
     const headers = { 'if-none-match': this.last.get(key)?.etag ?? '' };
-    const response = await client.send(key, { ...input, headers } as Input<K>);
+    const response = await client.send(key, { ...input, headers });
     this.status = response.status;
     if (response.ok)
       this.last.set(key, { etag: response.headers.get('etag') ?? '', answer: await response.json() });

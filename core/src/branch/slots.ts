@@ -5,7 +5,16 @@ import { BOOKING_DAYS, LEAD_HOURS, SLOT_MINUTES, slotMinutesOf, spansOn, type Op
 
 export const SLOT_LENGTH = SLOT_MINUTES * MINUTE;
 
-function openPeriods(hours: OpeningHours, date: string): { from: number; until: number }[] {
+export interface Period {
+  from: number;
+  until: number;
+}
+
+export function isWithin({ from, until }: Period, instant: number): boolean {
+  return from <= instant && instant < until;
+}
+
+function openPeriods(hours: OpeningHours, date: string): Period[] {
   return spansOn(hours, date).map((span) => {
     const { from, until } = slotMinutesOf(span);
     return { from: cairoInstant(date, from), until: cairoInstant(date, until) };
@@ -18,7 +27,7 @@ export function slotStartsOn(hours: OpeningHours, date: string): number[] {
   const day = cairoDay(date);
   const starts: number[] = [];
   for (let start = day.from; start < day.until; start += SLOT_LENGTH) {
-    if (periods.some(({ from, until }) => from <= start && start < until)) starts.push(start);
+    if (periods.some((period) => isWithin(period, start))) starts.push(start);
   }
   return starts;
 }
@@ -32,6 +41,14 @@ export function bookingDates(now: number): string[] {
   return Array.from({ length: BOOKING_DAYS }, (_, days) => addDays(today, days));
 }
 
+/** When the slots that can be booked start. It moves only on the half hour. */
+export function bookingWindow(now: number): Period {
+  return {
+    from: Math.ceil((now + LEAD_HOURS * HOUR) / SLOT_LENGTH) * SLOT_LENGTH,
+    until: cairoInstant(addDays(cairoDate(now), BOOKING_DAYS), 0),
+  };
+}
+
 export function isInBookingWindow(start: number, now: number): boolean {
-  return start >= now + LEAD_HOURS * HOUR && start < cairoInstant(addDays(cairoDate(now), BOOKING_DAYS), 0);
+  return isWithin(bookingWindow(now), start);
 }

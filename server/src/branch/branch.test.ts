@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
+import { secondInstance } from '../../test/accounts';
 import { NOON, openBranch, orderOf } from '../../test/branch';
+import { Client } from '../../test/client';
+import { Watcher } from '../../test/watcher';
 
 const TODAY = '2027-01-10';
 
@@ -32,6 +35,30 @@ test('a full slot leaves its neighbours open', async () => {
     ['13:30', '14:00', '14:30'].map((time) => slots.find((slot) => slot.time === time)?.bookable),
   ).toEqual([true, false, true]);
   expect(await student.outcome('POST /orders', orderOf(lines, two))).toBe('slot_full');
+});
+
+test('a polled week shows at once the clock, and what another instance has changed', async () => {
+  const { branch, student, manager, lines } = await withCustomer();
+  const elsewhere = new Client((await secondInstance(branch)).url, manager.token);
+  const watcher = new Watcher();
+  const noon = async () =>
+    (await watcher.poll(student, 'GET /slots/week')).days[0]?.slots.find((slot) => slot.time === '12:00');
+
+  branch.setTime('2027-01-10T10:00:00+02:00');
+  expect(await noon()).toEqual(await noon());
+  expect(watcher.status).toBe(304);
+  await elsewhere.call('POST /orders', orderOf(lines));
+  expect(await noon()).toMatchObject({ booked: 1 });
+  await elsewhere.call('PUT /admin/branch', { body: { slotCapacity: 1 } });
+  expect(await noon()).toMatchObject({ capacity: 1, bookable: false });
+  await elsewhere.call('PUT /admin/slots', { body: { start: NOON, capacity: 2 } });
+  expect(await noon()).toMatchObject({ capacity: 2, bookable: true });
+  branch.now += 1;
+  expect(await noon()).toMatchObject({ bookable: false });
+  branch.setTime('2027-01-10T23:59:59+02:00');
+  expect(await noon()).toMatchObject({ date: TODAY });
+  branch.setTime('2027-01-11T00:00:00+02:00');
+  expect(await noon()).toMatchObject({ date: '2027-01-11' });
 });
 
 test.for([

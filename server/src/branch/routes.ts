@@ -3,9 +3,10 @@ import { cairoDate } from '@dental/core/cairo';
 import { change, type Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
 import { readBranch, updateBranch } from './details';
 import { slotRefusal } from './refusals';
-import { readSlotDays } from './slots';
+import { readSlotDays, readSlotFacts, toSlotDays } from './slots';
 import { findNewlyStranded, findStranded } from './stranded';
 
 export function serveBranch(route: Router, { db, clock }: Context): void {
@@ -16,9 +17,14 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
     return found(day);
   });
 
-  route('GET /slots/week', async () => {
+  // Every phone on the pickup screen polls this, and all get the same answer until one of its facts changes.
+  let week: { facts: string; packed: PackedAnswer } | undefined;
+  route('GET /slots/week', async ({ reply }) => {
     const now = clock();
-    return { days: await readSlotDays(db, await readBranch(db), bookingDates(now), now) };
+    const read = await readSlotFacts(db, await readBranch(db), bookingDates(now), now);
+    const facts = JSON.stringify(read);
+    if (week?.facts !== facts) week = { facts, packed: packAnswer({ days: toSlotDays(read) }) };
+    return sendPacked(reply, week.packed);
   });
 
   route('PUT /admin/slots', async ({ body: { start, capacity } }) => {

@@ -1,7 +1,17 @@
 import type { Branch, SlotDay, SlotTime } from '@dental/core/api/branch';
-import { isInBookingWindow, SLOT_LENGTH, slotStartsOn } from '@dental/core/branch/slots';
-import { toMoment } from '@dental/core/cairo';
+import { bookingWindow, isWithin, SLOT_LENGTH, slotStartsOn, type Period } from '@dental/core/branch/slots';
+import { cairoDay, toMoment } from '@dental/core/cairo';
 import type { Db } from '../db/tables';
+import { found } from '../http/refusal';
+import type { BranchTables } from './tables';
+
+/** All that the slots of some days follow from. */
+interface SlotFacts {
+  branch: Branch;
+  dates: string[];
+  window: Period;
+  rows: BranchTables['slots'][];
+}
 
 export function toSlotTime(start: number): SlotTime {
   const { at, date, time } = toMoment(start);
@@ -9,19 +19,27 @@ export function toSlotTime(start: number): SlotTime {
 }
 
 /** `dates` are consecutive. */
-export async function readSlotDays(db: Db, branch: Branch, dates: string[], now: number): Promise<SlotDay[]> {
-  const days = dates.map((date) => ({ date, starts: slotStartsOn(branch, date) }));
-  const starts = days.flatMap((day) => day.starts);
+export async function readSlotFacts(
+  db: Db,
+  branch: Branch,
+  dates: string[],
+  now: number,
+): Promise<SlotFacts> {
   const rows = await db
     .selectFrom('slots')
     .selectAll()
-    .where('start', '>=', starts[0] ?? 0)
-    .where('start', '<=', starts.at(-1) ?? 0)
+    .where('start', '>=', cairoDay(found(dates[0])).from)
+    .where('start', '<', cairoDay(found(dates.at(-1))).until)
+    .orderBy('start')
     .execute();
+  return { branch, dates, window: bookingWindow(now), rows };
+}
+
+export function toSlotDays({ branch, dates, window, rows }: SlotFacts): SlotDay[] {
   const rowByStart = new Map(rows.map((row) => [row.start, row]));
-  return days.map(({ date, starts }) => ({
+  return dates.map((date) => ({
     date,
-    slots: starts.map((start) => {
+    slots: slotStartsOn(branch, date).map((start) => {
       const row = rowByStart.get(start);
       const capacity = row?.capacity ?? branch.slotCapacity;
       const booked = row?.booked ?? 0;
@@ -29,8 +47,12 @@ export async function readSlotDays(db: Db, branch: Branch, dates: string[], now:
         ...toSlotTime(start),
         capacity,
         booked,
-        bookable: booked < capacity && isInBookingWindow(start, now),
+        bookable: booked < capacity && isWithin(window, start),
       };
     }),
   }));
+}
+
+export async function readSlotDays(db: Db, branch: Branch, dates: string[], now: number): Promise<SlotDay[]> {
+  return toSlotDays(await readSlotFacts(db, branch, dates, now));
 }
