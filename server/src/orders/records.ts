@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { isStaff } from '@dental/core/accounts';
 import type { OrderEvent } from '@dental/core/api/orders';
 import type { User } from '../auth/tables';
 import type { Change } from '../context';
-import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 import { found, refusal } from '../http/refusal';
 import type { OrderLineRow, OrderRow } from './tables';
@@ -11,9 +11,15 @@ export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+/** Also stamps the order, so that polls notice a change that leaves the rest of its row as it is. */
 export async function lockOrder({ tx }: Change, id: string): Promise<OrderRow> {
   return found(
-    await lockingRows(tx, tx.selectFrom('orders').selectAll().where('id', '=', id)).executeTakeFirst(),
+    await tx
+      .updateTable('orders')
+      .set({ stamp: randomUUID() })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst(),
   );
 }
 

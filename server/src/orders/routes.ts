@@ -2,26 +2,38 @@ import { isStaff } from '@dental/core/accounts';
 import { crowdedChange, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act';
-import { readCollected, readOwnOrders } from './history';
+import { readCollected, readOwnOrders, viewPage } from './history';
 import { placeOrder } from './place';
+import { OrderPolls } from './polls';
 import { findOrder, visibleTo } from './records';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
 import { viewNewOrder, viewOrder } from './view';
 
 export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
+  const polls = new OrderPolls();
 
   route('POST /orders', async ({ user, body }) => {
     const order = await crowdedChange(context, user.id, (current) => placeOrder(current, user, body));
     return order.newLines ? viewNewOrder(order, order.newLines, user) : viewOrder(db, order, user);
   });
 
-  route('GET /orders', ({ user, query }) => readOwnOrders(db, user, query));
+  route('GET /orders', ({ user, query, reply }) =>
+    polls.answer(
+      { user, reply },
+      () => readOwnOrders(db, user, query),
+      (rows) => viewPage(db, rows, user),
+    ),
+  );
 
   route('GET /orders/collected', async ({ user }) => ({ collected: await readCollected(db, user.id) }));
 
-  route('GET /orders/:id', async ({ user, params }) =>
-    viewOrder(db, visibleTo(user, await findOrder(db, params.id)), user),
+  route('GET /orders/:id', ({ user, params, reply }) =>
+    polls.answer(
+      { user, reply },
+      async () => visibleTo(user, await findOrder(db, params.id)),
+      (order) => viewOrder(db, order, user),
+    ),
   );
 
   route('POST /orders/:id/cancel', ({ user, params, body }) =>

@@ -20,6 +20,8 @@ export interface OrderRow {
   endedAt: number | null;
   createdAt: number;
   updatedAt: number;
+  /** Random, and new whenever the lines or history may have changed. A count would repeat after a restore. */
+  stamp: string | null;
 }
 
 export interface OrderTables {

@@ -6,6 +6,7 @@ import * as orders from './004-orders';
 import * as stock from './005-stock';
 import * as lists from './006-lists';
 import * as scans from './007-scans';
+import * as orderStamps from './008-order-stamps';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   '005-stock': stock,
   '006-lists': lists,
   '007-scans': scans,
+  '008-order-stamps': orderStamps,
 };

@@ -1,0 +1,42 @@
+import { isStaff } from '@dental/core/accounts';
+import type { FastifyReply } from 'fastify';
+import type { User } from '../auth/tables';
+import { sha256 } from '../hash';
+import { packAnswer, sendPacked } from '../http/small-answers';
+import type { OrderRow } from './tables';
+
+const MOST_TAGS = 10_000;
+
+/**
+ * Tells a customer that their orders have not changed without reading the lines and history. What a customer sees
+ * follows from their own row and the orders' rows, whose stamps stand for the rest.
+ */
+export class OrderPolls {
+  private readonly tagByRows = new Map<string, string>();
+
+  async answer<Rows extends OrderRow | OrderRow[], View extends object>(
+    { user, reply }: { user: User; reply: FastifyReply },
+    read: () => Promise<Rows>,
+    view: (rows: Rows) => Promise<View>,
+  ): Promise<View | FastifyReply> {
+    const rows = await read();
+    // Staff also see other people's names, which can change by themselves.
+    if (isStaff(user.role)) return view(rows);
+
+    const hashOf = (orders: Rows): string => sha256(JSON.stringify([user, orders]));
+    const hash = hashOf(rows);
+    const etag = this.tagByRows.get(hash);
+    if (etag && etag === reply.request.headers['if-none-match'])
+      return reply.code(304).header('etag', etag).send();
+
+    const packed = packAnswer(await view(rows));
+    // A commit in between would have mixed these rows with later lines.
+    if (hashOf(await read()) === hash) this.remember(hash, packed.etag);
+    return sendPacked(reply, packed);
+  }
+
+  private remember(hash: string, etag: string): void {
+    if (this.tagByRows.size >= MOST_TAGS) this.tagByRows.clear();
+    this.tagByRows.set(hash, etag);
+  }
+}
