@@ -3,7 +3,7 @@ import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@dental/core/account
 import { MINUTE } from '@dental/core/duration';
 import { channelOf } from '@dental/core/identifier';
 import type { Language } from '@dental/core/language';
-import { change, type Change, type Context } from '../context';
+import { change, crowdedChange, type Change, type Context } from '../context';
 import { lockingRows } from '../db/engine';
 import { sha256 } from '../hash';
 import type { Refusal } from '../http/refusal';
@@ -31,7 +31,7 @@ export async function sendCode(
   if (!context.sender.channels.includes(channel)) throw signInRefusal(`no_${channel}`);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const hash = codeHash(identifier, code);
-  await change(context, null, async (current) => {
+  await crowdedChange(context, null, async (current) => {
     await countForIdentifier(current, identifier);
     await current.tx
       .insertInto('signInCodes')

@@ -1,6 +1,7 @@
 import { isStaff, RESEND_WAIT_SECONDS } from '@dental/core/accounts';
-import { change, type Context } from '../context';
+import { change, crowdedChange, type Context } from '../context';
 import { reindexCustomerName } from '../counter/name-index';
+import { crowdedWrite } from '../db/shared-commit';
 import { Refusal, refusal } from '../http/refusal';
 import { bearerToken, type Router } from '../http/router';
 import { sendCode, spendCode } from './codes';
@@ -15,7 +16,7 @@ export function serveAccounts(route: Router, context: Context): void {
   });
 
   route('POST /auth/verify', async ({ body, language }) => {
-    const outcome = await change(context, null, async (current) => {
+    const outcome = await crowdedChange(context, null, async (current) => {
       const refused = await spendCode(current, body.identifier, body.code);
       if (refused) return refused;
       const user = await findOrCreateUser(current, body.identifier, language);
@@ -33,7 +34,7 @@ export function serveAccounts(route: Router, context: Context): void {
     if (body.role && isStaff(user.role)) throw refusal('forbidden');
     if (Object.keys(body).length === 0) return toProfile(user);
     const changes = (body.role ?? user.role) === 'dentist' ? { ...body, studyYear: null } : body;
-    const updated = await updateUser(context.db, user.id, changes);
+    const updated = await crowdedWrite(context.db, (tx) => updateUser(tx, user.id, changes));
     if (updated.name !== user.name) await reindexCustomerName(context.db, user.id);
     return toProfile(updated);
   });

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@dental/core/duration';
 import type { Change, Context } from '../context';
+import { crowdedWrite } from '../db/shared-commit';
 import type { Db } from '../db/tables';
 import { DatabaseUnavailable } from '../db/unavailable';
 import { sha256 } from '../hash';
@@ -33,8 +34,10 @@ export async function userOfToken({ db, clock }: Context, token: string): Promis
   if (!row) return null;
   const { lastUsedAt, ...user } = row;
   if (now - lastUsedAt >= USE_RECORDED_EVERY) {
-    const recording = db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash);
-    await recording.execute().catch((error: unknown) => {
+    const recording = crowdedWrite(db, (tx) =>
+      tx.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash).execute(),
+    );
+    await recording.catch((error: unknown) => {
       // While the disk is full the counter must still see its orders, and a later call records the use.
       if (!(error instanceof DatabaseUnavailable)) throw error;
     });

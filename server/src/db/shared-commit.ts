@@ -60,3 +60,8 @@ export function withSharedCommit<T>(db: Db, work: (tx: Db) => Promise<T>): Promi
     queues.set(db, queue);
   });
 }
+
+/** The same for a single statement, which on PostgreSQL needs no transaction around it. */
+export function crowdedWrite<T>(db: Db, statement: (db: Db) => Promise<T>): Promise<T> {
+  return isPostgres(db) ? statement(db) : withSharedCommit(db, statement);
+}
