@@ -21,18 +21,24 @@ export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
 }
 
+async function copyToFile(db: Db, file: string): Promise<void> {
+  const copy = await openSqliteFile(file);
+  try {
+    // A write-ahead log is moved into the file on closing, which keeps quiet about a full disk.
+    await sql`pragma journal_mode = delete`.execute(copy);
+    await copy.transaction().execute((tx) => copyDatabase(db, tx));
+  } finally {
+    await copy.destroy();
+  }
+}
+
 /** A backup of either database is one SQLite file. It gets its name only once it is whole and on the disk. */
 export async function writeBackup(db: Db, file: string): Promise<void> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
   makePrivateFolder(dirname(file), 'Check the file’s name and BACKUP_DIR.');
   await withScratchFile(dirname(file), async (partial) => {
-    if (isPostgres(db)) {
-      const copy = await openSqliteFile(partial);
-      await copy
-        .transaction()
-        .execute((tx) => copyDatabase(db, tx))
-        .finally(() => copy.destroy());
-    } else await sql`vacuum into ${partial}`.execute(db);
+    if (isPostgres(db)) await copyToFile(db, partial);
+    else await sql`vacuum into ${partial}`.execute(db);
     chmodSync(partial, 0o600);
     const handle = await open(partial, 'r+');
     await handle.sync().finally(() => handle.close());

@@ -1,0 +1,47 @@
+import { spawnSync } from 'node:child_process';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, inject, test } from 'vitest';
+import { Client } from './client';
+import { connect, openRunningBranch, storedOrderIds, temporaryStorage } from './running-branch';
+import { BUILT_CLI, runCommand } from './server-process';
+
+const PRIVATE_MOUNTS = ['--map-root-user', '--mount'];
+const canMount = spawnSync('unshare', [...PRIVATE_MOUNTS, 'true']).status === 0;
+
+/** A running branch with one order, and a backup of it. */
+async function backedUpBranch() {
+  const branch = await openRunningBranch(3);
+  const placeOrder = () =>
+    new Client(branch.server.url, branch.tokens[0]).outcome('POST /orders', branch.kitOrder());
+  await placeOrder();
+  const { DATA_DIR: BACKUP_DIR } = await temporaryStorage(undefined);
+  const backup = join(BACKUP_DIR, 'first.sqlite');
+  await runCommand(['backup', backup], branch.environment);
+  return { ...branch, environment: { ...branch.environment, BACKUP_DIR }, backup, placeOrder };
+}
+
+async function ordersRestoredFrom(backup: string) {
+  const fresh = await temporaryStorage(undefined);
+  await runCommand(['restore', backup], fresh);
+  return storedOrderIds(await connect(fresh));
+}
+
+describe.runIf(inject('postgresUrl'))('on PostgreSQL', () => {
+  test.runIf(canMount)('a backup to a disk with little room to spare is whole', async () => {
+    const { environment, db, backup } = await backedUpBranch();
+    const room = Math.round(statSync(backup).size * 1.8);
+    const script = `mkdir usb && mount -t tmpfs -o size=${room} none usb && "$@" usb/tight && cp usb/tight .`;
+    const ended = spawnSync(
+      'unshare',
+      [...PRIVATE_MOUNTS, 'sh', '-c', script, 'sh', ...BUILT_CLI, 'backup'],
+      {
+        cwd: environment.BACKUP_DIR,
+        env: { PATH: process.env.PATH, ...environment },
+      },
+    );
+
+    expect(ended.status).toBe(0);
+    expect(await ordersRestoredFrom(join(environment.BACKUP_DIR, 'tight'))).toEqual(await storedOrderIds(db));
+  });
+});
