@@ -1,7 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
+import { writeBackup } from '../src/db/backups';
+import { copyDatabase } from '../src/db/copy';
+import { openSqliteFile } from '../src/db/open';
 import { Client } from './client';
 import { connect, openRunningBranch, storedOrderIds, temporaryStorage } from './running-branch';
 import { BUILT_CLI, runCommand } from './server-process';
@@ -43,5 +47,22 @@ describe.runIf(inject('postgresUrl'))('on PostgreSQL', () => {
 
     expect(ended.status).toBe(0);
     expect(await ordersRestoredFrom(join(environment.BACKUP_DIR, 'tight'))).toEqual(await storedOrderIds(db));
+  });
+
+  test('a backup that starts during a restore holds what was restored', async () => {
+    const { environment, db, backup } = await backedUpBranch();
+    const [source, during] = [await openSqliteFile(backup), join(environment.BACKUP_DIR, 'during.sqlite')];
+    const heldUp = sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+    const [backingUp] = await db.transaction().execute(async (tx) => {
+      await copyDatabase(source, tx);
+      const started = [writeBackup(db, during)];
+      await expect.poll(async () => (await heldUp.execute(db)).rows).toHaveLength(1);
+      return started;
+    });
+    await Promise.all([backingUp, source.destroy()]);
+
+    expect(await ordersRestoredFrom(during)).toEqual(await storedOrderIds(db));
   });
 });

@@ -61,8 +61,9 @@ async function resumeNumbering(tx: AnyTables): Promise<void> {
 export async function copyDatabase(from: Db, into: Db): Promise<void> {
   const tables = await listTables(isPostgres(from) ? into : from);
   const target = into as unknown as AnyTables;
+  const everyTable = sql.join(tables.map(({ name }) => sql.table(name)));
   if (isPostgres(target)) {
-    await sql`truncate ${sql.join(tables.map(({ name }) => sql.table(name)))}`.execute(target);
+    await sql`truncate ${everyTable}`.execute(target);
   } else {
     // A shelf may come before its group.
     await sql`pragma defer_foreign_keys = on`.execute(target);
@@ -72,6 +73,8 @@ export async function copyDatabase(from: Db, into: Db): Promise<void> {
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (source) => {
+      // A snapshot from before a restore's commit would see every table empty, so wait for that first.
+      if (isPostgres(source)) await sql`lock table ${everyTable} in access share mode`.execute(source);
       for (const table of tables) {
         for await (const rows of readBatches(source, table))
           await target.insertInto(table.name).values(rows).execute();
