@@ -65,4 +65,18 @@ describe.runIf(inject('postgresUrl'))('on PostgreSQL', () => {
 
     expect(await ordersRestoredFrom(during)).toEqual(await storedOrderIds(db));
   });
+
+  test('a restore that fails at its last step leaves a branch that still takes orders', async () => {
+    const { environment, db, backup, placeOrder } = await backedUpBranch();
+    await placeOrder();
+    // The backup's rows pass this check; marking them as changed, which comes last, does not.
+    await sql`alter table stock add constraint stale check (revision < ${sql.lit(Date.now())}) not valid`.execute(
+      db,
+    );
+
+    expect(await runCommand(['restore', backup, '--replace'], environment)).toMatchObject({ exitCode: 1 });
+    await sql`alter table stock drop constraint stale`.execute(db);
+    expect(await placeOrder()).toBe('ok');
+    expect(await storedOrderIds(db)).toHaveLength(3);
+  });
 });

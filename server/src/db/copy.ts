@@ -63,7 +63,8 @@ export async function copyDatabase(from: Db, into: Db): Promise<void> {
   const target = into as unknown as AnyTables;
   const everyTable = sql.join(tables.map(({ name }) => sql.table(name)));
   if (isPostgres(target)) {
-    await sql`truncate ${everyTable}`.execute(target);
+    // Without `restart identity`, a rollback would not undo the renumbering below.
+    await sql`truncate ${everyTable} restart identity`.execute(target);
   } else {
     // A shelf may come before its group.
     await sql`pragma defer_foreign_keys = on`.execute(target);
