@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { statSync } from 'node:fs';
+import { statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
@@ -78,5 +78,15 @@ describe.runIf(inject('postgresUrl'))('on PostgreSQL', () => {
     await sql`alter table stock drop constraint stale`.execute(db);
     expect(await placeOrder()).toBe('ok');
     expect(await storedOrderIds(db)).toHaveLength(3);
+  });
+});
+
+test('a backup that lacks only its last bytes is refused', async () => {
+  const { backup } = await backedUpBranch();
+  truncateSync(backup, statSync(backup).size - 1);
+
+  expect(await runCommand(['restore', backup], await temporaryStorage(inject('postgresUrl')))).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('is damaged'),
   });
 });

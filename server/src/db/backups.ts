@@ -1,4 +1,4 @@
-import { chmodSync, copyFileSync, existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
@@ -11,6 +11,8 @@ import { openSqliteFile } from './open';
 import { nextRevision } from './revisions';
 import { checkSqliteFile } from './sqlite';
 import type { Db } from './tables';
+
+const SQLITE_PAGE_BYTES = 4096;
 
 async function withScratchFile(folder: string, work: (file: string) => Promise<void>): Promise<void> {
   const scratch = mkdtempSync(join(folder, '.partial-'));
@@ -83,7 +85,8 @@ export function withBackup(
   return withScratchFile(scratchFolder, async (copy) => {
     copyFileSync(file, copy);
     chmodSync(copy, 0o600);
-    if (!checkSqliteFile(copy))
+    // SQLite fills a last page that was cut short with zeros, and its check may pass.
+    if (statSync(copy).size % SQLITE_PAGE_BYTES !== 0 || !checkSqliteFile(copy))
       throw new Error(`${file} is damaged or is not a backup. Nothing was changed.`);
     const backup = await openSqliteFile(copy);
     await work(backup).finally(() => backup.destroy());
