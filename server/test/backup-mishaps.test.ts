@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { statSync, truncateSync } from 'node:fs';
+import { readdirSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
@@ -89,4 +89,16 @@ test('a backup that lacks only its last bytes is refused', async () => {
     exitCode: 1,
     output: expect.stringContaining('is damaged'),
   });
+});
+
+test('a backup of a database that holds nothing fails', async () => {
+  const { DATA_DIR: BACKUP_DIR } = await temporaryStorage(undefined);
+  const mistaken = { ...(await temporaryStorage(inject('postgresUrl'))), BACKUP_DIR };
+  await runCommand(['export'], mistaken);
+
+  expect(await runCommand(['backup'], mistaken)).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('Check DATA_DIR and DATABASE_URL'),
+  });
+  expect(readdirSync(BACKUP_DIR)).toEqual([]);
 });

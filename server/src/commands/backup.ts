@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { Command } from 'commander';
-import { backupName, writeBackup } from '../db/backups';
+import { backupName, holdsData, writeBackup } from '../db/backups';
 import { SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
 import { withDatabase } from './with-database';
@@ -15,6 +15,9 @@ export const backupCommand = new Command('backup')
     if (!DATABASE_URL && !existsSync(join(DATA_DIR, SQLITE_FILE)))
       throw new Error(`There is no database in ${DATA_DIR}. Check DATA_DIR and DATABASE_URL.`);
     const target = file ? resolve(file) : backupName(BACKUP_DIR, 'branch', Date.now());
-    await withDatabase(({ db }) => writeBackup(db, target));
+    await withDatabase(async ({ db }) => {
+      if (!(await holdsData(db))) throw new Error('The database is empty. Check DATA_DIR and DATABASE_URL.');
+      await writeBackup(db, target);
+    });
     console.log(`Backed up to ${target}`);
   });
