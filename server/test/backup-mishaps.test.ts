@@ -1,9 +1,10 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
-import { writeBackup } from '../src/db/backups';
+import { replaceData, writeBackup } from '../src/db/backups';
 import { copyDatabase } from '../src/db/copy';
 import { openSqliteFile } from '../src/db/open';
 import { Client } from './client';
@@ -101,4 +102,36 @@ test('a backup of a database that holds nothing fails', async () => {
     output: expect.stringContaining('Check DATA_DIR and DATABASE_URL'),
   });
   expect(readdirSync(BACKUP_DIR)).toEqual([]);
+});
+
+test.runIf(inject('postgresUrl')).for(['SIGINT', 'SIGTERM', 'SIGHUP'] as const)(
+  'a restore stopped by %s leaves no stray copy of the customers’ data',
+  async (signal) => {
+    const { environment, db, backup } = await backedUpBranch();
+    const files = () =>
+      [environment.DATA_DIR, environment.BACKUP_DIR].flatMap((folder) => readdirSync(folder));
+    const [program = '', ...args] = [...BUILT_CLI, 'restore', backup, '--replace'];
+
+    const ended = await db.transaction().execute(async (tx) => {
+      // Holds the restore in its own backup, when it has an unfinished file in both folders.
+      await sql`lock table orders`.execute(tx);
+      const restore = spawn(program, args, { env: environment, stdio: 'ignore' });
+      await expect.poll(files).toHaveLength(3);
+      restore.kill(signal);
+      return once(restore, 'exit');
+    });
+
+    expect(ended).toEqual([null, signal]);
+    expect(files()).toEqual(['first.sqlite']);
+  },
+);
+
+test.skipIf(inject('postgresUrl'))('a copy between SQLite files leaves room to handle Ctrl-C', async () => {
+  const { db: source } = await openRunningBranch(1);
+  const db = await connect(await temporaryStorage(undefined));
+  let hasYielded = false;
+
+  setImmediate(() => (hasYielded = true));
+  await replaceData({ db, clock: Date.now }, source);
+  expect(hasYielded).toBe(true);
 });

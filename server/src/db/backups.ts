@@ -1,4 +1,4 @@
-import { chmodSync, copyFileSync, existsSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, renameSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
@@ -6,18 +6,13 @@ import { change, type Context } from '../context';
 import { republishStock } from '../stock/ledger';
 import { copyDatabase } from './copy';
 import { isPostgres } from './engine';
-import { makePrivateFolder } from './folder';
+import { makePrivateFolder, withScratchFile } from './folder';
 import { openSqliteFile } from './open';
 import { nextRevision } from './revisions';
 import { checkSqliteFile } from './sqlite';
 import type { Db } from './tables';
 
 const SQLITE_PAGE_BYTES = 4096;
-
-async function withScratchFile(folder: string, work: (file: string) => Promise<void>): Promise<void> {
-  const scratch = mkdtempSync(join(folder, '.partial-'));
-  await work(join(scratch, 'copy.sqlite')).finally(() => rmSync(scratch, { recursive: true }));
-}
 
 export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql, type Kysely } from 'kysely';
 import { isPostgres } from './engine';
 import type { Db } from './tables';
@@ -77,8 +78,11 @@ export async function copyDatabase(from: Db, into: Db): Promise<void> {
       // A snapshot from before a restore's commit would see every table empty, so wait for that first.
       if (isPostgres(source)) await sql`lock table ${everyTable} in access share mode`.execute(source);
       for (const table of tables) {
-        for await (const rows of readBatches(source, table))
+        for await (const rows of readBatches(source, table)) {
           await target.insertInto(table.name).values(rows).execute();
+          // SQLite never yields to the event loop, where Ctrl-C is handled.
+          await setImmediate();
+        }
       }
     });
   if (isPostgres(target)) await resumeNumbering(target);
