@@ -1,12 +1,12 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, statSync, truncateSync } from 'node:fs';
+import { readdirSync, renameSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
 import { replaceData, writeBackup } from '../src/db/backups';
 import { copyDatabase } from '../src/db/copy';
-import { openSqliteFile } from '../src/db/open';
+import { openSqliteFile, SQLITE_FILE } from '../src/db/open';
 import { Client } from './client';
 import { connect, openRunningBranch, storedOrderIds, temporaryStorage } from './running-branch';
 import { BUILT_CLI, runCommand } from './server-process';
@@ -134,4 +134,22 @@ test.skipIf(inject('postgresUrl'))('a copy between SQLite files leaves room to h
   setImmediate(() => (hasYielded = true));
   await replaceData({ db, clock: Date.now }, source);
   expect(hasYielded).toBe(true);
+});
+
+test.skipIf(inject('postgresUrl'))('a damaged database is named, with a way out that works', async () => {
+  const { environment, server, db, backup } = await backedUpBranch();
+  const file = join(environment.DATA_DIR, SQLITE_FILE);
+  await db.destroy();
+  await server.stop();
+
+  for (const damage of [() => truncateSync(file, 100_000), () => writeFileSync(file, 'Not a database')]) {
+    damage();
+    for (const args of [['start'], ['restore', backup, '--replace']])
+      expect(await runCommand(args, environment)).toEqual({
+        exitCode: 1,
+        output: expect.stringContaining(`${file} is damaged. Stop the server, move its folder aside`),
+      });
+  }
+  renameSync(environment.DATA_DIR, join(environment.BACKUP_DIR, 'damaged'));
+  expect(await runCommand(['restore', backup], environment)).toMatchObject({ exitCode: 0 });
 });

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { chooseSender } from '../senders/choose-sender';
 import { createServer } from '../server';
 import { isProduction, readSettings, type Settings } from '../settings';
+import { explainDamage } from './damage';
 
 function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settings): Error {
   if (error.code === 'EADDRINUSE')
@@ -12,7 +13,9 @@ function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settin
 export async function serve(settings: Settings): Promise<void> {
   // A log line that can't be written is dropped, since the branch must go on serving.
   process.stdout.on('error', () => undefined);
-  const { app } = await createServer({ settings, sender: chooseSender(settings) });
+  const { app } = await createServer({ settings, sender: chooseSender(settings) }).catch((error) => {
+    throw explainDamage(error, settings);
+  });
   const address = await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error) => {
     await app.close();
     throw explainListenError(error, settings);
