@@ -7,6 +7,7 @@ import { importFile } from '../admin/csv/import';
 import { InvalidCsv, quoteCell } from '../admin/csv/problems';
 import { loadStarterIfEmpty } from '../catalog/starter';
 import { refusal } from '../http/refusal';
+import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 
 interface ImportOptions {
@@ -71,7 +72,7 @@ async function importPath(path: string, { dryRun, language }: ImportOptions): Pr
 
 export const importCommand = new Command('import')
   .description('apply a CSV of products, whole or not at all')
-  .argument('[file]', 'CSV file with a sku column')
+  .argument('[file]', 'CSV file with a sku column', typedPath)
   .option('--dry-run', 'only say what would change')
   .addOption(new Option('--starter', 'load the starter catalog, with no stock').conflicts('dryRun'))
   .addOption(new Option('--language <language>', 'of error messages').choices(LANGUAGES).default('en'))

@@ -1,10 +1,11 @@
 import { Command } from 'commander';
 import { backupName, holdAlone, holdsData, replaceData, withBackup, writeBackup } from '../db/backups';
+import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 
 export const restoreCommand = new Command('restore')
   .description('load a backup into the database that the settings name')
-  .argument('<file>', 'a backup of either kind of database')
+  .argument('<file>', 'a backup of either kind of database', typedPath)
   .option('--replace', 'replace what the database holds, after backing that up')
   .action((file: string, { replace }: { replace?: boolean }) =>
     withDatabase(async (context) => {
