@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, inject, test } from 'vitest';
 import { PACKAGE_ROOT } from '../src/paths';
 import { temporaryStorage } from './running-branch';
@@ -30,5 +31,15 @@ describe.skipIf(inject('postgresUrl') || process.platform === 'win32')('through 
     expect(readdirSync(cwd).sort()).toEqual([sheet, backup]);
     expect(npmRun('import', '--', sheet)).toContain('0 new, 0 changed');
     expect(npmRun('restore', '--', backup, '--replace')).toContain('Restored');
+  });
+
+  test('--dry-run saves nothing, also when npm keeps the option for itself', async () => {
+    const { cwd, npmRun } = await openTerminal();
+    const sheet = join(cwd, 'prices.csv');
+    writeFileSync(sheet, 'sku,price_egp\nDS001-01,1.00');
+
+    expect(npmRun('import', sheet, '--dry-run')).toContain('nothing was saved');
+    npmRun('export', sheet);
+    expect(readFileSync(sheet, 'utf8')).toMatch(/\nDS001-01,.*,190\.00,/);
   });
 });

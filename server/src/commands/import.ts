@@ -73,7 +73,8 @@ async function importPath(path: string, { dryRun, language }: ImportOptions): Pr
 export const importCommand = new Command('import')
   .description('apply a CSV of products, whole or not at all')
   .argument('[file]', 'CSV file with a sku column', typedPath)
-  .option('--dry-run', 'only say what would change')
+  // Without `--` before it, npm takes this option for its own and passes it on as a variable.
+  .addOption(new Option('--dry-run', 'only say what would change').env('npm_config_dry_run'))
   .addOption(new Option('--starter', 'load the starter catalog, with no stock').conflicts('dryRun'))
   .addOption(new Option('--language <language>', 'of error messages').choices(LANGUAGES).default('en'))
   .action((file: string | undefined, options: ImportOptions) => {
