@@ -7,7 +7,9 @@ import { openBranch, orderOf } from './branch';
 import { Client } from './client';
 import { startPostgres } from './postgres-cluster';
 import { openRunningBranch, startBuiltServer, storedOrderIds } from './running-branch';
+import { FIVE_LINE_LIST } from './scans';
 import { runCommand } from './server-process';
+import { uploadOf } from './uploads';
 
 const UNAVAILABLE = { http: 503, error: 'unavailable' };
 const SYNCHRONOUS_FULL = 2;
@@ -94,6 +96,14 @@ test('SIGTERM stops taking calls, and waits for an order that is still arriving'
   expect((await answered)[0].resume().statusCode).toBe(200);
   expect(await ending).toMatchObject({ exitCode: 0 });
   expect(await storedOrderIds(db)).toEqual([body.id]);
+});
+
+test('SIGTERM waits for a list that is being read', async () => {
+  const { server, db, tokens } = await openRunningBranch(1);
+  await new Client(server.url, tokens[0]).call('POST /scans', uploadOf('photo', FIVE_LINE_LIST));
+
+  expect(await server.stop()).toMatchObject({ exitCode: 0 });
+  expect(await db.selectFrom('scanJobs').select('status').execute()).toEqual([{ status: 'review' }]);
 });
 
 // A killed process leaves its unsynced writes with the kernel, so only a power cut would show this one.

@@ -46,12 +46,12 @@ test('a corrupt, huge, blank or textless picture fails with its reason', async (
     await expect(reader.read(photo)).rejects.toMatchObject({ reason });
 });
 
-test('a full queue refuses at once, the deadline ends a reading, and closing ends the rest', async () => {
+test('a full queue refuses at once, the deadline ends a reading, and closing ends those that take too long', async () => {
   const hasty = openReader({ deadline: 1, mostInQueue: 2 });
   const reasons = [1, 2, 3].map(() => hasty.read(FIVE_LINE_LIST).catch((error) => error.reason));
   expect(await Promise.all(reasons)).toEqual(['too_slow', 'too_slow', 'busy']);
 
-  const closing = openReader();
+  const closing = openReader({ closingTime: 1 });
   const cutShort = [1, 2].map(() => closing.read(FIVE_LINE_LIST).catch((error) => error.reason));
   await closing.close();
   expect(await Promise.all(cutShort)).toEqual(['interrupted', 'interrupted']);

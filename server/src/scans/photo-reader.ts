@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
 import type { ScanFailure } from '@dental/core/api/scans';
-import { MINUTE } from '@dental/core/duration';
+import { MINUTE, SECOND } from '@dental/core/duration';
 import { PACKAGE_ROOT } from '../paths';
 import { ReadingFailed, type ListReader, type ReadLine } from './list-reader';
 
@@ -32,12 +32,14 @@ export function photoReader({
   deadline = READING_DEADLINE,
   mostInQueue = 15,
   idleTime = MINUTE,
+  closingTime = 20 * SECOND,
 } = {}): ListReader {
   /** The first is the one being read. */
   const queue: Reading[] = [];
   let child: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
+  let onEmpty: (() => void) | undefined;
 
   function stopChild(): void {
     clearTimeout(idleTimer);
@@ -61,6 +63,7 @@ export function photoReader({
 
   function readNext(): void {
     clearTimeout(idleTimer);
+    if (queue.length === 0) onEmpty?.();
     if (isClosed) queue[0]?.finish({ failure: 'interrupted' });
     else if (queue[0]) (child ??= startChild()).send(queue[0].photo);
     else idleTimer = setTimeout(stopChild, idleTime);
@@ -82,6 +85,11 @@ export function photoReader({
         if (queue.push({ photo, finish }) === 1) readNext();
       }),
     close: async () => {
+      if (queue.length > 0)
+        await new Promise<void>((resolve) => {
+          onEmpty = resolve;
+          setTimeout(resolve, closingTime).unref();
+        });
       isClosed = true;
       giveUp('interrupted');
     },

@@ -13,5 +13,7 @@ async function answer(photo: Uint8Array): Promise<ReaderAnswer> {
 }
 
 process.on('message', async (photo: Uint8Array) => process.send?.(await answer(photo)));
+// A terminal or a supervisor signals every process at once, and the server lets this one finish first.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 // The server has gone, and the models' threads would keep this process alive.
 process.on('disconnect', () => process.exit());
