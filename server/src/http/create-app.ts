@@ -7,7 +7,7 @@ import { drainOnClose } from './draining';
 import { answerError } from './errors';
 import { validatorCompiler } from './invalid-input';
 import { MAX_JSON_BYTES, readJsonBodies } from './json-bodies';
-import { setSecurityHeaders, UNROUTED_HEADERS } from './security-headers';
+import { setSecurityHeaders } from './security-headers';
 
 /** Fastify with all that holds for every route, and no route yet. */
 export async function createApp(settings: Settings): Promise<FastifyInstance> {
@@ -25,7 +25,8 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 2 * MINUTE,
     return503OnClosing: false,
-    frameworkErrors: (error, request, reply) => answerError(error, request, reply.headers(UNROUTED_HEADERS)),
+    // An address that the router can't read is refused before any hook runs.
+    frameworkErrors: (error, request, reply) => answerError(error, request, setSecurityHeaders(reply)),
   });
   app.setValidatorCompiler(validatorCompiler);
   // Answers are checked against the contract by their types and in tests, not again on every call.
@@ -33,7 +34,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setErrorHandler(answerError);
   readJsonBodies(app);
   drainOnClose(app);
-  await setSecurityHeaders(app);
+  app.addHook('onRequest', async (_request, reply) => void setSecurityHeaders(reply));
   // Calls carry a token and no cookie, so any origin may make them, Expo's development server included.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
