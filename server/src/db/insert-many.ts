@@ -1,6 +1,19 @@
-import { sql, type Insertable, type InsertQueryBuilder, type InsertResult } from 'kysely';
+import { sql, type Insertable, type InsertQueryBuilder, type InsertResult, type RawBuilder } from 'kysely';
 import { isPostgres } from './engine';
 import type { Db, Tables } from './tables';
+
+function selectInPostgres(table: string, columns: string[], rows: readonly object[]): RawBuilder<unknown> {
+  const picks = sql.raw(columns.map((column) => `"${column}"`).join());
+  return sql`select ${picks} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
+/** SQLite finds a value faster by its place than by its name. */
+function selectInSqlite(columns: string[], rows: readonly Record<string, unknown>[]): RawBuilder<unknown> {
+  const picks = sql.raw(columns.map((_column, place) => `value ->> ${place}`).join());
+  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  // Without a WHERE, a following ON CONFLICT would be read as part of a join.
+  return sql`select ${picks} from jsonb_each(${json}) where true`;
+}
 
 /**
  * Sends the rows as one JSON parameter, so that the statement is short and the same for any number of them,
@@ -14,12 +27,7 @@ export function insertMany<Table extends keyof Tables>(
   const columns = Object.entries(rows[0] ?? {}).flatMap(([column, value]) =>
     value === undefined ? [] : column,
   );
-  const json = JSON.stringify(rows);
-  const picks = (pick: (column: string) => string) => sql.raw(columns.map(pick).join());
-  // Without a WHERE, SQLite would read a following ON CONFLICT as part of a join.
-  const source = isPostgres(db)
-    ? sql`select ${picks((column) => `"${column}"`)} from json_populate_recordset(null::${sql.table(table)}, ${json})`
-    : sql`select ${picks((column) => `value ->> '${column}'`)} from jsonb_each(${json}) where true`;
+  const source = isPostgres(db) ? selectInPostgres(table, columns, rows) : selectInSqlite(columns, rows);
   return db
     .insertInto(table)
     .columns(columns as never[])

@@ -23,10 +23,6 @@ import { viewOrder } from './view';
 export type OrderRequest = Received<'POST /orders'>['body'];
 /** `newLines` is absent where the request repeats an earlier one. */
 type PlacedOrder = OrderRow & { newLines?: OrderLineRow[] };
-type FrozenLine = Pick<
-  OrderLineRow,
-  'variantId' | 'nameAr' | 'nameEn' | 'brand' | 'label' | 'sku' | 'price' | 'qty'
->;
 
 const UNTOUCHED = {
   missingQty: 0,
@@ -46,7 +42,7 @@ async function checkOpenOrders(db: Db, userId: string): Promise<void> {
   if (open.length >= MAX_OPEN_ORDERS) throw orderRefusal('too_many_open_orders', { limit: MAX_OPEN_ORDERS });
 }
 
-export async function freezeLines(db: Db, lines: Line[]): Promise<FrozenLine[]> {
+async function freezeLines(db: Db, orderId: string, lines: Line[]): Promise<OrderLineRow[]> {
   const ids = lines.map((line) => line.variantId);
   const offers = await db
     .selectFrom('variants')
@@ -59,10 +55,12 @@ export async function freezeLines(db: Db, lines: Line[]): Promise<FrozenLine[]> 
   const offerById = new Map(offers.map((offer) => [offer.variantId, offer]));
   const variantIds = ids.filter((id) => !offerById.has(id));
   if (variantIds.length > 0) throw orderRefusal('discontinued', { variantIds });
-  return lines.map(({ variantId, qty }) => ({ ...found(offerById.get(variantId)), qty }));
+  return lines.map(({ variantId, qty }, position) =>
+    Object.assign(found(offerById.get(variantId)), { orderId, position, qty }, UNTOUCHED),
+  );
 }
 
-function checkTotal(lines: FrozenLine[], expected: number | undefined): number {
+function checkTotal(lines: OrderLineRow[], expected: number | undefined): number {
   const total = totalOf(lines);
   if (expected === undefined || expected === total) return total;
   throw orderRefusal('price_changed', {
@@ -118,7 +116,7 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
   }
 
   await checkOpenOrders(tx, user.id);
-  const lines = await freezeLines(tx, request.lines);
+  const lines = await freezeLines(tx, id, request.lines);
   const total = checkTotal(lines, request.expectedTotalEgp);
   const order = await insertWithFreshCode(tx, {
     id,
@@ -128,12 +126,11 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
     total,
     createdAt: now,
   });
-  const rows = lines.map((line, position) => ({ ...line, orderId: id, position }));
-  await insertMany(tx, 'orderLines', rows).execute();
+  await insertMany(tx, 'orderLines', lines).execute();
   await recordEvent(change, id, 'placed');
   await saveOrderAsList(change, user, order, request.lines);
   // Every customer competes for these two locks, so they are taken last.
   await bookSlot(change, slotStart);
   await reserve(change, id, lines);
-  return { ...order, newLines: rows.map((row) => ({ ...row, ...UNTOUCHED })) };
+  return { ...order, newLines: lines };
 }
