@@ -4,7 +4,7 @@ import type { Db } from './tables';
 import { DatabaseUnavailable } from './unavailable';
 
 /** Bounds how long other calls wait for the one connection. */
-const MOST_IN_A_COMMIT = 16;
+const MOST_IN_A_COMMIT = 32;
 
 interface Waiting {
   work: (tx: Db) => Promise<unknown>;
@@ -14,27 +14,41 @@ interface Waiting {
 
 const queues = new WeakMap<Db, Waiting[]>();
 
+function run(db: Db, statement: string): Promise<unknown> {
+  return db.executeQuery(CompiledQuery.raw(statement));
+}
+
+/** Savepoints would copy pages to a temporary file. That stays the default, since a vacuum or restore needs it. */
+function withSavepointsInMemory<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
+  return db.connection().execute(async (connection) => {
+    await run(connection, 'pragma temp_store = memory');
+    return connection
+      .transaction()
+      .execute(work)
+      .finally(() => run(connection, 'pragma temp_store = default'));
+  });
+}
+
 /** Work that throws is undone alone. Returns how to answer its caller, once the commit is on the disk. */
 async function runInSavepoint(tx: Db, { work, resolve, reject }: Waiting): Promise<() => void> {
-  const run = (statement: string) => tx.executeQuery(CompiledQuery.raw(statement));
-  await run('savepoint work');
+  await run(tx, 'savepoint work');
   const answer = await work(tx).then(
     (result) => () => resolve(result as never),
     async (error: unknown) => {
       // After a storage fault SQLite may have rolled everything back.
       if (error instanceof DatabaseUnavailable) throw error;
-      await run('rollback to work');
+      await run(tx, 'rollback to work');
       return () => reject(error);
     },
   );
-  await run('release work');
+  await run(tx, 'release work');
   return answer;
 }
 
 async function commitNext(db: Db, queue: Waiting[]): Promise<void> {
   const group = queue.splice(0, MOST_IN_A_COMMIT);
   try {
-    const answers = await db.transaction().execute(async (tx) => {
+    const answers = await withSavepointsInMemory(db, async (tx) => {
       const held = [];
       for (const waiting of group) held.push(await runInSavepoint(tx, waiting));
       return held;
