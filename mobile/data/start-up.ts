@@ -1,8 +1,8 @@
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Ionicons } from '@/assets/icons';
 import { colors } from '@/theme';
 import { loadSavedCatalog } from './catalog';
 import { applyLanguage } from './language';

@@ -1,5 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
+import { Ionicons } from '@/assets/icons';
 import { useLocale } from '@/i18n/use-locale';
 import { colors, type ColorName } from '@/theme';
 
