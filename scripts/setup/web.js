@@ -9,7 +9,7 @@ import { ROOT } from './run.js';
 import { buildIfStale } from './stale.js';
 
 const OUTPUT = join(ROOT, 'dist/web');
-const COMPRESSIBLE = /\.(js|css|html|json|ttf|wasm|svg)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|wasm|svg)$/;
 /** Not the QR decoder's WebAssembly, which only staff need, and only online. */
 const OPENS_OFFLINE = /\.(js|css|html|ttf|ico)$/;
 const WORKER = 'service-worker.js';
