@@ -27,7 +27,8 @@ export default function CartScreen(): ReactElement {
     />
   );
   return (
-    <RestsWhileCovered>
+    // An emptied cart drops its list at once, or the next one would open where this one was scrolled to.
+    <RestsWhileCovered unless={!hasLines}>
       <Screen
         band={<TitleBand title={t('cart.title')} actions={clear} />}
         bar={hasLines && <CartBar cart={cart} />}
