@@ -1,7 +1,8 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { isWornKitLine } from '@dental/core/orders/sizes';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CartLineCard } from '@/components/cards/CartLineCard';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,9 @@ import type { PricedCart, PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { useCartEdits } from './use-cart-edits';
 
+/** What Review has sent the customer back to settle. */
+export type CartConcern = 'shortage' | 'size';
+
 export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCart }): ReactElement {
   const { t } = useLocale();
   const { reduce } = useCartEdits();
@@ -18,10 +22,19 @@ export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCar
   // Sizes that a kit chose go first, where they can't be missed.
   const lines = [...cart.lines.filter(isWornKitLine), ...cart.lines.filter((line) => !isWornKitLine(line))];
 
-  function showFirstBlocked(): void {
-    const index = lines.findIndex((line) => line.available !== undefined);
-    void list.current?.scrollToIndex({ index, animated: true });
-  }
+  const firstBlocked = lines.findIndex((line) => line.available !== undefined);
+  const showFirstBlocked = useCallback(
+    () => void list.current?.scrollToIndex({ index: firstBlocked, animated: true }),
+    [firstBlocked],
+  );
+
+  const { concern } = useLocalSearchParams<{ concern?: CartConcern }>();
+  useEffect(() => {
+    if (!concern) return;
+    if (concern === 'shortage') showFirstBlocked();
+    else list.current?.scrollToOffset({ offset: 0 });
+    router.setParams({ concern: undefined });
+  }, [concern, showFirstBlocked]);
 
   // It scrolls with the lines: pinned, it would leave them no room under large text.
   const shortages =

@@ -11,7 +11,7 @@ import { Divider, PanelRow } from '@/components/ui/Panel';
 import { useOwnSizes } from '@/data/cart';
 import type { PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-import { backToCart } from './steps-back';
+import { showInCart } from './steps-back';
 
 export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): ReactElement | null {
   const locale = useLocale();
@@ -28,7 +28,12 @@ export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): Reac
       ))}
       <View className="flex-row flex-wrap gap-2">
         <Button compact label={t('cart.reduceAll')} onPress={() => reduce(blocked)} />
-        <Button compact look="outline" label={t('checkout.seeSubstitutes')} onPress={backToCart} />
+        <Button
+          compact
+          look="outline"
+          label={t('checkout.seeSubstitutes')}
+          onPress={() => showInCart('shortage')}
+        />
       </View>
     </Notice>
   );
@@ -71,7 +76,7 @@ export function SizesNotice({ cart }: { cart: PricedCart }): ReactElement | null
   if (names.length === 0) return null;
   return (
     <Notice message={locale.t('checkout.checkSizes', { names: locale.list(names) })}>
-      <Button compact look="outline" label={locale.t('cart.changeSize')} onPress={backToCart} />
+      <Button compact look="outline" label={locale.t('cart.changeSize')} onPress={() => showInCart('size')} />
     </Notice>
   );
 }
