@@ -5,6 +5,7 @@ import { openBranch } from '../server/test/branch';
 import { enlargeText } from './support/large-text';
 import { COTTON, openCart, slotAt } from './support/ordering';
 import { openPhone } from './support/phone';
+import { isWithinReach } from './support/reach';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -57,12 +58,6 @@ test('with large text, the retry of a queue that failed to load can be scrolled 
   await staff.text(t('common.loadFailed')).hover();
   await page.mouse.wheel(0, SMALL_PHONE.height);
 
-  const retry = staff.button(t('common.retry'));
-  const isUncovered = () =>
-    retry.evaluate((button) => {
-      const { x, y, width, height } = button.getBoundingClientRect();
-      return button.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-    });
-  await expect.poll(isUncovered).toBe(true);
+  await expect.poll(() => isWithinReach(staff.button(t('common.retry')))).toBe(true);
   await staff.look('queue-failed-large-text');
 });

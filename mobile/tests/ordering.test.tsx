@@ -24,6 +24,29 @@ test('a student orders the year kit, gets a pass, and cancels', async () => {
   expect(orders).toMatchObject([{ status: 'cancelled', lines: { length: 31 } }]);
 });
 
+test('a cart that was left empty shows the kit added from its shortcut', async () => {
+  await signInAs('student');
+  await openApp('/cart');
+  await tap(t('cart.browseKits'));
+  await tap(t('kits.add'));
+  await tapTab(t('tabs.cart'));
+
+  await sees(t('cart.choosePickup'));
+});
+
+test("Review leads back to the cart's question about a size", async () => {
+  await signInAs('student');
+  await openApp('/kits');
+  await tap(new RegExp(t('kits.addNamed', { title: '.*(Year 1|أولى)' })));
+  await tapTab(t('tabs.cart'));
+  await tap(t('cart.choosePickup'));
+  await tap(new RegExp(t('checkout.earliest')));
+  await tap(t('cart.changeSize'));
+  await tap(/Women S/, 'radio');
+
+  await sees(t('cart.sizeSaved', { size: leftToRight('Women S') }));
+});
+
 test('a kit is opened from the Kits tab and added', async () => {
   await signInAs('student');
   await openApp('/kits');
