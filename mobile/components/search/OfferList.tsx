@@ -3,12 +3,11 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { ProductCard } from '@/components/cards/ProductCard';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/keyboard-scrollable';
+import { ROOM_FOR_TOAST } from '@/components/ui/toast';
 import { sizes } from '@/theme';
 
 // In a browser this would take the focus from the field at any scroll, even by a wheel.
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
-// Without it the toast would cover the last card's plus, with Undo in its place.
-const ROOM_FOR_TOAST = sizes.touch + 2 * sizes.gap;
 const SPACING = {
   paddingHorizontal: sizes.gutter,
   paddingTop: sizes.gap,

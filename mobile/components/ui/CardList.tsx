@@ -3,8 +3,9 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { sizes } from '@/theme';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
+import { ROOM_FOR_TOAST } from './toast';
 
-const PADDING = { padding: sizes.gutter };
+const PADDING = { padding: sizes.gutter, paddingBottom: ROOM_FOR_TOAST };
 
 const GAP = <View className="h-gap" />;
 

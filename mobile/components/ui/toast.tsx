@@ -2,12 +2,16 @@ import { SECOND } from '@dental/core/duration';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { create } from 'zustand';
+import { sizes } from '@/theme';
 import { Text } from './Text';
 
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
 }
+
+/** Under a list's last card, where the toast would otherwise put Undo in the place of the card's own button. */
+export const ROOM_FOR_TOAST = sizes.touch + 2 * sizes.gap;
 
 const SHOWN_FOR = 6 * SECOND;
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
