@@ -21,8 +21,8 @@ export const CategoryGrid = memo(function CategoryGrid({ catalog }: { catalog: C
   return (
     <View className="gap-gap">
       <Heading>{t('home.categories')}</Heading>
-      <View className="-mx-2 -mb-gap">
-        <EvenGrid columns={[4, 3, 2]} gap={0} ruler={ruler}>
+      <View className="-mx-3 -mb-gap">
+        <EvenGrid columns={[4, 3, 2]} gap={4} ruler={ruler}>
           {groups.map((group) => (
             <GroupDisc key={group.id} group={group} />
           ))}
