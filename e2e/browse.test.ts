@@ -2,8 +2,10 @@ import { LANGUAGES, leftToRight } from '@dental/core/language';
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openBranch } from '../server/test/branch';
+import { place } from '../server/test/counter';
 import { photoForm } from '../server/test/photo-form';
 import { openPhone, type Phone } from './support/phone';
+import { isWithinReach } from './support/reach';
 import { cartButton, productCards, searchFor, topResults } from './support/shop';
 
 function chosenSize(phone: Phone, label: string): Locator {
@@ -147,3 +149,62 @@ test('a product shows its photographs, and its drawing where they cannot be load
   await searchFor(phone, product.variants[0]!.sku);
   await phone.sees(card.locator('svg'));
 });
+
+test("a shelf's card follows its last units as others take them", async () => {
+  const branch = await openBranch();
+  const variantId = await branch.variant('DS002-01', 2);
+  const phone = await openPhone(branch, { account: await branch.signIn() });
+  const card = productCards(phone).filter({ hasText: 'Cotton Rolls (50 pcs)' });
+  const plus = phone.button(/^Add Cotton Rolls \(50 pcs\)/);
+  await phone.tap('Disposables');
+  await phone.sees(card.filter({ hasText: 'Only 2 left' }));
+  await phone.sees(plus);
+
+  await place(branch, [{ variantId, qty: 2 }]);
+
+  await phone.sees(card.filter({ hasText: 'Out of stock' }));
+  await phone.seesNo(plus);
+});
+
+test("at a shelf's end, the toast doesn't put Undo in the place of the last plus", async () => {
+  const branch = await openBranch();
+  const phone = await openPhone(branch, { account: await branch.signIn() });
+  const lastPlus = phone.button(/^Add X-ray Film Mounts/);
+  await phone.tap('Disposables');
+  await productCards(phone).first().hover();
+  const scrollOn = () => phone.page.mouse.wheel(0, 20_000).then(() => isWithinReach(lastPlus));
+  await expect.poll(scrollOn).toBe(true);
+  await scrollOn();
+
+  await phone.tap(lastPlus);
+  await phone.tap(phone.t('browse.add'));
+
+  await expect.poll(() => isWithinReach(phone.button(phone.t('common.undo')))).toBe(true);
+  expect(await isWithinReach(lastPlus)).toBe(true);
+  await phone.look('shelf-end');
+});
+
+test.for([360, 390])(
+  '%i points wide, four categories share a row and their names stay apart',
+  async (width) => {
+    const branch = await openBranch();
+    const phone = await openPhone(branch, {
+      account: await branch.signIn(),
+      viewport: { width, height: 800 },
+    });
+    await phone.sees('Student Lab');
+    await phone.look(`home-${width}`);
+
+    const [first, second, third, fourth] = await phone
+      .text(/^(Orthodontics|Infection Control|Prosthodontics|Student Lab)$/)
+      .evaluateAll((names) =>
+        names.map((name) => {
+          const letters = new Range();
+          letters.selectNodeContents(name);
+          return letters.getBoundingClientRect().toJSON();
+        }),
+      );
+    expect(fourth.top).toBe(first.top);
+    expect(third.left - second.right).toBeGreaterThan(8);
+  },
+);
