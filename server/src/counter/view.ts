@@ -2,15 +2,17 @@ import type { CounterOrder } from '@dental/core/api/counter';
 import type { User } from '../auth/tables';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
+import { viewInOneState } from '../orders/one-state';
 import { findOrder } from '../orders/records';
+import type { OrderRow } from '../orders/tables';
 import { viewOrder } from '../orders/view';
 import { correctionsAmong } from './corrections';
 import { isOverdue } from './entries';
 import { readEvents } from './events';
 import { noShowStage } from './status';
 
-export async function viewAtCounter({ db, clock }: Context, id: string, worker: User): Promise<CounterOrder> {
-  const order = found(await findOrder(db, id));
+async function toCounterOrder({ db, clock }: Context, order: OrderRow, worker: User): Promise<CounterOrder> {
+  const { id } = order;
   const [view, bag, events] = await Promise.all([
     viewOrder(db, order, worker),
     db.selectFrom('bagsToUnpack').select('orderId').where('orderId', '=', id).executeTakeFirst(),
@@ -23,4 +25,12 @@ export async function viewAtCounter({ db, clock }: Context, id: string, worker: 
     needsUnpacking: bag !== undefined,
     corrections: correctionsAmong(events),
   };
+}
+
+export async function viewAtCounter(context: Context, id: string, worker: User): Promise<CounterOrder> {
+  const read = async (): Promise<OrderRow> => found(await findOrder(context.db, id));
+  const { answer } = await viewInOneState(await read(), read, (order) =>
+    toCounterOrder(context, order, worker),
+  );
+  return answer;
 }

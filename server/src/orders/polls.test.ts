@@ -1,3 +1,4 @@
+import type { Logger } from 'kysely';
 import { expect, test } from 'vitest';
 import { secondInstance } from '../../test/accounts';
 import { openBranch, type TestBranch } from '../../test/branch';
@@ -69,6 +70,26 @@ test('a poll shows every change to the order, though all have one time', async (
     await showsAtOnce(() => manager.call('PATCH /orders/:id/status', move));
   }
   await showsAtOnce(() => place(branch, lines, { by: student }));
+});
+
+test.for([
+  ['GET /orders/:id', 'student'],
+  ['GET /orders/:id', 'staff'],
+  ['GET /queue/:id', 'staff'],
+] as const)('%s gives %s one state of an order that changes while it is read', async ([route, role]) => {
+  const interruptions: (() => Promise<unknown>)[] = [];
+  const onQuery: Logger = async ({ query }) => {
+    if (query.sql.startsWith('select * from "orders"')) await interruptions.pop()?.();
+  };
+  const branch = await openBranch({}, { onQuery });
+  const { student, manager, order, params, coat } = await watchAnOrder(branch);
+  const viewer = role === 'student' ? student : await branch.signIn(role);
+  interruptions.push(() => manager.call('POST /orders/:id/short', shortOf(order, coat, 1)));
+
+  const interrupted = await viewer.call(route, { params });
+
+  expect(interruptions).toEqual([]);
+  expect(interrupted).toEqual(await viewer.call(route, { params }));
 });
 
 test('a poll shows a new name, language or role', async () => {

@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { User } from '../auth/tables';
 import { sha256 } from '../hash';
 import { packAnswer, sendPacked } from '../http/small-answers';
+import { viewInOneState } from './one-state';
 import type { OrderRow } from './tables';
 
 const MOST_TAGS = 10_000;
@@ -18,20 +19,17 @@ export class OrderPolls {
     { user, reply }: { user: User; reply: FastifyReply },
     read: () => Promise<Rows>,
     view: (rows: Rows) => Promise<View>,
-  ): Promise<View | FastifyReply> {
+  ): Promise<FastifyReply> {
     const rows = await read();
-    // Staff also see other people's names, which can change by themselves.
-    if (isStaff(user.role)) return view(rows);
-
     const hashOf = (orders: Rows): string => sha256(JSON.stringify([user, orders]));
-    const hash = hashOf(rows);
-    const etag = this.tagByRows.get(hash);
+    const etag = this.tagByRows.get(hashOf(rows));
     if (etag && etag === reply.request.headers['if-none-match'])
       return reply.code(304).header('etag', etag).send();
 
-    const packed = packAnswer(await view(rows));
-    // A commit in between would have mixed these rows with later lines.
-    if (hashOf(await read()) === hash) this.remember(hash, packed.etag);
+    const viewed = await viewInOneState(rows, read, view);
+    const packed = packAnswer(viewed.answer);
+    // Staff also see other people's names, which can change by themselves.
+    if (!isStaff(user.role)) this.remember(hashOf(viewed.rows), packed.etag);
     return sendPacked(reply, packed);
   }
 
