@@ -91,6 +91,48 @@ test('a form older than the product is refused, so that it cannot undo an import
   expect(await manager.outcome('PUT /admin/products/:id', { params, body })).toBe('ok');
 });
 
+test('a SKU is taken in either case of any letter, or the export could not be imported again', async () => {
+  const { manager, form } = await openCotton(await openBranch());
+  const create = (sku: string) =>
+    manager.outcome('POST /admin/products', { body: newProduct(form.categoryId, sku) });
+
+  expect([await create('BUR-Ø12'), await create('bur-Ø12'), await create('BUR-ø12')]).toEqual([
+    'ok',
+    'sku_taken',
+    'sku_taken',
+  ]);
+});
+
+test('text that looks like a number, JSON or a list comes back from the form and an order as it was typed', async () => {
+  const branch = await openBranch();
+  const { manager, form } = await openCotton(branch);
+  const texts = [
+    '007',
+    '1.50',
+    'null',
+    'true',
+    '[1]',
+    '{"a":1}',
+    '{a,b}',
+    '1/2"',
+    'a\\',
+    '\\u0000',
+    'مرآة 🦷',
+  ];
+  const typed = texts.map((text) => ({ sku: text, label: text }));
+  const variants = typed.map((variant) => ({ ...variant, priceEgp: '99999999.99', active: true }));
+  const created = await manager.call('POST /admin/products', {
+    body: { ...newProduct(form.categoryId), variants },
+  });
+  const saved = await manager.call('PUT /admin/products/:id', { params: { id: created.id }, body: created });
+  const lines = saved.variants.map(({ id }) => ({ variantId: id, qty: 1 }));
+  for (const text of texts) await branch.variant(text, 1);
+  const { id } = await manager.call('POST /orders', orderOf(lines));
+
+  expect(saved.variants).toMatchObject(variants);
+  expect((await manager.call('GET /orders/:id', { params: { id } })).lines).toMatchObject(typed);
+});
+
 test('a product that does not fit the catalog is refused whole', async () => {
   const branch = await openBranch();
   const { manager, variantId, form } = await openCotton(branch);

@@ -1,5 +1,7 @@
 import { skuKey, type ManagedProduct, type ProductInput } from '@dental/core/api/admin';
 import { relatedKind } from '@dental/core/api/catalog';
+import { groupBy } from '@dental/core/group-by';
+import { sql } from 'kysely';
 import type { Change } from '../context';
 import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
@@ -24,17 +26,19 @@ async function requireShelf(tx: Db, id: number): Promise<void> {
 
 /** SKUs that differ only in letter case count as one, since a CSV row would match both. */
 async function requireFreeSkus(tx: Db, variants: ProductInput['variants']): Promise<void> {
-  const skus = variants.map(({ sku }) => sku);
+  const keys = variants.map(({ sku }) => skuKey(sku));
+  // A database may fold the case of A to Z only, so SKUs with other letters are all compared here.
+  const isBeyondAscii = sql<boolean>`octet_length(sku) > length(sku)`;
   const stored = await tx
     .selectFrom('variants')
     .select(['id', 'sku'])
-    .where((eb) => eb('sku', ...oneOf(tx, skus)).or(eb.fn('lower', ['sku']), ...oneOf(tx, skus.map(skuKey))))
+    .where((eb) => eb(eb.fn('lower', ['sku']), ...oneOf(tx, keys)).or(isBeyondAscii))
     .execute();
-  const holders = new Map(stored.map(({ id, sku }) => [skuKey(sku), id]));
+  const holders = groupBy(stored, ({ sku }) => skuKey(sku));
   const seen = new Set<string>();
   for (const { id, sku } of variants) {
     const key = skuKey(sku);
-    if (seen.has(key) || (holders.has(key) && holders.get(key) !== id))
+    if (seen.has(key) || holders.get(key)?.some((holder) => holder.id !== id))
       throw adminRefusal('sku_taken', { sku });
     seen.add(key);
   }
