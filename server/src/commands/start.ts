@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { chooseSender } from '../senders/choose-sender';
 import { createServer } from '../server';
 import { isProduction, readSettings, type Settings } from '../settings';
+import { STOP_SIGNALS } from '../stop-signals';
 import { explainDamage } from './damage';
 
 function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settings): Error {
@@ -21,7 +22,7 @@ export async function serve(settings: Settings): Promise<void> {
     throw explainListenError(error, settings);
   });
   // npm passes on the Ctrl-C that the terminal has already sent, so a second signal must not cut closing short.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
+  for (const signal of STOP_SIGNALS) process.on(signal, () => void app.close());
   console.log(`Dental Supplies is running at ${address}/app/ (API reference: ${address}/docs)`);
 }
 

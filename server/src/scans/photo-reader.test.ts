@@ -1,3 +1,5 @@
+import type { ChildProcess } from 'node:child_process';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, inject, onTestFinished, test as anyDatabaseTest } from 'vitest';
@@ -55,6 +57,17 @@ test('a full queue refuses at once, the deadline ends a reading, and closing end
   const cutShort = [1, 2].map(() => closing.read(FIVE_LINE_LIST).catch((error) => error.reason));
   await closing.close();
   expect(await Promise.all(cutShort)).toEqual(['interrupted', 'interrupted']);
+});
+
+test.for(['SIGINT', 'SIGTERM'] as const)('%s loses no photo, even as the process starts', async (signal) => {
+  const children: ChildProcess[] = [];
+  const note = (message: unknown) => children.push((message as { process: ChildProcess }).process);
+  subscribe('child_process', note);
+  const reading = openReader().read(FIVE_LINE_LIST);
+  unsubscribe('child_process', note);
+
+  expect(children.map((child) => child.kill(signal))).toEqual([true]);
+  expect(await reading).toHaveLength(5);
 });
 
 test('the process is gone when idle, and comes back for the next photo', async () => {

@@ -3,6 +3,7 @@ import { constants, setPriority } from 'node:os';
 import type { ScanFailure } from '@dental/core/api/scans';
 import { MINUTE, SECOND } from '@dental/core/duration';
 import { PACKAGE_ROOT } from '../paths';
+import { STOP_SIGNALS } from '../stop-signals';
 import { ReadingFailed, type ListReader, type ReadLine } from './list-reader';
 
 export type ReaderAnswer = { lines: ReadLine[] } | { failure: ScanFailure };
@@ -52,20 +53,27 @@ export function photoReader({
     queue[0]?.finish({ failure });
   }
 
+  /** The process ignores these signals once it has loaded, so one that they ended had not begun to read. */
+  function onExit(signal: NodeJS.Signals | null): void {
+    if (!signal || !STOP_SIGNALS.includes(signal)) return giveUp('interrupted');
+    stopChild();
+    readNext();
+  }
+
   function startChild(): ChildProcess {
     const started = forkReader();
-    const onDeath = (): unknown => child === started && giveUp('interrupted');
     return started
       .on('message', (answer: ReaderAnswer) => child === started && queue[0]?.finish(answer))
-      .on('exit', onDeath)
-      .on('error', onDeath);
+      .on('exit', (_code, signal) => child === started && onExit(signal))
+      .on('error', () => child === started && giveUp('interrupted'));
   }
 
   function readNext(): void {
     clearTimeout(idleTimer);
     if (queue.length === 0) onEmpty?.();
     if (isClosed) queue[0]?.finish({ failure: 'interrupted' });
-    else if (queue[0]) (child ??= startChild()).send(queue[0].photo);
+    // Sending fails only if the process has ended, and its exit says why.
+    else if (queue[0]) (child ??= startChild()).send(queue[0].photo, () => undefined);
     else idleTimer = setTimeout(stopChild, idleTime);
   }
 

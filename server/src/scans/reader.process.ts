@@ -1,3 +1,4 @@
+import { STOP_SIGNALS } from '../stop-signals';
 import { ReadingFailed } from './list-reader';
 import { toListLines } from './list-lines';
 import { readPage } from './ocr/read-page';
@@ -14,6 +15,6 @@ async function answer(photo: Uint8Array): Promise<ReaderAnswer> {
 
 process.on('message', async (photo: Uint8Array) => process.send?.(await answer(photo)));
 // A terminal or a supervisor signals every process at once, and the server lets this one finish first.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+for (const signal of STOP_SIGNALS) process.on(signal, () => undefined);
 // The server has gone, and the models' threads would keep this process alive.
 process.on('disconnect', () => process.exit());
