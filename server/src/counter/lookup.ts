@@ -44,6 +44,8 @@ async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
     .select(['orders.id', 'code', 'name', 'authId'])
     .where('status', 'in', OPEN_STATUSES)
     .orderBy('slotStart')
+    .orderBy('orders.createdAt')
+    .orderBy('orders.id')
     .execute();
   const words = nameWords(text);
   const part = cleanTyped(text).toLowerCase().replace(/\s/g, '');

@@ -63,6 +63,18 @@ test('lookup finds open and past orders by code, number or name, in any spelling
   for (const q of ['%', '_', "'; --", 'أحمد سمير', '01299999999']) expect(await find(q), q).toEqual([]);
 });
 
+test('lookup lists a slot’s orders as they were placed, also while one is being packed', async () => {
+  const { branch, staff, lines, cotton } = await shop();
+  const first = await place(branch, lines);
+  branch.now += 1;
+  const second = await place(branch, lines);
+  await staff.call('PATCH /orders/:id/status', statusOf(first, 'preparing'));
+  await staff.call('POST /orders/:id/picks', { params: first, body: { variantIds: [cotton], picked: true } });
+
+  const { orders } = await staff.call('GET /queue/lookup', { query: { q: 'Test' } });
+  expect(orders.map(({ code }) => code)).toEqual([first.code, second.code]);
+});
+
 test('a code scanned on to the end of an earlier search is found, unless the whole text matches something', async () => {
   const { branch, staff, lines } = await shop();
   const scanned = await place(branch, lines);
