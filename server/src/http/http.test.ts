@@ -67,6 +67,15 @@ test('a long answer is compressed, and a poll gets 304 until it changes', async 
   expect((await student.send('GET /stock', { headers })).status).toBe(200);
 });
 
+test('a shared cache is told that the app’s files depend on the encoding asked for', async () => {
+  const { url } = await openBranch();
+
+  for (const encoding of ['br', 'identity']) {
+    const { headers } = await fetch(`${url}/app/`, { headers: { 'accept-encoding': encoding } });
+    expect(headers.get('vary')).toBe('accept-encoding');
+  }
+});
+
 test('a route that sends its own answer is not answered again, which would log a warning', async () => {
   const { server, manager } = await openRunningBranch(1);
   await manager.call('GET /catalog');

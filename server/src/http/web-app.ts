@@ -17,6 +17,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   app.get('/app', { schema }, (_, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', { schema }, (request, reply) => {
     const path = request.params['*'];
+    // The plugin picks a compressed copy by this header, and doesn't tell caches so.
+    reply.header('vary', 'accept-encoding');
     // A path without an extension is a screen, which the app's own router finds.
     if (!extname(path)) return reply.sendFile('index.html');
     return reply.sendFile(path, CONTENT_HASH.test(path) ? { maxAge: '1y', immutable: true } : {});
