@@ -1,5 +1,6 @@
 import { LANGUAGES, leftToRight } from '@dental/core/language';
 import { expect, test } from 'vitest';
+import { QUEUE_PAGE_SIZE } from '../server/src/counter/queue';
 import { openBranch } from '../server/test/branch';
 import { COAT_M, COTTON, GAUZE, handOver, place } from '../server/test/counter';
 import { openAtCounter, seesChange } from './support/counter';
@@ -178,3 +179,16 @@ test.for(LANGUAGES)(
     await staff.look('counter-coverage');
   },
 );
+
+test('a day of more orders than a page holds is printed whole', async () => {
+  const branch = await openBranch();
+  const lines = [{ variantId: await branch.variant(COTTON, 100), qty: 1 }];
+  for (let count = 0; count <= QUEUE_PAGE_SIZE; count += 1)
+    await place(branch, lines, { slot: `2027-01-10T${12 + (count % 5)}:00:00+02:00` });
+  const staff = await openPhone(branch, { account: await branch.signIn('staff') });
+
+  await staff.tap(staff.t('counter.pickList'));
+  await printed(staff, staff.t('counter.printSlips'));
+
+  expect(await staff.page.frameLocator('iframe').locator('h1').count()).toBe(QUEUE_PAGE_SIZE + 1);
+});

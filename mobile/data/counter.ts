@@ -17,6 +17,7 @@ import { syncShop } from './stock';
 import { LIVE, refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
 
 export type Queue = Answer<'GET /queue'>;
+type SlipsQuery = Sent<'GET /queue/slips'>['query'];
 type OrderAction = Extract<
   RouteKey,
   'PATCH /orders/:id/status' | `POST /orders/:id/${'short' | 'swap' | 'unpacked' | 'cash'}`
@@ -146,8 +147,13 @@ export function usePickList(query: Sent<'GET /queue/pick-list'>['query']): Query
   return useApiQuery('GET /queue/pick-list', { query }, { ...LIVE, placeholderData: keepPreviousData });
 }
 
-export function useOrdersToPack(): Mutation<'GET /queue/slips'> {
-  return useApiMutation('GET /queue/slips');
+async function readOrdersToPack(query: SlipsQuery): Promise<Order[]> {
+  const { orders, next } = await api('GET /queue/slips', { query });
+  return next ? [...orders, ...(await readOrdersToPack({ ...query, after: next }))] : orders;
+}
+
+export function useOrdersToPack(): UseMutationResult<Order[], Error, SlipsQuery> {
+  return useMutation({ mutationFn: readOrdersToPack });
 }
 
 export function useStartOrders(): Mutation<'POST /queue/start'> {

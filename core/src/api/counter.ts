@@ -127,6 +127,7 @@ export type Swap = z.output<typeof swap>;
 export const cashChange = z.object({ cashReceived: amountInput, note: note.min(1) });
 export type CashChange = z.output<typeof cashChange>;
 
+const after = uuid.optional().describe("The previous page's `next`");
 const dayOrSlot = z.object({ date: date.optional(), slotStart: instantInput.optional() });
 const onOrder = { access: 'staff', params: byUuid, response: order } as const;
 
@@ -134,10 +135,7 @@ export const counterRoutes = {
   'GET /queue': {
     summary: 'One page of a tab of the queue, by slot',
     access: 'staff',
-    query: z.object({
-      status: z.enum(QUEUE_TABS),
-      after: uuid.optional().describe("The previous page's `next`"),
-    }),
+    query: z.object({ status: z.enum(QUEUE_TABS), after }),
     response: z.object({
       orders: z.array(queueEntry),
       next: uuid.nullable(),
@@ -162,10 +160,10 @@ export const counterRoutes = {
     response: pickList,
   },
   'GET /queue/slips': {
-    summary: 'The orders of the same pick list in full, for their packing slips',
+    summary: 'One page of the same pick list’s orders in full, for their packing slips',
     access: 'staff',
-    query: dayOrSlot,
-    response: z.object({ orders: z.array(order) }),
+    query: dayOrSlot.extend({ after }),
+    response: z.object({ orders: z.array(order), next: uuid.nullable() }),
   },
   'POST /queue/start': {
     summary: 'Start those of the orders that are still Placed',

@@ -1,16 +1,19 @@
-import type { Received } from '@dental/core/api/contract';
+import type { Answer, Received } from '@dental/core/api/contract';
 import type { PickList } from '@dental/core/api/counter';
 import { cairoDate, cairoDay } from '@dental/core/cairo';
 import { sql } from 'kysely';
+import type { User } from '../auth/tables';
 import type { Change } from '../context';
 import { lockingRows } from '../db/engine';
 import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
+import { viewInOneState } from '../orders/one-state';
 import type { OrderRow } from '../orders/tables';
 import { checkStatus } from '../orders/transitions';
-import { countBySlot, type Orders } from './queue';
+import { viewOrders } from '../orders/view';
+import { countBySlot, readPage, type Orders } from './queue';
 
 export async function setPicks(
   { tx }: Change,
@@ -44,9 +47,19 @@ async function chooseOrders(
   return { date, slots, chosen: toPack.where('slotStart', '>=', from).where('slotStart', '<', until) };
 }
 
-export async function readOrdersToPack(db: Db, query: DayOrSlot, now: number): Promise<OrderRow[]> {
+export async function readSlips(
+  db: Db,
+  worker: User,
+  query: Received<'GET /queue/slips'>['query'],
+  now: number,
+): Promise<Answer<'GET /queue/slips'>> {
   const { chosen } = await chooseOrders(db, query, now);
-  return chosen.selectAll().orderBy('slotStart').orderBy('createdAt').orderBy('id').execute();
+  const read = () => readPage(db, chosen, query.after);
+  const { answer } = await viewInOneState(await read(), read, async ({ rows, next }) => ({
+    orders: await viewOrders(db, rows, worker),
+    next,
+  }));
+  return answer;
 }
 
 export async function readPickList(db: Db, query: DayOrSlot, now: number): Promise<PickList> {

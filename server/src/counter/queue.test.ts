@@ -157,6 +157,21 @@ test("a slot's slips are its orders that still need packing, oldest first", asyn
   });
 });
 
+test("a day's slips come in pages, which skip no order when one is packed meanwhile", async () => {
+  const { branch, staff, lines } = await shop();
+  const placed = [];
+  while (placed.length < QUEUE_PAGE_SIZE + 2)
+    placed.push(await place(branch, lines, { slot: at(`${12 + (placed.length % 5)}:00`) }));
+
+  const first = await staff.call('GET /queue/slips');
+  await branch.makeReady(first.orders.at(-1));
+  const second = await staff.call('GET /queue/slips', { query: { after: first.next ?? '' } });
+
+  expect([first.orders.length, second.next]).toEqual([QUEUE_PAGE_SIZE, null]);
+  const codesOf = (orders) => orders.map(({ code }) => code).sort();
+  expect(codesOf([...first.orders, ...second.orders])).toEqual(codesOf(placed));
+});
+
 test('Start for all skips an order that was cancelled meanwhile, and starts each once', async () => {
   const { branch, staff, lines } = await shop();
   const student = await branch.signIn();

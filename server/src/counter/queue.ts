@@ -7,6 +7,7 @@ import { toSlotTime } from '../branch/slots';
 import type { Db, Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import { findOrder } from '../orders/records';
+import type { OrderRow } from '../orders/tables';
 import { readEntries } from './entries';
 
 export const QUEUE_PAGE_SIZE = 40;
@@ -43,30 +44,40 @@ async function countTabs(db: Db): Promise<Record<QueueTab, number>> {
   return { placed: 0, preparing: 0, ready: 0, ...byStatus, unpack: bags.count };
 }
 
-export async function readQueue(
+/** One page of the orders, by slot and then oldest first. */
+export async function readPage(
   db: Db,
-  { status, after }: Received<'GET /queue'>['query'],
-  now: number,
-): Promise<Answer<'GET /queue'>> {
-  let rest = ordersOn(db, status);
+  orders: Orders,
+  after: string | undefined,
+): Promise<{ rows: OrderRow[]; next: string | null }> {
+  let rest = orders;
   if (after) {
     const { slotStart, createdAt, id } = found(await findOrder(db, after));
     rest = rest.where(({ eb, refTuple, tuple }) =>
       eb(refTuple('slotStart', 'createdAt', 'id'), '>', tuple(slotStart, createdAt, id)),
     );
   }
-  const [rows, counts, slots] = await Promise.all([
-    rest
-      .select('id')
-      .orderBy('slotStart')
-      .orderBy('createdAt')
-      .orderBy('id')
-      .limit(QUEUE_PAGE_SIZE + 1)
-      .execute(),
+  const read = await rest
+    .selectAll()
+    .orderBy('slotStart')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(QUEUE_PAGE_SIZE + 1)
+    .execute();
+  const rows = read.slice(0, QUEUE_PAGE_SIZE);
+  return { rows, next: read.length > rows.length ? found(rows.at(-1)).id : null };
+}
+
+export async function readQueue(
+  db: Db,
+  { status, after }: Received<'GET /queue'>['query'],
+  now: number,
+): Promise<Answer<'GET /queue'>> {
+  const [{ rows, next }, counts, slots] = await Promise.all([
+    readPage(db, ordersOn(db, status), after),
     countTabs(db),
     countBySlot(ordersOn(db, status)),
   ]);
-  const ids = rows.slice(0, QUEUE_PAGE_SIZE).map((row) => row.id);
-  const next = rows.length > QUEUE_PAGE_SIZE ? found(ids.at(-1)) : null;
+  const ids = rows.map((row) => row.id);
   return { orders: await readEntries(db, ids, now), next, counts, slots, today: cairoDate(now) };
 }

@@ -2,11 +2,10 @@ import { cairoDate } from '@dental/core/cairo';
 import { change, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act';
-import { viewOrders } from '../orders/view';
 import { readClosingSheet } from './closing';
 import { correctCash } from './corrections';
 import { lookUp } from './lookup';
-import { readOrdersToPack, readPickList, setPicks, startOrders } from './picking';
+import { readPickList, readSlips, setPicks, startOrders } from './picking';
 import { readQueue } from './queue';
 import { setShort, takeOffSale } from './shorts';
 import { changeStatus, markUnpacked } from './status';
@@ -19,11 +18,8 @@ export function serveCounter(route: Router, context: Context): void {
   route('GET /queue', ({ query }) => readQueue(db, query, clock()));
   route('GET /queue/lookup', ({ query }) => lookUp(db, query.q, clock()));
   route('GET /queue/pick-list', ({ query }) => readPickList(db, query, clock()));
+  route('GET /queue/slips', ({ user, query }) => readSlips(db, user, query, clock()));
   route('GET /queue/:id', ({ user, params }) => viewAtCounter(context, params.id, user));
-
-  route('GET /queue/slips', async ({ user, query }) => ({
-    orders: await viewOrders(db, await readOrdersToPack(db, query, clock()), user),
-  }));
 
   route('GET /closing', ({ query }) => {
     const today = cairoDate(clock());

@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { OrderRow } from './tables';
 
 /**
  * Views orders whose rows have been read, and starts again if those have changed by the end. A commit in between
  * would otherwise show an earlier total or status beside later lines.
  */
-export async function viewInOneState<Rows extends OrderRow | OrderRow[], View>(
+export async function viewInOneState<Rows, View>(
   rows: Rows,
   read: () => Promise<Rows>,
   view: (rows: Rows) => Promise<View>,

@@ -14,14 +14,10 @@ export function PrintSlipsButton({ query }: Sent<'GET /queue/slips'>): ReactElem
   const reading = useOrdersToPack();
 
   function printAll(): void {
-    reading.mutate(
-      { query },
-      {
-        onSuccess: ({ orders }) =>
-          print((catalog) => orders.map((order) => packingSlip(locale, catalog, order))),
-        onError: (error) => showToast(error.message),
-      },
-    );
+    reading.mutate(query, {
+      onSuccess: (orders) => print((catalog) => orders.map((order) => packingSlip(locale, catalog, order))),
+      onError: (error) => showToast(error.message),
+    });
   }
 
   return (
