@@ -1,4 +1,5 @@
 import type { StockOf } from '@dental/core/catalog/shelves';
+import { sharingRuns } from '@dental/core/shared-runs';
 import { create } from 'zustand';
 import { api } from './api';
 import { updateCatalog, useCatalogState } from './catalog';
@@ -52,16 +53,8 @@ async function sync(): Promise<void> {
   }
 }
 
-let running = Promise.resolve();
-let waiting: Promise<void> | undefined;
-
 /**
  * Brings stock up to date, and the catalog too if it has a new version. Never rejects.
  * Calls made during a sync share the next one, so a slow download isn't repeated and an old answer never lands last.
  */
-export function syncShop(): Promise<void> {
-  return (waiting ??= running.then(() => {
-    waiting = undefined;
-    return (running = sync());
-  }));
-}
+export const syncShop: () => Promise<void> = sharingRuns(sync);

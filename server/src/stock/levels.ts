@@ -1,4 +1,5 @@
 import type { Answer } from '@dental/core/api/contract';
+import { sharingRuns } from '@dental/core/shared-runs';
 import { currentRevisions } from '../db/revisions';
 import type { Db } from '../db/tables';
 import { unitsOnSale } from './ledger';
@@ -22,22 +23,11 @@ export async function readUnitsOnSale(db: Db, since?: number): Promise<StockLeve
 /** All the stock in memory. Each use first reads what any process has changed since the last. */
 export class StockCache {
   private held: StockLevels | undefined;
-  private running: Promise<unknown> = Promise.resolve();
-  private waiting: Promise<StockLevels> | undefined;
+  readonly current: () => Promise<StockLevels> = sharingRuns(() => this.catchUp());
 
   constructor(private readonly db: Db) {}
 
-  /** A read under way may have missed the caller's commit, so those who come during one share the next. */
-  current(): Promise<StockLevels> {
-    if (!this.waiting) {
-      this.waiting = this.running.then(() => this.catchUp());
-      this.running = this.waiting.catch(() => undefined);
-    }
-    return this.waiting;
-  }
-
   private async catchUp(): Promise<StockLevels> {
-    this.waiting = undefined;
     const { db, held } = this;
     // The revision is read first, so a commit between the two reads is read twice rather than missed.
     const { stock: revision, catalog: catalogVersion } = await currentRevisions(db);
