@@ -1,4 +1,4 @@
-import { chmodSync, copyFileSync, existsSync, renameSync, statSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, renameSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
@@ -11,8 +11,6 @@ import { openSqliteFile } from './open';
 import { nextRevision } from './revisions';
 import { checkSqliteFile } from './sqlite';
 import type { Db } from './tables';
-
-const SQLITE_PAGE_BYTES = 4096;
 
 export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
@@ -80,8 +78,7 @@ export function withBackup(
   return withScratchFile(scratchFolder, async (copy) => {
     copyFileSync(file, copy);
     chmodSync(copy, 0o600);
-    // SQLite fills a last page that was cut short with zeros, and its check may pass.
-    if (statSync(copy).size % SQLITE_PAGE_BYTES !== 0 || !checkSqliteFile(copy))
+    if (!checkSqliteFile(copy))
       throw new Error(`${file} is damaged or is not a backup. Nothing was changed.`);
     const backup = await openSqliteFile(copy);
     await work(backup).finally(() => backup.destroy());

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -10,6 +11,7 @@ import {
 import { statementCache } from './statement-cache';
 import { DatabaseUnavailable } from './unavailable';
 
+const PAGE_BYTES = 4096;
 const STORAGE_FAULT = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
 
 /** A plain BEGIN fails at its first write if another process has written since; this one waits its turn. */
@@ -64,6 +66,8 @@ export function sqliteDialect(file: string): Dialect {
 
 /** Whether the file is an undamaged database that this server made. */
 export function checkSqliteFile(file: string): boolean {
+  // SQLite fills a last page that was cut short with zeros, and its check may pass.
+  if (statSync(file).size % PAGE_BYTES !== 0) return false;
   const database = new Database(file, { fileMustExist: true });
   try {
     const isOurs = database.prepare('select name from kysely_migration').get() !== undefined;
