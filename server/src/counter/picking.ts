@@ -12,7 +12,7 @@ import { refusal } from '../http/refusal';
 import { viewInOneState } from '../orders/one-state';
 import type { OrderRow } from '../orders/tables';
 import { checkStatus } from '../orders/transitions';
-import { viewOrders } from '../orders/view';
+import { viewPage } from '../orders/view';
 import { countBySlot, readPage, type Orders } from './queue';
 
 export async function setPicks(
@@ -55,10 +55,7 @@ export async function readSlips(
 ): Promise<Answer<'GET /queue/slips'>> {
   const { chosen } = await chooseOrders(db, query, now);
   const read = () => readPage(db, chosen, query.after);
-  const { answer } = await viewInOneState(await read(), read, async ({ rows, next }) => ({
-    orders: await viewOrders(db, rows, worker),
-    next,
-  }));
+  const { answer } = await viewInOneState(await read(), read, (page) => viewPage(db, page, worker));
   return answer;
 }
 

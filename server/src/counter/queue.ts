@@ -4,6 +4,7 @@ import { cairoDate } from '@dental/core/cairo';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
 import type { SelectQueryBuilder } from 'kysely';
 import { toSlotTime } from '../branch/slots';
+import { toPage, type Page } from '../db/page';
 import type { Db, Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import { findOrder } from '../orders/records';
@@ -45,11 +46,7 @@ async function countTabs(db: Db): Promise<Record<QueueTab, number>> {
 }
 
 /** One page of the orders, by slot and then oldest first. */
-export async function readPage(
-  db: Db,
-  orders: Orders,
-  after: string | undefined,
-): Promise<{ rows: OrderRow[]; next: string | null }> {
+export async function readPage(db: Db, orders: Orders, after: string | undefined): Promise<Page<OrderRow>> {
   let rest = orders;
   if (after) {
     const { slotStart, createdAt, id } = found(await findOrder(db, after));
@@ -64,8 +61,7 @@ export async function readPage(
     .orderBy('id')
     .limit(QUEUE_PAGE_SIZE + 1)
     .execute();
-  const rows = read.slice(0, QUEUE_PAGE_SIZE);
-  return { rows, next: read.length > rows.length ? found(rows.at(-1)).id : null };
+  return toPage(read, QUEUE_PAGE_SIZE);
 }
 
 export async function readQueue(

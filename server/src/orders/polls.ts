@@ -1,6 +1,7 @@
 import { isStaff } from '@dental/core/accounts';
 import type { FastifyReply } from 'fastify';
 import type { User } from '../auth/tables';
+import type { Page } from '../db/page';
 import { sha256 } from '../hash';
 import { packAnswer, sendPacked } from '../http/small-answers';
 import { viewInOneState } from './one-state';
@@ -15,7 +16,7 @@ const MOST_TAGS = 10_000;
 export class OrderPolls {
   private readonly tagByRows = new Map<string, string>();
 
-  async answer<Rows extends OrderRow | OrderRow[], View extends object>(
+  async answer<Rows extends OrderRow | Page<OrderRow>, View extends object>(
     { user, reply }: { user: User; reply: FastifyReply },
     read: () => Promise<Rows>,
     view: (rows: Rows) => Promise<View>,

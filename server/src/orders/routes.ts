@@ -2,12 +2,12 @@ import { isStaff } from '@dental/core/accounts';
 import { crowdedChange, type Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act';
-import { readCollected, readOwnOrders, viewPage } from './history';
+import { readCollected, readOwnOrders } from './history';
 import { placeOrder } from './place';
 import { OrderPolls } from './polls';
 import { findOrder, visibleTo } from './records';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
-import { viewNewOrder, viewOrder } from './view';
+import { viewNewOrder, viewOrder, viewPage } from './view';
 
 export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
@@ -22,7 +22,7 @@ export function serveOrders(route: Router, context: Context): void {
     polls.answer(
       { user, reply },
       () => readOwnOrders(db, user, query),
-      (rows) => viewPage(db, rows, user),
+      (page) => viewPage(db, page, user),
     ),
   );
 

@@ -9,6 +9,7 @@ import { collectionDeadline } from '@dental/core/orders/status';
 import type { User } from '../auth/tables';
 import { toSlotTime } from '../branch/slots';
 import { oneOf } from '../db/one-of';
+import type { Page } from '../db/page';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
 import type { OrderLineRow, OrderRow } from './tables';
@@ -42,7 +43,7 @@ function toLine(line: OrderLineRow, language: Language): OrderLine {
 }
 
 /** Orders as the viewer may see them, in three queries however many there are. */
-export async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Order[]> {
+async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Order[]> {
   if (orders.length === 0) return [];
   const ids = orders.map((order) => order.id);
   const ownerIds = orders.flatMap((order) => order.userId ?? []);
@@ -128,4 +129,12 @@ export function viewNewOrder(order: OrderRow, lines: OrderLineRow[], owner: User
 export async function viewOrder(db: Db, order: OrderRow, viewer: User): Promise<Order> {
   const [view] = await viewOrders(db, [order], viewer);
   return found(view);
+}
+
+export async function viewPage(
+  db: Db,
+  { rows, next }: Page<OrderRow>,
+  viewer: User,
+): Promise<{ orders: Order[]; next: string | null }> {
+  return { orders: await viewOrders(db, rows, viewer), next };
 }
