@@ -6,6 +6,7 @@ import { reviseCatalog, reviseVariant } from '../server/test/revise-catalog';
 import { savedCart } from './support/ordering';
 import { openPhone } from './support/phone';
 import { cartTab } from './support/shop';
+import { currentCatalog } from '../server/src/catalog/cache';
 
 async function kitOf(account: Account, year: number) {
   return (await account.call('GET /kits', { query: { year } })).kits[0];
@@ -18,7 +19,7 @@ test("acceptance check 1: Add kit puts every active line of the Year 2 kit in th
   await reviseVariant(branch, discontinued.variantId, { active: 0 });
   await branch.variant('LB009-20', 0);
   const { product } =
-    (await branch.context.catalog.current()).offerByVariantId.get(discontinued.variantId) ?? {};
+    (await currentCatalog(branch.context)).offerByVariantId.get(discontinued.variantId) ?? {};
   const student = await openPhone(branch, { account });
   const { t } = student;
 
@@ -76,7 +77,7 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
   await student.tap(student.page.getByRole('checkbox').nth(2));
 
   const chosen = [{ variantId: await branch.variant('LB066-06'), qty: coat.qty + 1 }, ...rest];
-  const { offerByVariantId } = await branch.context.catalog.current();
+  const { offerByVariantId } = await currentCatalog(branch.context);
   const total = chosen.reduce(
     (sum, line) => sum + line.qty * (offerByVariantId.get(line.variantId)?.price ?? 0),
     0,

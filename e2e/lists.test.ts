@@ -1,7 +1,7 @@
 import { MINUTE } from '@dental/core/duration';
 import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
-import { change } from '../server/src/context';
+import { change } from '../server/src/db/change';
 import { nextRevision } from '../server/src/db/revisions';
 import { openBranch, type TestBranch } from '../server/test/branch';
 import { COAT_M, COTTON, GAUZE, place } from '../server/test/counter';

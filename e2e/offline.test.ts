@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { growCatalog } from '../bench/support/large-catalog';
-import { change } from '../server/src/context';
+import { change } from '../server/src/db/change';
 import { nextRevision } from '../server/src/db/revisions';
 import { openBranch, type TestBranch } from '../server/test/branch';
 import { openPhone, type Phone } from './support/phone';

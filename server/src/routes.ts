@@ -1,4 +1,4 @@
-import { serveAccounts } from './auth/routes';
+import { serveAccounts } from './accounts/routes';
 import { serveBranch } from './branch/routes';
 import { serveCatalog } from './catalog/routes';
 import type { Context } from './context';
@@ -7,13 +7,14 @@ import type { Router } from './http/router';
 import { serveOrders } from './orders/routes';
 import { serveAdmin } from './admin/routes';
 import { serveLists } from './lists/routes';
-import { serveProducts } from './products/routes';
+import { serveProducts } from './catalog/product-routes';
+import type { ListReader } from './scans/list-reader';
 import { serveScans } from './scans/routes';
-import { serveSearch } from './search/routes';
-import { serveTeam } from './team/routes';
+import { serveSearch } from './catalog/search-routes';
+import { serveTeam } from './accounts/team-routes';
 import { serveStock } from './stock/routes';
 
-export function serveApi(route: Router, context: Context): void {
+export function serveApi(route: Router, context: Context, reader: ListReader): void {
   serveAccounts(route, context);
   serveBranch(route, context);
   serveCatalog(route, context);
@@ -22,7 +23,7 @@ export function serveApi(route: Router, context: Context): void {
   serveAdmin(route, context);
   serveLists(route, context);
   serveProducts(route, context);
-  serveScans(route, context);
+  serveScans(route, context, reader);
   serveSearch(route, context);
   serveTeam(route, context);
   serveStock(route, context);

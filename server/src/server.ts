@@ -1,22 +1,22 @@
 import { SECOND } from '@dental/core/duration';
 import type { FastifyInstance } from 'fastify';
-import { CatalogCache } from './catalog/cache';
-import { loadStarterIfEmpty } from './catalog/starter';
-import type { Clock, Context } from './context';
+import { loadStarterIfEmpty } from './admin/starter';
+import type { Context } from './context';
+import type { Clock } from './db/change';
+import { userOfToken } from './auth/tokens';
 import { openDatabase, type DatabaseOptions } from './db/open';
 import { createApp } from './http/create-app';
 import { serveHealth } from './http/health';
 import { serveOpenApi } from './http/openapi';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
-import { BackgroundWork } from './jobs/background';
+import { BackgroundWork } from './background';
 import { startJobs } from './jobs/schedule';
 import { serveApi } from './routes';
 import type { ListReader } from './scans/list-reader';
 import { photoReader } from './scans/photo-reader';
 import type { CodeSender } from './senders/code-sender';
 import { isProduction, type Settings } from './settings';
-import { StockCache } from './stock/levels';
 
 const DATABASE_PATIENCE = 30 * SECOND;
 
@@ -48,10 +48,7 @@ export async function createServer({
     clock,
     settings,
     sender,
-    reader,
     background: new BackgroundWork(app.log),
-    catalog: new CatalogCache(db),
-    stock: new StockCache(db),
     log: app.log,
   };
   if (!isProduction(settings)) await loadStarterIfEmpty(context);
@@ -59,7 +56,7 @@ export async function createServer({
   await serveOpenApi(app);
   serveHealth(app, context);
   await serveWebApp(app);
-  serveApi(await createRouter(app, context), context);
+  serveApi(await createRouter(app, context, (token) => userOfToken(context, token)), context, reader);
 
   const stopJobs = await startJobs(context);
   app.addHook('onClose', async () => {

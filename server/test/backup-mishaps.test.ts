@@ -4,8 +4,8 @@ import { readdirSync, renameSync, statSync, truncateSync, writeFileSync } from '
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, inject, test } from 'vitest';
-import { replaceData, writeBackup } from '../src/db/backups';
-import { copyDatabase } from '../src/db/copy';
+import { replaceData, writeBackup } from '../src/backups/backups';
+import { copyDatabase } from '../src/backups/copy';
 import { openSqliteFile, SQLITE_FILE } from '../src/db/open';
 import { Client } from './client';
 import { connect, openRunningBranch, storedOrderIds, temporaryStorage } from './running-branch';

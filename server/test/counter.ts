@@ -2,7 +2,7 @@ import type { Sent } from '@dental/core/api/contract';
 import type { Order } from '@dental/core/api/orders';
 import type { Piastres } from '@dental/core/money';
 import type { Line } from '@dental/core/orders/lines';
-import { change } from '../src/context';
+import { change } from '../src/db/change';
 import { nextRevision } from '../src/db/revisions';
 import { NOON, orderOf, type Account, type TestBranch } from './branch';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { contract, type RouteKey } from '@dental/core/api/contract';
 import type { Line } from '@dental/core/orders/lines';
 import { expect, inject, onTestFinished, test } from 'vitest';
-import { change } from '../src/context';
+import { change } from '../src/db/change';
 import { lockStock } from '../src/stock/ledger';
 import type { Client } from './client';
 import { temporaryStorage } from './running-branch';

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { replaceData, withBackup, writeBackup } from '../src/db/backups';
+import { replaceData, withBackup, writeBackup } from '../src/backups/backups';
 import type { TestBranch } from './branch';
 
 /** Backs the branch up. The function returned puts that backup back under the running server. */

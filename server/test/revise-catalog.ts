@@ -1,5 +1,5 @@
 import type { Updateable } from 'kysely';
-import { change } from '../src/context';
+import { change } from '../src/db/change';
 import { nextRevision } from '../src/db/revisions';
 import type { Db, Tables } from '../src/db/tables';
 import type { TestBranch } from './branch';

@@ -3,7 +3,7 @@ import type { Role } from '@dental/core/accounts';
 import type { Line } from '@dental/core/orders/lines';
 import { issueToken } from '../src/auth/tokens';
 import { grantRole } from '../src/auth/users';
-import { change } from '../src/context';
+import { change } from '../src/db/change';
 import type { Db } from '../src/db/tables';
 import { lockStock } from '../src/stock/ledger';
 

@@ -1,7 +1,7 @@
 import { DAY } from '@dental/core/duration';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
-import { change } from '../src/context';
-import { queueNotice } from '../src/counter/notices';
+import { change } from '../src/db/change';
+import { queueNotice } from '../src/orders/notices';
 import { runJobs } from '../src/jobs/schedule';
 import { faultsInBooks } from './books';
 import { orderOf, TestBranch } from './branch';

@@ -1,6 +1,6 @@
 import type { CategoryInput } from '@dental/core/api/admin';
 import type { Category } from '@dental/core/api/catalog';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { nextRevision } from '../db/revisions';
 import { found, refusal } from '../http/refusal';
 import { freeCode } from './rows';

@@ -1,7 +1,7 @@
 import type { KitInput } from '@dental/core/api/admin';
 import type { Kit } from '@dental/core/api/catalog';
 import type { Line } from '@dental/core/orders/lines';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { nextRevision } from '../db/revisions';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';

@@ -4,13 +4,14 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openBranch, orderOf, type TestBranch } from '../../test/branch';
 import { uploadOf } from '../../test/uploads';
+import { currentCatalog } from '../catalog/cache';
 
 const COTTON = 'DS001-01';
 
 async function openCotton(branch: TestBranch) {
   const manager = await branch.manager();
   const variantId = await branch.variant(COTTON, 10);
-  const { product } = (await branch.context.catalog.current()).offerByVariantId.get(variantId)!;
+  const { product } = (await currentCatalog(branch.context)).offerByVariantId.get(variantId)!;
   const params = { id: product.id };
   return { manager, variantId, params, form: await manager.call('GET /admin/products/:id', { params }) };
 }

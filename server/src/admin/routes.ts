@@ -1,6 +1,7 @@
 import { MAX_CSV_MEGABYTES, MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api/admin';
 import { cairoDate } from '@dental/core/cairo';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
 import { saveCategory } from './categories';

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { oneOf } from '../db/one-of';
 import type { Db, Flag } from '../db/tables';
 import { refusal } from '../http/refusal';

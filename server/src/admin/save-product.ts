@@ -2,7 +2,7 @@ import { skuKey, type ManagedProduct, type ProductInput } from '@dental/core/api
 import { relatedKind } from '@dental/core/api/catalog';
 import { groupBy } from '@dental/core/group-by';
 import { sql } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
 import { nextRevision } from '../db/revisions';

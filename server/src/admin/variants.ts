@@ -1,5 +1,5 @@
 import type { Insertable } from 'kysely';
-import type { CatalogTables } from '../catalog/tables';
+import type { CatalogTables } from '../db/tables/catalog';
 import { inBatches } from '../db/batches';
 import { insertMany } from '../db/insert-many';
 import type { Db } from '../db/tables';

@@ -1,10 +1,10 @@
 import { RESEND_WAIT_SECONDS } from '@dental/core/accounts';
 import { HOUR, MINUTE, SECOND } from '@dental/core/duration';
 import { sql, type Selectable } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { sha256 } from '../hash';
 import { signInRefusal, waitDetails } from './refusals';
-import type { AccountTables } from './tables';
+import type { AccountTables } from '../db/tables/accounts';
 
 export const MAX_WRONG_TRIES = 5;
 export const WRONG_TRIES_MEMORY = 15 * MINUTE;

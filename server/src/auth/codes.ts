@@ -3,7 +3,8 @@ import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@dental/core/account
 import { MINUTE } from '@dental/core/duration';
 import { channelOf } from '@dental/core/identifier';
 import type { Language } from '@dental/core/language';
-import { change, crowdedChange, type Change, type Context } from '../context';
+import type { Context } from '../context';
+import { change, crowdedChange, type Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import { sha256 } from '../hash';
 import type { Refusal } from '../http/refusal';

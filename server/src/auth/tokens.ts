@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, MINUTE } from '@dental/core/duration';
-import type { Change, Context } from '../context';
+import type { Context } from '../context';
+import type { Change } from '../db/change';
 import { crowdedWrite } from '../db/shared-commit';
 import type { Db } from '../db/tables';
 import { DatabaseUnavailable } from '../db/unavailable';
 import { sha256 } from '../hash';
-import type { User } from './tables';
+import type { User } from '../db/tables/accounts';
 
 export const TOKEN_LIFETIME = 90 * DAY;
 /** Recording every use would turn each read into a synced write. */

@@ -5,12 +5,12 @@ import { cairoDate } from '@dental/core/cairo';
 import { DAY } from '@dental/core/duration';
 import { channelOf } from '@dental/core/identifier';
 import type { Language } from '@dental/core/language';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
 import { accountRefusal } from './refusals';
-import type { User } from './tables';
+import type { User } from '../db/tables/accounts';
 
 export const PURGE_DELAY = DAYS_UNTIL_PURGE * DAY;
 

@@ -1,7 +1,7 @@
 import type { Branch } from '@dental/core/api/branch';
 import { bookingDates, isInBookingWindow, isSlotStart } from '@dental/core/branch/slots';
 import { sql } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import type { Refusal } from '../http/refusal';
 import { readBranch } from './details';
 import { slotRefusal } from './refusals';

@@ -1,5 +1,5 @@
 import type { Branch } from '@dental/core/api/branch';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 

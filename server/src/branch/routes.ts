@@ -1,6 +1,7 @@
 import { bookingDates, isSlotStart } from '@dental/core/branch/slots';
 import { cairoDate } from '@dental/core/cairo';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';

@@ -3,7 +3,7 @@ import { bookingWindow, isWithin, SLOT_LENGTH, slotStartsOn, type Period } from 
 import { cairoDay, toMoment } from '@dental/core/cairo';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
-import type { BranchTables } from './tables';
+import type { BranchTables } from '../db/tables/branch';
 
 /** All that the slots of some days follow from. */
 interface SlotFacts {

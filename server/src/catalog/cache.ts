@@ -1,10 +1,11 @@
 import { openCatalog, type Catalog } from '@dental/core/catalog/catalog';
+import { perDatabase } from '../db/per-database';
 import { currentRevisions } from '../db/revisions';
 import type { Db } from '../db/tables';
 import { readSnapshot } from './snapshot';
 
 /** The catalog in memory, read again whenever any process has moved its version on. */
-export class CatalogCache {
+class CatalogCache {
   private cached: { version: number; catalog: Promise<Catalog> } | undefined;
 
   constructor(private readonly db: Db) {}
@@ -18,4 +19,10 @@ export class CatalogCache {
     }
     return this.cached.catalog;
   }
+}
+
+const cacheOf = perDatabase((db) => new CatalogCache(db));
+
+export function currentCatalog(context: { db: Db }): Promise<Catalog> {
+  return cacheOf(context).current();
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openBranch } from '../../test/branch';
-import { change } from '../context';
+import { change } from '../db/change';
 import { nextRevision } from '../db/revisions';
 
 test('the snapshot holds the whole starter catalog, in at most 120 KB with either compression', async () => {

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { chooseEncoding, encodedSnapshot } from './encoded';
+import { currentCatalog } from './cache';
 
 function holdsVersion(ifNoneMatch: string | undefined, version: number): boolean {
   const tags = ifNoneMatch?.split(',').map((tag) => tag.trim().replace(/^W\/|"/g, '')) ?? [];
@@ -9,7 +10,7 @@ function holdsVersion(ifNoneMatch: string | undefined, version: number): boolean
 
 export function serveCatalog(route: Router, context: Context): void {
   route('GET /catalog', async ({ request, reply }) => {
-    const catalog = await context.catalog.current();
+    const catalog = await currentCatalog(context);
     const vary = [reply.getHeader('vary') ?? [], 'Accept-Encoding'].flat().join(', ');
     reply.headers({ etag: `"${catalog.version}"`, vary });
     if (holdsVersion(request.headers['if-none-match'], catalog.version)) return reply.code(304).send();
@@ -20,7 +21,7 @@ export function serveCatalog(route: Router, context: Context): void {
   });
 
   route('GET /kits', async ({ query }) => {
-    const { kits } = await context.catalog.current();
+    const { kits } = await currentCatalog(context);
     return { kits: kits.filter((kit) => query.year === undefined || kit.studyYear === query.year) };
   });
 }

@@ -3,7 +3,7 @@ import { groupBy } from '@dental/core/group-by';
 import { toDecimal } from '@dental/core/money';
 import type { Line } from '@dental/core/orders/lines';
 import type { Db } from '../db/tables';
-import type { CatalogTables } from './tables';
+import type { CatalogTables } from '../db/tables/catalog';
 
 function byKind(links: CatalogTables['relatedLinks'][] = []): Product['related'] {
   const related: Product['related'] = {};

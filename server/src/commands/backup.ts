@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { backupName, holdsData, writeBackup } from '../db/backups';
+import { backupName, holdsData, writeBackup } from '../backups/backups';
 import { SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
 import { typedPath } from './typed-path';

@@ -5,7 +5,7 @@ import { LANGUAGES, type Language } from '@dental/core/language';
 import { Command, Option } from 'commander';
 import { importFile } from '../admin/csv/import';
 import { InvalidCsv, quoteCell } from '../admin/csv/problems';
-import { loadStarterIfEmpty } from '../catalog/starter';
+import { loadStarterIfEmpty } from '../admin/starter';
 import { refusal } from '../http/refusal';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';

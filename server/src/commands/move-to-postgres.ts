@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { holdAlone, holdsData, replaceData } from '../db/backups';
+import { holdAlone, holdsData, replaceData } from '../backups/backups';
 import { openDatabase, openSqliteFile, SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
 

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { backupName, holdAlone, holdsData, replaceData, withBackup, writeBackup } from '../db/backups';
+import { backupName, holdAlone, holdsData, replaceData, withBackup, writeBackup } from '../backups/backups';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 

@@ -2,7 +2,7 @@ import { STAFF_ROLES } from '@dental/core/accounts';
 import { parseIdentifier } from '@dental/core/identifier';
 import { Argument, Command } from 'commander';
 import { grantRole } from '../auth/users';
-import { change } from '../context';
+import { change } from '../db/change';
 import { withDatabase } from './with-database';
 
 export const staffCommand = new Command('staff')

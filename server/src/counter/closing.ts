@@ -5,7 +5,7 @@ import { toDecimal, type Piastres } from '@dental/core/money';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
-import type { OrderRow } from '../orders/tables';
+import type { OrderRow } from '../db/tables/orders';
 import { workerName } from '../orders/view';
 import { correctionsAmong } from './corrections';
 import { readEvents, type EventWithWorker } from './events';

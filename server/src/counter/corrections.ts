@@ -1,9 +1,9 @@
 import type { CashChange, CashCorrection } from '@dental/core/api/counter';
 import { toMoment } from '@dental/core/cairo';
 import { toDecimal, type Piastres } from '@dental/core/money';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { amendOrder } from '../orders/records';
-import type { OrderRow } from '../orders/tables';
+import type { OrderRow } from '../db/tables/orders';
 import { checkStatus } from '../orders/transitions';
 import { workerName } from '../orders/view';
 import type { EventWithWorker } from './events';

@@ -5,7 +5,7 @@ import { isOpen } from '@dental/core/orders/status';
 import { toSlotTime } from '../branch/slots';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
-import type { OrderRow } from '../orders/tables';
+import type { OrderRow } from '../db/tables/orders';
 
 export function isOverdue(order: Pick<OrderRow, 'status' | 'slotStart'>, now: number): boolean {
   return isOpen(order.status) && order.slotStart + SLOT_LENGTH <= now;

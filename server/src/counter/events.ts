@@ -2,7 +2,7 @@ import type { OrderEvent } from '@dental/core/api/orders';
 import type { Selectable } from 'kysely';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
-import type { OrderTables } from '../orders/tables';
+import type { OrderTables } from '../db/tables/orders';
 
 export type EventWithWorker = Selectable<OrderTables['orderEvents']> & {
   name: string | null;

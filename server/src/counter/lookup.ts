@@ -7,7 +7,7 @@ import { OPEN_STATUSES } from '@dental/core/orders/status';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { readEntries } from './entries';
-import { customersWith } from './name-index';
+import { customersWith } from '../orders/name-index';
 
 const MOST_RESULTS = 20;
 const SHORTEST_PART = 3;

@@ -1,4 +1,5 @@
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { lockOrder } from '../orders/records';
 import { moveOrder } from '../orders/transitions';
 import { deadlineOf } from '../orders/view';

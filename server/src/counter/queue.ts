@@ -8,7 +8,7 @@ import { toPage, type Page } from '../db/page';
 import type { Db, Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import { findOrder } from '../orders/records';
-import type { OrderRow } from '../orders/tables';
+import type { OrderRow } from '../db/tables/orders';
 import { readEntries } from './entries';
 
 export const QUEUE_PAGE_SIZE = 40;

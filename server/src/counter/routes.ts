@@ -1,7 +1,8 @@
 import { cairoDate } from '@dental/core/cairo';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import type { Router } from '../http/router';
-import { actOnOrder } from '../orders/act';
+import { actOnOrder } from '../orders/act-on-order';
 import { readClosingSheet } from './closing';
 import { correctCash } from './corrections';
 import { lookUp } from './lookup';
@@ -11,6 +12,7 @@ import { setShort, takeOffSale } from './shorts';
 import { changeStatus, markUnpacked } from './status';
 import { swapUnits } from './swap';
 import { viewAtCounter } from './view';
+import { currentCatalog } from '../catalog/cache';
 
 export function serveCounter(route: Router, context: Context): void {
   const { db, clock } = context;
@@ -43,7 +45,7 @@ export function serveCounter(route: Router, context: Context): void {
   );
 
   route('POST /orders/:id/swap', async ({ user, params, body }) => {
-    const catalog = await context.catalog.current();
+    const catalog = await currentCatalog(context);
     return actOnOrder(context, user, params.id, (current, order) => swapUnits(current, catalog, order, body));
   });
 

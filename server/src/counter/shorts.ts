@@ -1,11 +1,11 @@
 import type { ShortChange } from '@dental/core/api/counter';
 import type { StockLevel } from '@dental/core/api/stock';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { found } from '../http/refusal';
 import { amendOrder, readLines } from '../orders/records';
 import { missingAlreadyCounted } from '../orders/settle';
-import type { OrderLineRow, OrderRow } from '../orders/tables';
+import type { OrderLineRow, OrderRow } from '../db/tables/orders';
 import { checkStatus } from '../orders/transitions';
 import { lockStock } from '../stock/ledger';
 import { counterRefusal } from './refusals';

@@ -1,10 +1,10 @@
 import type { CounterOrder } from '@dental/core/api/counter';
-import type { User } from '../auth/tables';
+import type { User } from '../db/tables/accounts';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
-import { viewInOneState } from '../orders/one-state';
+import { viewInOneState } from '../orders/consistent-view';
 import { findOrder } from '../orders/records';
-import type { OrderRow } from '../orders/tables';
+import type { OrderRow } from '../db/tables/orders';
 import { viewOrder } from '../orders/view';
 import { correctionsAmong } from './corrections';
 import { isOverdue } from './entries';

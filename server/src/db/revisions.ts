@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from './change';
 import type { Db, Tables } from './tables';
 
 type RevisionName = Tables['revisions']['name'];

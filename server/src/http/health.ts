@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { currentRevisions, nextRevision } from '../db/revisions';
 import { DatabaseUnavailable } from '../db/unavailable';
 

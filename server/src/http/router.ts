@@ -9,8 +9,7 @@ import {
 import { splitRoute, type Access, type Route } from '@dental/core/api/route';
 import type { Language } from '@dental/core/language';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { User } from '../auth/tables';
-import { userOfToken } from '../auth/tokens';
+import type { User } from '../db/tables/accounts';
 import type { Context } from '../context';
 import { createAccountLimit } from './account-limit';
 import { languageOf } from './language';
@@ -46,7 +45,7 @@ function mayCall(user: User, access: Access): boolean {
   return access !== 'staff' || isStaff(user.role);
 }
 
-export async function createRouter(app: FastifyInstance, context: Context): Promise<Router> {
+export async function createRouter(app: FastifyInstance, context: Context, findCaller: (token: string) => Promise<User | null>): Promise<Router> {
   const limitAccount = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
   app.decorateRequest('user', null);
   return (key, handler) => {
@@ -59,7 +58,7 @@ export async function createRouter(app: FastifyInstance, context: Context): Prom
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (route.access === 'public') return;
-        request.user = await userOfToken(context, bearerToken(request));
+        request.user = await findCaller(bearerToken(request));
         if (!request.user) throw refusal('unauthorized');
         await limitAccount(request);
         if (!mayCall(request.user, route.access)) throw refusal('forbidden');

@@ -1,7 +1,7 @@
 import { Cron } from 'croner';
 import { forgetExpiredSignIns } from '../auth/expiry';
-import { purgeDeletedAccounts } from '../auth/purge';
-import { sendPendingNotices } from '../counter/notices';
+import { purgeDeletedAccounts } from '../accounts/purge';
+import { sendPendingNotices } from '../orders/notices';
 import { tidyScans } from '../scans/upkeep';
 import type { Context } from '../context';
 import { markNoShows } from '../counter/no-shows';

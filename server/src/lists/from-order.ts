@@ -1,5 +1,5 @@
 import type { Line } from '@dental/core/orders/lines';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { newListRow } from './save';
 
 /** A list that the user already has moves to the top instead of being saved again. */

@@ -1,10 +1,12 @@
 import { LISTS_PAGE_SIZE, type SavedList } from '@dental/core/api/lists';
 import type { Language } from '@dental/core/language';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { found, refusal } from '../http/refusal';
 import type { Router } from '../http/router';
 import { saveList } from './save';
 import { viewList } from './view';
+import { currentCatalog } from '../catalog/cache';
 
 export function serveLists(route: Router, context: Context): void {
   const { db } = context;
@@ -19,7 +21,7 @@ export function serveLists(route: Router, context: Context): void {
       .where('savedLists.userId', '=', userId)
       .where('savedLists.id', '=', id)
       .executeTakeFirst();
-    return viewList(found(row), await context.catalog.current(), language);
+    return viewList(found(row), await currentCatalog(context), language);
   }
 
   route('GET /lists', async ({ user, query: { after, limit = LISTS_PAGE_SIZE }, language }) => {
@@ -34,7 +36,7 @@ export function serveLists(route: Router, context: Context): void {
       .orderBy('savedLists.id', 'desc')
       .limit(limit + 1)
       .execute();
-    const catalog = await context.catalog.current();
+    const catalog = await currentCatalog(context);
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     return {
       lists: rows.slice(0, limit).map((row) => viewList(row, catalog, language)),
@@ -45,7 +47,7 @@ export function serveLists(route: Router, context: Context): void {
   route('GET /lists/:id', ({ user, params, language }) => readList(user.id, params.id, language));
 
   route('POST /lists', async ({ user, body: { name, lines }, language }) => {
-    const { offerByVariantId } = await context.catalog.current();
+    const { offerByVariantId } = await currentCatalog(context);
     if (lines.some(({ variantId }) => !offerByVariantId.has(variantId)))
       throw refusal('invalid_input', { fields: ['lines'] });
     const id = await change(context, user.id, (current) => saveList(current, user.id, name, lines));

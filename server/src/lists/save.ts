@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { MAX_OWN_LISTS } from '@dental/core/api/lists';
 import { linesKey, type Line } from '@dental/core/orders/lines';
 import { lockUser } from '../auth/users';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { sha256 } from '../hash';
 import { defineRefusals } from '../http/refusal';
-import type { ListRow } from './tables';
+import type { ListRow } from '../db/tables/lists';
 
 const listRefusal = defineRefusals({
   list_exists: {

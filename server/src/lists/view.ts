@@ -4,7 +4,7 @@ import { toMoment } from '@dental/core/cairo';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import type { Bilingual, Language } from '@dental/core/language';
 import type { Line } from '@dental/core/orders/lines';
-import type { ListRow } from './tables';
+import type { ListRow } from '../db/tables/lists';
 
 const ORDER_WORD: Bilingual = { ar: 'طلب', en: 'Order' };
 /** The share of their products that a list and a kit must have in common for the list to be that kit. */

@@ -1,11 +1,11 @@
 import type { Received } from '@dental/core/api/contract';
 import type { Line } from '@dental/core/orders/lines';
 import { STATUSES_IN } from '@dental/core/orders/status';
-import type { User } from '../auth/tables';
+import type { User } from '../db/tables/accounts';
 import { toPage, type Page } from '../db/page';
 import type { Db } from '../db/tables';
 import { findOrder, visibleTo } from './records';
-import type { OrderRow } from './tables';
+import type { OrderRow } from '../db/tables/orders';
 
 export const ORDERS_PER_PAGE = 20;
 

@@ -7,7 +7,7 @@ import { COAT_L, COAT_M, COTTON, place, shortOf, statusOf } from '../../test/cou
 import { restorePoint } from '../../test/restore-point';
 import { Watcher } from '../../test/watcher';
 import { grantRole } from '../auth/users';
-import { change } from '../context';
+import { change } from '../db/change';
 
 /** The clock stands still, and the manager works on another instance. */
 async function watchAnOrder(branch: TestBranch) {

@@ -1,11 +1,11 @@
 import { isStaff } from '@dental/core/accounts';
 import type { FastifyReply } from 'fastify';
-import type { User } from '../auth/tables';
+import type { User } from '../db/tables/accounts';
 import type { Page } from '../db/page';
 import { sha256 } from '../hash';
 import { packAnswer, sendPacked } from '../http/small-answers';
-import { viewInOneState } from './one-state';
-import type { OrderRow } from './tables';
+import { viewInOneState } from './consistent-view';
+import type { OrderRow } from '../db/tables/orders';
 
 const MOST_TAGS = 10_000;
 

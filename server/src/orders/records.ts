@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@dental/core/accounts';
 import type { OrderEvent } from '@dental/core/api/orders';
-import type { User } from '../auth/tables';
-import type { Change } from '../context';
+import type { User } from '../db/tables/accounts';
+import type { Change } from '../db/change';
 import type { Db } from '../db/tables';
 import { found, refusal } from '../http/refusal';
-import type { OrderLineRow, OrderRow } from './tables';
+import type { OrderLineRow, OrderRow } from '../db/tables/orders';
 
 export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();

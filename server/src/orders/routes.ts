@@ -1,7 +1,8 @@
 import { isStaff } from '@dental/core/accounts';
-import { crowdedChange, type Context } from '../context';
+import type { Context } from '../context';
+import { crowdedChange } from '../db/change';
 import type { Router } from '../http/router';
-import { actOnOrder } from './act';
+import { actOnOrder } from './act-on-order';
 import { readCollected, readOwnOrders } from './history';
 import { placeOrder } from './place';
 import { OrderPolls } from './polls';

@@ -1,7 +1,7 @@
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { lockStock } from '../stock/ledger';
 import { readLines } from './records';
-import type { OrderLineRow } from './tables';
+import type { OrderLineRow } from '../db/tables/orders';
 
 /** The line's missing units that a count has already taken off the books. */
 export function missingAlreadyCounted(line: OrderLineRow, timesCounted: number): number {

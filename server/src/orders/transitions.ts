@@ -1,12 +1,12 @@
 import { canMove, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
 import { moveBooking, releaseSlot } from '../branch/bookings';
-import type { Change } from '../context';
-import { indexCustomerName } from '../counter/name-index';
-import { queueNotice } from '../counter/notices';
+import type { Change } from '../db/change';
+import { indexCustomerName } from './name-index';
+import { queueNotice } from './notices';
 import { amendOrder } from './records';
 import { orderRefusal } from './refusals';
 import { settleStock } from './settle';
-import type { OrderRow } from './tables';
+import type { OrderRow } from '../db/tables/orders';
 
 export function checkMove(order: OrderRow, to: OrderStatus, party: Party): void {
   if (!canMove(order.status, to, party)) throw orderRefusal('wrong_status', { status: order.status });

@@ -6,13 +6,13 @@ import { groupBy } from '@dental/core/group-by';
 import { nameIn, type Language } from '@dental/core/language';
 import { toDecimal } from '@dental/core/money';
 import { collectionDeadline } from '@dental/core/orders/status';
-import type { User } from '../auth/tables';
+import type { User } from '../db/tables/accounts';
 import { toSlotTime } from '../branch/slots';
 import { oneOf } from '../db/one-of';
 import type { Page } from '../db/page';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
-import type { OrderLineRow, OrderRow } from './tables';
+import type { OrderLineRow, OrderRow } from '../db/tables/orders';
 
 /** Staff who have not given a name go by their number or address. */
 export function workerName({ name, authId }: { name: string | null; authId: string | null }): string | null {

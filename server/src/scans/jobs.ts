@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { Scan, ScanLine } from '@dental/core/api/scans';
 import { HOUR, SECOND } from '@dental/core/duration';
 import type { Language } from '@dental/core/language';
-import type { Change, Context } from '../context';
+import type { Context } from '../context';
+import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
-import { ReadingFailed } from './list-reader';
+import { ReadingFailed, type ListReader } from './list-reader';
 import { matchLines } from './match';
 import { READING_DEADLINE } from './photo-reader';
 import { scanRefusal } from './refusals';
-import type { ScanJob } from './tables';
+import type { ScanJob } from '../db/tables/scans';
 import type { UploadedPhoto } from './photo-type';
+import { currentCatalog } from '../catalog/cache';
+import { currentStock } from '../stock/levels';
 
 export const SCANS_AN_HOUR = 30;
 export const SCANS_AT_ONCE = 3;
@@ -63,13 +66,15 @@ export async function createJob(change: Change, userId: string, photo: UploadedP
 }
 
 export async function runJob(
-  { db, reader, catalog, stock, log }: Context,
+  context: Context,
+  reader: ListReader,
   id: string,
   photo: Buffer,
 ): Promise<void> {
+  const { db, log } = context;
   let outcome: Partial<ScanJob>;
   try {
-    const lines = await matchLines(await reader.read(photo), await catalog.current(), await stock.current());
+    const lines = await matchLines(await reader.read(photo), await currentCatalog(context), await currentStock(context));
     if (lines.length === 0) throw new ReadingFailed('no_text');
     outcome = { status: 'review', lines: JSON.stringify(lines) };
   } catch (err) {

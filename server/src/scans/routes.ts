@@ -1,13 +1,15 @@
 import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
 import { createJob, runJob, toScan } from './jobs';
+import type { ListReader } from './list-reader';
 import { asPhoto } from './photo-type';
-import type { ScanJob } from './tables';
+import type { ScanJob } from '../db/tables/scans';
 
-export function serveScans(route: Router, context: Context): void {
+export function serveScans(route: Router, context: Context, reader: ListReader): void {
   const { db, clock, background } = context;
 
   async function ownJob(id: string, userId: string): Promise<ScanJob> {
@@ -24,7 +26,7 @@ export function serveScans(route: Router, context: Context): void {
   route('POST /scans', async ({ request, user, language }) => {
     const photo = asPhoto(await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES));
     const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
-    background.run(runJob(context, job.id, photo.bytes));
+    background.run(runJob(context, reader, job.id, photo.bytes));
     return toScan(job, clock(), language);
   });
 

@@ -7,6 +7,7 @@ import { uploadOf } from '../../test/uploads';
 import { PHOTOS_KEPT, SCANS_AN_HOUR, SCANS_AT_ONCE } from './jobs';
 import type { ListReader, ReadLine } from './list-reader';
 import { tidyScans } from './upkeep';
+import { currentCatalog } from '../catalog/cache';
 
 const JPEG_START = FIVE_LINE_LIST.subarray(0, 100);
 const GLOVES = { rawText: 'Latex gloves medium x4', qty: 4 };
@@ -33,7 +34,7 @@ test('lines are matched with their size, doubts are tagged, and remarks are left
   const branch = await openBranch({}, { reader });
   const { lines } = await scanPhoto(await branch.signIn(), JPEG_START);
   expect(lines.map((line) => line.confidence >= 0.6)).toEqual([true, false, false, false]);
-  const { offerByVariantId } = await branch.context.catalog.current();
+  const { offerByVariantId } = await currentCatalog(branch.context);
   expect(offerByVariantId.get(lines[0]!.matchedVariantId!)?.variant.label).toMatch(/15\D+25/);
 });
 

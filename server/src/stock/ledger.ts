@@ -1,11 +1,11 @@
 import type { StockLevel } from '@dental/core/api/stock';
 import type { Insertable } from 'kysely';
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { inBatches } from '../db/batches';
 import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
 import { nextRevision } from '../db/revisions';
-import type { StockCause, StockRow, StockTables } from './tables';
+import type { StockCause, StockRow, StockTables } from '../db/tables/stock';
 
 export function unitsOnSale({ onHand, reserved }: Pick<StockRow, 'onHand' | 'reserved'>): number {
   return Math.max(0, onHand - reserved);

@@ -1,5 +1,6 @@
 import type { Answer } from '@dental/core/api/contract';
 import { sharingRuns } from '@dental/core/shared-runs';
+import { perDatabase } from '../db/per-database';
 import { currentRevisions } from '../db/revisions';
 import type { Db } from '../db/tables';
 import { unitsOnSale } from './ledger';
@@ -21,7 +22,7 @@ export async function readUnitsOnSale(db: Db, since?: number): Promise<StockLeve
 }
 
 /** All the stock in memory. Each use first reads what any process has changed since the last. */
-export class StockCache {
+class StockCache {
   private held: StockLevels | undefined;
   readonly current: () => Promise<StockLevels> = sharingRuns(() => this.catchUp());
 
@@ -39,4 +40,10 @@ export class StockCache {
       : await readUnitsOnSale(db);
     return (this.held = { stock, revision, catalogVersion });
   }
+}
+
+const cacheOf = perDatabase((db) => new StockCache(db));
+
+export function currentStock(context: { db: Db }): Promise<StockLevels> {
+  return cacheOf(context).current();
 }

@@ -1,11 +1,12 @@
 import { MAX_UNITS } from '@dental/core/api/stock';
-import { change, type Context } from '../context';
+import type { Context } from '../context';
+import { change } from '../db/change';
 import { currentRevisions } from '../db/revisions';
 import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
 import { lockStock } from './ledger';
-import { readUnitsOnSale, type StockLevels } from './levels';
+import { currentStock, readUnitsOnSale, type StockLevels } from './levels';
 
 const stockRefusal = defineRefusals({
   too_many_units: {
@@ -26,7 +27,7 @@ export function serveStock(route: Router, context: Context): void {
       if (since < revision)
         return { stock: await readUnitsOnSale(context.db, since), revision, catalogVersion };
     }
-    const levels = await context.stock.current();
+    const levels = await currentStock(context);
     const packed = packedLevels.get(levels) ?? packAnswer(levels);
     packedLevels.set(levels, packed);
     return sendPacked(reply, packed);

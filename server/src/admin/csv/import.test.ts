@@ -3,7 +3,7 @@ import { expect, inject, onTestFinished, test } from 'vitest';
 import { openBranch, orderOf, type TestBranch } from '../../../test/branch';
 import { createStorage } from '../../../test/storage';
 import { uploadOf } from '../../../test/uploads';
-import { loadStarterIfEmpty } from '../../catalog/starter';
+import { loadStarterIfEmpty } from '../starter';
 import { openDatabase } from '../../db/open';
 import { exportProducts } from './export';
 

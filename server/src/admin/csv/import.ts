@@ -1,5 +1,5 @@
 import type { ImportReport } from '@dental/core/api/admin';
-import { change, type Change, type Context } from '../../context';
+import { change, type Change, type Records } from '../../db/change';
 import { inBatches } from '../../db/batches';
 import { insertMany } from '../../db/insert-many';
 import { nextRevision } from '../../db/revisions';
@@ -89,7 +89,7 @@ export async function applySheet(current: Change, sheet: Sheet): Promise<ImportR
 
 /** Applies a CSV file whole, or throws `InvalidCsv` and changes nothing. A dry run only reports. */
 export async function importFile(
-  context: Pick<Context, 'db' | 'clock'>,
+  context: Records,
   bytes: Buffer,
   { actorId, dryRun }: { actorId: string | null; dryRun?: boolean },
 ): Promise<ImportReport> {

@@ -1,6 +1,6 @@
 import { toDecimal } from '@dental/core/money';
 import type { Selectable } from 'kysely';
-import type { CatalogTables } from '../../catalog/tables';
+import type { CatalogTables } from '../../db/tables/catalog';
 import { oneOf } from '../../db/one-of';
 import type { Db } from '../../db/tables';
 import { TERM_SEPARATOR, type Column } from './columns';

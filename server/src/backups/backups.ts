@@ -2,15 +2,15 @@ import { chmodSync, copyFileSync, existsSync, renameSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
-import { change, type Context } from '../context';
+import { change, type Records } from '../db/change';
 import { republishStock } from '../stock/ledger';
 import { copyDatabase } from './copy';
-import { isPostgres } from './engine';
-import { makePrivateFolder, withScratchFile } from './folder';
-import { openSqliteFile } from './open';
-import { nextRevision } from './revisions';
-import { checkSqliteFile } from './sqlite';
-import type { Db } from './tables';
+import { isPostgres } from '../db/engine';
+import { makePrivateFolder, withScratchFile } from '../db/folder';
+import { openSqliteFile } from '../db/open';
+import { nextRevision } from '../db/revisions';
+import { checkSqliteFile } from '../db/sqlite';
+import type { Db } from '../db/tables';
 
 export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
@@ -59,7 +59,7 @@ export async function holdsData(db: Db): Promise<boolean> {
 }
 
 /** Whole or not at all. The revisions then move on, so that every phone fetches catalog and stock afresh. */
-export function replaceData(context: Pick<Context, 'db' | 'clock'>, source: Db): Promise<void> {
+export function replaceData(context: Records, source: Db): Promise<void> {
   return change(context, null, async (current) => {
     await copyDatabase(source, current.tx);
     const afterwards = { ...current, now: context.clock() };

@@ -1,10 +1,10 @@
-import type { Change } from '../context';
+import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import { oneOf } from '../db/one-of';
 import { moveOrder } from '../orders/transitions';
-import { checkAnotherManager, lockWithManagers } from '../team/managers';
-import type { User } from './tables';
-import { updateUser } from './users';
+import { checkAnotherManager, lockWithManagers } from './managers';
+import type { User } from '../db/tables/accounts';
+import { updateUser } from '../auth/users';
 
 async function cancelPlacedOrders(change: Change, userId: string): Promise<void> {
   const { tx } = change;

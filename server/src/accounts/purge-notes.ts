@@ -1,6 +1,6 @@
 import type { Db } from '../db/tables';
 import { mentionRemover } from './mentions';
-import type { User } from './tables';
+import type { User } from '../db/tables/accounts';
 
 type Note = string | null;
 

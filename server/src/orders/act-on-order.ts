@@ -1,9 +1,10 @@
 import type { Order } from '@dental/core/api/orders';
-import type { User } from '../auth/tables';
-import { change, type Change, type Context } from '../context';
-import { sendPendingNotices } from '../counter/notices';
+import type { User } from '../db/tables/accounts';
+import type { Context } from '../context';
+import { change, type Change } from '../db/change';
+import { sendPendingNotices } from './notices';
 import { lockOrder, visibleTo } from './records';
-import type { OrderRow } from './tables';
+import type { OrderRow } from '../db/tables/orders';
 import { viewOrder } from './view';
 
 /** Runs a user's action on an order that they may see, under its lock, and answers with the result. */

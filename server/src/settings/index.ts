@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { senderVariables } from './senders/settings';
+import { senderVariables } from './senders';
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
   error: 'Must list the proxies’ IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',

@@ -5,6 +5,7 @@ import { variantsOnSale } from '@dental/core/catalog/shelves';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { currentCatalog } from './cache';
 
 function toRow(offers: Offer[]): RelatedRow {
   return offers.map(({ product: { id, nameAr, nameEn, brand }, variant }) => ({
@@ -20,7 +21,7 @@ function toRow(offers: Offer[]): RelatedRow {
 
 export function serveProducts(route: Router, context: Context): void {
   route('GET /products/:id', async ({ params, query }) => {
-    const catalog = await context.catalog.current();
+    const catalog = await currentCatalog(context);
     const product = found(catalog.productById.get(params.id));
     const variant =
       query.variant === undefined

@@ -1,6 +1,6 @@
 import { accountRefusal } from '../auth/refusals';
-import type { User } from '../auth/tables';
-import type { Change } from '../context';
+import type { User } from '../db/tables/accounts';
+import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import { found } from '../http/refusal';
 

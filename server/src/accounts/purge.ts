@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { change, type Change, type Context } from '../context';
+import type { Context } from '../context';
+import { change, type Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import { purgeNotes } from './purge-notes';
 import { scrubFiles } from './scrub';
-import type { User } from './tables';
-import { PURGE_DELAY } from './users';
+import type { User } from '../db/tables/accounts';
+import { PURGE_DELAY } from '../auth/users';
 
 function dueUsers({ tx, now }: Pick<Change, 'tx' | 'now'>) {
   return tx

@@ -3,8 +3,8 @@ import { toMoment } from '@dental/core/cairo';
 import { formatDigits } from '@dental/core/digits';
 import { leftToRight, type Language } from '@dental/core/language';
 import { formatPrice } from '@dental/core/money';
-import type { OrderRow } from '../orders/tables';
-import { deadlineOf } from '../orders/view';
+import type { OrderRow } from '../db/tables/orders';
+import { deadlineOf } from './view';
 import type { Notice } from '../senders/code-sender';
 
 function dayAndTime(instant: number, language: Language): string {

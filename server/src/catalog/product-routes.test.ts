@@ -1,7 +1,7 @@
 import { packCatalog, unpackCatalog } from '@dental/core/catalog/pack';
 import { expect, test } from 'vitest';
 import { openBranch } from '../../test/branch';
-import { change } from '../context';
+import { change } from '../db/change';
 import { nextRevision } from '../db/revisions';
 
 async function openComposite() {

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql, type Kysely } from 'kysely';
-import { isPostgres } from './engine';
-import type { Db } from './tables';
+import { isPostgres } from '../db/engine';
+import type { Db } from '../db/tables';
 
 type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;

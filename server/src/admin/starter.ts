@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import type { ImportReport } from '@dental/core/api/admin';
 import { groupBy } from '@dental/core/group-by';
 import { parse } from 'csv-parse/sync';
-import { applySheet, lockCatalog } from '../admin/csv/import';
-import { readSheet, type Sheet } from '../admin/csv/sheet';
-import { change, type Change, type Context } from '../context';
+import { applySheet, lockCatalog } from './csv/import';
+import { readSheet, type Sheet } from './csv/sheet';
+import { change, type Change, type Records } from '../db/change';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
@@ -84,7 +84,7 @@ function anyProduct(db: Db): Promise<unknown> {
 
 /** Does nothing, and returns null, once the catalog has a product. */
 export async function loadStarterIfEmpty(
-  context: Pick<Context, 'db' | 'clock'>,
+  context: Records,
   { withStock = true } = {},
 ): Promise<ImportReport | null> {
   if (await anyProduct(context.db)) return null;

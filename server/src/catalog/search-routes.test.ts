@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { openBranch } from '../../test/branch';
+import { currentCatalog } from './cache';
 
 test('search gives the named size, and ranks by stock as it is now', async () => {
   const branch = await openBranch();
   const student = await branch.signIn();
-  const { offerByVariantId } = await branch.context.catalog.current();
+  const { offerByVariantId } = await currentCatalog(branch.context);
   const first = async (q: string) => {
     const { results } = await student.call('GET /search', { query: { q } });
     return offerByVariantId.get(results[0]?.variantId ?? 0);

@@ -1,13 +1,14 @@
 import { isStaff, RESEND_WAIT_SECONDS } from '@dental/core/accounts';
-import { change, crowdedChange, type Context } from '../context';
-import { reindexCustomerName } from '../counter/name-index';
+import type { Context } from '../context';
+import { change, crowdedChange } from '../db/change';
+import { reindexCustomerName } from '../orders/name-index';
 import { crowdedWrite } from '../db/shared-commit';
 import { Refusal, refusal } from '../http/refusal';
 import { bearerToken, type Router } from '../http/router';
-import { sendCode, spendCode } from './codes';
+import { sendCode, spendCode } from '../auth/codes';
 import { requestDeletion } from './deletion';
-import { issueToken, revokeToken } from './tokens';
-import { findOrCreateUser, toProfile, updateUser } from './users';
+import { issueToken, revokeToken } from '../auth/tokens';
+import { findOrCreateUser, toProfile, updateUser } from '../auth/users';
 
 export function serveAccounts(route: Router, context: Context): void {
   route('POST /auth/request-code', async ({ body, language, request }) => {

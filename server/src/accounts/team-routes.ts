@@ -1,8 +1,9 @@
 import { isStaff, STAFF_ROLES, type Role } from '@dental/core/accounts';
 import type { TeamMember } from '@dental/core/api/team';
-import type { User } from '../auth/tables';
+import type { User } from '../db/tables/accounts';
 import { findOrCreateUser, updateUser } from '../auth/users';
-import { change, type Change, type Context } from '../context';
+import type { Context } from '../context';
+import { change, type Change } from '../db/change';
 import { refusal } from '../http/refusal';
 import type { Router } from '../http/router';
 import { checkAnotherManager, lockWithManagers } from './managers';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { accuracyByKind, readQueries } from '../../../bench/search/queries';
 import { withDatabase } from '../../../bench/support/branch';
-import { readSnapshot } from '../catalog/snapshot';
+import { readSnapshot } from './snapshot';
 
 let catalog: Catalog;
 beforeAll(async () => {

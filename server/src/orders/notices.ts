@@ -2,9 +2,10 @@ import { MINUTE } from '@dental/core/duration';
 import { channelOf } from '@dental/core/identifier';
 import type { Selectable } from 'kysely';
 import { readBranch } from '../branch/details';
-import type { Change, Context } from '../context';
-import { findOrder } from '../orders/records';
-import type { OrderTables } from '../orders/tables';
+import type { Context } from '../context';
+import type { Change } from '../db/change';
+import { findOrder } from './records';
+import type { OrderTables } from '../db/tables/orders';
 import { NOTICE_WORDING } from './notice-wording';
 
 type PendingNotice = Selectable<OrderTables['pendingNotices']>;

@@ -1,5 +1,5 @@
 import { channelOf } from '@dental/core/identifier';
-import type { User } from './tables';
+import type { User } from '../db/tables/accounts';
 
 const BLANK = '…';
 const MARKS = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069';
