@@ -1,8 +1,10 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importRules from 'eslint-plugin-import';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { layerZones } from './scripts/lint/layers.js';
 
 /** @param {string} files @param {string[]} group @param {string} message */
 function forbidImports(files, group, message) {
@@ -59,6 +61,16 @@ export default defineConfig(
     ignores: ['**/*.test.*', 'mobile/tests/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    files: ['server/src/**'],
+    plugins: { import: importRules },
+    settings: { 'import/resolver': { node: { extensions: ['.ts'] } } },
+  },
+  {
+    files: ['server/src/**/*.ts', 'mobile/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: layerZones() }] },
+  },
   forbidImports(
     'core/**',
     [...SERVER, ...MOBILE, 'node:*', 'react*', 'expo*'],
@@ -67,12 +79,17 @@ export default defineConfig(
   forbidImports('server/src/**', MOBILE, 'The server shares code with the app through core only.'),
   forbidImports(
     'mobile/{app,components}/**',
-    [...SERVER, 'axios', '@/app/*', '@/data/api', '@/data/use-api'],
+    [...SERVER, 'axios', '@/data/api', '@/data/use-api'],
     'Screens reach the server through the hooks in data/.',
   ),
   forbidImports(
+    'mobile/components/cards/**',
+    [...SERVER, 'axios', '@/data/*', 'expo-router'],
+    'A card takes props, and its feature supplies them.',
+  ),
+  forbidImports(
     'mobile/{data,device,i18n}/**',
-    [...SERVER, '@/app/*', '@/components/*'],
-    'Imports run from app/ to components/ to data/.',
+    SERVER,
+    'The app shares code with the server through core only.',
   ),
 );

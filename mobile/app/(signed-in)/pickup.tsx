@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyCart } from '@/components/cart/EmptyCart';
-import { BranchPanel } from '@/components/checkout/BranchPanel';
+import { BranchPanel } from '@/components/branch/BranchPanel';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
 import { backToCart } from '@/components/checkout/steps-back';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyCart } from '@/components/cart/EmptyCart';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { Review } from '@/components/checkout/Review';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';

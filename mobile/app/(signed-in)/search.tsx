@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ShopBand } from '@/components/catalog/ShopBand';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchBody } from '@/components/search/SearchBody';
 import { useTypedQuery } from '@/components/search/use-typed-query';

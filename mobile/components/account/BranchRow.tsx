@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { BranchPanel } from '@/components/checkout/BranchPanel';
+import { BranchPanel } from '@/components/branch/BranchPanel';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/states';

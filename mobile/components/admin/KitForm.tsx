@@ -2,7 +2,7 @@ import { STUDY_YEARS } from '@dental/core/accounts';
 import { kitInput, TEXT_LIMITS, type KitInput } from '@dental/core/api/admin';
 import type { Kit } from '@dental/core/api/catalog';
 import type { ReactElement } from 'react';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Choice, Choices } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';

@@ -4,7 +4,7 @@ import { MAX_LINES } from '@dental/core/orders/lines';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/cards/Card';
-import { OfferSummary } from '@/components/cards/OfferSummary';
+import { OfferSummary } from '@/components/products/OfferSummary';
 import { ProductPicker } from '@/components/search/ProductPicker';
 import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Field';

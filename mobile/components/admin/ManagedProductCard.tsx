@@ -2,7 +2,7 @@ import type { Product } from '@dental/core/api/catalog';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/cards/Card';
-import { OfferSummary } from '@/components/cards/OfferSummary';
+import { OfferSummary } from '@/components/products/OfferSummary';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';

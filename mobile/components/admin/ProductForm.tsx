@@ -2,7 +2,7 @@ import { MAX_SEARCH_TERMS, productInput, TEXT_LIMITS, type ManagedProduct } from
 import { relatedKind } from '@dental/core/api/catalog';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ask } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/Field';

@@ -1,16 +1,15 @@
 import type { Category } from '@dental/core/api/catalog';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { openCategory } from '@/components/catalog/links';
 import { Drawing } from '@/components/drawings/Drawing';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
-export function GroupDisc({ group }: { group: Category }): ReactElement {
+export function GroupDisc({ group, onPress }: { group: Category; onPress: () => void }): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => openCategory(group.id)}
+      onPress={() => onPress()}
       className="items-center gap-1 pb-gap active:opacity-70"
     >
       <View className="h-disc w-disc items-center justify-center rounded-full border border-line bg-card">

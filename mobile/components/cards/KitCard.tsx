@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { InCartMark } from '@/components/kits/InCartMark';
-import { useKit, type KitProps } from '@/components/kits/use-kit';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from './Card';
 
-export function KitCard(props: KitProps): ReactElement {
+interface KitCardProps {
+  title: string;
+  summary: string;
+  onOpen: () => void;
+  onAdd: () => void;
+  /** Shown under the buttons. */
+  children?: ReactNode;
+}
+
+export function KitCard({ title, summary, onOpen, onAdd, children }: KitCardProps): ReactElement {
   const { t } = useLocale();
-  const { title, summary, items, add, open } = useKit(props);
   return (
     <Card>
       <View className="flex-row gap-gap">
@@ -30,7 +36,7 @@ export function KitCard(props: KitProps): ReactElement {
           look="outline"
           label={t('kits.details')}
           spokenLabel={t('kits.detailsNamed', { title })}
-          onPress={open}
+          onPress={onOpen}
           className="min-w-[48%] grow"
         />
         <Button
@@ -38,11 +44,11 @@ export function KitCard(props: KitProps): ReactElement {
           icon="add"
           label={t('kits.add')}
           spokenLabel={t('kits.addNamed', { title })}
-          onPress={add}
+          onPress={onAdd}
           className="min-w-[48%] grow"
         />
       </View>
-      <InCartMark catalog={props.catalog} items={items} tone="deep" />
+      {children}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { Order } from '@dental/core/api/orders';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { StatusPill } from '@/components/orders/StatusPill';
+import { StatusPill } from './StatusPill';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';

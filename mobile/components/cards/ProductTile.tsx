@@ -1,14 +1,19 @@
 import type { Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { ProductPicture } from '@/components/catalog/ProductPicture';
-import { StockBadge } from '@/components/catalog/StockBadge';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
+interface ProductTileProps {
+  offer: Offer;
+  picture: ReactNode;
+  badge: ReactNode;
+  onPress: () => void;
+}
+
 /** An upright card for a sideways row. */
-export function ProductTile({ offer, onPress }: { offer: Offer; onPress: () => void }): ReactElement {
+export function ProductTile({ offer, picture, badge, onPress }: ProductTileProps): ReactElement {
   const { name, price } = useLocale();
   const { product, variant } = offer;
   return (
@@ -17,9 +22,7 @@ export function ProductTile({ offer, onPress }: { offer: Offer; onPress: () => v
       onPress={() => onPress()}
       className="w-[148px] grow rounded-card border border-line bg-card p-2 active:opacity-70"
     >
-      <View className="mb-1 items-center rounded-box bg-page">
-        <ProductPicture product={product} size={88} />
-      </View>
+      <View className="mb-1 items-center rounded-box bg-page">{picture}</View>
       <Text bold size="detail" numberOfLines={2}>
         {name(product)}
       </Text>
@@ -34,7 +37,7 @@ export function ProductTile({ offer, onPress }: { offer: Offer; onPress: () => v
       <Text bold size="detail" tone="deep" className="mt-auto">
         {price(offer.price)}
       </Text>
-      <StockBadge variantId={variant.id} />
+      {badge}
     </Pressable>
   );
 }

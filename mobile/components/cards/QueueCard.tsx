@@ -2,7 +2,7 @@ import type { QueueEntry } from '@dental/core/api/counter';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { StatusPill } from '@/components/orders/StatusPill';
+import { StatusPill } from './StatusPill';
 import { PanelRow } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';

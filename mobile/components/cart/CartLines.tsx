@@ -4,7 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CartLineCard } from '@/components/cards/CartLineCard';
+import { CartLineCard } from './CartLineCard';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';

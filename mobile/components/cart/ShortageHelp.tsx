@@ -4,7 +4,7 @@ import type { Priced } from '@dental/core/orders/pricing';
 import { findSubstitute } from '@dental/core/orders/substitutes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { openProduct } from '@/components/catalog/links';
+import { openProduct } from '@/components/products/links';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

@@ -1,7 +1,7 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import { useState, type ReactElement } from 'react';
-import { VariantPicker } from '@/components/catalog/VariantPicker';
+import { VariantPicker } from '@/components/products/VariantPicker';
 import { Button } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';

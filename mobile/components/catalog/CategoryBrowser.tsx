@@ -2,7 +2,7 @@ import type { Catalog } from '@dental/core/catalog/catalog';
 import { groupsOf } from '@dental/core/catalog/shelves';
 import { useMemo, type ReactElement } from 'react';
 import { CategoryBar } from './CategoryBar';
-import { NotInCatalog } from './NotInCatalog';
+import { NotInCatalog } from '@/components/products/NotInCatalog';
 import { ShelfList } from './ShelfList';
 
 interface CategoryBrowserProps {

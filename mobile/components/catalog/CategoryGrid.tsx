@@ -3,6 +3,7 @@ import { groupsOf } from '@dental/core/catalog/shelves';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GroupDisc } from '@/components/cards/GroupDisc';
+import { openCategory } from '@/components/products/links';
 import { EvenGrid } from '@/components/ui/EvenGrid';
 import { EmptyState } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/Text';
@@ -24,7 +25,7 @@ export const CategoryGrid = memo(function CategoryGrid({ catalog }: { catalog: C
       <View className="-mx-3 -mb-gap">
         <EvenGrid columns={[4, 3, 2]} gap={4} ruler={ruler}>
           {groups.map((group) => (
-            <GroupDisc key={group.id} group={group} />
+            <GroupDisc key={group.id} group={group} onPress={() => openCategory(group.id)} />
           ))}
         </EvenGrid>
       </View>

@@ -11,11 +11,11 @@ import { Divider, PanelRow } from '@/components/ui/Panel';
 import { Heading, Text } from '@/components/ui/Text';
 import { stockOf } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
-import { openProduct } from './links';
+import { openProduct } from '@/components/products/links';
 import { ProductGallery } from './ProductGallery';
 import { RelatedRow } from './RelatedRow';
-import { StockBadge } from './StockBadge';
-import { VariantPicker } from './VariantPicker';
+import { StockBadge } from '@/components/products/StockBadge';
+import { VariantPicker } from '@/components/products/VariantPicker';
 
 interface ProductDetailsProps {
   catalog: Catalog;

@@ -2,6 +2,8 @@ import type { Offer } from '@dental/core/catalog/catalog';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { ProductTile } from '@/components/cards/ProductTile';
+import { ProductPicture } from '@/components/products/ProductPicture';
+import { StockBadge } from '@/components/products/StockBadge';
 import { Heading } from '@/components/ui/Text';
 import { sizes } from '@/theme';
 
@@ -23,7 +25,14 @@ export function RelatedRow({ title, offers, onOpen }: RelatedRowProps): ReactEle
         initialNumToRender={4}
         windowSize={5}
         keyExtractor={({ variant }) => String(variant.id)}
-        renderItem={({ item }) => <ProductTile offer={item} onPress={() => onOpen(item)} />}
+        renderItem={({ item }) => (
+          <ProductTile
+            offer={item}
+            picture={<ProductPicture product={item.product} size={88} />}
+            badge={<StockBadge variantId={item.variant.id} />}
+            onPress={() => onOpen(item)}
+          />
+        )}
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -sizes.gutter }}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, gap: sizes.gap }}

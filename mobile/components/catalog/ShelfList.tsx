@@ -3,12 +3,12 @@ import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { leadingOffer, type Shelf } from '@dental/core/catalog/shelves';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ProductCard } from '@/components/cards/ProductCard';
+import { OfferCard } from './OfferCard';
 import { CardList } from '@/components/ui/CardList';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFromStock } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
-import { openProduct } from './links';
+import { openProduct } from '@/components/products/links';
 import { useQuickAdd } from './use-quick-add';
 
 interface ShelfCardProps {
@@ -19,7 +19,7 @@ interface ShelfCardProps {
 
 function ShelfCard({ catalog, product, onAdd }: ShelfCardProps): ReactElement | undefined {
   const offer = useFromStock((stockOf) => leadingOffer(catalog, product, stockOf));
-  return offer && <ProductCard showsRange offer={offer} onOpen={openProduct} onAdd={onAdd} />;
+  return offer && <OfferCard showsRange offer={offer} onOpen={openProduct} onAdd={onAdd} />;
 }
 
 /** Product cards under the headings of their shelves. */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SearchPill } from '@/components/search/SearchPill';
+import { SearchPill } from './SearchPill';
 import { BackButton, Band } from '@/components/ui/Band';
 import { CartButton } from './CartButton';
 

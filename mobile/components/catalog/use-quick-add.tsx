@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useLocale } from '@/i18n/use-locale';
 import { AddBar } from './AddBar';
 import { useCardHandler } from './use-card-handler';
-import { VariantChooser } from './VariantChooser';
+import { VariantChooser } from '@/components/products/VariantChooser';
 
 /** Adds from a list without leaving it: at once, or through `sheet` where there is a size to confirm. */
 export function useQuickAdd(catalog: Catalog): { add: (offer: Offer) => void; sheet: ReactNode } {

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { closeAttempt, useLastAttempt } from '@/data/checkout';
 import { useLocale } from '@/i18n/use-locale';
-import { showPlaced } from './show-placed';
+import { showPlaced } from '@/components/orders/show-placed';
 
 /** Finds out about an order whose reply never came: opens its pass, or says that it wasn't placed. */
 export function LastAttemptNotice({ className }: { className?: string }): ReactElement | null {

@@ -8,7 +8,7 @@ import { usePlaceOrder } from '@/data/checkout';
 import { useOnline } from '@/data/connection';
 import type { PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-import { showPlaced } from './show-placed';
+import { showPlaced } from '@/components/orders/show-placed';
 import { backToOrders, backToPickup } from './steps-back';
 
 const ABOUT_THE_SLOT = ['slot_full', 'slot_unavailable'];

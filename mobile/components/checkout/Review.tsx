@@ -12,7 +12,7 @@ import { Heading } from '@/components/ui/Text';
 import { chosenSlot } from '@/data/checkout';
 import type { PricedCart, PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-import { BranchRows } from './BranchPanel';
+import { BranchRows } from '@/components/branch/BranchPanel';
 import { LastAttemptNotice } from './LastAttemptNotice';
 import { PlaceOrderBar } from './PlaceOrderBar';
 import { BlockedNotice, RepricedNotice, SizesNotice } from './review-notices';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Heading, Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
-import { SpecialHours } from './BranchPanel';
+import { SpecialHours } from '@/components/branch/BranchPanel';
 import { DaySlots } from './DaySlots';
 import { DayStrip } from './DayStrip';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SearchPill } from '@/components/search/SearchPill';
+import { SearchPill } from '@/components/catalog/SearchPill';
 import { Band } from '@/components/ui/Band';
 import { Icon } from '@/components/ui/Icon';
 import { Heading, Text } from '@/components/ui/Text';

@@ -2,7 +2,7 @@ import { isKitInCart, summariseKit } from '@dental/core/orders/kits';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { KitLineCard } from '@/components/cards/KitLineCard';
+import { KitLineCard } from './KitLineCard';
 import { useAddToCart } from '@/components/cart/use-add-to-cart';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';

@@ -12,7 +12,18 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/session';
 import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
+import { InCartMark } from './InCartMark';
 import { KitBanner } from './KitBanner';
+import { useKit, type KitProps } from './use-kit';
+
+function OtherYearsKit(props: KitProps): ReactElement {
+  const { title, summary, items, add, open } = useKit(props);
+  return (
+    <KitCard title={title} summary={summary} onOpen={open} onAdd={add}>
+      <InCartMark catalog={props.catalog} items={items} tone="deep" />
+    </KitCard>
+  );
+}
 
 interface YearProps {
   catalog: Catalog;
@@ -25,7 +36,7 @@ function Year({ catalog, year, kits, isOwn }: YearProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const yearName = studyYearName(locale, year);
-  const KitView = isOwn ? KitBanner : KitCard;
+  const KitView = isOwn ? KitBanner : OtherYearsKit;
   if (isOwn && kits.length === 0)
     return (
       <EmptyState

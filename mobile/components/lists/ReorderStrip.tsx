@@ -2,7 +2,7 @@ import type { Catalog } from '@dental/core/catalog/catalog';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ListCard } from '@/components/cards/ListCard';
+import { SavedListCard } from './SavedListCard';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Text';
 import { useRecentLists } from '@/data/lists';
@@ -35,11 +35,11 @@ export function ReorderStrip({ catalog }: { catalog: Catalog }): ReactElement | 
           contentContainerStyle={{ paddingHorizontal: sizes.gutter, gap: sizes.gap }}
         >
           {lists.map((list) => (
-            <ListCard key={list.id} catalog={catalog} list={list} className="w-[304px]" />
+            <SavedListCard key={list.id} catalog={catalog} list={list} className="w-[304px]" />
           ))}
         </ScrollView>
       ) : (
-        <ListCard catalog={catalog} list={first} />
+        <SavedListCard catalog={catalog} list={first} />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenOrders } from '@/data/orders';
 import { passes } from '@/data/passes';
 import { useLocale } from '@/i18n/use-locale';
-import { StatusPill } from './StatusPill';
+import { StatusPill } from '@/components/cards/StatusPill';
 
 function NextPickupCard(): ReactElement | null {
   const { t, slot } = useLocale();

@@ -4,7 +4,7 @@ import { totalBeforeShorts } from '@dental/core/orders/progress';
 import { isOpen } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Arrival } from '@/components/checkout/show-placed';
+import type { Arrival } from './show-placed';
 import { CardList } from '@/components/ui/CardList';
 import { PanelRow } from '@/components/ui/Panel';
 import { Heading } from '@/components/ui/Text';

@@ -3,7 +3,7 @@ import { totalBeforeShorts } from '@dental/core/orders/progress';
 import { isOpen } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Arrival } from '@/components/checkout/show-placed';
+import type { Arrival } from './show-placed';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Heading, Text } from '@/components/ui/Text';

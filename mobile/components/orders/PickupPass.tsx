@@ -4,11 +4,11 @@ import { isOpen } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { BranchRows } from '@/components/checkout/BranchPanel';
+import { BranchRows } from '@/components/branch/BranchPanel';
 import { Divider, Panel, PanelRow } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
-import { StatusPill } from './StatusPill';
+import { StatusPill } from '@/components/cards/StatusPill';
 
 const QR_SIZE = 150;
 

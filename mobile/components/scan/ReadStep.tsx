@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -1,7 +1,7 @@
 import type { Offer } from '@dental/core/catalog/catalog';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, Platform } from 'react-native';
-import { ProductCard } from '@/components/cards/ProductCard';
+import { OfferCard } from '@/components/catalog/OfferCard';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/keyboard-scrollable';
 import { ROOM_FOR_TOAST } from '@/components/ui/toast';
 import { sizes } from '@/theme';
@@ -30,7 +30,7 @@ const Cards = memo(function Cards({ offers, isShown, onOpen, onAdd }: OfferListP
       {...KEYBOARD_SCROLLABLE}
       data={isShown ? offers : offers.slice(0, CARDS_ON_A_SCREEN)}
       keyExtractor={({ product }) => String(product.id)}
-      renderItem={({ item }) => <ProductCard offer={item} onOpen={onOpen} onAdd={onAdd} />}
+      renderItem={({ item }) => <OfferCard offer={item} onOpen={onOpen} onAdd={onAdd} />}
       initialNumToRender={CARDS_ON_A_SCREEN}
       maxToRenderPerBatch={2}
       windowSize={5}

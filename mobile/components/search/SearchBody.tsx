@@ -1,6 +1,6 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { useCallback, useState, type ReactElement } from 'react';
-import { openProduct } from '@/components/catalog/links';
+import { openProduct } from '@/components/products/links';
 import { useCardHandler } from '@/components/catalog/use-card-handler';
 import { useQuickAdd } from '@/components/catalog/use-quick-add';
 import { countFilters, NO_FILTERS, rememberSearch } from '@/data/search';

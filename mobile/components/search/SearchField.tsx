@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { usesScreenKeyboard } from '@/device/screen-keyboard';
 import { useLocale } from '@/i18n/use-locale';
-import { PILL } from './SearchPill';
+import { PILL } from '@/components/catalog/SearchPill';
 import type { TypedQuery } from './use-typed-query';
 
 interface SearchFieldProps {

@@ -1,7 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Change } from '../db/change';
 import { oneOf } from '../db/one-of';
-import type { Db, Flag } from '../db/tables';
+import type { Db } from '../db/tables';
+import type { Flag } from '../db/tables/flag';
 import { refusal } from '../http/refusal';
 
 const LONGEST_SLUG = 60;

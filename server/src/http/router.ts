@@ -45,7 +45,11 @@ function mayCall(user: User, access: Access): boolean {
   return access !== 'staff' || isStaff(user.role);
 }
 
-export async function createRouter(app: FastifyInstance, context: Context, findCaller: (token: string) => Promise<User | null>): Promise<Router> {
+export async function createRouter(
+  app: FastifyInstance,
+  context: Context,
+  findCaller: (token: string) => Promise<User | null>,
+): Promise<Router> {
   const limitAccount = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
   app.decorateRequest('user', null);
   return (key, handler) => {

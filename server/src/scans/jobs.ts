@@ -65,16 +65,15 @@ export async function createJob(change: Change, userId: string, photo: UploadedP
     .executeTakeFirstOrThrow();
 }
 
-export async function runJob(
-  context: Context,
-  reader: ListReader,
-  id: string,
-  photo: Buffer,
-): Promise<void> {
+export async function runJob(context: Context, reader: ListReader, id: string, photo: Buffer): Promise<void> {
   const { db, log } = context;
   let outcome: Partial<ScanJob>;
   try {
-    const lines = await matchLines(await reader.read(photo), await currentCatalog(context), await currentStock(context));
+    const lines = await matchLines(
+      await reader.read(photo),
+      await currentCatalog(context),
+      await currentStock(context),
+    );
     if (lines.length === 0) throw new ReadingFailed('no_text');
     outcome = { status: 'review', lines: JSON.stringify(lines) };
   } catch (err) {

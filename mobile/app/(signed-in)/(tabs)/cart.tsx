@@ -3,7 +3,7 @@ import { CartBar } from '@/components/cart/CartBar';
 import { CartLines } from '@/components/cart/CartLines';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { useCartEdits } from '@/components/cart/use-cart-edits';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';

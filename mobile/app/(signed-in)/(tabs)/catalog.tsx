@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ProductFinder } from '@/components/admin/ProductFinder';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';

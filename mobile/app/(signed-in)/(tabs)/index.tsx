@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CategoryGrid } from '@/components/catalog/CategoryGrid';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { HomeBand } from '@/components/home/HomeBand';
 import { ScanEntry } from '@/components/home/ScanEntry';
 import { YearKitBanner } from '@/components/kits/KitBanner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { KitsByYear } from '@/components/kits/KitsByYear';
-import { SearchPill } from '@/components/search/SearchPill';
+import { SearchPill } from '@/components/catalog/SearchPill';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/i18n/use-locale';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CategoryList } from '@/components/admin/CategoryList';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { BottomBar, Screen } from '@/components/ui/Screen';

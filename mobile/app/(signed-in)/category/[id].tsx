@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CategoryBrowser } from '@/components/catalog/CategoryBrowser';
 import { ShopBand } from '@/components/catalog/ShopBand';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { Screen } from '@/components/ui/Screen';
 
 export default function CategoryScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { CoverageCard } from '@/components/cards/CoverageCard';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { CoverageCard } from '@/components/counter/reports/CoverageCard';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { CardList } from '@/components/ui/CardList';
 import { Screen } from '@/components/ui/Screen';

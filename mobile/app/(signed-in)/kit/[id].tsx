@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { goToTab } from '@/components/cart/go-to-tab';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { KitDetail } from '@/components/kits/KitDetail';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';

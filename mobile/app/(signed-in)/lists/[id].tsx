@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListLineCard } from '@/components/cards/ListLineCard';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { ListLineCard } from '@/components/lists/ListLineCard';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { listOffers, totalToday } from '@/components/lists/list-offers';
 import { ListActions } from '@/components/lists/ListActions';
 import { ReorderButton } from '@/components/lists/ReorderButton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ListCard } from '@/components/cards/ListCard';
-import { WithCatalog } from '@/components/catalog/WithCatalog';
+import { SavedListCard } from '@/components/lists/SavedListCard';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { SaveCartBar } from '@/components/lists/SaveCartBar';
 import { TitleBand } from '@/components/ui/Band';
 import { CardList } from '@/components/ui/CardList';
@@ -21,7 +21,7 @@ export default function ListsScreen(): ReactElement {
               <CardList
                 data={lists}
                 keyExtractor={(list) => list.id}
-                renderItem={({ item }) => <ListCard catalog={catalog} list={item} />}
+                renderItem={({ item }) => <SavedListCard catalog={catalog} list={item} />}
                 onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
                 ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
                 ListEmptyComponent={

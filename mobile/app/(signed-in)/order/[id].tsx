@@ -2,7 +2,7 @@ import { leftToRight } from '@dental/core/language';
 import { isOpen } from '@dental/core/orders/status';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Arrival } from '@/components/checkout/show-placed';
+import type { Arrival } from '@/components/orders/show-placed';
 import { backToOrders } from '@/components/checkout/steps-back';
 import { OrderDetail } from '@/components/orders/OrderDetail';
 import { ReorderBar } from '@/components/orders/ReorderBar';

@@ -3,7 +3,7 @@ import { formatIdentifier } from '@dental/core/identifier';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
-import { StatusPill } from '@/components/orders/StatusPill';
+import { StatusPill } from '@/components/cards/StatusPill';
 import { IconButton } from '@/components/ui/IconButton';
 import { Divider, Panel, PanelRow } from '@/components/ui/Panel';
 import { Pill } from '@/components/ui/Pill';

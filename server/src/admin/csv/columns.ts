@@ -2,7 +2,7 @@ import { MAX_SEARCH_TERMS, productInput, TEXT_LIMITS, variantInput } from '@dent
 import { MAX_UNITS } from '@dental/core/api/stock';
 import { cleanTyped } from '@dental/core/digits';
 import type { z } from 'zod';
-import type { Flag } from '../../db/tables';
+import type { Flag } from '../../db/tables/flag';
 import { parseUnits, plainPrice } from './numbers';
 import type { Problem } from './problems';
 

@@ -1,7 +1,7 @@
 import type { RelatedKind } from '@dental/core/api/catalog';
 import type { Piastres } from '@dental/core/money';
 import type { Generated } from 'kysely';
-import type { Flag } from './index';
+import type { Flag } from './flag';
 
 export interface CatalogTables {
   categories: {

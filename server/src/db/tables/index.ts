@@ -7,9 +7,6 @@ import type { OrderTables } from './orders';
 import type { ScanTables } from './scans';
 import type { StockTables } from './stock';
 
-// SQLite binds neither booleans nor dates: flags are 0 or 1, and instants are milliseconds since 1970.
-export type Flag = 0 | 1;
-
 export interface Tables
   extends AccountTables, BranchTables, CatalogTables, ListTables, OrderTables, ScanTables, StockTables {
   revisions: { name: 'catalog' | 'stock'; value: number };

@@ -2,7 +2,7 @@ import type { OrderEvent } from '@dental/core/api/orders';
 import type { Piastres } from '@dental/core/money';
 import type { OrderStatus } from '@dental/core/orders/status';
 import type { Generated, Selectable } from 'kysely';
-import type { Flag } from './index';
+import type { Flag } from './flag';
 
 export interface OrderRow {
   id: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ListOffer } from '@/components/lists/list-offers';
+import type { ListOffer } from './list-offers';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
-import { Card } from './Card';
-import { OfferSummary } from './OfferSummary';
+import { Card } from '@/components/cards/Card';
+import { OfferSummary } from '@/components/products/OfferSummary';
 
 export function ListLineCard({ offer }: { offer: ListOffer }): ReactElement {
   const { t, price } = useLocale();

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { lineName, shortageOf } from '@/components/cart/line-words';
 import { QuantityRow } from '@/components/cart/QuantityRow';
 import { ChangeSizeButton } from '@/components/cart/SizePicker';
-import type { DraftLine, LineEdit } from '@/components/kits/use-kit-draft';
+import type { DraftLine, LineEdit } from './use-kit-draft';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { rememberSize } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
-import { Card } from './Card';
-import { OfferSummary } from './OfferSummary';
+import { Card } from '@/components/cards/Card';
+import { OfferSummary } from '@/components/products/OfferSummary';
 
 interface KitLineCardProps {
   catalog: Catalog;

@@ -8,8 +8,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Heading, Text } from '@/components/ui/Text';
 import { useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
-import { Card } from './Card';
-import { OfferSummary } from './OfferSummary';
+import { Card } from '@/components/cards/Card';
+import { OfferSummary } from '@/components/products/OfferSummary';
 
 const FEW_KITS = 10;
 const NEXT_SHOWN = 2;

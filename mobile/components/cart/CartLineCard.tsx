@@ -3,18 +3,18 @@ import { leftToRight } from '@dental/core/language';
 import { hasOtherSizes, isWornKitLine, needsSizeCheck } from '@dental/core/orders/sizes';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { QuantityRow } from '@/components/cart/QuantityRow';
-import { ShortageHelp } from '@/components/cart/ShortageHelp';
-import { ChangeSizeButton, SizePicker } from '@/components/cart/SizePicker';
-import { useCartEdits } from '@/components/cart/use-cart-edits';
-import { openProduct } from '@/components/catalog/links';
+import { QuantityRow } from './QuantityRow';
+import { ShortageHelp } from './ShortageHelp';
+import { ChangeSizeButton, SizePicker } from './SizePicker';
+import { useCartEdits } from './use-cart-edits';
+import { openProduct } from '@/components/products/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { setCartQty, swapCartLine, useOwnSizes } from '@/data/cart';
 import type { PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-import { Card } from './Card';
-import { OfferSummary } from './OfferSummary';
+import { Card } from '@/components/cards/Card';
+import { OfferSummary } from '@/components/products/OfferSummary';
 
 export function CartLineCard({ catalog, line }: { catalog: Catalog; line: PricedLine }): ReactElement {
   const { t, name } = useLocale();

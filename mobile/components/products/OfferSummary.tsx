@@ -2,7 +2,7 @@ import type { Product, Variant } from '@dental/core/api/catalog';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { ProductPicture } from '@/components/catalog/ProductPicture';
+import { ProductPicture } from './ProductPicture';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 

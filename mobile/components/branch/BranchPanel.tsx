@@ -3,7 +3,7 @@ import { leftToRight } from '@dental/core/language';
 import { hoursInRuns } from '@dental/core/orders/pickup';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeSpans, WEEK } from '@/components/branch/describe-hours';
+import { describeSpans, WEEK } from './describe-hours';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelRow } from '@/components/ui/Panel';

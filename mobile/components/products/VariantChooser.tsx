@@ -3,7 +3,7 @@ import { variantsOnSale } from '@dental/core/catalog/shelves';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/cards/Card';
-import { OfferSummary } from '@/components/cards/OfferSummary';
+import { OfferSummary } from './OfferSummary';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import { StockBadge } from './StockBadge';
