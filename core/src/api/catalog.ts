@@ -46,6 +46,7 @@ export type Product = z.output<typeof product>;
 export const kit = z.object({
   id: catalogId,
   studyYear,
+  faculty: z.string().nullable().describe('Null where it serves every faculty'),
   titleAr: z.string(),
   titleEn: z.string(),
   active: z.boolean(),

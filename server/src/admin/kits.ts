@@ -22,5 +22,5 @@ export async function saveKit(current: Change, input: KitInput, id?: number): Pr
     id === undefined
       ? tx.insertInto('kits').values(row).returning('id')
       : tx.updateTable('kits').set(row).where('id', '=', id).returning('id');
-  return { ...input, ...found(await write.executeTakeFirst()) };
+  return { faculty: null, ...input, ...found(await write.executeTakeFirst()) };
 }

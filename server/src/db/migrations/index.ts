@@ -7,6 +7,7 @@ import * as stock from './005-stock';
 import * as lists from './006-lists';
 import * as scans from './007-scans';
 import * as orderStamps from './008-order-stamps';
+import * as faculties from './011-faculties';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -17,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '006-lists': lists,
   '007-scans': scans,
   '008-order-stamps': orderStamps,
+  '011-faculties': faculties,
 };

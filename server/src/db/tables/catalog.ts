@@ -50,6 +50,7 @@ export interface CatalogTables {
   kits: {
     id: Generated<number>;
     studyYear: number;
+    faculty: string | null;
     titleAr: string;
     titleEn: string;
     /** JSON: Line[] */
