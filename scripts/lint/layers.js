@@ -21,6 +21,7 @@ export const LAYERS = {
     ['http', 'outbox'],
     ['context.ts'],
     ['db', 'senders'],
+    ['dictionary'],
     ['background.ts', 'hash.ts', 'paths.ts', 'settings', 'stop-signals.ts'],
   ],
   mobile: [['app'], ['components'], ['data'], ['device', 'i18n']],

@@ -13,4 +13,5 @@ function findPackageRoot(folder: string): string {
 
 export const PACKAGE_ROOT = findPackageRoot(dirname(fileURLToPath(import.meta.url)));
 export const STARTER_CATALOG_DIR = join(PACKAGE_ROOT, STARTER_FOLDER);
+export const DICTIONARY_DIR = join(PACKAGE_ROOT, 'server/dictionary');
 export const WEB_APP_DIR = join(PACKAGE_ROOT, 'dist/web');
