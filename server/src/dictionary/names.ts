@@ -2,7 +2,7 @@ import type { Kind } from '@dental/core/kinds/kind';
 import type { Language } from '@dental/core/language';
 
 /** A product's name in the language that its list lacks, from its kind and the name that the list gives. */
-export function nameIn(
+export function missingName(
   language: Language,
   kind: Kind | null,
   { name }: { name: string; brand?: string },
