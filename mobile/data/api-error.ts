@@ -1,19 +1,25 @@
-import type { RefusalBody } from '@dental/core/api/route';
+import type { RefusalBody, RefusalCode } from '@dental/core/api/refusals';
+
+type Failure = RefusalBody | { error: 'unreachable'; message: string };
 
 /** A failed call. `message` is ready to show, and `status` is 0 where no answer came. */
-export class ApiError extends Error {
-  readonly code: string;
-
+export class ApiError<Body extends { message: string } = Failure> extends Error {
   constructor(
     readonly status: number,
-    readonly body: RefusalBody,
+    readonly body: Body,
   ) {
     super(body.message);
-    this.code = body.error;
   }
 }
 
-/** Whether the server looked at the request and said no, as opposed to failing or not answering. */
-export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+/**
+ * Whether the server looked at the request and said no, as opposed to failing or not answering. Given codes,
+ * whether it was with one of those, whose details `body` then holds.
+ */
+export function isRefusal<Code extends RefusalCode>(
+  error: unknown,
+  ...codes: Code[]
+): error is ApiError<RefusalBody<Code>> {
+  if (!(error instanceof ApiError) || error.status < 400 || error.status >= 500) return false;
+  return codes.length === 0 || codes.includes(error.body.error);
 }

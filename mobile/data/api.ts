@@ -1,5 +1,6 @@
 import type { Answer, RouteKey, Sent } from '@dental/core/api/contract';
-import { fillPath, splitRoute, type RefusalBody } from '@dental/core/api/route';
+import type { RefusalBody } from '@dental/core/api/refusals';
+import { fillPath, splitRoute } from '@dental/core/api/route';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { i18n } from '@/i18n';
 import { ApiError } from './api-error';

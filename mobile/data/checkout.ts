@@ -69,8 +69,10 @@ async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
     return { order: await api('POST /orders', { body }), isRecovered: false };
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (error.body.order) return { order: error.body.order as Order, isRecovered: true };
-    if (error.code === 'id_reused') attempt.set(null);
+    if (error.body.error === 'id_reused') {
+      if (error.body.order) return { order: error.body.order, isRecovered: true };
+      attempt.set(null);
+    }
     mark(id, 'closed');
     refresh('GET /slots/week');
     // The new prices and stock are what explain the refusal, so they are on screen before it is.

@@ -17,16 +17,14 @@ export interface SentCode {
   isNew: boolean;
 }
 
-/** These refusals leave an earlier code that works, so they lead on to the code step like a success. */
-const ALREADY_SENT = ['too_soon', 'too_many_codes'];
-
 async function requestCode(identifier: string): Promise<SentCode> {
-  const after = (seconds: unknown): number => Date.now() + Number(seconds) * SECOND;
+  const after = (seconds: number): number => Date.now() + seconds * SECOND;
   try {
     const { resendAfterSeconds } = await api('POST /auth/request-code', { body: { identifier } });
     return { identifier, resendAt: after(resendAfterSeconds), isNew: true };
   } catch (error) {
-    if (!isRefusal(error) || !ALREADY_SENT.includes(error.code)) throw error;
+    // These leave an earlier code that works, so they lead on to the code step like a success.
+    if (!isRefusal(error, 'too_soon', 'too_many_codes')) throw error;
     return { identifier, resendAt: after(error.body.retryAfterSeconds), isNew: false };
   }
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
 
-export function sha256(text: string): string {
-  return hash('sha256', text, 'base64url');
+export function sha256(contents: string | Buffer): string {
+  return hash('sha256', contents, 'base64url');
 }

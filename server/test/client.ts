@@ -1,10 +1,19 @@
 import { contract, type Answer, type RouteKey, type Sent } from '@dental/core/api/contract';
-import { fillPath, splitRoute, type RefusalBody, type Route } from '@dental/core/api/route';
+import { fillPath, splitRoute, type Route } from '@dental/core/api/route';
+import { REFUSALS, refusalsOf, type RefusalBody } from '@dental/core/api/refusals';
 
 export type Input<K extends RouteKey> = Partial<Sent<K>> & {
   form?: FormData;
   headers?: Record<string, string>;
 };
+
+async function readRefusal(key: RouteKey, response: Response): Promise<RefusalBody> {
+  const body = (await response.json()) as RefusalBody;
+  if (!refusalsOf(contract[key] as Route).includes(body.error))
+    throw new Error(`${key} does not declare ${body.error}`);
+  REFUSALS[body.error].details.parse(body);
+  return body;
+}
 
 /** Calls a server over HTTP as one user, and holds every answer to the contract. */
 export class Client {
@@ -38,13 +47,12 @@ export class Client {
   async refused<K extends RouteKey>(key: K, input?: Input<K>): Promise<RefusalBody & { http: number }> {
     const response = await this.send(key, input);
     if (response.ok) throw new Error(`${key} should have been refused`);
-    return { ...((await response.json()) as RefusalBody), http: response.status };
+    return { ...(await readRefusal(key, response)), http: response.status };
   }
 
   /** "ok", or the refusal's code: for races, where either may come. */
   async outcome<K extends RouteKey>(key: K, input?: Input<K>): Promise<string> {
     const response = await this.send(key, input);
-    const body = await response.text();
-    return response.ok ? 'ok' : (JSON.parse(body) as RefusalBody).error;
+    return response.ok ? response.arrayBuffer().then(() => 'ok') : (await readRefusal(key, response)).error;
   }
 }

@@ -32,14 +32,23 @@ export const accountRoutes = {
     access: 'public',
     body: z.object({ identifier }),
     response: z.object({ resendAfterSeconds: z.int() }),
+    refuses: [
+      'channel_unavailable',
+      'locked_out',
+      'too_soon',
+      'too_many_codes',
+      'network_busy',
+      'send_failed',
+    ],
   },
   'POST /auth/verify': {
     summary: 'Trade a code for a token, creating the account if it is new',
     access: 'public',
     body: z.object({ identifier, code: parsedText((code) => cleanTyped(code).replace(/\s/g, '')) }),
     response: z.object({ token: z.string(), profile }),
+    refuses: ['wrong_code'],
   },
-  'POST /auth/sign-out': { summary: "End this device's token", access: 'user' },
+  'POST /auth/sign-out': { summary: "End this device's token", access: 'user', signsOut: true },
   'GET /me': { summary: "The caller's profile", access: 'user', response: profile },
   'PATCH /me': {
     summary: "Change the caller's profile",
@@ -57,7 +66,9 @@ export const accountRoutes = {
   'DELETE /me': {
     summary: 'Ask for deletion: signs out every device, cancels Placed orders, and purges after 30 days',
     access: 'user',
+    signsOut: true,
     response: profile,
+    refuses: ['last_manager'],
   },
   'POST /me/keep': { summary: 'Take back a request for deletion', access: 'user', response: profile },
 } satisfies RouteTable;

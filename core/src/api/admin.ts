@@ -101,11 +101,6 @@ export const importReport = z.object({
 export type ImportReport = z.output<typeof importReport>;
 
 /** The details of an `invalid_csv` refusal. */
-export interface ImportProblems {
-  problemCount: number;
-  problems: { row?: number; column?: string; message: string }[];
-}
-
 export function skuKey(sku: string): string {
   return cleanTyped(sku).toLowerCase();
 }
@@ -122,6 +117,7 @@ export const adminRoutes = {
     access: 'manager',
     body: productInput,
     response: managedProduct,
+    refuses: ['sku_taken', 'unknown_photo'],
   },
   'PUT /admin/products/:id': {
     summary: 'Save a product, never its stock; 409 `sku_taken`, or `edited_elsewhere` if `stamp` is stale',
@@ -129,12 +125,14 @@ export const adminRoutes = {
     params: byCatalogId,
     body: productInput.extend({ stamp: text(TEXT_LIMITS.short).optional() }),
     response: managedProduct,
+    refuses: ['edited_elsewhere', 'sku_taken', 'unknown_photo'],
   },
   'POST /admin/photos': {
     summary: `Store a product photograph of up to ${MAX_PRODUCT_PHOTO_MEGABYTES} MB`,
     access: 'manager',
     upload: 'photo',
     response: z.object({ url: z.string() }),
+    refuses: ['unreadable_photo'],
   },
   'GET /images/:id': { summary: 'A product photograph, as JPEG', access: 'public', params: byUuid },
   'GET /admin/kits': {
@@ -170,5 +168,6 @@ export const adminRoutes = {
     query: z.object({ dryRun: z.stringbool().optional().describe('Only report what would change') }),
     upload: 'file',
     response: importReport,
+    refuses: ['invalid_csv'],
   },
 } satisfies RouteTable;

@@ -68,6 +68,7 @@ export const branchRoutes = {
     access: 'manager',
     body: slotCapacity,
     response: slot,
+    refuses: ['slot_unavailable'],
   },
   'PUT /admin/branch': {
     summary: 'Change the pickup point; absent fields and all bookings stay as they are',

@@ -172,21 +172,29 @@ export const counterRoutes = {
     response: z.object({ started: z.int() }),
   },
   'GET /queue/:id': { ...onOrder, summary: 'An order as the counter sees it', response: counterOrder },
-  'PATCH /orders/:id/status': { ...onOrder, summary: 'Move an order on', body: statusChange },
+  'PATCH /orders/:id/status': {
+    ...onOrder,
+    summary: 'Move an order on',
+    body: statusChange,
+    refuses: ['wrong_status', 'cash_mismatch', 'confirmation_required'],
+  },
   'POST /orders/:id/picks': {
     ...onOrder,
     summary: 'Tick or untick lines of an order that is being prepared',
     body: z.object({ variantIds: z.array(catalogId).min(1).max(MAX_PICKS), picked: z.boolean() }),
+    refuses: ['wrong_status'],
   },
   'POST /orders/:id/short': {
     ...onOrder,
     summary: "Set a line's missing or declined units",
     body: shortChange,
+    refuses: ['wrong_status'],
   },
   'POST /orders/:id/swap': {
     ...onOrder,
     summary: 'Swap units for another size or shade of the same price',
     body: swap,
+    refuses: ['wrong_status', 'line_changed', 'swap_not_allowed', 'stock_short'],
   },
   'POST /orders/:id/unpacked': { ...onOrder, summary: "Record that a bag's goods are back on the shelves" },
   'POST /orders/:id/cash': {
@@ -194,6 +202,7 @@ export const counterRoutes = {
     summary: "Correct a collected order's cash; both amounts stay on record",
     access: 'manager',
     body: cashChange,
+    refuses: ['wrong_status', 'cash_mismatch'],
   },
   'POST /stock/off-sale': {
     summary: 'The shelf is empty: on hand drops to what is reserved',

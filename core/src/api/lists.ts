@@ -41,6 +41,7 @@ export const listRoutes = {
     access: 'user',
     body: z.object({ name: listName, lines: linesInput }),
     response: savedList,
+    refuses: ['list_exists', 'too_many_lists', 'deletion_pending'],
   },
   'PATCH /lists/:id': {
     summary: 'Rename a list',

@@ -74,6 +74,15 @@ export const orderRoutes = {
       expectedTotalEgp: amountInput.optional(),
     }),
     response: order,
+    refuses: [
+      'slot_full',
+      'slot_unavailable',
+      'stock_short',
+      'discontinued',
+      'price_changed',
+      'too_many_open_orders',
+      'deletion_pending',
+    ],
   },
   'GET /orders': {
     summary: "The caller's orders, newest first",
@@ -101,6 +110,7 @@ export const orderRoutes = {
     params: byUuid,
     body: z.object({ reason: note.optional() }).nullish(),
     response: order,
+    refuses: ['wrong_status'],
   },
   'POST /orders/:id/reschedule': {
     summary: 'Move a Placed order to another slot',
@@ -108,5 +118,6 @@ export const orderRoutes = {
     params: byUuid,
     body: z.object({ slotStart: instantInput }),
     response: order,
+    refuses: ['slot_full', 'slot_unavailable', 'wrong_status'],
   },
 } satisfies RouteTable;

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { RefusalCode } from './refusals';
 
 export type Access = 'public' | 'user' | 'staff' | 'manager';
 
@@ -12,16 +13,13 @@ export interface Route {
   upload?: string;
   /** Absent where the answer is empty or not JSON. */
   response?: z.ZodType;
+  /** Beside the refusals that any route may give. */
+  refuses?: readonly RefusalCode[];
+  /** It ends the caller's token, so a repeat is known by its `Idempotency-Key` and that token alone. */
+  signsOut?: true;
 }
 
 export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, Route>;
-
-/** The body of every 4xx and 5xx answer; `message` is in the caller's language. */
-export interface RefusalBody {
-  error: string;
-  message: string;
-  [detail: string]: unknown;
-}
 
 export function splitRoute(key: string): { method: string; path: string } {
   const [method = '', path = ''] = key.split(' ');

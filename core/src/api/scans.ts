@@ -38,6 +38,7 @@ export const scanRoutes = {
     access: 'user',
     upload: 'photo',
     response: scan,
+    refuses: ['bad_image', 'too_many_scans', 'still_reading'],
   },
   'GET /scans/:id': {
     summary: 'A scan, with its lines once read',

@@ -24,10 +24,12 @@ export const teamRoutes = {
     access: 'manager',
     body: z.object({ identifier, role: z.enum(STAFF_ROLES) }),
     response: teamMember,
+    refuses: ['last_manager'],
   },
   'DELETE /admin/team/:id': {
     summary: "Withdraw a role; the account stays, as a customer's",
     access: 'manager',
     params: byUuid,
+    refuses: ['last_manager'],
   },
 } satisfies RouteTable;

@@ -1,4 +1,4 @@
-import type { ImportProblems, ImportReport } from '@dental/core/api/admin';
+import type { ImportReport } from '@dental/core/api/admin';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -71,7 +71,8 @@ export function ImportFailure({ error, wasApplying }: { error: Error; wasApplyin
   // With no answer, the file may have gone in, and importing it again would receive its units twice.
   if (!isRefusal(error))
     return <Notice kind="error" message={wasApplying ? t('admin.outcomeUnknown') : error.message} />;
-  const { problems = [error], problemCount = 1 } = error.body as Partial<ImportProblems>;
+  const { problems, problemCount } =
+    error.body.error === 'invalid_csv' ? error.body : { problems: [error], problemCount: 1 };
   return (
     <Panel title={t('admin.notImported')}>
       {problems.map(({ message }) => (

@@ -34,7 +34,7 @@ export function ProductForm({ product }: { product?: ManagedProduct }): ReactEle
         onSuccess: ({ id }) =>
           form.finish(product ? undefined : () => router.replace(`/admin/product/${id}`)),
         onError: async (error) => {
-          if (!isRefusal(error) || error.code !== 'edited_elsewhere') return;
+          if (!isRefusal(error, 'edited_elsewhere')) return;
           const question = { title: error.message, confirmLabel: t('admin.overwrite'), destructive: true };
           if (await ask(question)) send();
         },

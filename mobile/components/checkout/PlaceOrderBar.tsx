@@ -11,11 +11,9 @@ import { useLocale } from '@/i18n/use-locale';
 import { showPlaced } from '@/components/orders/show-placed';
 import { backToOrders, backToPickup } from './steps-back';
 
-const ABOUT_THE_SLOT = ['slot_full', 'slot_unavailable'];
-
 function leaveIfSlotIsGone(error: Error): void {
   // Pickup says what happened to the slot, beside the ones that are left.
-  if (isRefusal(error) && ABOUT_THE_SLOT.includes(error.code)) backToPickup();
+  if (isRefusal(error, 'slot_full', 'slot_unavailable')) backToPickup();
 }
 
 const DOUBLE_TAP_MS = 400;
@@ -59,7 +57,7 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
 
   return (
     <BottomBar problem={!isPending && (obstacle || refusal?.message)}>
-      {refusal?.code === 'too_many_open_orders' && (
+      {refusal?.body.error === 'too_many_open_orders' && (
         <Button compact look="outline" label={t('checkout.seeOrders')} onPress={backToOrders} />
       )}
       <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />

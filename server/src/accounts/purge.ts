@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { change, type Change } from '../db/change';
 import { lockingRows } from '../db/engine';
+import { forgetAnswersAbout } from '../http/write-keys';
 import { purgeNotes } from './purge-notes';
 import { scrubFiles } from './scrub';
 import type { User } from '../db/tables/accounts';
@@ -24,6 +25,7 @@ async function purgeUser(current: Change, { id, authId }: User): Promise<void> {
   const ownOrders = tx.selectFrom('orders').select('id').where('userId', '=', id);
   await lockingRows(tx, ownOrders.orderBy('id')).execute();
   await purgeNotes(tx, user);
+  await forgetAnswersAbout(tx, id);
   await tx.deleteFrom('pendingNotices').where('orderId', 'in', ownOrders).execute();
   await tx.updateTable('stockLedger').set({ actorId: null }).where('actorId', '=', id).execute();
   // Foreign keys do the rest: lists, scans and tokens go, and orders and their history lose the user.

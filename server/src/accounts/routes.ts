@@ -1,10 +1,11 @@
 import { isStaff, RESEND_WAIT_SECONDS } from '@dental/core/accounts';
+import type { Profile } from '@dental/core/api/accounts';
 import type { Context } from '../context';
-import { change, crowdedChange } from '../db/change';
+import { crowdedChange, type Change } from '../db/change';
 import { reindexCustomerName } from '../orders/name-index';
-import { crowdedWrite } from '../db/shared-commit';
 import { Refusal, refusal } from '../http/refusal';
-import { bearerToken, type Router } from '../http/router';
+import { bearerToken } from '../http/bearer-token';
+import type { Router } from '../http/router';
 import { sendCode, spendCode } from '../auth/codes';
 import { requestDeletion } from './deletion';
 import { issueToken, revokeToken } from '../auth/tokens';
@@ -27,24 +28,29 @@ export function serveAccounts(route: Router, context: Context): void {
     return outcome;
   });
 
-  route('POST /auth/sign-out', ({ request }) => revokeToken(context.db, bearerToken(request)));
+  route('POST /auth/sign-out', ({ commit, request }) =>
+    commit(({ tx }) => revokeToken(tx, bearerToken(request))),
+  );
 
   route('GET /me', async ({ user }) => toProfile(user));
 
-  route('PATCH /me', async ({ user, body }) => {
+  route('PATCH /me', async ({ commit, user, body }) => {
     if (body.role && isStaff(user.role)) throw refusal('forbidden');
     if (Object.keys(body).length === 0) return toProfile(user);
     const changes = (body.role ?? user.role) === 'dentist' ? { ...body, studyYear: null } : body;
-    const updated = await crowdedWrite(context.db, (tx) => updateUser(tx, user.id, changes));
-    if (updated.name !== user.name) await reindexCustomerName(context.db, user.id);
-    return toProfile(updated);
+    const save = async ({ tx }: Change): Promise<Profile> => {
+      const updated = await updateUser(tx, user.id, changes);
+      if (updated.name !== user.name) await reindexCustomerName(tx, user.id);
+      return toProfile(updated);
+    };
+    return commit(save, { isCrowded: true });
   });
 
-  route('DELETE /me', async ({ user }) =>
-    toProfile(await change(context, user.id, (current) => requestDeletion(current, user.id))),
+  route('DELETE /me', ({ commit, user }) =>
+    commit(async (current) => toProfile(await requestDeletion(current, user.id))),
   );
 
-  route('POST /me/keep', async ({ user }) =>
-    toProfile(await updateUser(context.db, user.id, { deleteRequestedAt: null })),
+  route('POST /me/keep', ({ commit, user }) =>
+    commit(async ({ tx }) => toProfile(await updateUser(tx, user.id, { deleteRequestedAt: null }))),
   );
 }

@@ -39,15 +39,15 @@ export function serveTeam(route: Router, context: Context): void {
     return { members: members.map(toMember) };
   });
 
-  route('PUT /admin/team', async ({ user, body, language }) => {
+  route('PUT /admin/team', async ({ user, body, language, commit }) => {
     // In a change of its own, since finding the account locks it, and users are locked in the order of their ids.
     const { id } = await change(context, user.id, (current) =>
       findOrCreateUser(current, body.identifier, language),
     );
-    return toMember(await change(context, user.id, (current) => changeRole(current, id, () => body.role)));
+    return commit(async (current) => toMember(await changeRole(current, id, () => body.role)));
   });
 
-  route('DELETE /admin/team/:id', async ({ user, params }) => {
-    await change(context, user.id, (current) => changeRole(current, params.id, customerRole));
-  });
+  route('DELETE /admin/team/:id', ({ params, commit }) =>
+    commit(async (current) => void (await changeRole(current, params.id, customerRole))),
+  );
 }

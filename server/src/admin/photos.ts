@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PRODUCT_PHOTO_EDGE } from '@dental/core/api/admin';
 import { DAY } from '@dental/core/duration';
-import type { Context } from '../context';
+import type { Change } from '../db/change';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
@@ -13,7 +13,7 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 const UNUSED_KEPT_FOR = 7 * DAY;
 
 /** Only pixels survive, so nothing hidden in the upload, its location included, is ever served. */
-async function reencode(upload: Buffer): Promise<Buffer> {
+export async function reencode(upload: Buffer): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   try {
     const image = sharp(upload, { limitInputPixels: MAX_MEGAPIXELS * 1e6, autoOrient: true });
@@ -29,14 +29,14 @@ async function reencode(upload: Buffer): Promise<Buffer> {
 }
 
 /** Returns the photograph's URL. Each upload also clears out old ones that no product uses. */
-export async function storePhoto({ db, clock }: Context, upload: Buffer): Promise<string> {
-  const photo = { id: randomUUID(), productId: null, jpeg: await reencode(upload), uploadedAt: clock() };
-  await db
+export async function storePhoto({ tx, now }: Change, jpeg: Buffer): Promise<string> {
+  const photo = { id: randomUUID(), productId: null, jpeg, uploadedAt: now };
+  await tx
     .deleteFrom('productPhotos')
     .where('productId', 'is', null)
     .where('uploadedAt', '<', photo.uploadedAt - UNUSED_KEPT_FOR)
     .execute();
-  await db.insertInto('productPhotos').values(photo).execute();
+  await tx.insertInto('productPhotos').values(photo).execute();
   return URL_PREFIX + photo.id;
 }
 

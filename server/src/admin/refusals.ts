@@ -2,27 +2,22 @@ import { defineRefusals } from '../http/refusal';
 
 export const adminRefusal = defineRefusals({
   sku_taken: {
-    status: 409,
     en: 'Another size or shade already has the SKU {sku}.',
     ar: 'الكود {sku} مستخدم لمقاس أو لون آخر.',
   },
   edited_elsewhere: {
-    status: 409,
     en: 'This product was changed after you opened it.',
     ar: 'تم تعديل هذا المنتج بعد أن فتحته.',
   },
   unknown_photo: {
-    status: 400,
     en: 'One of the photographs is no longer stored. Remove it and add it again.',
     ar: 'إحدى الصور لم تعد محفوظة. احذفها وأضفها من جديد.',
   },
   unreadable_photo: {
-    status: 400,
     en: 'Choose a JPEG, PNG or WebP picture of up to {megapixels} megapixels.',
     ar: 'اختر صورة JPEG أو PNG أو WebP لا تزيد على {megapixels} ميجابكسل.',
   },
   invalid_csv: {
-    status: 400,
     en: 'Nothing was imported. {firstProblem}',
     ar: 'لم يتم استيراد أي شيء. {firstProblem}',
   },

@@ -1,7 +1,6 @@
 import { MAX_CSV_MEGABYTES, MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api/admin';
 import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
 import { saveCategory } from './categories';
@@ -9,7 +8,7 @@ import { exportProducts } from './csv/export';
 import { importFile } from './csv/import';
 import { InvalidCsv } from './csv/problems';
 import { readAllKits, saveKit } from './kits';
-import { readPhoto, storePhoto } from './photos';
+import { readPhoto, reencode, storePhoto } from './photos';
 import { readManagedProduct } from './read-product';
 import { saveProduct } from './save-product';
 
@@ -17,16 +16,15 @@ export function serveAdmin(route: Router, context: Context): void {
   const { db, clock } = context;
 
   route('GET /admin/products/:id', ({ params }) => readManagedProduct(db, params.id));
-  route('POST /admin/products', ({ user, body }) =>
-    change(context, user.id, (current) => saveProduct(current, body)),
-  );
-  route('PUT /admin/products/:id', ({ user, params, body }) =>
-    change(context, user.id, (current) => saveProduct(current, body, params.id)),
+  route('POST /admin/products', ({ commit, body }) => commit((current) => saveProduct(current, body)));
+  route('PUT /admin/products/:id', ({ commit, params, body }) =>
+    commit((current) => saveProduct(current, body, params.id)),
   );
 
-  route('POST /admin/photos', async ({ request }) => ({
-    url: await storePhoto(context, await readUpload(request, 'photo', MAX_PRODUCT_PHOTO_MEGABYTES)),
-  }));
+  route('POST /admin/photos', async ({ commit, request }) => {
+    const jpeg = await reencode(await readUpload(request, 'photo', MAX_PRODUCT_PHOTO_MEGABYTES));
+    return commit(async (current) => ({ url: await storePhoto(current, jpeg) }));
+  });
   route('GET /images/:id', async ({ params, reply }) => {
     const jpeg = await readPhoto(db, params.id);
     return reply
@@ -37,18 +35,14 @@ export function serveAdmin(route: Router, context: Context): void {
   });
 
   route('GET /admin/kits', async () => ({ kits: await readAllKits(db) }));
-  route('POST /admin/kits', ({ user, body }) =>
-    change(context, user.id, (current) => saveKit(current, body)),
-  );
-  route('PUT /admin/kits/:id', ({ user, params, body }) =>
-    change(context, user.id, (current) => saveKit(current, body, params.id)),
+  route('POST /admin/kits', ({ commit, body }) => commit((current) => saveKit(current, body)));
+  route('PUT /admin/kits/:id', ({ commit, params, body }) =>
+    commit((current) => saveKit(current, body, params.id)),
   );
 
-  route('POST /admin/categories', ({ user, body }) =>
-    change(context, user.id, (current) => saveCategory(current, body)),
-  );
-  route('PUT /admin/categories/:id', ({ user, params, body }) =>
-    change(context, user.id, (current) => saveCategory(current, body, params.id)),
+  route('POST /admin/categories', ({ commit, body }) => commit((current) => saveCategory(current, body)));
+  route('PUT /admin/categories/:id', ({ commit, params, body }) =>
+    commit((current) => saveCategory(current, body, params.id)),
   );
 
   route('GET /admin/export', async ({ reply }) => {
@@ -58,9 +52,9 @@ export function serveAdmin(route: Router, context: Context): void {
       .header('content-disposition', `attachment; filename="products-${cairoDate(clock())}.csv"`)
       .send(csv);
   });
-  route('POST /admin/import', async ({ user, query, request, language }) => {
+  route('POST /admin/import', async ({ commit, query, request, language }) => {
     const bytes = await readUpload(request, 'file', MAX_CSV_MEGABYTES);
-    return importFile(context, bytes, { actorId: user.id, dryRun: query.dryRun }).catch((error: unknown) => {
+    return importFile(db, bytes, query.dryRun ? null : commit).catch((error: unknown) => {
       throw error instanceof InvalidCsv ? error.refusalIn(language) : error;
     });
   });

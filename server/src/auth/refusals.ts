@@ -7,59 +7,49 @@ export function waitDetails(wait: number): { retryAfterSeconds: number; minutes:
 
 export const accountRefusal = defineRefusals({
   deletion_pending: {
-    status: 409,
     en: 'This account is being deleted. Choose to keep it first.',
     ar: 'هذا الحساب في انتظار الحذف. اختر الاحتفاظ به أولًا.',
   },
   last_manager: {
-    status: 409,
     en: 'The branch needs a manager. Make someone else a manager first.',
     ar: 'لا بد للفرع من مدير. عيّن مديرًا آخر أولًا.',
   },
 });
 
 export const signInRefusal = defineRefusals({
-  wrong_code: { status: 400, en: 'Wrong code', ar: 'الرمز غير صحيح' },
+  wrong_code: { en: 'Wrong code', ar: 'الرمز غير صحيح' },
   codes_spent: {
-    status: 400,
     code: 'wrong_code',
     en: 'Wrong code, too many times. Ask for a new one in {minutes} min.',
     ar: 'محاولات خاطئة كثيرة. اطلب رمزًا جديدًا بعد {minutes} د.',
   },
   locked_out: {
-    status: 429,
     en: 'Too many tries. Ask for a new code in {minutes} min.',
     ar: 'محاولات كثيرة. اطلب رمزًا جديدًا بعد {minutes} د.',
   },
   too_soon: {
-    status: 429,
     en: 'A code was just sent. Ask for another in {retryAfterSeconds} s.',
     ar: 'أرسلنا رمزًا منذ لحظات. اطلب غيره بعد {retryAfterSeconds} ث.',
   },
   too_many_codes: {
-    status: 429,
     en: 'We’ve sent you many codes. Use the last one, or ask again in {minutes} min.',
     ar: 'أرسلنا لك رموزًا كثيرة. استخدم آخر رمز، أو اطلب غيره بعد {minutes} د.',
   },
   network_busy: {
-    status: 429,
     en: 'Too many sign-ins from this network. Switch to mobile data, or try in {minutes} min.',
     ar: 'طلبات دخول كثيرة من هذه الشبكة. استخدم بيانات الموبايل، أو حاول بعد {minutes} د.',
   },
   no_sms: {
-    status: 400,
     code: 'channel_unavailable',
     en: 'We can’t send text messages. Sign in with your e-mail address.',
     ar: 'الرسائل النصية غير متاحة. سجّل الدخول ببريدك الإلكتروني.',
   },
   no_email: {
-    status: 400,
     code: 'channel_unavailable',
     en: 'We can’t send e-mail. Sign in with your mobile number.',
     ar: 'البريد الإلكتروني غير متاح. سجّل الدخول برقم موبايلك.',
   },
   send_failed: {
-    status: 503,
     en: 'The code could not be sent. Try again.',
     ar: 'تعذّر إرسال الرمز. حاول مرة أخرى.',
   },

@@ -2,12 +2,10 @@ import { defineRefusals } from '../http/refusal';
 
 export const slotRefusal = defineRefusals({
   slot_full: {
-    status: 409,
     en: 'Slot just filled, choose another',
     ar: 'هذا الموعد اكتمل للتو، اختر موعدًا آخر',
   },
   slot_unavailable: {
-    status: 409,
     en: 'That time can no longer be booked, choose another',
     ar: 'لم يعد هذا الموعد متاحًا، اختر موعدًا آخر',
   },

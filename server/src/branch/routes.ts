@@ -1,7 +1,6 @@
 import { bookingDates, isSlotStart } from '@dental/core/branch/slots';
 import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
@@ -28,21 +27,21 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
     return sendPacked(reply, week.packed);
   });
 
-  route('PUT /admin/slots', async ({ body: { start, capacity } }) => {
-    const branch = await readBranch(db);
-    if (!isSlotStart(branch, start)) throw slotRefusal('slot_unavailable');
-    await db
-      .insertInto('slots')
-      .values({ start, capacity, booked: 0 })
-      .onConflict((conflict) => conflict.column('start').doUpdateSet({ capacity }))
-      .execute();
-    const [day] = await readSlotDays(db, branch, [cairoDate(start)], clock());
-    return found(day?.slots.find((slot) => Date.parse(slot.start) === start));
-  });
-
-  route('PUT /admin/branch', ({ body, user }) =>
-    change({ db, clock }, user.id, (current) => updateBranch(current, body)),
+  route('PUT /admin/slots', ({ commit, body: { start, capacity } }) =>
+    commit(async ({ tx, now }) => {
+      const branch = await readBranch(tx);
+      if (!isSlotStart(branch, start)) throw slotRefusal('slot_unavailable');
+      await tx
+        .insertInto('slots')
+        .values({ start, capacity, booked: 0 })
+        .onConflict((conflict) => conflict.column('start').doUpdateSet({ capacity }))
+        .execute();
+      const [day] = await readSlotDays(tx, branch, [cairoDate(start)], now);
+      return found(day?.slots.find((slot) => Date.parse(slot.start) === start));
+    }),
   );
+
+  route('PUT /admin/branch', ({ commit, body }) => commit((current) => updateBranch(current, body)));
 
   route('POST /admin/branch/preview', async ({ body }) => ({
     slots: await findNewlyStranded(db, clock(), body),

@@ -6,6 +6,7 @@ import { Command, Option } from 'commander';
 import { importFile } from '../admin/csv/import';
 import { InvalidCsv, quoteCell } from '../admin/csv/problems';
 import { loadStarterIfEmpty } from '../admin/starter';
+import { change } from '../db/change';
 import { refusal } from '../http/refusal';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
@@ -61,11 +62,11 @@ async function importPath(path: string, { dryRun, language }: ImportOptions): Pr
   const bytes = await buffer(createReadStream(path, { end: MAX_CSV_MEGABYTES * MEGABYTE }));
   if (bytes.length > MAX_CSV_MEGABYTES * MEGABYTE)
     throw new Error(refusal('file_too_large', { megabytes: MAX_CSV_MEGABYTES }).bodyIn(language).message);
-  const report = await withDatabase((context) => importFile(context, bytes, { actorId: null, dryRun })).catch(
-    (error: unknown) => {
-      throw error instanceof InvalidCsv ? listProblems(error, language) : error;
-    },
-  );
+  const report = await withDatabase((context) =>
+    importFile(context.db, bytes, dryRun ? null : (work) => change(context, null, work)),
+  ).catch((error: unknown) => {
+    throw error instanceof InvalidCsv ? listProblems(error, language) : error;
+  });
   console.log([...changesOf(report), ...summaryOf(report)].join('\n'));
   if (dryRun) console.log('This was a dry run: nothing was saved.');
 }

@@ -2,51 +2,42 @@ import { defineRefusals } from '../http/refusal';
 
 export const counterRefusal = defineRefusals({
   nothing_left: {
-    status: 409,
     code: 'wrong_status',
     en: 'Nothing is left in this order. Cancel it instead.',
     ar: 'لم يتبقَّ شيء في هذا الطلب. ألغِه بدلًا من ذلك.',
   },
   slot_not_over: {
-    status: 409,
     code: 'wrong_status',
     en: 'The pickup time has not ended yet.',
     ar: 'لم ينتهِ موعد الاستلام بعد.',
   },
   confirmation_required: {
-    status: 409,
     en: 'The customer still has time to collect. Confirm that they have said they aren’t coming.',
     ar: 'ما زال أمام العميل وقت للاستلام. أكّد أنه أبلغكم بعدم حضوره.',
   },
   cash_required: {
-    status: 400,
     code: 'invalid_input',
     en: 'Enter the cash taken.',
     ar: 'أدخل المبلغ المحصَّل.',
   },
   cash_mismatch: {
-    status: 409,
     en: 'The cash differs from the total. Add a note that says why.',
     ar: 'المبلغ يختلف عن الإجمالي. اكتب ملاحظة بالسبب.',
   },
   swap_not_allowed: {
-    status: 409,
     en: 'Only another size or shade of the same product, at the same price, can be swapped in.',
     ar: 'التبديل متاح فقط بمقاس أو درجة أخرى من نفس المنتج وبنفس السعر.',
   },
   swap_too_large: {
-    status: 400,
     code: 'invalid_input',
     en: 'At most {most} can be swapped.',
     ar: 'أقصى عدد يمكن تبديله هو {most}.',
   },
   line_changed: {
-    status: 409,
     en: 'This line has just been changed. Look at it again.',
     ar: 'تم تعديل هذا الصنف للتو. راجعه مرة أخرى.',
   },
   short_too_large: {
-    status: 400,
     code: 'invalid_input',
     en: 'At most {most} can be marked on this line.',
     ar: 'أقصى عدد يمكن تسجيله لهذا الصنف هو {most}.',

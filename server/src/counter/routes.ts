@@ -1,6 +1,5 @@
 import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act-on-order';
 import { readClosingSheet } from './closing';
@@ -28,36 +27,38 @@ export function serveCounter(route: Router, context: Context): void {
     return readClosingSheet(db, query.date ?? today, today);
   });
 
-  route('POST /queue/start', async ({ user, body }) => ({
-    started: await change(context, user.id, (current) => startOrders(current, body.orderIds)),
-  }));
-
-  route('PATCH /orders/:id/status', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) => changeStatus(current, order, body)),
+  route('POST /queue/start', ({ commit, body }) =>
+    commit(async (current) => ({ started: await startOrders(current, body.orderIds) })),
   );
 
-  route('POST /orders/:id/picks', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) => setPicks(current, order, body)),
+  route('PATCH /orders/:id/status', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) => changeStatus(current, order, body)),
   );
 
-  route('POST /orders/:id/short', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) => setShort(current, order, body)),
+  route('POST /orders/:id/picks', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) => setPicks(current, order, body)),
   );
 
-  route('POST /orders/:id/swap', async ({ user, params, body }) => {
+  route('POST /orders/:id/short', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) => setShort(current, order, body)),
+  );
+
+  route('POST /orders/:id/swap', async ({ commit, user, params, body }) => {
     const catalog = await currentCatalog(context);
-    return actOnOrder(context, user, params.id, (current, order) => swapUnits(current, catalog, order, body));
+    return actOnOrder(context, { user, commit }, params.id, (current, order) =>
+      swapUnits(current, catalog, order, body),
+    );
   });
 
-  route('POST /orders/:id/unpacked', ({ user, params }) =>
-    actOnOrder(context, user, params.id, markUnpacked),
+  route('POST /orders/:id/unpacked', ({ commit, user, params }) =>
+    actOnOrder(context, { user, commit }, params.id, markUnpacked),
   );
 
-  route('POST /orders/:id/cash', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) => correctCash(current, order, body)),
+  route('POST /orders/:id/cash', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) => correctCash(current, order, body)),
   );
 
-  route('POST /stock/off-sale', ({ user, body }) =>
-    change(context, user.id, (current) => takeOffSale(current, body.variantId)),
+  route('POST /stock/off-sale', ({ commit, body }) =>
+    commit((current) => takeOffSale(current, body.variantId)),
   );
 }

@@ -65,7 +65,7 @@ function invalidInput(issues: Issue[], part: string): Refusal {
     });
     return [...new Set(sentences)].join(' ');
   };
-  const wording = { status: 400, en: inWords('en'), ar: inWords('ar') };
+  const wording = { en: inWords('en'), ar: inWords('ar') };
   return new Refusal('invalid_input', wording, { fields: [...issueByPath.keys()] });
 }
 

@@ -12,7 +12,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { User } from '../db/tables/accounts';
 import type { Context } from '../context';
 import { createAccountLimit } from './account-limit';
+import { bearerToken } from './bearer-token';
 import { languageOf } from './language';
+import { handleOnce, repeatSignOut, type Commit } from './once';
 import { schemaOf } from './openapi';
 import { refusal } from './refusal';
 import { shrinkAnswer } from './small-answers';
@@ -20,12 +22,14 @@ import { shrinkAnswer } from './small-answers';
 declare module 'fastify' {
   interface FastifyRequest {
     user: User | null;
+    uploadHash: string | null;
   }
 }
 
 export type Call<K extends RouteKey> = Received<K> & {
   user: Contract[K]['access'] extends 'public' ? null : User;
   language: Language;
+  commit: Commit<Answer<K>>;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -35,10 +39,6 @@ export type Router = <K extends RouteKey>(
   key: K,
   handler: (call: Call<K>) => Promise<Answer<K> | FastifyReply>,
 ) => void;
-
-export function bearerToken(request: FastifyRequest): string {
-  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-}
 
 function mayCall(user: User, access: Access): boolean {
   if (access === 'manager') return user.role === 'manager';
@@ -51,18 +51,19 @@ export async function createRouter(
   findCaller: (token: string) => Promise<User | null>,
 ): Promise<Router> {
   const limitAccount = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
-  app.decorateRequest('user', null);
+  app.decorateRequest('user', null).decorateRequest('uploadHash', null);
   return (key, handler) => {
     const route: Route = contract[key];
     const { method, path } = splitRoute(key);
     app.route({
       method,
       url: path,
-      schema: schemaOf(route, path),
+      schema: schemaOf(route, method, path),
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (route.access === 'public') return;
         request.user = await findCaller(bearerToken(request));
+        if (!request.user && (await repeatSignOut(context, route, reply))) return reply;
         if (!request.user) throw refusal('unauthorized');
         await limitAccount(request);
         if (!mayCall(request.user, route.access)) throw refusal('forbidden');
@@ -71,7 +72,9 @@ export async function createRouter(
       handler: async (request, reply) => {
         const { params, query, body, user } = request;
         const call = { params, query, body, user, language: languageOf(request), request, reply };
-        const answer = await handler(call as unknown as Call<typeof key>);
+        const answer = await handleOnce(context, route, reply, (commit) =>
+          handler({ ...call, commit } as unknown as Call<typeof key>),
+        );
         // Awaiting a reply that the handler has sent gives undefined too.
         return answer ?? (reply.sent ? reply : reply.code(204).send());
       },

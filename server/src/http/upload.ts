@@ -1,5 +1,6 @@
 import { MEGABYTE } from '@dental/core/api/admin';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { sha256 } from '../hash';
 import { refusal } from './refusal';
 
 /** The one file of a multipart request. Reading stops at the limit. */
@@ -13,5 +14,6 @@ export async function readUpload(request: FastifyRequest, field: string, megabyt
   const bytes = await part.toBuffer().catch(refuse);
   // toBuffer() can return a file that was cut off at the limit without complaint.
   if (part.file.truncated) throw tooLarge;
+  request.uploadHash = sha256(bytes);
   return bytes;
 }

@@ -5,10 +5,12 @@ import { sendPendingNotices } from '../orders/notices';
 import { tidyScans } from '../scans/upkeep';
 import type { Context } from '../context';
 import { markNoShows } from '../counter/no-shows';
+import { forgetOldWrites } from '../http/write-keys';
 
 const JOBS: ((context: Context) => Promise<void>)[] = [
   markNoShows,
   forgetExpiredSignIns,
+  forgetOldWrites,
   purgeDeletedAccounts,
   sendPendingNotices,
   tidyScans,

@@ -1,31 +1,27 @@
 import { LISTS_PAGE_SIZE, type SavedList } from '@dental/core/api/lists';
 import type { Language } from '@dental/core/language';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import { found, refusal } from '../http/refusal';
 import type { Router } from '../http/router';
 import { saveList } from './save';
 import { viewList } from './view';
 import { currentCatalog } from '../catalog/cache';
+import type { Db } from '../db/tables';
 
-export function serveLists(route: Router, context: Context): void {
-  const { db } = context;
-  const listsWithOrderCode = db
+function listsOf(db: Db, userId: string) {
+  return db
     .selectFrom('savedLists')
     .leftJoin('orders', 'orders.id', 'fromOrderId')
     .selectAll('savedLists')
-    .select('orders.code as orderCode');
+    .select('orders.code as orderCode')
+    .where('savedLists.userId', '=', userId);
+}
 
-  async function readList(userId: string, id: string, language: Language): Promise<SavedList> {
-    const row = await listsWithOrderCode
-      .where('savedLists.userId', '=', userId)
-      .where('savedLists.id', '=', id)
-      .executeTakeFirst();
-    return viewList(found(row), await currentCatalog(context), language);
-  }
+export function serveLists(route: Router, context: Context): void {
+  const { db } = context;
 
   route('GET /lists', async ({ user, query: { after, limit = LISTS_PAGE_SIZE }, language }) => {
-    let own = listsWithOrderCode.where('savedLists.userId', '=', user.id);
+    let own = listsOf(db, user.id);
     if (after) {
       own = own.where(({ eb, refTuple, tuple }) =>
         eb(refTuple('usedAt', 'savedLists.id'), '<', tuple(after.usedAt, after.id)),
@@ -44,32 +40,51 @@ export function serveLists(route: Router, context: Context): void {
     };
   });
 
-  route('GET /lists/:id', ({ user, params, language }) => readList(user.id, params.id, language));
+  /** The catalog is fetched first, since a change can read only through its own transaction. */
+  async function listReader(
+    userId: string,
+    language: Language,
+  ): Promise<(db: Db, id: string) => Promise<SavedList>> {
+    const catalog = await currentCatalog(context);
+    return async (from, id) => {
+      const row = await listsOf(from, userId).where('savedLists.id', '=', id).executeTakeFirst();
+      return viewList(found(row), catalog, language);
+    };
+  }
 
-  route('POST /lists', async ({ user, body: { name, lines }, language }) => {
+  route('GET /lists/:id', async ({ user, params, language }) =>
+    (await listReader(user.id, language))(db, params.id),
+  );
+
+  route('POST /lists', async ({ commit, user, body: { name, lines }, language }) => {
     const { offerByVariantId } = await currentCatalog(context);
     if (lines.some(({ variantId }) => !offerByVariantId.has(variantId)))
       throw refusal('invalid_input', { fields: ['lines'] });
-    const id = await change(context, user.id, (current) => saveList(current, user.id, name, lines));
-    return readList(user.id, id, language);
+    const readList = await listReader(user.id, language);
+    return commit(async (current) => readList(current.tx, await saveList(current, user.id, name, lines)));
   });
 
-  route('PATCH /lists/:id', async ({ user, params, body, language }) => {
-    await db
-      .updateTable('savedLists')
-      .set({ name: body.name })
-      .where('userId', '=', user.id)
-      .where('id', '=', params.id)
-      .execute();
-    return readList(user.id, params.id, language);
+  route('PATCH /lists/:id', async ({ commit, user, params, body, language }) => {
+    const readList = await listReader(user.id, language);
+    return commit(async ({ tx }) => {
+      await tx
+        .updateTable('savedLists')
+        .set({ name: body.name })
+        .where('userId', '=', user.id)
+        .where('id', '=', params.id)
+        .execute();
+      return readList(tx, params.id);
+    });
   });
 
-  route('DELETE /lists/:id', async ({ user, params }) => {
-    const { numDeletedRows } = await db
-      .deleteFrom('savedLists')
-      .where('userId', '=', user.id)
-      .where('id', '=', params.id)
-      .executeTakeFirst();
-    if (!numDeletedRows) throw refusal('not_found');
-  });
+  route('DELETE /lists/:id', ({ commit, user, params }) =>
+    commit(async ({ tx }) => {
+      const { numDeletedRows } = await tx
+        .deleteFrom('savedLists')
+        .where('userId', '=', user.id)
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      if (!numDeletedRows) throw refusal('not_found');
+    }),
+  );
 }

@@ -9,12 +9,10 @@ import type { ListRow } from '../db/tables/lists';
 
 const listRefusal = defineRefusals({
   list_exists: {
-    status: 409,
     en: 'You already have these items, as “{name}”.',
     ar: 'هذه الأصناف محفوظة عندك باسم «{name}».',
   },
   too_many_lists: {
-    status: 409,
     en: 'You can save {limit} lists. Delete one first.',
     ar: 'الحد الأقصى {limit} قائمة. احذف واحدة أولًا.',
   },

@@ -2,33 +2,27 @@ import { defineRefusals } from '../http/refusal';
 
 export const orderRefusal = defineRefusals({
   stock_short: {
-    status: 409,
     en: 'There is not enough stock for some items.',
     ar: 'الكمية المتاحة من بعض الأصناف لا تكفي.',
   },
-  discontinued: { status: 409, en: 'Some items are no longer sold.', ar: 'بعض الأصناف لم تعد تُباع.' },
+  discontinued: { en: 'Some items are no longer sold.', ar: 'بعض الأصناف لم تعد تُباع.' },
   price_changed: {
-    status: 409,
     en: 'Prices have changed. Check the new total.',
     ar: 'تغيّرت الأسعار. راجع الإجمالي الجديد.',
   },
   too_many_open_orders: {
-    status: 409,
     en: 'You have {limit} open orders. Collect or cancel one first.',
     ar: 'لديك {limit} طلبات مفتوحة. استلم أحدها أو ألغِه أولًا.',
   },
   id_reused: {
-    status: 409,
     en: 'An earlier attempt at this order already went through.',
     ar: 'تم تسجيل هذا الطلب بالفعل في محاولة سابقة.',
   },
   wrong_status: {
-    status: 409,
     en: 'The order has moved on, so this can no longer be done.',
     ar: 'تغيّرت حالة الطلب، ولم يعد هذا الإجراء ممكنًا.',
   },
   reason_required: {
-    status: 400,
     code: 'invalid_input',
     en: 'Give the customer a reason for the cancellation.',
     ar: 'اكتب للعميل سبب الإلغاء.',

@@ -1,6 +1,5 @@
 import { isStaff } from '@dental/core/accounts';
 import type { Context } from '../context';
-import { crowdedChange } from '../db/change';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act-on-order';
 import { readCollected, readOwnOrders } from './history';
@@ -14,10 +13,17 @@ export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
   const polls = new OrderPolls();
 
-  route('POST /orders', async ({ user, body }) => {
-    const order = await crowdedChange(context, user.id, (current) => placeOrder(current, user, body));
-    return order.newLines ? viewNewOrder(order, order.newLines, user) : viewOrder(db, order, user);
-  });
+  route('POST /orders', ({ commit, user, body }) =>
+    commit(
+      async (current) => {
+        const order = await placeOrder(current, user, body);
+        return order.newLines
+          ? viewNewOrder(order, order.newLines, user)
+          : viewOrder(current.tx, order, user);
+      },
+      { isCrowded: true },
+    ),
+  );
 
   route('GET /orders', ({ user, query, reply }) =>
     polls.answer(
@@ -37,15 +43,17 @@ export function serveOrders(route: Router, context: Context): void {
     ),
   );
 
-  route('POST /orders/:id/cancel', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) =>
+  route('POST /orders/:id/cancel', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) =>
       isStaff(user.role) && (order.userId !== user.id || body?.reason)
         ? cancelForBranch(current, order, body?.reason)
         : moveOrder(current, order, 'cancelled', 'customer'),
     ),
   );
 
-  route('POST /orders/:id/reschedule', ({ user, params, body }) =>
-    actOnOrder(context, user, params.id, (current, order) => rescheduleOrder(current, order, body.slotStart)),
+  route('POST /orders/:id/reschedule', ({ commit, user, params, body }) =>
+    actOnOrder(context, { user, commit }, params.id, (current, order) =>
+      rescheduleOrder(current, order, body.slotStart),
+    ),
   );
 }

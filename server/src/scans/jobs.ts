@@ -8,7 +8,7 @@ import { lockingRows } from '../db/engine';
 import { ReadingFailed, type ListReader } from './list-reader';
 import { matchLines } from './match';
 import { READING_DEADLINE } from './photo-reader';
-import { scanRefusal } from './refusals';
+import { SCAN_FAILURES, scanRefusal } from './refusals';
 import type { ScanJob } from '../db/tables/scans';
 import type { UploadedPhoto } from './photo-type';
 import { currentCatalog } from '../catalog/cache';
@@ -89,6 +89,6 @@ export function toScan(job: ScanJob, now: number, language: Language): Scan {
     id: job.id,
     status: error ? 'failed' : job.status,
     lines: JSON.parse(job.lines) as ScanLine[],
-    failure: error && { error, message: scanRefusal(error).bodyIn(language).message },
+    failure: error && { error, message: SCAN_FAILURES[error][language] },
   };
 }

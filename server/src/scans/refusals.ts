@@ -1,40 +1,38 @@
+import type { ScanFailure } from '@dental/core/api/scans';
+import type { Bilingual } from '@dental/core/language';
 import { defineRefusals } from '../http/refusal';
 
-/** Every `ScanFailure` is among these, so that a failed scan explains itself in the same words. */
-export const scanRefusal = defineRefusals({
-  too_many_scans: {
-    status: 429,
-    en: 'You can scan {most} lists an hour. Try again later, or search for the items.',
-    ar: 'الحد الأقصى {most} قائمة في الساعة. حاول لاحقًا أو ابحث عن الأصناف.',
-  },
-  still_reading: {
-    status: 429,
-    en: 'Your earlier photos are still being read. Try again in a minute.',
-    ar: 'ما زلنا نقرأ صورك السابقة. حاول بعد دقيقة.',
-  },
+export const SCAN_FAILURES: Record<ScanFailure, Bilingual> = {
   bad_image: {
-    status: 400,
     en: 'That photo can’t be opened. Send an undamaged JPEG, PNG or WebP of 50 megapixels at most.',
     ar: 'تعذّر فتح الصورة. أرسل صورة سليمة بصيغة JPEG أو PNG أو WebP لا تزيد على ٥٠ ميجابكسل.',
   },
   no_text: {
-    status: 422,
     en: 'We found no list in this photo. Take it again, closer and in good light.',
     ar: 'لم نجد قائمة في هذه الصورة. صوّرها من قريب وفي إضاءة جيدة.',
   },
   too_slow: {
-    status: 503,
     en: 'Reading took too long. Try again, or crop the photo to the list.',
     ar: 'استغرقت القراءة وقتًا طويلًا. حاول مرة أخرى أو قصّ الصورة على القائمة فقط.',
   },
   busy: {
-    status: 503,
     en: 'Many lists are being read right now. Try again in a minute.',
     ar: 'نقرأ قوائم كثيرة الآن. حاول بعد دقيقة.',
   },
   interrupted: {
-    status: 503,
     en: 'Reading was interrupted. Try again.',
     ar: 'توقفت القراءة قبل أن تكتمل. حاول مرة أخرى.',
   },
+};
+
+export const scanRefusal = defineRefusals({
+  too_many_scans: {
+    en: 'You can scan {most} lists an hour. Try again later, or search for the items.',
+    ar: 'الحد الأقصى {most} قائمة في الساعة. حاول لاحقًا أو ابحث عن الأصناف.',
+  },
+  still_reading: {
+    en: 'Your earlier photos are still being read. Try again in a minute.',
+    ar: 'ما زلنا نقرأ صورك السابقة. حاول بعد دقيقة.',
+  },
+  bad_image: SCAN_FAILURES.bad_image,
 });

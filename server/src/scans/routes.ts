@@ -1,6 +1,5 @@
 import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
@@ -23,11 +22,13 @@ export function serveScans(route: Router, context: Context, reader: ListReader):
     );
   }
 
-  route('POST /scans', async ({ request, user, language }) => {
+  route('POST /scans', async ({ commit, request, user, language }) => {
     const photo = asPhoto(await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES));
-    const job = await change(context, user.id, (current) => createJob(current, user.id, photo));
-    background.run(runJob(context, reader, job.id, photo.bytes));
-    return toScan(job, clock(), language);
+    const scan = await commit(async (current) =>
+      toScan(await createJob(current, user.id, photo), current.now, language),
+    );
+    background.run(runJob(context, reader, scan.id, photo.bytes));
+    return scan;
   });
 
   route('GET /scans/:id', async ({ params, user, language }) =>
@@ -42,13 +43,15 @@ export function serveScans(route: Router, context: Context, reader: ListReader):
     return reply.type(photo.mediaType).send(photo.bytes);
   });
 
-  route('POST /scans/:id/done', async ({ params, user }) => {
+  route('POST /scans/:id/done', async ({ commit, params, user }) => {
     const { id } = await ownJob(params.id, user.id);
-    await db
-      .updateTable('scanJobs')
-      .set({ status: 'done' })
-      .where('id', '=', id)
-      .where('status', '=', 'review')
-      .execute();
+    await commit(async ({ tx }) => {
+      await tx
+        .updateTable('scanJobs')
+        .set({ status: 'done' })
+        .where('id', '=', id)
+        .where('status', '=', 'review')
+        .execute();
+    });
   });
 }

@@ -1,6 +1,5 @@
 import { MAX_UNITS } from '@dental/core/api/stock';
 import type { Context } from '../context';
-import { change } from '../db/change';
 import { currentRevisions } from '../db/revisions';
 import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
@@ -10,7 +9,6 @@ import { currentStock, readUnitsOnSale, type StockLevels } from './levels';
 
 const stockRefusal = defineRefusals({
   too_many_units: {
-    status: 400,
     code: 'invalid_input',
     en: 'At most {most} units of one item can be on hand.',
     ar: 'أقصى كمية يمكن تسجيلها للصنف الواحد هي {most}.',
@@ -33,8 +31,8 @@ export function serveStock(route: Router, context: Context): void {
     return sendPacked(reply, packed);
   });
 
-  route('PUT /admin/stock', ({ user, body }) =>
-    change(context, user.id, async (current) => {
+  route('PUT /admin/stock', ({ commit, body }) =>
+    commit(async (current) => {
       const { variantId } = body;
       found(
         await current.tx.selectFrom('variants').select('id').where('id', '=', variantId).executeTakeFirst(),

@@ -1,5 +1,6 @@
 import type { ImportReport } from '@dental/core/api/admin';
-import { change, type Change, type Records } from '../../db/change';
+import type { Change } from '../../db/change';
+import type { Commit } from '../../http/once';
 import { inBatches } from '../../db/batches';
 import { insertMany } from '../../db/insert-many';
 import { nextRevision } from '../../db/revisions';
@@ -87,13 +88,13 @@ export async function applySheet(current: Change, sheet: Sheet): Promise<ImportR
   return reportOf(sheet, plan);
 }
 
-/** Applies a CSV file whole, or throws `InvalidCsv` and changes nothing. A dry run only reports. */
+/** Applies a CSV file whole, or throws `InvalidCsv` and changes nothing. With no `commit` it only reports. */
 export async function importFile(
-  context: Records,
+  db: Db,
   bytes: Buffer,
-  { actorId, dryRun }: { actorId: string | null; dryRun?: boolean },
+  commit: Commit<ImportReport> | null,
 ): Promise<ImportReport> {
   const sheet = readSheet(decode(bytes));
-  if (dryRun) return reportOf(sheet, planImport(sheet, await readNamedProducts(context.db, sheet)));
-  return change(context, actorId, (current) => applySheet(current, sheet));
+  if (!commit) return reportOf(sheet, planImport(sheet, await readNamedProducts(db, sheet)));
+  return commit((current) => applySheet(current, sheet));
 }

@@ -1,8 +1,8 @@
-import type { ImportProblems } from '@dental/core/api/admin';
 import { formatDigits } from '@dental/core/digits';
 import { leftToRight, type Bilingual, type Language } from '@dental/core/language';
 import type { Refusal } from '../../http/refusal';
 import { adminRefusal } from '../refusals';
+import type { RefusalDetails } from '@dental/core/api/refusals';
 
 const MOST_LISTED = 50;
 const LONGEST_QUOTE = 60;
@@ -136,7 +136,7 @@ export class InvalidCsv extends Error {
     this.message = this.refusalIn('en').message;
   }
 
-  describedIn(language: Language): ImportProblems {
+  describedIn(language: Language): RefusalDetails<'invalid_csv'> {
     const problems = this.problems
       .slice(0, MOST_LISTED)
       .map((problem) => ({ row: problem.row, column: problem.column, message: describe(problem, language) }));

@@ -8,6 +8,7 @@ import * as lists from './006-lists';
 import * as scans from './007-scans';
 import * as orderStamps from './008-order-stamps';
 import * as faculties from './011-faculties';
+import * as writeKeys from './012-write-keys';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -19,4 +20,5 @@ export const migrations: Record<string, Migration> = {
   '007-scans': scans,
   '008-order-stamps': orderStamps,
   '011-faculties': faculties,
+  '012-write-keys': writeKeys,
 };

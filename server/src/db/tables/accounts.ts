@@ -23,6 +23,8 @@ interface CodeCount {
 export interface AccountTables {
   users: User;
   tokens: { hash: string; userId: string; lastUsedAt: number };
+  /** `answer` is deflated JSON. */
+  writeKeys: { key: string; userId: string; requestHash: string; answer: Buffer; createdAt: number };
   signInAttempts: CodeCount & {
     identifier: string;
     lastSentAt: Generated<number>;
