@@ -1,7 +1,7 @@
 import { cleanTyped } from '../digits';
 import { fixLayout } from './keyboard';
 import { writeSpeltWords } from './letter-names';
-import { parseListLine } from './list-line';
+import { parseListLine } from '../quantities/list-line';
 import type { Matches } from './matches';
 import { OTHER_TRADES } from './other-trades';
 import type { ProductIndex } from './product-index';

@@ -1,6 +1,6 @@
 import { toLatinDigits } from '@dental/core/digits';
 import { MAX_QTY } from '@dental/core/orders/lines';
-import { parseListLine } from '@dental/core/search/list-line';
+import { parseListLine } from '@dental/core/quantities/list-line';
 import type { ReadLine } from './list-reader';
 import { quantile } from './ocr/raster';
 import type { TextRow } from './ocr/read-page';

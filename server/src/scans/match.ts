@@ -3,7 +3,7 @@ import type { Product } from '@dental/core/api/catalog';
 import { SURE_CONFIDENCE, type ScanLine } from '@dental/core/api/scans';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { searchEngineFor } from '@dental/core/search/engine';
-import { parseListLine } from '@dental/core/search/list-line';
+import { parseListLine } from '@dental/core/quantities/list-line';
 import type { StockLevels } from '../stock/levels';
 import type { ReadLine } from './list-reader';
 

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseListLine } from './list-line';
+import { QUANTITY_FORMS } from './forms';
+import { parseListLine, readQuantity } from './list-line';
+
+test.for(QUANTITY_FORMS)('$example is read by its own form, and by none before it', (form) => {
+  expect(QUANTITY_FORMS.find((earlier) => readQuantity(form.example, earlier))).toBe(form);
+});
 
 test.for<[string, string, number]>([
   ['1- Lacron wax carver', 'Lacron wax carver', 1],
@@ -18,6 +23,10 @@ test.for<[string, string, number]>([
   ['٣) شمع تقويم ١٠ علب', 'شمع تقويم', 10],
   ['عدد ٢ مراية كشف', 'مراية كشف', 2],
   ['ثلاثة سباتيولا', 'سباتيولا', 3],
+  ['gloves x 2 boxes', 'gloves', 2],
+  ['mirror 4 x 2', 'mirror 4', 2],
+  ['gloves,3', 'gloves', 3],
+  ['a dozen probes', 'probes', 12],
   ['علبتين كمبوزيت A2', 'كمبوزيت A2', 2],
 ])('"%s" is %s, %i times', ([line, text, qty]) => {
   expect(parseListLine(line)).toMatchObject({ text, qty, isQtyDoubtful: false });
@@ -34,6 +43,8 @@ test.for([
   '5 ml syringe',
   '330 bur',
   'gauze 5 x 5',
+  'gauze 2x2',
+  'k files 15, 20',
   'niti 16x22',
   'niti .016 x .022',
   'napkins (500 pcs)',
@@ -44,6 +55,9 @@ test.for([
 
 test.for<[string, number]>([
   ['25 k file', 25],
+  ['1,5 packs gauze', 2],
+  ['شاش ١٫٥ علبة', 2],
+  ['gauze x0', 1],
   ['٢ كيلو جبس', 2],
   ['k files 6 pcs', 6],
   ['gloves 500 boxes', 99],
