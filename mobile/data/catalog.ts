@@ -6,7 +6,7 @@ import { api } from './api';
 import { largeValue } from './large-value';
 
 const DOWNLOAD_TIMEOUT = 2 * MINUTE;
-/** Raise the number when the snapshot's shape changes. */
+/** `unpackCatalog` reads every shape that a release has stored here. */
 const saved = largeValue<PackedCatalog>('catalog-1');
 
 export const useCatalogState = create<{ catalog: Catalog | null; error: Error | null }>(() => ({

@@ -1,5 +1,6 @@
 import type { SlotTime } from '@dental/core/api/branch';
 import { weekdayOf } from '@dental/core/calendar';
+import { labelIn } from '@dental/core/catalog/labels';
 import { formatDigits } from '@dental/core/digits';
 import { nameIn, type Language } from '@dental/core/language';
 import { formatPrice, fromDecimal, type Piastres } from '@dental/core/money';
@@ -15,6 +16,8 @@ export interface Locale {
   number(value: number | string): string;
   price(amount: Piastres | string): string;
   name(named: { nameAr: string; nameEn: string }): string;
+  /** A variant's size or shade. */
+  label(label: string): string;
   pick(arabic: string, english: string): string;
   list(items: string[]): string;
   weekday(weekday: number): string;
@@ -35,6 +38,7 @@ function createLocale(language: Language): Locale {
     number: (value) => formatDigits(value, language),
     price: (amount) => formatPrice(typeof amount === 'string' ? fromDecimal(amount) : amount, language),
     name: (named) => nameIn(language, named),
+    label: (label) => labelIn(language, label),
     pick: (arabic, english) => (language === 'ar' ? arabic : english),
     list: (items) => items.join(comma),
     weekday: (weekday) => weekdays[weekday] ?? '',

@@ -1,6 +1,7 @@
 import { SECOND } from '@dental/core/duration';
 import type { FastifyInstance } from 'fastify';
 import { loadStarterIfEmpty } from './admin/starter';
+import { publishDictionary } from './catalog/kinds';
 import type { Context } from './context';
 import type { Clock } from './db/change';
 import { userOfToken } from './auth/tokens';
@@ -51,6 +52,7 @@ export async function createServer({
     background: new BackgroundWork(app.log),
     log: app.log,
   };
+  await publishDictionary(context);
   if (!isProduction(settings)) await loadStarterIfEmpty(context);
 
   await serveOpenApi(app);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { kind } from '../kinds/kind';
 import { studyYear } from './accounts';
 import { amount, catalogId, line, numberInUrl } from './fields';
 import type { RouteTable } from './route';
@@ -28,13 +29,14 @@ export type Variant = z.output<typeof variant>;
 export const product = z.object({
   id: catalogId,
   categoryId: catalogId,
-  item: z.string().describe("Products that share it are each other's other brands"),
+  item: z.string().describe('The code of its kind; empty if that is unknown'),
+  kindDoubtful: z.boolean().describe('The kind is a guess that nobody has confirmed'),
   brand: z.string(),
-  nameAr: z.string(),
+  nameAr: z.string().describe('One of the two names may be empty'),
   nameEn: z.string(),
   descriptionAr: z.string(),
   descriptionEn: z.string(),
-  searchTerms: z.array(z.string()),
+  searchTerms: z.array(z.string()).describe("Besides its kind's"),
   imageUrls: z.array(z.string()),
   personalSize: z.boolean().describe('Worn, so the size depends on the buyer'),
   active: z.boolean(),
@@ -57,6 +59,7 @@ export type Kit = z.output<typeof kit>;
 export const catalogSnapshot = z.object({
   version: z.int(),
   categories: z.array(category),
+  kinds: z.array(kind).describe('Those not sold here too, without trade names and used-with kinds'),
   products: z.array(product).describe('Discontinued ones too, so that an old list can name them'),
   kits: z.array(kit).describe('Active ones only'),
 });

@@ -1,4 +1,5 @@
 import type { CatalogSnapshot, Category, Product, Variant } from '../api/catalog';
+import type { Kind } from '../kinds/kind';
 import { fromDecimal, type Piastres } from '../money';
 
 /** A variant with all that a line needs to show or price it. */
@@ -12,6 +13,7 @@ export interface Offer {
 /** A snapshot with its rows at hand by id. */
 export interface Catalog extends CatalogSnapshot {
   categoryById: ReadonlyMap<number, Category>;
+  kindByCode: ReadonlyMap<string, Kind>;
   productById: ReadonlyMap<number, Product>;
   offerByVariantId: ReadonlyMap<number, Offer>;
 }
@@ -27,6 +29,7 @@ export function openCatalog(snapshot: CatalogSnapshot): Catalog {
   return {
     ...snapshot,
     categoryById: new Map(snapshot.categories.map((category) => [category.id, category])),
+    kindByCode: new Map(snapshot.kinds.map((kind) => [kind.code, kind])),
     productById: new Map(snapshot.products.map((product) => [product.id, product])),
     offerByVariantId,
   };

@@ -7,7 +7,9 @@ interface Table {
 }
 
 /** A snapshot as the device keeps it: brands of one item share most of their words, and sizes their prices. */
-export interface PackedCatalog extends Omit<CatalogSnapshot, 'products'> {
+export interface PackedCatalog extends Omit<CatalogSnapshot, 'products' | 'kinds'> {
+  /** Absent from what was stored before there were kinds. Its products have their own terms and links. */
+  kinds?: CatalogSnapshot['kinds'];
   products: Table;
   variants: Table;
 }
@@ -51,13 +53,15 @@ export function packCatalog({ products, ...rest }: CatalogSnapshot): PackedCatal
   };
 }
 
-export function unpackCatalog({ products, variants, ...rest }: PackedCatalog): CatalogSnapshot {
+export function unpackCatalog({ products, variants, kinds = [], ...rest }: PackedCatalog): CatalogSnapshot {
   const allVariants = toRows<Variant>(variants);
   let taken = 0;
   return {
     ...rest,
+    kinds,
     products: toRows<ProductRow>(products).map(({ variantCount, ...product }) => ({
       ...product,
+      kindDoubtful: Boolean(product.kindDoubtful),
       variants: allVariants.slice(taken, (taken += variantCount)),
     })),
   };

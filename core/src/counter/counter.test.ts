@@ -63,6 +63,7 @@ describe('with a catalog', () => {
   const product = (id: number, categoryId: number, active = true) =>
     ({ id, categoryId, active, variants: [{ id, priceEgp: '1.00', active: true }] }) as Product;
   const catalog = openCatalog({
+    kinds: [],
     version: 1,
     kits: [],
     categories: [

@@ -19,6 +19,7 @@ function product(
   return {
     id,
     item,
+    kindDoubtful: false,
     categoryId: 1,
     brand: `Brand ${id}`,
     nameAr: item,
@@ -44,6 +45,7 @@ function product(
 const catalog = openCatalog({
   version: 1,
   categories: [],
+  kinds: [],
   kits: [],
   products: [
     product(1, 'composite', '100.00', ['A3', 'A3.5']),

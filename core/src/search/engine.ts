@@ -2,7 +2,7 @@ import type { CatalogSnapshot, Product, Variant } from '../api/catalog';
 import { cleanTyped } from '../digits';
 import { indexProducts, isOnSale, type ProductIndex } from './product-index';
 import { readQuery } from './query';
-import { rank, type Ranked } from './ranking';
+import { rank, type Ranked, type SizeFit } from './ranking';
 
 export interface SearchOptions {
   /** Units on sale; without it, or where it gives undefined, a variant counts as in stock. */
@@ -12,6 +12,8 @@ export interface SearchOptions {
   brand?: string;
   inStockOnly?: boolean;
   limit?: number;
+  /** The text is whole, as a line of a list is, so its last word is not read as the start of a longer one. */
+  isFinished?: boolean;
 }
 
 export interface SearchResult {
@@ -20,6 +22,7 @@ export interface SearchResult {
   variantId: number;
   /** From 0 to 1; under 0.6 is doubtful. */
   confidence: number;
+  size: SizeFit;
 }
 
 type Searchable = Pick<CatalogSnapshot, 'products' | 'categories'>;
@@ -53,20 +56,21 @@ export class SearchEngine {
     const least = LEAST_SHARE_OF_BEST * ranked.reduce((best, { score }) => Math.max(best, score), 0);
     const isInStock = (variant: Variant): boolean => variant.active && (stockOf?.(variant.id) ?? 1) > 0;
     const results = [];
-    for (const { position, variants, score, confidence } of ranked) {
+    for (const { position, variants, score, confidence, size } of ranked) {
       if (score < least) continue;
       const stocked = variants.find(isInStock);
       const variant = stocked ?? (inStockOnly ? undefined : variants.find(isOnSale));
       if (variant)
-        results.push({ position, variant, confidence, score: score + (stocked ? IN_STOCK_BONUS : 0) });
+        results.push({ position, variant, size, confidence, score: score + (stocked ? IN_STOCK_BONUS : 0) });
     }
     return results
       .sort((a, b) => b.score - a.score || a.position - b.position)
       .slice(0, limit)
-      .map(({ position, variant, confidence }) => ({
+      .map(({ position, variant, size, confidence }) => ({
         productId: products[position]!.id,
         variantId: variant.id,
         confidence,
+        size,
       }));
   }
 
@@ -88,9 +92,15 @@ export class SearchEngine {
         for (const variant of product.variants) {
           const sku = variant.sku.toUpperCase();
           const family = sku.slice(0, sku.lastIndexOf('-') + 1);
-          bySku.set(sku, { position, variants: [variant], score: 1, confidence: 1 });
+          bySku.set(sku, { position, variants: [variant], score: 1, confidence: 1, size: 'named' });
           if (!bySku.has(family))
-            bySku.set(family, { position, variants: product.variants, score: 1, confidence: 1 });
+            bySku.set(family, {
+              position,
+              variants: product.variants,
+              score: 1,
+              confidence: 1,
+              size: 'missing',
+            });
         }
       });
     }

@@ -6,12 +6,15 @@ import type { ProductIndex } from './product-index';
 import type { Term } from './query';
 import { SAME_WORD } from './word-matches';
 
+export type SizeFit = 'only' | 'named' | 'usual' | 'missing' | 'notSold';
+
 export interface Ranked {
   position: number;
   /** The variants that fit the query best; all of them if it names no size. */
   variants: Variant[];
   score: number;
   confidence: number;
+  size: SizeFit;
 }
 
 const BONUS = { likeness: 0.4, named: 0.06, staple: 0.012, leftInLabel: -0.02, missedSize: -0.1 };
@@ -109,6 +112,7 @@ export function rank(index: ProductIndex, terms: Term[], accepts: (position: num
       ranked.push({
         position,
         variants,
+        size: all.length === 1 ? 'only' : missesSize ? 'notSold' : fit ? 'named' : 'missing',
         score:
           found / totalWeight +
           BONUS.likeness * likeness +

@@ -30,6 +30,7 @@ export async function readManagedProduct(db: Db, id: number): Promise<ManagedPro
     ...row,
     searchTerms: JSON.parse(row.searchTerms) as string[],
     imageUrls: JSON.parse(row.imageUrls) as string[],
+    kindDoubtful: row.kindDoubtful === 1,
     personalSize: row.personalSize === 1,
     active: row.active === 1,
     related: {},

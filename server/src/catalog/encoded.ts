@@ -30,9 +30,9 @@ export function chooseEncoding(acceptEncoding = ''): Encoding {
 export function encodedSnapshot(catalog: CatalogSnapshot, encoding: Encoding): Promise<Buffer> {
   const made = bodies.get(catalog) ?? {};
   bodies.set(catalog, made);
-  const { version, categories, products, kits } = catalog;
+  const { version, categories, kinds, products, kits } = catalog;
   return (made[encoding] ??=
     encoding === 'identity'
-      ? Promise.resolve(Buffer.from(JSON.stringify({ version, categories, products, kits })))
+      ? Promise.resolve(Buffer.from(JSON.stringify({ version, categories, kinds, products, kits })))
       : encodedSnapshot(catalog, 'identity').then(COMPRESSORS[encoding]));
 }

@@ -4,6 +4,7 @@ import { toDecimal } from '@dental/core/money';
 import type { Line } from '@dental/core/orders/lines';
 import type { Db } from '../db/tables';
 import type { CatalogTables } from '../db/tables/catalog';
+import { kindsFor } from './kinds';
 
 function byKind(links: CatalogTables['relatedLinks'][] = []): Product['related'] {
   const related: Product['related'] = {};
@@ -29,6 +30,7 @@ export async function readSnapshot(db: Db, version: number): Promise<CatalogSnap
   return {
     version,
     categories,
+    kinds: kindsFor(products),
     products: products.map(({ code: _code, id, brand, nameAr, nameEn, ...product }) => ({
       id,
       brand,
@@ -38,6 +40,7 @@ export async function readSnapshot(db: Db, version: number): Promise<CatalogSnap
       ...product,
       searchTerms: JSON.parse(product.searchTerms) as string[],
       imageUrls: JSON.parse(product.imageUrls) as string[],
+      kindDoubtful: product.kindDoubtful === 1,
       personalSize: product.personalSize === 1,
       active: product.active === 1,
       related: byKind(linksByProduct.get(id)),

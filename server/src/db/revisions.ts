@@ -19,7 +19,7 @@ export async function nextRevision({ tx, now }: Change, name: RevisionName): Pro
 }
 
 export async function currentRevisions(db: Db): Promise<Record<RevisionName, number>> {
-  const revisions = { catalog: 0, stock: 0 };
+  const revisions = { catalog: 0, stock: 0, dictionary: 0 };
   for (const { name, value } of await db.selectFrom('revisions').selectAll().execute())
     revisions[name] = value;
   return revisions;

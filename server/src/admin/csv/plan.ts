@@ -36,6 +36,7 @@ const BLANK_PRODUCT: Omit<PlannedProduct, 'code' | 'item'> = {
   descriptionEn: '',
   searchTerms: '[]',
   imageUrls: '[]',
+  kindDoubtful: 0,
   personalSize: 0,
   active: 1,
 };

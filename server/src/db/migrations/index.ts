@@ -7,6 +7,7 @@ import * as stock from './005-stock';
 import * as lists from './006-lists';
 import * as scans from './007-scans';
 import * as orderStamps from './008-order-stamps';
+import * as kinds from './009-kinds';
 import * as faculties from './011-faculties';
 import * as writeKeys from './012-write-keys';
 
@@ -19,6 +20,7 @@ export const migrations: Record<string, Migration> = {
   '006-lists': lists,
   '007-scans': scans,
   '008-order-stamps': orderStamps,
+  '009-kinds': kinds,
   '011-faculties': faculties,
   '012-write-keys': writeKeys,
 };

@@ -17,7 +17,9 @@ export interface CatalogTables {
   products: {
     id: Generated<number>;
     code: string;
+    /** The code of its kind in the dictionary; empty if that is unknown. */
     item: string;
+    kindDoubtful: Generated<Flag>;
     categoryId: number;
     brand: string;
     nameAr: string;

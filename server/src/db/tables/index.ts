@@ -9,7 +9,8 @@ import type { StockTables } from './stock';
 
 export interface Tables
   extends AccountTables, BranchTables, CatalogTables, ListTables, OrderTables, ScanTables, StockTables {
-  revisions: { name: 'catalog' | 'stock'; value: number };
+  /** `dictionary` holds the fingerprint of the kinds that the catalog's version was last moved for. */
+  revisions: { name: 'catalog' | 'stock' | 'dictionary'; value: number };
 }
 
 export type Db = Kysely<Tables>;
