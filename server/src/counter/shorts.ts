@@ -4,21 +4,11 @@ import { OPEN_STATUSES } from '@dental/core/orders/status';
 import type { Change } from '../db/change';
 import { found } from '../http/refusal';
 import { amendOrder, readLines } from '../orders/records';
-import { missingAlreadyCounted } from '../orders/settle';
-import type { OrderLineRow, OrderRow } from '../db/tables/orders';
+import { missingFields } from '../orders/settle';
+import type { OrderRow } from '../db/tables/orders';
 import { checkStatus } from '../orders/transitions';
 import { lockStock } from '../stock/ledger';
 import { counterRefusal } from './refusals';
-
-async function markMissing(
-  change: Change,
-  line: OrderLineRow,
-  missingQty: number,
-): Promise<Partial<OrderLineRow>> {
-  const countsWhenMarked = (await lockStock(change, [line.variantId])).timesCounted(line.variantId);
-  const missingCounted = Math.min(missingQty, missingAlreadyCounted(line, countsWhenMarked));
-  return { missingQty, countsWhenMarked, missingCounted };
-}
 
 /** Changes the total at once. Stock moves only when the order ends, so an undo is always safe. */
 export async function setShort(change: Change, order: OrderRow, short: ShortChange): Promise<OrderRow> {
@@ -32,7 +22,8 @@ export async function setShort(change: Change, order: OrderRow, short: ShortChan
   if (shortQty > line.qty - other) throw counterRefusal('short_too_large', { most: line.qty - other });
   if (shortQty === before) return order;
 
-  const fields = reason === 'missing' ? await markMissing(change, line, shortQty) : { declinedQty: shortQty };
+  const fields =
+    reason === 'missing' ? await missingFields(change, line, shortQty) : { declinedQty: shortQty };
   await change.tx
     .updateTable('orderLines')
     .set(fields)
