@@ -74,7 +74,12 @@ test('with rows in every table, a restore and a move each bring all of them', as
   // These three hold only unfinished work.
   const { id: orderId } = await db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
   await db.insertInto('bagsToUnpack').values({ orderId }).execute();
-  await db.insertInto('pendingNotices').values({ orderId, kind: 'ready', dueAt: Date.now() }).execute();
+  const { id: userId } = await db.selectFrom('users').select('id').executeTakeFirstOrThrow();
+  const owed = { id: orderId, userId, kind: 'ready', about: orderId, attempts: 0, queuedAt: 0 };
+  await db
+    .insertInto('outbox')
+    .values({ ...owed, dueAt: Number.MAX_SAFE_INTEGER })
+    .execute();
   await db.insertInto('pendingScrubs').values({ id: orderId }).execute();
   const before = await contentsOf(db);
   expect(Object.keys(before).filter((table) => before[table] === sha256(''))).toEqual([]);

@@ -75,6 +75,8 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
   'POST /orders/:id/cancel': onOrder([], { body: { reason: 'Test' } }),
   'POST /orders/:id/reschedule': (stage, caller) =>
     onOrder([], { body: { slotStart: stage.otherSlot } })(stage, caller),
+  'PUT /orders/:id/lines': (stage, caller) =>
+    onOrder([], { body: { lines: orderBody(stage).lines.concat({ variantId, qty: 1 }) } })(stage, caller),
   'GET /queue': () => ({ query: { status: 'placed' } }),
   'GET /queue/lookup': () => ({ query: { q: 'test' } }),
   'GET /queue/:id': onOrder([]),

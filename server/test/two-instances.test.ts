@@ -1,7 +1,7 @@
 import { DAY } from '@dental/core/duration';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
 import { change } from '../src/db/change';
-import { queueNotice } from '../src/orders/notices';
+import { queueMessages } from '../src/outbox/outbox';
 import { runJobs } from '../src/jobs/schedule';
 import { faultsInBooks } from './books';
 import { orderOf, TestBranch } from './branch';
@@ -74,7 +74,8 @@ describe.runIf(inject('postgresUrl'))('two instances on one PostgreSQL', () => {
     // That message went at once. One that is still owed is there for both instances' jobs to find.
     await one.context.background.finished();
     one.printed.length = 0;
-    await change(one.context, null, (current) => queueNotice(current, order.id, 'ready'));
+    const owed = { userId: order.userId ?? '', kind: 'ready', about: order.id };
+    await change(one.context, null, (current) => queueMessages(current, [owed]));
     for (const wait of [0, 2 * DAY]) {
       for (const instance of pair) instance.now += wait;
       await Promise.all(

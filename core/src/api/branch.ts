@@ -30,6 +30,12 @@ export const branch = z.object({
 });
 export type Branch = z.output<typeof branch>;
 
+const currentBranch = branch.extend({
+  stamp: z.string().describe('Changes whenever the pickup point does'),
+  today: date.describe('In Cairo'),
+});
+export type CurrentBranch = z.output<typeof currentBranch>;
+
 export const slotTime = z.object({ start: instant, date, time, endTime: time });
 export type SlotTime = z.output<typeof slotTime>;
 
@@ -51,7 +57,7 @@ export type StrandedSlot = z.output<typeof strandedSlot>;
 const stranded = z.object({ slots: z.array(strandedSlot) });
 
 export const branchRoutes = {
-  'GET /branch': { summary: 'The pickup point', access: 'user', response: branch },
+  'GET /branch': { summary: 'The pickup point', access: 'user', response: currentBranch },
   'GET /slots': {
     summary: 'Every slot of a Cairo day (today by default), past ones too',
     access: 'user',
@@ -73,8 +79,9 @@ export const branchRoutes = {
   'PUT /admin/branch': {
     summary: 'Change the pickup point; absent fields and all bookings stay as they are',
     access: 'manager',
-    body: branch.partial(),
-    response: branch,
+    body: branch.partial().extend({ stamp: text(100).optional() }),
+    response: currentBranch,
+    refuses: ['edited_elsewhere'],
   },
   'POST /admin/branch/preview': {
     summary: 'The bookings that a change would newly leave outside the hours or over capacity; saves nothing',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_LINES, MAX_QTY } from '../orders/lines';
 import { ORDER_GROUPS, ORDER_STATUSES } from '../orders/status';
 import { slotTime } from './branch';
 import {
@@ -8,6 +9,7 @@ import {
   catalogId,
   instant,
   instantInput,
+  line,
   linesInput,
   moment,
   text,
@@ -36,10 +38,30 @@ export const orderLine = z.object({
 });
 export type OrderLine = z.output<typeof orderLine>;
 
+const pricedItem = orderLine.pick({
+  variantId: true,
+  nameAr: true,
+  nameEn: true,
+  brand: true,
+  label: true,
+  sku: true,
+  priceSnapshot: true,
+});
+export type PricedItem = z.output<typeof pricedItem>;
+
+const lineChange = z.object({
+  item: pricedItem,
+  qty: z.int().describe('The units added; negative for units taken out'),
+  insteadOf: pricedItem.nullable(),
+});
+export type LineChange = z.output<typeof lineChange>;
+
 export const orderEvent = z.object({
-  kind: z.enum([...ORDER_STATUSES, 'rescheduled', 'short', 'swapped', 'cash_corrected']),
+  kind: z.enum([...ORDER_STATUSES, 'rescheduled', 'short', 'changed', 'swapped', 'cash_corrected']),
   when: moment,
   by: z.string().nullable().describe('Shown to staff only'),
+  changes: z.array(lineChange).optional().describe('Of a `changed` event'),
+  byBranch: z.boolean().optional().describe('Of a `changed` event: staff made it, not the customer'),
 });
 export type OrderEvent = z.output<typeof orderEvent>;
 
@@ -51,7 +73,10 @@ export const order = z.object({
   status: orderStatus,
   slotStart: instant,
   slot: slotTime,
-  collectBy: moment.describe('When a Ready order becomes a no-show'),
+  slotClosed: z.boolean().describe('The order is open, and the branch is no longer open at its slot'),
+  collectBy: moment.describe(
+    'The last time at which the door is open before a Ready order becomes a no-show',
+  ),
   totalEgp: amount,
   cashReceived: amount.nullable(),
   cashNote: z.string().nullable().describe('Shown to staff only'),
@@ -62,6 +87,21 @@ export const order = z.object({
   updatedAt: instant,
 });
 export type Order = z.output<typeof order>;
+
+const shortUnits = z.int().min(0).max(MAX_QTY);
+
+const linesChange = z.object({
+  lines: linesInput.describe("All of the order's lines, as they should be"),
+  expectedTotalEgp: amountInput.optional(),
+  seen: z
+    .object({ totalEgp: amountInput, lines: z.array(line.extend({ shortQty: shortUnits })).max(MAX_LINES) })
+    .optional()
+    .describe(
+      'The order as the user saw it. Only the difference is applied, so changes to other lines stand',
+    ),
+  insteadOf: catalogId.optional().describe('The line that the added units replace'),
+  missingQty: shortUnits.optional().describe('Staff only: sets the missing units of the `insteadOf` line'),
+});
 
 export const orderRoutes = {
   'POST /orders': {
@@ -113,11 +153,23 @@ export const orderRoutes = {
     refuses: ['wrong_status'],
   },
   'POST /orders/:id/reschedule': {
-    summary: 'Move a Placed order to another slot',
+    summary:
+      'Move an order to another slot: while Placed or, for staff or if its slot has been closed, while open',
     access: 'user',
     params: byUuid,
-    body: z.object({ slotStart: instantInput }),
+    body: z.object({
+      slotStart: instantInput,
+      seenSlotStart: instantInput.optional().describe('The slot in which the user saw the order'),
+    }),
     response: order,
-    refuses: ['slot_full', 'slot_unavailable', 'wrong_status'],
+    refuses: ['slot_full', 'slot_unavailable', 'wrong_status', 'edited_elsewhere'],
+  },
+  'PUT /orders/:id/lines': {
+    summary: "Change the lines of one's own Placed order or, as staff, of any open one",
+    access: 'user',
+    params: byUuid,
+    body: linesChange,
+    response: order,
+    refuses: ['stock_short', 'discontinued', 'price_changed', 'wrong_status', 'edited_elsewhere'],
   },
 } satisfies RouteTable;

@@ -14,16 +14,21 @@ export function isWithin({ from, until }: Period, instant: number): boolean {
   return from <= instant && instant < until;
 }
 
-function openPeriods(hours: OpeningHours, date: string): Period[] {
+/** When the door is open for a date, which may be until after midnight. */
+export function openPeriods(hours: OpeningHours, date: string): Period[] {
   return spansOn(hours, date).map((span) => {
     const { from, until } = slotMinutesOf(span);
     return { from: cairoInstant(date, from), until: cairoInstant(date, until) };
   });
 }
 
+function periodsAround(hours: OpeningHours, date: string): Period[] {
+  return [...openPeriods(hours, addDays(date, -1)), ...openPeriods(hours, date)];
+}
+
 /** Every slot that starts on a Cairo date, those of the evening before's late span included. */
 export function slotStartsOn(hours: OpeningHours, date: string): number[] {
-  const periods = [...openPeriods(hours, addDays(date, -1)), ...openPeriods(hours, date)];
+  const periods = periodsAround(hours, date);
   const day = cairoDay(date);
   const starts: number[] = [];
   for (let start = day.from; start < day.until; start += SLOT_LENGTH) {
@@ -33,7 +38,22 @@ export function slotStartsOn(hours: OpeningHours, date: string): number[] {
 }
 
 export function isSlotStart(hours: OpeningHours, start: number): boolean {
-  return slotStartsOn(hours, cairoDate(start)).includes(start);
+  return (
+    start % SLOT_LENGTH === 0 &&
+    periodsAround(hours, cairoDate(start)).some((period) => isWithin(period, start))
+  );
+}
+
+/** Takings and handovers belong to the date on which the hours began, so a day ends once its evening has. */
+export function workingDay(hours: OpeningHours, date: string): Period {
+  const endOf = (day: string): number =>
+    Math.max(cairoDay(day).until, ...openPeriods(hours, day).map(({ until }) => until));
+  return { from: endOf(addDays(date, -1)), until: endOf(date) };
+}
+
+export function workingDate(hours: OpeningHours, instant: number): string {
+  const date = cairoDate(instant);
+  return instant < workingDay(hours, date).from ? addDays(date, -1) : date;
 }
 
 export function bookingDates(now: number): string[] {

@@ -1,5 +1,3 @@
-import { HOUR } from '../duration';
-
 export const OPEN_STATUSES = ['placed', 'preparing', 'ready'] as const;
 export const ORDER_STATUSES = [...OPEN_STATUSES, 'collected', 'cancelled', 'no_show'] as const;
 export type OpenStatus = (typeof OPEN_STATUSES)[number];
@@ -17,12 +15,11 @@ export const STATUSES_IN: Record<OrderGroup, readonly OrderStatus[]> = {
 };
 
 export const MAX_OPEN_ORDERS = 5;
-const HOLDING_TIME = 24 * HOUR;
 
 const TRANSITIONS: Partial<Record<OrderStatus, Partial<Record<OrderStatus, Party[]>>>> = {
   placed: { preparing: ['branch'], cancelled: ['customer', 'branch'] },
   preparing: { ready: ['branch'], cancelled: ['branch'] },
-  ready: { collected: ['branch'], no_show: ['branch'], cancelled: ['branch'] },
+  ready: { preparing: ['branch'], collected: ['branch'], no_show: ['branch'], cancelled: ['branch'] },
 };
 
 export function canMove(from: OrderStatus, to: OrderStatus, party: Party): boolean {
@@ -33,7 +30,11 @@ export function isOpen(status: OrderStatus): status is OpenStatus {
   return status in TRANSITIONS;
 }
 
-/** The customer doesn't pay for a late branch: the wait runs from Ready if that came after the slot. */
-export function collectionDeadline(slotEnd: number, readyAt: number | null): number {
-  return Math.max(slotEnd, readyAt ?? slotEnd) + HOLDING_TIME;
+export function canChangeLines(status: OrderStatus, party: Party): boolean {
+  return party === 'branch' ? isOpen(status) : status === 'placed';
+}
+
+/** A customer whose slot has been closed needs another, however far the order has come. */
+export function canReschedule(order: { status: OrderStatus; slotClosed: boolean }, party: Party): boolean {
+  return canChangeLines(order.status, order.slotClosed ? 'branch' : party);
 }

@@ -22,6 +22,7 @@ const STEPS = {
   no_show: { ...STOPPED, label: 'status.no_show' },
   rescheduled: { ...CHANGED, label: 'orders.rescheduled' },
   short: { ...CHANGED, label: 'orders.short' },
+  changed: { ...CHANGED, label: 'orders.changed' },
   swapped: { ...CHANGED, label: 'orders.swapped' },
   cash_corrected: { ...CHANGED, label: 'orders.cash_corrected' },
 } as const satisfies Record<Step['kind'], { icon: IconName; color: ColorName; label: string }>;

@@ -26,9 +26,8 @@ async function purgeUser(current: Change, { id, authId }: User): Promise<void> {
   await lockingRows(tx, ownOrders.orderBy('id')).execute();
   await purgeNotes(tx, user);
   await forgetAnswersAbout(tx, id);
-  await tx.deleteFrom('pendingNotices').where('orderId', 'in', ownOrders).execute();
   await tx.updateTable('stockLedger').set({ actorId: null }).where('actorId', '=', id).execute();
-  // Foreign keys do the rest: lists, scans and tokens go, and orders and their history lose the user.
+  // Foreign keys do the rest: lists, scans, tokens and unsent messages go, and orders and their history lose the user.
   await tx.deleteFrom('users').where('id', '=', id).execute();
   await tx.insertInto('pendingScrubs').values({ id: randomUUID() }).execute();
 }

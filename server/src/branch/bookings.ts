@@ -3,18 +3,16 @@ import { bookingDates, isInBookingWindow, isSlotStart } from '@dental/core/branc
 import { sql } from 'kysely';
 import type { Change } from '../db/change';
 import type { Refusal } from '../http/refusal';
-import { readBranch } from './details';
-import { slotRefusal } from './refusals';
+import { branchRefusal } from './refusals';
 import { readSlotDays } from './slots';
 
 async function offeringEarliest({ tx, now }: Change, branch: Branch): Promise<Refusal> {
   const days = await readSlotDays(tx, branch, bookingDates(now), now);
   const earliest = days.flatMap((day) => day.slots).find((slot) => slot.bookable) ?? null;
-  return slotRefusal('slot_unavailable', { earliest });
+  return branchRefusal('slot_unavailable', { earliest });
 }
 
-export async function bookSlot(change: Change, start: number): Promise<void> {
-  const branch = await readBranch(change.tx);
+export async function bookSlot(change: Change, branch: Branch, start: number): Promise<void> {
   if (!isInBookingWindow(start, change.now) || !isSlotStart(branch, start))
     throw await offeringEarliest(change, branch);
   const slot = await change.tx
@@ -24,7 +22,7 @@ export async function bookSlot(change: Change, start: number): Promise<void> {
     .returningAll()
     .executeTakeFirstOrThrow();
   // Throwing rolls the increment back.
-  if (slot.booked > (slot.capacity ?? branch.slotCapacity)) throw slotRefusal('slot_full');
+  if (slot.booked > (slot.capacity ?? branch.slotCapacity)) throw branchRefusal('slot_full');
 }
 
 export async function releaseSlot({ tx }: Change, start: number): Promise<void> {
@@ -36,8 +34,8 @@ export async function releaseSlot({ tx }: Change, start: number): Promise<void> 
 }
 
 /** The earlier slot is locked first, so two orders that trade places can't deadlock. */
-export async function moveBooking(change: Change, from: number, to: number): Promise<void> {
+export async function moveBooking(change: Change, branch: Branch, from: number, to: number): Promise<void> {
   if (from < to) await releaseSlot(change, from);
-  await bookSlot(change, to);
+  await bookSlot(change, branch, to);
   if (from >= to) await releaseSlot(change, from);
 }

@@ -1,6 +1,10 @@
 import { defineRefusals } from '../http/refusal';
 
-export const slotRefusal = defineRefusals({
+export const branchRefusal = defineRefusals({
+  edited_elsewhere: {
+    en: 'The pickup point was changed after you opened it.',
+    ar: 'تم تعديل بيانات الفرع بعد أن فتحتها.',
+  },
   slot_full: {
     en: 'Slot just filled, choose another',
     ar: 'هذا الموعد اكتمل للتو، اختر موعدًا آخر',

@@ -4,13 +4,13 @@ import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
-import { readBranch, updateBranch } from './details';
-import { slotRefusal } from './refusals';
+import { readBranch, viewBranch } from './details';
+import { branchRefusal } from './refusals';
 import { readSlotDays, readSlotFacts, toSlotDays } from './slots';
 import { findNewlyStranded, findStranded } from './stranded';
 
 export function serveBranch(route: Router, { db, clock }: Context): void {
-  route('GET /branch', () => readBranch(db));
+  route('GET /branch', async () => viewBranch(await readBranch(db), clock()));
 
   route('GET /slots', async ({ query }) => {
     const [day] = await readSlotDays(db, await readBranch(db), [query.date ?? cairoDate(clock())], clock());
@@ -30,7 +30,7 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
   route('PUT /admin/slots', ({ commit, body: { start, capacity } }) =>
     commit(async ({ tx, now }) => {
       const branch = await readBranch(tx);
-      if (!isSlotStart(branch, start)) throw slotRefusal('slot_unavailable');
+      if (!isSlotStart(branch, start)) throw branchRefusal('slot_unavailable');
       await tx
         .insertInto('slots')
         .values({ start, capacity, booked: 0 })
@@ -40,8 +40,6 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
       return found(day?.slots.find((slot) => Date.parse(slot.start) === start));
     }),
   );
-
-  route('PUT /admin/branch', ({ commit, body }) => commit((current) => updateBranch(current, body)));
 
   route('POST /admin/branch/preview', async ({ body }) => ({
     slots: await findNewlyStranded(db, clock(), body),

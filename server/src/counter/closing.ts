@@ -1,7 +1,9 @@
 import type { ClosingSheet } from '@dental/core/api/counter';
-import { cairoDay, toMoment } from '@dental/core/cairo';
+import { workingDate, workingDay, type Period } from '@dental/core/branch/slots';
+import { toMoment } from '@dental/core/cairo';
 import { groupBy } from '@dental/core/group-by';
 import { toDecimal, type Piastres } from '@dental/core/money';
+import { readBranch } from '../branch/details';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { found } from '../http/refusal';
@@ -12,8 +14,7 @@ import { readEvents, type EventWithWorker } from './events';
 
 type EndedOrder = OrderRow & { name: string | null; events: EventWithWorker[] };
 
-async function readEndedOrders(db: Db, date: string): Promise<EndedOrder[]> {
-  const { from, until } = cairoDay(date);
+async function readEndedOrders(db: Db, { from, until }: Period): Promise<EndedOrder[]> {
   const orders = await db
     .selectFrom('orders')
     .leftJoin('users', 'users.id', 'orders.userId')
@@ -66,9 +67,16 @@ function sumOf(orders: EndedOrder[], column: 'total' | 'cashReceived'): Piastres
   return orders.reduce((sum, order) => sum + (order[column] ?? 0), 0);
 }
 
-/** Cash belongs to the day of collection, also where a manager corrected it later. */
-export async function readClosingSheet(db: Db, date: string, today: string): Promise<ClosingSheet> {
-  const ended = await readEndedOrders(db, date);
+/** Cash belongs to the working day of collection, also where a manager corrected it later. */
+export async function readClosingSheet(
+  db: Db,
+  chosen: string | undefined,
+  now: number,
+): Promise<ClosingSheet> {
+  const hours = await readBranch(db);
+  const today = workingDate(hours, now);
+  const date = chosen ?? today;
+  const ended = await readEndedOrders(db, workingDay(hours, date));
   const collected = ended.filter((order) => order.status === 'collected');
   const [total, cash] = [sumOf(collected, 'total'), sumOf(collected, 'cashReceived')];
   const byWorker = groupBy(collected, (order) => endingOf(order)?.actorId);

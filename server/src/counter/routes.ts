@@ -1,4 +1,3 @@
-import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act-on-order';
@@ -22,10 +21,7 @@ export function serveCounter(route: Router, context: Context): void {
   route('GET /queue/slips', ({ user, query }) => readSlips(db, user, query, clock()));
   route('GET /queue/:id', ({ user, params }) => viewAtCounter(context, params.id, user));
 
-  route('GET /closing', ({ query }) => {
-    const today = cairoDate(clock());
-    return readClosingSheet(db, query.date ?? today, today);
-  });
+  route('GET /closing', ({ query }) => readClosingSheet(db, query.date, clock()));
 
   route('POST /queue/start', ({ commit, body }) =>
     commit(async (current) => ({ started: await startOrders(current, body.orderIds) })),

@@ -1,12 +1,14 @@
 import type { CounterOrder, StatusChange } from '@dental/core/api/counter';
+import type { OpeningHours } from '@dental/core/branch/hours';
 import { SLOT_LENGTH } from '@dental/core/branch/slots';
 import { needsCashNote } from '@dental/core/counter/cash';
 import { toDecimal } from '@dental/core/money';
+import { holdingOf } from '@dental/core/orders/holding';
+import { readBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { readLines } from '../orders/records';
 import type { OrderRow } from '../db/tables/orders';
 import { cancelForBranch, checkMove, checkStatus, moveOrder } from '../orders/transitions';
-import { deadlineOf } from '../orders/view';
 import { counterRefusal } from './refusals';
 
 async function checkSomethingLeft({ tx }: Change, order: OrderRow): Promise<void> {
@@ -16,13 +18,13 @@ async function checkSomethingLeft({ tx }: Change, order: OrderRow): Promise<void
   }
 }
 
-export function noShowStage(order: OrderRow, now: number): CounterOrder['noShow'] {
+export function noShowStage(hours: OpeningHours, order: OrderRow, now: number): CounterOrder['noShow'] {
   if (now < order.slotStart + SLOT_LENGTH) return 'too_early';
-  return now < deadlineOf(order) ? 'if_confirmed' : 'due';
+  return now < holdingOf(hours, order).noShowAt ? 'if_confirmed' : 'due';
 }
 
-function checkNoShow({ now }: Change, order: OrderRow, customerConfirmed = false): void {
-  const stage = noShowStage(order, now);
+async function checkNoShow({ tx, now }: Change, order: OrderRow, customerConfirmed = false): Promise<void> {
+  const stage = noShowStage(await readBranch(tx), order, now);
   if (stage === 'too_early') throw counterRefusal('slot_not_over', { status: order.status });
   if (stage === 'if_confirmed' && !customerConfirmed) throw counterRefusal('confirmation_required');
 }
@@ -43,7 +45,7 @@ export async function changeStatus(
   if (status === 'cancelled') return cancelForBranch(change, order, request.reason);
   checkMove(order, status, 'branch');
   if (status === 'ready') await checkSomethingLeft(change, order);
-  if (status === 'no_show') checkNoShow(change, order, request.customerConfirmed);
+  if (status === 'no_show') await checkNoShow(change, order, request.customerConfirmed);
   return moveOrder(
     change,
     order,

@@ -1,5 +1,6 @@
 import type { CounterOrder } from '@dental/core/api/counter';
 import type { User } from '../db/tables/accounts';
+import { readBranch } from '../branch/details';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import { viewInOneState } from '../orders/consistent-view';
@@ -13,7 +14,8 @@ import { noShowStage } from './status';
 
 async function toCounterOrder({ db, clock }: Context, order: OrderRow, worker: User): Promise<CounterOrder> {
   const { id } = order;
-  const [view, bag, events] = await Promise.all([
+  const [hours, view, bag, events] = await Promise.all([
+    readBranch(db),
     viewOrder(db, order, worker),
     db.selectFrom('bagsToUnpack').select('orderId').where('orderId', '=', id).executeTakeFirst(),
     readEvents(db, [id], ['cash_corrected']),
@@ -21,7 +23,7 @@ async function toCounterOrder({ db, clock }: Context, order: OrderRow, worker: U
   return {
     ...view,
     overdue: isOverdue(order, clock()),
-    noShow: noShowStage(order, clock()),
+    noShow: noShowStage(hours, order, clock()),
     needsUnpacking: bag !== undefined,
     corrections: correctionsAmong(events),
   };

@@ -1,7 +1,7 @@
 import { Cron } from 'croner';
 import { forgetExpiredSignIns } from '../auth/expiry';
 import { purgeDeletedAccounts } from '../accounts/purge';
-import { sendPendingNotices } from '../orders/notices';
+import { sendOrderMessages } from '../orders/send-messages';
 import { tidyScans } from '../scans/upkeep';
 import type { Context } from '../context';
 import { markNoShows } from '../counter/no-shows';
@@ -12,7 +12,7 @@ const JOBS: ((context: Context) => Promise<void>)[] = [
   forgetExpiredSignIns,
   forgetOldWrites,
   purgeDeletedAccounts,
-  sendPendingNotices,
+  sendOrderMessages,
   tidyScans,
 ];
 

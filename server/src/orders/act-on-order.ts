@@ -3,8 +3,8 @@ import type { User } from '../db/tables/accounts';
 import type { Context } from '../context';
 import type { Change } from '../db/change';
 import type { Commit } from '../http/once';
-import { sendPendingNotices } from './notices';
 import { lockOrder, visibleTo } from './records';
+import { sendOrderMessages } from './send-messages';
 import type { OrderRow } from '../db/tables/orders';
 import { viewOrder } from './view';
 
@@ -14,11 +14,13 @@ export async function actOnOrder(
   { user, commit }: { user: User; commit: Commit<Order> },
   orderId: string,
   action: (change: Change, order: OrderRow) => Promise<OrderRow>,
+  lockFirst?: (change: Change, orderId: string) => Promise<void>,
 ): Promise<Order> {
   const order = await commit(async (current) => {
+    await lockFirst?.(current, orderId);
     const changed = await action(current, visibleTo(user, await lockOrder(current, orderId)));
     return viewOrder(current.tx, changed, user);
   });
-  if (order.status === 'ready' || order.status === 'cancelled') await sendPendingNotices(context);
+  await sendOrderMessages(context);
   return order;
 }

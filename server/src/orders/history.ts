@@ -4,7 +4,7 @@ import { STATUSES_IN } from '@dental/core/orders/status';
 import type { User } from '../db/tables/accounts';
 import { toPage, type Page } from '../db/page';
 import type { Db } from '../db/tables';
-import { findOrder, visibleTo } from './records';
+import { findOrder, UNITS_LEFT, visibleTo } from './records';
 import type { OrderRow } from '../db/tables/orders';
 
 export const ORDERS_PER_PAGE = 20;
@@ -32,10 +32,7 @@ export async function readCollected(db: Db, userId: string): Promise<Line[]> {
   const rows = await db
     .selectFrom('orders')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
-    .select(({ eb, fn, ref }) => [
-      'variantId',
-      fn.sum(eb(eb('qty', '-', ref('missingQty')), '-', ref('declinedQty'))).as('qty'),
-    ])
+    .select(({ fn }) => ['variantId', fn.sum(UNITS_LEFT).as('qty')])
     .where('userId', '=', userId)
     .where('status', '=', 'collected')
     .groupBy('variantId')

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@dental/core/accounts';
 import type { OrderEvent } from '@dental/core/api/orders';
+import type { Party } from '@dental/core/orders/status';
+import { sql } from 'kysely';
 import type { User } from '../db/tables/accounts';
 import type { Change } from '../db/change';
 import type { Db } from '../db/tables';
 import { found, refusal } from '../http/refusal';
 import type { OrderLineRow, OrderRow } from '../db/tables/orders';
+import { tellCustomers } from './messages';
+
+/** `unitsLeft`, for a query on `orderLines`. */
+export const UNITS_LEFT = sql<number>`(qty - "missingQty" - "declinedQty")`;
 
 export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
@@ -29,6 +35,12 @@ export function visibleTo(user: User, order: OrderRow | undefined): OrderRow {
   throw refusal('not_found');
 }
 
+/** Staff are customers of their own orders, for as long as a customer may change one. */
+export function partyOf(user: User, order: OrderRow): Party {
+  const isOwnPlaced = order.userId === user.id && order.status === 'placed';
+  return isStaff(user.role) && !isOwnPlaced ? 'branch' : 'customer';
+}
+
 export function readLines(db: Db, orderId: string): Promise<OrderLineRow[]> {
   return db.selectFrom('orderLines').selectAll().where('orderId', '=', orderId).orderBy('position').execute();
 }
@@ -45,7 +57,7 @@ export async function recordEvent(
     .execute();
 }
 
-/** Changes a locked order, and records who did and when. */
+/** Changes a locked order, records who did and when, and queues what its customer is to be told. */
 export async function amendOrder(
   change: Change,
   order: OrderRow,
@@ -56,5 +68,8 @@ export async function amendOrder(
   const amended = { ...fields, updatedAt: change.now };
   await change.tx.updateTable('orders').set(amended).where('id', '=', order.id).execute();
   await recordEvent(change, order.id, kind, detail);
-  return { ...order, ...amended };
+  const changed = { ...order, ...amended };
+  const isDeclined = detail && 'reason' in detail && detail.reason === 'declined';
+  await tellCustomers(change, isDeclined ? 'declined' : kind, [changed]);
+  return changed;
 }

@@ -10,6 +10,16 @@ export const orderRefusal = defineRefusals({
     en: 'Prices have changed. Check the new total.',
     ar: 'تغيّرت الأسعار. راجع الإجمالي الجديد.',
   },
+  line_repriced: {
+    code: 'price_changed',
+    en: 'The price of an item has changed since it was ordered, so no more of it can be added to this order.',
+    ar: 'تغيّر سعر أحد الأصناف بعد طلبه، فلا يمكن زيادته في هذا الطلب.',
+  },
+  order_changed: {
+    code: 'edited_elsewhere',
+    en: 'This order has just been changed. Look at it again.',
+    ar: 'تم تعديل هذا الطلب للتو. راجعه مرة أخرى.',
+  },
   too_many_open_orders: {
     en: 'You have {limit} open orders. Collect or cancel one first.',
     ar: 'لديك {limit} طلبات مفتوحة. استلم أحدها أو ألغِه أولًا.',

@@ -1,11 +1,16 @@
 import { isStaff } from '@dental/core/accounts';
+import { updateBranch, viewBranch } from '../branch/details';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act-on-order';
+import { changeLines } from './change-lines';
 import { readCollected, readOwnOrders } from './history';
+import { tellOfNewHours } from './hours-changed';
+import { lockCustomerOf } from './limits';
 import { placeOrder } from './place';
 import { OrderPolls } from './polls';
-import { findOrder, visibleTo } from './records';
+import { findOrder, partyOf, visibleTo } from './records';
+import { sendOrderMessages } from './send-messages';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
 import { viewNewOrder, viewOrder, viewPage } from './view';
 
@@ -17,9 +22,7 @@ export function serveOrders(route: Router, context: Context): void {
     commit(
       async (current) => {
         const order = await placeOrder(current, user, body);
-        return order.newLines
-          ? viewNewOrder(order, order.newLines, user)
-          : viewOrder(current.tx, order, user);
+        return order.fresh ? viewNewOrder(order, order.fresh, user) : viewOrder(current.tx, order, user);
       },
       { isCrowded: true },
     ),
@@ -53,7 +56,28 @@ export function serveOrders(route: Router, context: Context): void {
 
   route('POST /orders/:id/reschedule', ({ commit, user, params, body }) =>
     actOnOrder(context, { user, commit }, params.id, (current, order) =>
-      rescheduleOrder(current, order, body.slotStart),
+      rescheduleOrder(current, order, partyOf(user, order), body),
     ),
   );
+
+  route('PUT /orders/:id/lines', ({ commit, user, params, body }) =>
+    actOnOrder(
+      context,
+      { user, commit },
+      params.id,
+      (current, order) => changeLines(current, order, partyOf(user, order), body),
+      lockCustomerOf,
+    ),
+  );
+
+  // Served here, since new hours are news for the open orders.
+  route('PUT /admin/branch', async ({ commit, body }) => {
+    const branch = await commit(async (current) => {
+      const { before, after } = await updateBranch(current, body);
+      await tellOfNewHours(current, before, after);
+      return viewBranch(after, current.now);
+    });
+    await sendOrderMessages(context);
+    return branch;
+  });
 }

@@ -1,8 +1,10 @@
-import { canMove, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
+import type { Received } from '@dental/core/api/contract';
+import { isSlotStart } from '@dental/core/branch/slots';
+import { canMove, canReschedule, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
 import { moveBooking, releaseSlot } from '../branch/bookings';
+import { readBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { indexCustomerName } from './name-index';
-import { queueNotice } from './notices';
 import { amendOrder } from './records';
 import { orderRefusal } from './refusals';
 import { settleStock } from './settle';
@@ -37,7 +39,6 @@ export async function moveOrder(
   const endedAt = isOpen(to) ? null : change.now;
   const moved = await amendOrder(change, order, { ...fields, status: to, readyAt, endedAt }, to);
   if (to === 'cancelled') await releaseSlot(change, order.slotStart);
-  if (party === 'branch' && (to === 'ready' || to === 'cancelled')) await queueNotice(change, order.id, to);
   if (!isOpen(to)) await closeOrder(change, order, to === 'collected');
   return moved;
 }
@@ -52,9 +53,18 @@ export async function cancelForBranch(
   return moveOrder(change, order, 'cancelled', 'branch', { cancelReason: reason });
 }
 
-export async function rescheduleOrder(change: Change, order: OrderRow, slotStart: number): Promise<OrderRow> {
-  checkStatus(order, ['placed']);
-  if (slotStart === order.slotStart) return order;
-  await moveBooking(change, order.slotStart, slotStart);
-  return amendOrder(change, order, { slotStart }, 'rescheduled', { from: order.slotStart, to: slotStart });
+export async function rescheduleOrder(
+  change: Change,
+  order: OrderRow,
+  party: Party,
+  { slotStart: to, seenSlotStart }: Received<'POST /orders/:id/reschedule'>['body'],
+): Promise<OrderRow> {
+  const { status, slotStart: from } = order;
+  const branch = await readBranch(change.tx);
+  if (!canReschedule({ status, slotClosed: !isSlotStart(branch, from) }, party))
+    throw orderRefusal('wrong_status', { status });
+  if (to === from) return order;
+  if (seenSlotStart !== undefined && seenSlotStart !== from) throw orderRefusal('order_changed');
+  await moveBooking(change, branch, from, to);
+  return amendOrder(change, order, { slotStart: to }, 'rescheduled', { from, to });
 }

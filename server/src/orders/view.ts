@@ -1,12 +1,15 @@
 import { isStaff } from '@dental/core/accounts';
 import type { Order, OrderEvent, OrderLine } from '@dental/core/api/orders';
-import { SLOT_LENGTH } from '@dental/core/branch/slots';
+import type { OpeningHours } from '@dental/core/branch/hours';
+import { isSlotStart } from '@dental/core/branch/slots';
 import { toMoment } from '@dental/core/cairo';
 import { groupBy } from '@dental/core/group-by';
 import { nameIn, type Language } from '@dental/core/language';
 import { toDecimal } from '@dental/core/money';
-import { collectionDeadline } from '@dental/core/orders/status';
+import { holdingOf } from '@dental/core/orders/holding';
+import { isOpen } from '@dental/core/orders/status';
 import type { User } from '../db/tables/accounts';
+import { readBranch } from '../branch/details';
 import { toSlotTime } from '../branch/slots';
 import { oneOf } from '../db/one-of';
 import type { Page } from '../db/page';
@@ -17,10 +20,6 @@ import type { OrderLineRow, OrderRow } from '../db/tables/orders';
 /** Staff who have not given a name go by their number or address. */
 export function workerName({ name, authId }: { name: string | null; authId: string | null }): string | null {
   return name || authId;
-}
-
-export function deadlineOf(order: OrderRow): number {
-  return collectionDeadline(order.slotStart + SLOT_LENGTH, order.readyAt);
 }
 
 function toLine(line: OrderLineRow, language: Language): OrderLine {
@@ -42,12 +41,13 @@ function toLine(line: OrderLineRow, language: Language): OrderLine {
   };
 }
 
-/** Orders as the viewer may see them, in three queries however many there are. */
+/** Orders as the viewer may see them, in four queries however many there are. */
 async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Order[]> {
   if (orders.length === 0) return [];
   const ids = orders.map((order) => order.id);
   const ownerIds = orders.flatMap((order) => order.userId ?? []);
-  const [lines, events, owners] = await Promise.all([
+  const [hours, lines, events, owners] = await Promise.all([
+    readBranch(db),
     db
       .selectFrom('orderLines')
       .selectAll()
@@ -58,7 +58,7 @@ async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Ord
     db
       .selectFrom('orderEvents')
       .leftJoin('users', 'users.id', 'orderEvents.actorId')
-      .select(['orderId', 'kind', 'at', 'name', 'authId'])
+      .select(['orderId', 'kind', 'at', 'detail', 'name', 'authId'])
       .where('orderId', ...oneOf(db, ids))
       .orderBy('orderEvents.id')
       .execute(),
@@ -70,22 +70,24 @@ async function viewOrders(db: Db, orders: OrderRow[], viewer: User): Promise<Ord
           .where('id', ...oneOf(db, ownerIds))
           .execute(),
   ]);
-  return present(orders, { lines, events, owners }, viewer);
+  return present(orders, { hours, lines, events, owners }, viewer);
 }
 
 interface OrderParts {
+  hours: OpeningHours;
   lines: OrderLineRow[];
   events: {
     orderId: string;
     kind: OrderEvent['kind'];
     at: number;
+    detail?: string | null;
     name: string | null;
     authId: string | null;
   }[];
   owners: User[];
 }
 
-function present(orders: OrderRow[], { lines, events, owners }: OrderParts, viewer: User): Order[] {
+function present(orders: OrderRow[], { hours, lines, events, owners }: OrderParts, viewer: User): Order[] {
   const linesByOrder = groupBy(lines, (line) => line.orderId);
   const eventsByOrder = groupBy(events, (event) => event.orderId);
   const ownerById = new Map<string | null, User>(owners.map((owner) => [owner.id, owner]));
@@ -102,16 +104,18 @@ function present(orders: OrderRow[], { lines, events, owners }: OrderParts, view
       status: order.status,
       slotStart: slot.start,
       slot,
-      collectBy: toMoment(deadlineOf(order)),
+      slotClosed: isOpen(order.status) && !isSlotStart(hours, order.slotStart),
+      collectBy: toMoment(holdingOf(hours, order).collectBy),
       totalEgp: toDecimal(order.total),
       cashReceived: order.cashReceived === null ? null : toDecimal(order.cashReceived),
       cashNote: forStaff ? order.cashNote : null,
       cancelReason: order.cancelReason,
       lines: (linesByOrder.get(order.id) ?? []).map((line) => toLine(line, owner?.language ?? 'en')),
-      history: (eventsByOrder.get(order.id) ?? []).map(({ kind, at, ...worker }) => ({
+      history: (eventsByOrder.get(order.id) ?? []).map(({ kind, at, detail, ...worker }) => ({
         kind,
         when: toMoment(at),
         by: forStaff ? workerName(worker) : null,
+        ...(kind === 'changed' && (JSON.parse(detail ?? '{}') as Pick<OrderEvent, 'changes' | 'byBranch'>)),
       })),
       createdAt: new Date(order.createdAt).toISOString(),
       updatedAt: new Date(order.updatedAt).toISOString(),
@@ -119,11 +123,13 @@ function present(orders: OrderRow[], { lines, events, owners }: OrderParts, view
   });
 }
 
+export type FreshParts = Pick<OrderParts, 'hours' | 'lines'>;
+
 /** An order that its owner has just placed, with no query: in a rush, reading it back would slow everyone. */
-export function viewNewOrder(order: OrderRow, lines: OrderLineRow[], owner: User): Order {
+export function viewNewOrder(order: OrderRow, { hours, lines }: FreshParts, owner: User): Order {
   const { name, authId } = owner;
   const events = [{ orderId: order.id, kind: 'placed' as const, at: order.createdAt, name, authId }];
-  return found(present([order], { lines, events, owners: [owner] }, owner)[0]);
+  return found(present([order], { hours, lines, events, owners: [owner] }, owner)[0]);
 }
 
 export async function viewOrder(db: Db, order: OrderRow, viewer: User): Promise<Order> {

@@ -10,6 +10,7 @@ import * as orderStamps from './008-order-stamps';
 import * as kinds from './009-kinds';
 import * as faculties from './011-faculties';
 import * as writeKeys from './012-write-keys';
+import * as outbox from './013-outbox';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -23,4 +24,5 @@ export const migrations: Record<string, Migration> = {
   '009-kinds': kinds,
   '011-faculties': faculties,
   '012-write-keys': writeKeys,
+  '013-outbox': outbox,
 };

@@ -55,13 +55,6 @@ export interface OrderTables {
     detail: string | null;
   };
   bagsToUnpack: { orderId: string };
-  /** Messages that the customer is owed; a row goes as its message is sent. */
-  pendingNotices: {
-    orderId: string;
-    kind: 'ready' | 'cancelled';
-    attempts: Generated<number>;
-    dueAt: number;
-  };
   /** The words of a customer's name, and their sounds, with the end of their last order. */
   customerWords: { userId: string; word: string; endedAt: number };
 }
