@@ -62,11 +62,12 @@ test("the reply for a slot's last place is lost and the app restarts: it shows t
 
 test('a request that never arrived says so, keeps the cart, and goes through on a retry', async () => {
   const { branch, account, student, lines, t, network } = await atReview();
-  await network.route(`${branch.url}/orders`, (route) => route.abort(), { times: 1 });
+  await network.route(`${branch.url}/orders`, (route) => route.abort());
 
   await student.tap(t('checkout.place'));
 
   await student.sees(t('checkout.lost'));
+  await network.unrouteAll();
   await student.look('review-lost');
   expect(await savedCart(student)).toEqual(lines);
   await student.tap(t('common.retry'));
@@ -74,21 +75,33 @@ test('a request that never arrived says so, keeps the cart, and goes through on 
   expect(await ordersOf(account)).toHaveLength(1);
 });
 
-test('a request that arrives late is shown in place of a second order with other contents', async () => {
+test('a reply that is lost once is asked for again, and the pass opens with no word of a failure', async () => {
+  const { branch, account, student, t, network } = await atReview();
+  await network.route(`${branch.url}/orders`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
+  await student.tap(t('checkout.place'));
+
+  await seesPass(student);
+  await student.seesNo(t('orders.recovered'));
+  expect(await ordersOf(account)).toHaveLength(1);
+});
+
+test('a request that arrives after it was given up opens its pass, and what was added since stays in the cart', async () => {
   const { branch, account, student, cotton, t, network } = await atReview();
-  await network.route(`${branch.url}/orders`, (route) => route.abort(), { times: 1 });
+  await network.route(`${branch.url}/orders`, (route) => route.abort());
   const sent = student.page.waitForRequest(`${branch.url}/orders`);
   await student.tap(t('checkout.place'));
   await student.sees(t('checkout.lost'));
-  const late = await account.call('POST /orders', { body: (await sent).postDataJSON() });
-
   await student.tap(t('checkout.editCart'));
   await student.tap(/^One more/);
-  await reviewFor(student, '12:00');
-  await student.tap(t('checkout.place'));
+
+  const late = await account.call('POST /orders', { body: (await sent).postDataJSON() });
 
   await student.sees(t('orders.leftInCart'));
   await student.sees(late.code);
+  await student.seesNo(t('checkout.lost'));
   expect(await ordersOf(account)).toHaveLength(1);
   expect(await savedCart(student)).toEqual([{ variantId: cotton, qty: 1 }]);
 });

@@ -1,6 +1,7 @@
 import { MAX_QTY, sumRepeatedLines, type Line } from './orders/lines';
 
-export type CartSource = 'manual' | 'kit' | 'scan' | 'reorder';
+export const CART_SOURCES = ['manual', 'kit', 'scan', 'reorder'] as const;
+export type CartSource = (typeof CART_SOURCES)[number];
 
 export interface CartLine extends Line {
   source: CartSource;

@@ -1,6 +1,6 @@
-import type { StoreApi, UseBoundStore } from 'zustand';
+import { readSaved, versionOf, type SavedFormat } from './saved-format';
 import { useSession } from './session';
-import { savedStore, savedStoreNames } from './store';
+import { openStore, removeFromStores } from './store';
 
 export interface AccountStore<Value> {
   useValue(): Value;
@@ -8,36 +8,33 @@ export interface AccountStore<Value> {
   set(value: Value): void;
 }
 
-type ByAccount = Record<string, unknown>;
-
 const PREFIX = 'account:';
-const stores = new Map<string, UseBoundStore<StoreApi<ByAccount>>>();
 
-function openStore(name: string): UseBoundStore<StoreApi<ByAccount>> {
-  const store = stores.get(name) ?? savedStore<ByAccount>(name, {});
-  stores.set(name, store);
-  return store;
+function accountId(session = useSession.getState()): string {
+  return session.profile?.id ?? '';
 }
 
 /** Saved state that belongs to the account: it outlives a sign-out, and the next account doesn't see it. */
-export function accountStore<Value>(name: string, initial: Value): AccountStore<Value> {
-  const useByAccount = openStore(PREFIX + name);
-  const accountId = (): string => useSession.getState().profile?.id ?? '';
+export function accountStore<Value>(name: string, format: SavedFormat<Value>): AccountStore<Value> {
+  const useByAccount = openStore<Record<string, Value>>(PREFIX + name, versionOf(format), (entry) =>
+    entry
+      ? Object.fromEntries(
+          Object.entries(entry.state).map(([id, saved]) => [id, readSaved(format, saved, entry.version)]),
+        )
+      : {},
+  );
   return {
     useValue: function useValue() {
-      const id = useSession((session) => session.profile?.id ?? '');
-      return useByAccount((byAccount) => byAccount[id] ?? initial) as Value;
+      const id = useSession(accountId);
+      return useByAccount((byAccount) => byAccount[id] ?? format.initial);
     },
-    get: () => (useByAccount.getState()[accountId()] ?? initial) as Value,
+    get: () => useByAccount.getState()[accountId()] ?? format.initial,
     set: (value) => {
       if (accountId()) useByAccount.setState({ [accountId()]: value });
     },
   };
 }
 
-export function forgetAccountOnDevice(accountId: string): void {
-  // By saved name, since the screens of some stores may not have been loaded.
-  for (const name of savedStoreNames()) {
-    if (name.startsWith(PREFIX)) openStore(name).setState({ [accountId]: undefined });
-  }
+export function forgetAccountOnDevice(id: string): void {
+  removeFromStores(PREFIX, id);
 }

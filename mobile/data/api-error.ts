@@ -1,6 +1,7 @@
 import type { RefusalBody, RefusalCode } from '@dental/core/api/refusals';
 
-type Failure = RefusalBody | { error: 'unreachable'; message: string };
+/** `unconfirmed` is a write that got no answer, and so may have been made. */
+type Failure = RefusalBody | { error: 'unreachable' | 'unconfirmed'; message: string };
 
 /** A failed call. `message` is ready to show, and `status` is 0 where no answer came. */
 export class ApiError<Body extends { message: string } = Failure> extends Error {
@@ -22,4 +23,8 @@ export function isRefusal<Code extends RefusalCode>(
 ): error is ApiError<RefusalBody<Code>> {
   if (!(error instanceof ApiError) || error.status < 400 || error.status >= 500) return false;
   return codes.length === 0 || codes.includes(error.body.error);
+}
+
+export function isUnconfirmed(error: unknown): boolean {
+  return error instanceof ApiError && error.body.error === 'unconfirmed';
 }

@@ -10,6 +10,7 @@ import { useSession } from './session';
 import { syncShop } from './stock';
 
 const SHOP_EVERY = 15 * SECOND;
+const PROFILE_EVERY = 5 * SECOND;
 const PROBE_EVERY = 3 * SECOND;
 
 function watchAppState(onChange: () => void): () => void {
@@ -20,6 +21,10 @@ function watchAppState(onChange: () => void): () => void {
 function repeat(work: () => unknown, every: number): () => void {
   const timer = setInterval(work, every);
   return () => clearInterval(timer);
+}
+
+function followProfile(): void {
+  syncProfile().catch(() => undefined);
 }
 
 function refetchOnReconnect(): () => void {
@@ -42,8 +47,9 @@ export function useBackgroundSync(): void {
     // Not at once: a download that keeps failing would otherwise be retried without a pause.
     if (!online) return repeat(probeServer, PROBE_EVERY);
     if (!isSignedIn) return;
-    syncProfile().catch(() => undefined);
+    followProfile();
     void syncShop();
-    return repeat(syncShop, SHOP_EVERY);
+    const stops = [repeat(followProfile, PROFILE_EVERY), repeat(syncShop, SHOP_EVERY)];
+    return () => stops.forEach((stop) => stop());
   }, [isSignedIn, online, isInFront]);
 }

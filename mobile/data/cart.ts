@@ -1,4 +1,6 @@
+import { line as lineSchema } from '@dental/core/api/fields';
 import {
+  CART_SOURCES,
   mergeIntoCart,
   swapInCart,
   takeFromCart,
@@ -11,13 +13,17 @@ import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import type { Line } from '@dental/core/orders/lines';
 import { withOwnSize, type OwnSizes } from '@dental/core/orders/sizes';
 import { useMemo } from 'react';
+import { z } from 'zod';
 import { accountStore } from './account-store';
 import { useCatalog } from './catalog';
 
 export type Undo = () => void;
 
-const cart = accountStore<CartLine[]>('cart', []);
-const ownSizes = accountStore<OwnSizes>('sizes', {});
+const cart = accountStore<CartLine[]>('cart', {
+  schema: z.array(lineSchema.extend({ source: z.enum(CART_SOURCES) })),
+  initial: [],
+});
+const ownSizes = accountStore<OwnSizes>('sizes', { schema: z.record(z.string(), z.string()), initial: {} });
 
 export const useOwnSizes = ownSizes.useValue;
 

@@ -1,5 +1,6 @@
-import type { SlotTime } from '@dental/core/api/branch';
+import { slotTime, type SlotTime } from '@dental/core/api/branch';
 import type { Order } from '@dental/core/api/orders';
+import { MINUTE } from '@dental/core/duration';
 import { toDecimal } from '@dental/core/money';
 import { useIsFocused } from '@react-navigation/native';
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -10,17 +11,12 @@ import { api } from './api';
 import { isRefusal } from './api-error';
 import { removeFromCart } from './cart';
 import { useOnline } from './connection';
+import { attempt, type Attempt } from './order-attempt';
 import { showOrderChange } from './orders';
 import type { PricedCart } from './priced-cart';
 import { syncShop } from './stock';
 import { storesWritten } from './store';
 import { LIVE, refresh } from './use-api';
-
-/**
- * `unanswered`: it may or may not have gone through. `lost`: the server has since said that it never came.
- * `closed`: it made no order, and the user knows.
- */
-export type AttemptState = 'unanswered' | 'lost' | 'closed';
 
 export interface Placement {
   order: Order;
@@ -37,18 +33,22 @@ interface Checkout {
 
 const PLACING = { mutationKey: ['POST /orders'] };
 
-export const chosenSlot = accountStore<SlotTime | null>('slot', null);
+/** How long a request that got no answer is watched for. After that, each screen that opens asks once. */
+const MAY_ARRIVE_FOR = 10 * MINUTE;
 
-/** The id is kept across retries and restarts until an order comes back, so that none is placed twice. */
-const attempt = accountStore<{ id: string; state: AttemptState } | null>('order-attempt', null);
+export const chosenSlot = accountStore<SlotTime | null>('slot', {
+  schema: slotTime.nullable(),
+  initial: null,
+});
 
-function mark(id: string, state: AttemptState): void {
-  if (attempt.get()?.id === id) attempt.set({ id, state });
+function mark(id: string, change: Partial<Attempt>): void {
+  const last = attempt.get();
+  if (last?.id === id) attempt.set({ ...last, ...change });
 }
 
 export function closeAttempt(): void {
   const last = attempt.get();
-  if (last) mark(last.id, 'closed');
+  if (last) mark(last.id, { state: 'closed' });
 }
 
 /** Acts once, though both the reply and a later look-up may bring the order. */
@@ -62,7 +62,10 @@ function settle(placement: Placement, onPlaced: OnPlaced): void {
   onPlaced(placement);
 }
 
-async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
+async function placeOrder({ cart, slot }: Checkout): Promise<Placement> {
+  const { id, unansweredAt } = attempt.get() ?? { id: newId(), unansweredAt: null };
+  attempt.set({ id, state: 'unanswered', unansweredAt: Date.now() });
+  await storesWritten();
   const lines = cart.lines.map(({ variantId, qty }) => ({ variantId, qty }));
   const body = { id, slotStart: slot.start, lines, expectedTotalEgp: toDecimal(cart.total) };
   try {
@@ -73,19 +76,12 @@ async function send(id: string, { cart, slot }: Checkout): Promise<Placement> {
       if (error.body.order) return { order: error.body.order, isRecovered: true };
       attempt.set(null);
     }
-    mark(id, 'closed');
+    mark(id, { state: 'closed', unansweredAt });
     refresh('GET /slots/week');
     // The new prices and stock are what explain the refusal, so they are on screen before it is.
     await syncShop();
     throw error;
   }
-}
-
-async function placeOrder(checkout: Checkout): Promise<Placement> {
-  const id = attempt.get()?.id ?? newId();
-  attempt.set({ id, state: 'unanswered' });
-  await storesWritten();
-  return send(id, checkout);
 }
 
 /** `onPlaced` is called even if the screen that asked has gone by then. */
@@ -98,20 +94,27 @@ async function lookUp(id: string, onFound: OnPlaced): Promise<void> {
     const order = await api('GET /orders/:id', { params: { id } });
     settle({ order, isRecovered: true }, onFound);
   } catch (error) {
-    if (isRefusal(error) && error.status === 404) mark(id, 'lost');
+    if (isRefusal(error) && error.status === 404 && attempt.get()?.state === 'unanswered')
+      mark(id, { state: 'lost' });
   }
 }
 
-/** Asks the server what became of an attempt that got no reply, as soon as the server can be reached. */
-export function useLastAttempt(onFound: OnPlaced): AttemptState | undefined {
+function mayStillArrive(): boolean {
+  const last = attempt.get();
+  return last?.state === 'unanswered' || Date.now() - (last?.unansweredAt ?? 0) < MAY_ARRIVE_FOR;
+}
+
+/** Asks the server what became of an attempt that got no reply, and goes on asking while it may yet arrive. */
+export function useLastAttempt(onFound: OnPlaced): Attempt['state'] | undefined {
   const last = attempt.useValue();
   const isPlacing = useIsMutating(PLACING) > 0;
   const [online, isFocused] = [useOnline(), useIsFocused()];
-  const idToAsk = last?.state === 'unanswered' && !isPlacing && online && isFocused ? last.id : undefined;
+  const idToAsk =
+    last && last.unansweredAt !== null && !isPlacing && online && isFocused ? last.id : undefined;
   useEffect(() => {
     if (!idToAsk) return;
     void lookUp(idToAsk, onFound);
-    const timer = setInterval(() => void lookUp(idToAsk, onFound), LIVE.refetchInterval);
+    const timer = setInterval(() => mayStillArrive() && void lookUp(idToAsk, onFound), LIVE.refetchInterval);
     return () => clearInterval(timer);
   }, [idToAsk, onFound]);
   return isPlacing ? undefined : last?.state;

@@ -1,10 +1,14 @@
-import type { Language } from '@dental/core/language';
+import { LANGUAGES, type Language } from '@dental/core/language';
 import { getLocales } from 'expo-localization';
+import { z } from 'zod';
 import { applyDirection } from '@/device/direction';
 import { i18n } from '@/i18n';
 import { savedStore, storesWritten } from './store';
 
-const usePreference = savedStore<{ language: Language | null }>('language', { language: null });
+const usePreference = savedStore<{ language: Language | null }>('language', {
+  schema: z.object({ language: z.enum(LANGUAGES).nullable() }),
+  initial: { language: null },
+});
 
 export async function applyLanguage(): Promise<void> {
   const language =

@@ -1,10 +1,14 @@
-import type { Order } from '@dental/core/api/orders';
+import { order as orderSchema, type Order } from '@dental/core/api/orders';
 import { isOpen } from '@dental/core/orders/status';
 import { accountStore } from './account-store';
 import { useSession } from './session';
 
 /** The user's open orders as last seen, soonest first, so that a pickup pass opens without a network. */
-export const passes = accountStore<Order[]>('passes', []);
+export const passes = accountStore<Order[]>('passes', {
+  schema: orderSchema.array(),
+  initial: [],
+  migrations: [(orders: object[]) => orders.map((order) => ({ slotClosed: false, ...order }))],
+});
 
 function isOwnPass(order: Order): boolean {
   return isOpen(order.status) && order.userId === useSession.getState().profile?.id;

@@ -26,8 +26,11 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 /** Spread into a query whose last answer should open without a network. */
 export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: Infinity };
 
-useSession.subscribe((session, before) => {
-  if (!before.token || session.token === before.token) return;
+export async function forgetAnswers(): Promise<void> {
   queryClient.clear();
-  void persister.removeClient();
+  await persister.removeClient();
+}
+
+useSession.subscribe((session, before) => {
+  if (before.token && session.token !== before.token) void forgetAnswers();
 });

@@ -1,6 +1,7 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { searchEngineFor, type SearchOptions } from '@dental/core/search/engine';
 import { useEffect, useMemo } from 'react';
+import { z } from 'zod';
 import { accountStore } from './account-store';
 import { stockOf } from './stock';
 
@@ -34,7 +35,7 @@ export function useReadyIndex(catalog: Catalog): void {
   }, [catalog]);
 }
 
-const recent = accountStore<string[]>('recent-searches', []);
+const recent = accountStore<string[]>('recent-searches', { schema: z.array(z.string()), initial: [] });
 
 export const useRecentSearches = recent.useValue;
 

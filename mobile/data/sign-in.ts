@@ -1,8 +1,7 @@
 import type { Answer } from '@dental/core/api/contract';
 import { SECOND } from '@dental/core/duration';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
-import { api } from './api';
+import { api, withToken } from './api';
 import { isRefusal } from './api-error';
 import { useSession } from './session';
 import { useApiMutation, type Mutation } from './use-api';
@@ -40,17 +39,13 @@ export function useVerifyCode(onLeaving: (signIn: SignIn) => void): Mutation<'PO
   });
 }
 
-function withToken({ token }: SignIn): AxiosRequestConfig {
-  return { headers: { Authorization: `Bearer ${token}` } };
-}
-
 export function useKeepAccount(signIn: SignIn): UseMutationResult<SignIn['profile'], Error, void> {
   return useMutation({
-    mutationFn: () => api('POST /me/keep', {}, withToken(signIn)),
+    mutationFn: () => api('POST /me/keep', {}, withToken(signIn.token)),
     onSuccess: (profile) => useSession.setState({ token: signIn.token, profile }),
   });
 }
 
 export function abandonSignIn(signIn: SignIn): void {
-  api('POST /auth/sign-out', {}, withToken(signIn)).catch(() => undefined);
+  api('POST /auth/sign-out', {}, withToken(signIn.token)).catch(() => undefined);
 }

@@ -1,47 +1,73 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { readSaved, versionOf, type SavedFormat } from './saved-format';
+
+export type Store<State> = UseBoundStore<StoreApi<State>>;
+
+interface Entry {
+  state: object;
+  version: number;
+}
 
 const PREFIX = 'store:';
-const saved = new Map<string, string | null>();
-const rehydrators: (() => unknown)[] = [];
+/** What the device holds, by store. Reading from memory lets a store open whole even when its screen is loaded late. */
+const texts = new Map<string, string | null>();
+const reloaders = new Map<string, () => void>();
 let lastWrite = Promise.resolve();
 
-// Reading from memory lets a store open whole even when its screen is loaded late.
-const storage: StateStorage = {
-  getItem: (key) => saved.get(key) ?? null,
-  setItem: (key, value) => {
-    if (saved.get(key) === value) return;
-    saved.set(key, value);
-    lastWrite = AsyncStorage.setItem(key, value);
-  },
-  removeItem: (key) => {
-    saved.delete(key);
-    lastWrite = AsyncStorage.removeItem(key);
-  },
-};
+function readEntry(name: string): Entry | null {
+  try {
+    const { state, version } = JSON.parse(texts.get(name) ?? '') as Entry;
+    return state && Number.isInteger(version) ? { state, version } : null;
+  } catch {
+    return null;
+  }
+}
 
-/** Small state that survives a restart. */
-export function savedStore<State extends object>(
+function writeEntry(name: string, entry: Entry): void {
+  const text = JSON.stringify(entry);
+  if (texts.get(name) === text) return;
+  texts.set(name, text);
+  lastWrite = AsyncStorage.setItem(PREFIX + name, text);
+}
+
+/** A store that saves each change, and that `read` fills from what was saved. */
+export function openStore<State extends object>(
   name: string,
-  initial: State,
-): UseBoundStore<StoreApi<State>> {
-  const store = create<State>()(
-    persist(() => initial, { name: PREFIX + name, version: 1, storage: createJSONStorage(() => storage) }),
-  );
-  rehydrators.push(store.persist.rehydrate);
+  version: number,
+  read: (entry: Entry | null) => State,
+): Store<State> {
+  let loaded = read(readEntry(name));
+  const store = create<State>(() => loaded);
+  store.subscribe((state) => state !== loaded && writeEntry(name, { state, version }));
+  reloaders.set(name, () => store.setState((loaded = read(readEntry(name))), true));
   return store;
 }
 
-/** Runs once, before the first screen. */
-export async function loadStores(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-  for (const [key, value] of await AsyncStorage.multiGet(keys)) saved.set(key, value);
-  for (const rehydrate of rehydrators) rehydrate();
+/** Small state that survives a restart. */
+export function savedStore<State extends object>(name: string, format: SavedFormat<State>): Store<State> {
+  return openStore(name, versionOf(format), (entry) =>
+    entry ? readSaved(format, entry.state, entry.version) : format.initial,
+  );
 }
 
-export function savedStoreNames(): string[] {
-  return Array.from(saved.keys(), (key) => key.slice(PREFIX.length));
+/** Runs once, before the first screen. Each store is read by itself, so that a damaged one spoils no other. */
+export async function loadStores(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  await Promise.allSettled(
+    keys.map(async (key) => texts.set(key.slice(PREFIX.length), await AsyncStorage.getItem(key))),
+  );
+  for (const reload of reloaders.values()) reload();
+}
+
+/** Takes a field out of every store whose name starts so, also those that no screen has opened yet. */
+export function removeFromStores(namePrefix: string, field: string): void {
+  for (const name of texts.keys()) {
+    const entry = name.startsWith(namePrefix) && readEntry(name);
+    if (!entry) continue;
+    writeEntry(name, { ...entry, state: { ...entry.state, [field]: undefined } });
+    reloaders.get(name)?.();
+  }
 }
 
 export function storesWritten(): Promise<void> {

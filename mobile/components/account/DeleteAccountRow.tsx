@@ -3,11 +3,18 @@ import type { ReactElement } from 'react';
 import { ask } from '@/components/ui/dialog';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useDeleteAccount } from '@/data/account';
+import { isUnconfirmed } from '@/data/api-error';
 import { useLocale } from '@/i18n/use-locale';
 
 export function DeleteAccountRow(): ReactElement {
   const { t, day } = useLocale();
-  const deletion = useDeleteAccount();
+  const deletion = useDeleteAccount(
+    ({ purgeOn }) =>
+      void ask({
+        title: t('profile.deleted', { date: day(purgeOn ?? '') }),
+        message: t('profile.deletedHint'),
+      }),
+  );
 
   async function askToDelete(): Promise<void> {
     const isConfirmed = await ask({
@@ -17,11 +24,12 @@ export function DeleteAccountRow(): ReactElement {
       destructive: true,
     });
     if (!isConfirmed) return;
-    // A promise, since this row is gone by the time that it succeeds.
-    await deletion.mutateAsync({}).then(
-      ({ purgeOn }) =>
-        ask({ title: t('profile.deleted', { date: day(purgeOn ?? '') }), message: t('profile.deletedHint') }),
-      (error: Error) => ask({ title: t('profile.deleteFailed'), message: error.message }),
+    // A promise, since this row is gone if the deletion has signed the device out.
+    await deletion.mutateAsync().catch((error: Error) =>
+      ask({
+        title: t(isUnconfirmed(error) ? 'profile.deleteUnconfirmed' : 'profile.deleteFailed'),
+        message: error.message,
+      }),
     );
   }
 

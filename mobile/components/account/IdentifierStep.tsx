@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
+import { useLastEnding } from '@/data/session';
 import { useRequestCode, type SentCode } from '@/data/sign-in';
 import { useLocale } from '@/i18n/use-locale';
 import { IdentifierField } from './IdentifierField';
@@ -18,6 +20,7 @@ interface IdentifierStepProps {
 export function IdentifierStep({ typed, onType, onSent }: IdentifierStepProps): ReactElement {
   const { t } = useLocale();
   const [isInvalid, setInvalid] = useState(false);
+  const hasLapsed = useLastEnding() === 'lapsed';
   const request = useRequestCode();
 
   function submit(): void {
@@ -34,6 +37,7 @@ export function IdentifierStep({ typed, onType, onSent }: IdentifierStepProps): 
         </Text>
       </Banner>
       <Heading className="mt-2">{t('account.signIn')}</Heading>
+      {hasLapsed && <Notice message={t('account.lapsed')} />}
       <IdentifierField
         autoComplete="username"
         value={typed}

@@ -3,6 +3,8 @@ import { defineMessages } from '../define';
 export const account = defineMessages(
   {
     tagline: 'Order on your phone, collect in Alexandria, pay cash.',
+    lapsed:
+      'You were signed out: your sign-in expired, or your account changed. Sign in again. Your cart is kept.',
     signIn: 'Sign in or sign up',
     identifier: 'Mobile number or e-mail',
     identifierInvalid: 'Enter an Egyptian mobile number or an e-mail address.',
@@ -38,6 +40,7 @@ export const account = defineMessages(
   },
   {
     tagline: 'اطلب من موبايلك، استلم في الإسكندرية، وادفع نقدًا.',
+    lapsed: 'تم تسجيل خروجك لانتهاء مدة الدخول أو لتغيير في حسابك. سجّل الدخول مرة أخرى، وسلتك محفوظة.',
     signIn: 'سجّل الدخول أو أنشئ حسابًا',
     identifier: 'رقم الموبايل أو البريد الإلكتروني',
     identifierInvalid: 'أدخل رقم موبايل مصريًا أو بريدًا إلكترونيًا صحيحًا.',
