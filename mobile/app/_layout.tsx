@@ -7,6 +7,8 @@ import { keepAppCurrent } from '@/components/shell/keep-app-current';
 import { useProfile } from '@/data/session';
 import { startUp } from '@/data/start-up';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
