@@ -14,10 +14,10 @@ function Gap(): ReactElement {
   return GAP;
 }
 
+type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
 /** A virtualised list with the gutter round it and the gap between its cards. */
-export function CardList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   return (
     <FlashList
       {...KEYBOARD_SCROLLABLE}
@@ -28,4 +28,17 @@ export function CardList<Item>(
       {...props}
     />
   );
+}
+
+const LINE_PADDING = { ...PADDING, padding: sizes.gap };
+
+const LINE_GAP = <View className="h-1" />;
+
+function LineGap(): ReactElement {
+  return LINE_GAP;
+}
+
+/** For `LineCard`s, which stand closer together. */
+export function LineList<Item>(props: CardListProps<Item>): ReactElement {
+  return <CardList contentContainerStyle={LINE_PADDING} ItemSeparatorComponent={LineGap} {...props} />;
 }
