@@ -71,6 +71,19 @@ export default defineConfig(
     ignores: ['**/*.test.*'],
     rules: { 'import/no-restricted-paths': ['error', { zones: layerZones() }] },
   },
+  {
+    files: ['mobile/{app,components}/**'],
+    ignores: ['mobile/components/ui/Tappable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement[name.name=/^(Pressable|Touchable)/]',
+          message: 'Use Tappable, which counts a double tap once.',
+        },
+      ],
+    },
+  },
   forbidImports(
     'core/**',
     [...SERVER, ...MOBILE, 'node:*', 'react*', 'expo*'],

@@ -1,19 +1,19 @@
 import type { Category } from '@dental/core/api/catalog';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Drawing } from '@/components/drawings/Drawing';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { Icon } from '@/components/ui/Icon';
 import { Divider, Panel } from '@/components/ui/Panel';
 import { EmptyState } from '@/components/ui/states';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
 function CategoryRow({ category }: { category: Category }): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => router.push(`/admin/edit-category?id=${category.id}`)}
       className="min-h-touch flex-row items-center gap-gap active:opacity-60"
@@ -23,7 +23,7 @@ function CategoryRow({ category }: { category: Category }): ReactElement {
         {useLocale().name(category)}
       </Text>
       <Icon name="chevron-forward" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }
 

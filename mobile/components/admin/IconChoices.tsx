@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Drawing } from '@/components/drawings/Drawing';
 import { DRAWING_TITLES } from '@/components/drawings/titles';
 import { Choices } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
 import { useLocale } from '@/i18n/use-locale';
+import { Tappable } from '@/components/ui/Tappable';
 
 export function IconChoices({
   selected,
@@ -19,7 +19,7 @@ export function IconChoices({
     <Labelled label={label}>
       <Choices label={label}>
         {Object.entries(DRAWING_TITLES).map(([icon, title]) => (
-          <Pressable
+          <Tappable
             key={icon}
             role="radio"
             aria-label={name(title)}
@@ -28,7 +28,7 @@ export function IconChoices({
             className={`rounded-box p-2 active:opacity-70 ${icon === selected ? 'bg-accent' : 'bg-card'}`}
           >
             <Drawing name={icon} size={40} color={icon === selected ? 'page' : 'accent'} />
-          </Pressable>
+          </Tappable>
         ))}
       </Choices>
     </Labelled>

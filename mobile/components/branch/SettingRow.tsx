@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 
 interface SettingRowProps {
@@ -11,9 +11,9 @@ interface SettingRowProps {
 
 export function SettingRow({ label, value, onPress }: SettingRowProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-touch flex-row items-center gap-gap active:opacity-60"
     >
       <Text bold size="detail" className="min-w-[25%] flex-1">
@@ -23,6 +23,6 @@ export function SettingRow({ label, value, onPress }: SettingRowProps): ReactEle
         {value}
       </Text>
       <Icon name="chevron-forward" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 
 interface CardProps {
   children: ReactNode;
@@ -12,8 +13,8 @@ export function Card({ children, onPress, className = '' }: CardProps): ReactEle
   const look = `gap-2 rounded-card border border-line bg-card p-padding ${className}`;
   if (!onPress) return <View className={look}>{children}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${look} active:opacity-70`}>
+    <Tappable role="button" onPress={onPress} className={`${look} active:opacity-70`}>
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

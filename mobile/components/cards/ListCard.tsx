@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { Card } from './Card';
 
@@ -26,7 +27,7 @@ export function ListCard({
 }: ListCardProps): ReactElement {
   return (
     <Card className={className}>
-      <Pressable role="button" onPress={() => onPress()} className="grow flex-row gap-2 active:opacity-70">
+      <Tappable role="button" onPress={onPress} className="grow flex-row gap-2 active:opacity-70">
         <View className="flex-1">
           <Text bold numberOfLines={2}>
             {name}
@@ -39,7 +40,7 @@ export function ListCard({
           </Text>
         </View>
         <Icon name="chevron-forward" size={20} color="deep" />
-      </Pressable>
+      </Tappable>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text bold tone="deep">
           {total}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 
 interface ProductCardProps {
@@ -24,9 +25,9 @@ export function ProductCard({
 }: ProductCardProps): ReactElement {
   return (
     <View>
-      <Pressable
+      <Tappable
         role="button"
-        onPress={() => onPress()}
+        onPress={onPress}
         className="flex-row items-center gap-gap rounded-card border border-line bg-card p-gap active:opacity-70"
       >
         {picture}
@@ -42,7 +43,7 @@ export function ProductCard({
             {badge}
           </View>
         </View>
-      </Pressable>
+      </Tappable>
       {corner}
     </View>
   );

@@ -1,7 +1,8 @@
 import type { Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -17,9 +18,9 @@ export function ProductTile({ offer, picture, badge, onPress }: ProductTileProps
   const { name, price } = useLocale();
   const { product, variant } = offer;
   return (
-    <Pressable
+    <Tappable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="w-[148px] grow rounded-card border border-line bg-card p-2 active:opacity-70"
     >
       <View className="mb-1 items-center rounded-box bg-page">{picture}</View>
@@ -38,6 +39,6 @@ export function ProductTile({ offer, picture, badge, onPress }: ProductTileProps
         {price(offer.price)}
       </Text>
       {badge}
-    </Pressable>
+    </Tappable>
   );
 }

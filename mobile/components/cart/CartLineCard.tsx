@@ -2,7 +2,7 @@ import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import { hasOtherSizes, isWornKitLine, needsSizeCheck } from '@dental/core/orders/sizes';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { QuantityRow } from './QuantityRow';
 import { ShortageHelp } from './ShortageHelp';
 import { ChangeSizeButton, SizePicker } from './SizePicker';
@@ -15,6 +15,7 @@ import type { PricedLine } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from '@/components/cards/Card';
 import { OfferSummary } from '@/components/products/OfferSummary';
+import { Tappable } from '@/components/ui/Tappable';
 
 export function CartLineCard({ catalog, line }: { catalog: Catalog; line: PricedLine }): ReactElement {
   const { t, name } = useLocale();
@@ -29,9 +30,9 @@ export function CartLineCard({ catalog, line }: { catalog: Catalog; line: Priced
   return (
     <Card>
       <View className="flex-row items-start">
-        <Pressable role="button" onPress={() => openProduct(line)} className="flex-1 active:opacity-70">
+        <Tappable role="button" onPress={() => openProduct(line)} className="flex-1 active:opacity-70">
           <OfferSummary product={product} variant={variant} />
-        </Pressable>
+        </Tappable>
         <IconButton
           icon="close"
           color="muted"

@@ -25,6 +25,8 @@ export function AddButton({ offer, onPress }: { offer: Offer; onPress: () => voi
         icon="add"
         color="page"
         label={t('browse.addNamed', { name: `${name(product)} ${product.brand}` })}
+        // Two taps mean two of it, unless the first opens a sheet of sizes.
+        repeats={variantIds.length === 1}
         onPress={onPress}
         className="bg-accent"
       />

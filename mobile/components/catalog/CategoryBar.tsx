@@ -1,7 +1,8 @@
 import type { Group } from '@dental/core/catalog/shelves';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Drawing } from '@/components/drawings/Drawing';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { UnderlineTab } from '@/components/ui/UnderlineTabs';
 import { useLocale } from '@/i18n/use-locale';
@@ -33,7 +34,7 @@ export function CategoryBar({ groups, group, selectedId, onSelect }: CategoryBar
         categories={[group, ...group.shelves.filter(({ id }) => id !== group.id)]}
         selectedId={selectedId}
         renderTab={(tab, selected) => (
-          <Pressable
+          <Tappable
             role="tab"
             aria-selected={selected}
             onPress={() => onSelect(tab.id)}
@@ -47,7 +48,7 @@ export function CategoryBar({ groups, group, selectedId, onSelect }: CategoryBar
                 {tab === group ? t('search.all') : name(tab)}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         )}
       />
     </View>

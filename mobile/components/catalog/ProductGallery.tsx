@@ -1,10 +1,11 @@
 import type { Product } from '@dental/core/api/catalog';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/drawings/Drawing';
 import { SERVER_URL } from '@/data/server-address';
 import { useLocale } from '@/i18n/use-locale';
+import { Tappable } from '@/components/ui/Tappable';
 
 /** The large picture, with thumbnails if there are several. The shelf's drawing stands in for a missing photograph. */
 export function ProductGallery({ product, icon }: { product: Product; icon: string }): ReactElement {
@@ -35,7 +36,7 @@ export function ProductGallery({ product, icon }: { product: Product; icon: stri
       {imageUrls.length > 1 && (
         <View className="flex-row flex-wrap justify-center gap-2">
           {imageUrls.map((url, index) => (
-            <Pressable
+            <Tappable
               key={url}
               role="button"
               aria-label={t('browse.photo', { number: index + 1 })}
@@ -43,7 +44,7 @@ export function ProductGallery({ product, icon }: { product: Product; icon: stri
               className={`h-14 w-14 overflow-hidden rounded-box border-2 active:opacity-70 ${url === photo ? 'border-accent' : 'border-line'}`}
             >
               <Image source={SERVER_URL + url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       )}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -11,7 +11,7 @@ export const PILL = 'min-h-[48px] flex-row items-center gap-2 rounded-full borde
 export function SearchPill(): ReactElement {
   const { t } = useLocale();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => router.push('/search')}
       className={`${PILL} border-line pe-4 active:opacity-70`}
@@ -20,6 +20,6 @@ export function SearchPill(): ReactElement {
       <Text tone="muted" numberOfLines={1} className="flex-1">
         {t('search.placeholder')}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -2,8 +2,9 @@ import type { SlotDay } from '@dental/core/api/branch';
 import { weekdayOf } from '@dental/core/calendar';
 import { dayState } from '@dental/core/orders/pickup';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { EvenGrid } from '@/components/ui/EvenGrid';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale, type Locale } from '@/i18n/use-locale';
 
@@ -41,11 +42,11 @@ function DayBox({ words, selected, onPress }: DayBoxProps): ReactElement {
   const tone = selected ? 'page' : mark ? 'muted' : 'ink';
   const small = { size: 'caption', tone, center: true, numberOfLines: 1 } as const;
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={selected}
       aria-label={locale.list([locale.day(date), ...(mark ? [mark] : [])])}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-[72px] justify-center rounded-box border active:opacity-70 ${box}`}
     >
       <Text {...small}>{weekday}</Text>
@@ -53,7 +54,7 @@ function DayBox({ words, selected, onPress }: DayBoxProps): ReactElement {
         {dayOfMonth}
       </Text>
       <Text {...small}>{mark ?? month}</Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

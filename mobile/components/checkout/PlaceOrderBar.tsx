@@ -1,8 +1,9 @@
 import type { SlotTime } from '@dental/core/api/branch';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import { BottomBar } from '@/components/ui/Screen';
+import { Settling } from '@/components/ui/Settling';
 import { isRefusal } from '@/data/api-error';
 import { usePlaceOrder } from '@/data/checkout';
 import { useOnline } from '@/data/connection';
@@ -14,18 +15,6 @@ import { backToOrders, backToPickup } from './steps-back';
 function leaveIfSlotIsGone(error: Error): void {
   // Pickup says what happened to the slot, beside the ones that are left.
   if (isRefusal(error, 'slot_full', 'slot_unavailable')) backToPickup();
-}
-
-const DOUBLE_TAP_MS = 400;
-
-/** It appears where the last screen's button was, and a browser has no transition to swallow a second tap. */
-function PlaceButton(props: ButtonProps): ReactElement {
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return <Button {...props} className={isArmed ? '' : 'web:pointer-events-none'} />;
 }
 
 interface PlaceOrderBarProps {
@@ -61,16 +50,18 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
         <Button compact look="outline" label={t('checkout.seeOrders')} onPress={backToOrders} />
       )}
       <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />
-      {onAcceptPrices && !obstacle && !isPending ? (
-        <Button look="outline" label={t('checkout.acceptPrices')} onPress={acceptPrices} />
-      ) : (
-        <PlaceButton
-          label={t(isRetry ? 'common.retry' : 'checkout.place')}
-          disabled={Boolean(obstacle) && !isPending}
-          busy={isPending}
-          onPress={place}
-        />
-      )}
+      <Settling on={cart.total}>
+        {onAcceptPrices && !obstacle && !isPending ? (
+          <Button look="outline" label={t('checkout.acceptPrices')} onPress={acceptPrices} />
+        ) : (
+          <Button
+            label={t(isRetry ? 'common.retry' : 'checkout.place')}
+            disabled={Boolean(obstacle) && !isPending}
+            busy={isPending}
+            onPress={place}
+          />
+        )}
+      </Settling>
     </BottomBar>
   );
 }

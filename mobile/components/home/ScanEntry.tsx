@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 
 export function ScanEntry(): ReactElement {
   const { t } = useLocale();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => router.push('/scan')}
       className="flex-row items-center gap-gap rounded-card border border-line p-gap active:opacity-70"
@@ -23,6 +24,6 @@ export function ScanEntry(): ReactElement {
         </Text>
       </View>
       <Icon name="chevron-forward" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }

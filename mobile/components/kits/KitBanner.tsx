@@ -1,12 +1,13 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { NextPickup } from '@/components/orders/NextPickup';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/session';
 import { studyYearName } from '@/i18n/study-year';
@@ -34,15 +35,15 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
       <View className="mt-2 flex-row flex-wrap items-center">
         <Button compact look="light" {...action} />
         {link && (
-          <Pressable
+          <Tappable
             role="button"
-            onPress={() => link.onPress()}
+            onPress={link.onPress}
             className="min-h-touch justify-center ps-gap active:opacity-70"
           >
             <Text size="detail" tone="page" bold className="underline">
               {link.label}
             </Text>
-          </Pressable>
+          </Tappable>
         )}
       </View>
       {mark}

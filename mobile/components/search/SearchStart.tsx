@@ -1,11 +1,12 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CategoryGrid } from '@/components/catalog/CategoryGrid';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollBody } from '@/components/ui/Screen';
+import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { forgetSearch, forgetSearches, useRecentSearches } from '@/data/search';
 import { useLocale } from '@/i18n/use-locale';
@@ -37,7 +38,7 @@ export const SearchStart = memo(function SearchStart({ catalog, onSearch }: Sear
           </View>
           {recent.map((query) => (
             <View key={query} className="flex-row items-center border-b border-band">
-              <Pressable
+              <Tappable
                 role="button"
                 onPress={() => onSearch(query)}
                 className="min-h-touch flex-1 flex-row items-center gap-gap active:opacity-70"
@@ -46,7 +47,7 @@ export const SearchStart = memo(function SearchStart({ catalog, onSearch }: Sear
                 <Text numberOfLines={1} className="flex-1">
                   {query}
                 </Text>
-              </Pressable>
+              </Tappable>
               <IconButton
                 icon="close"
                 label={t('common.remove', { name: query })}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogOutlet } from '@/components/ui/dialog';
+import { TapShield } from '@/components/ui/tap-shield';
 import { useBackgroundSync } from '@/data/background-sync';
 import { persistOptions, queryClient } from '@/data/query-client';
 import { useLocale } from '@/i18n/use-locale';
@@ -29,6 +30,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
             >
               {children}
               <DialogOutlet />
+              <TapShield />
             </View>
           </LocaleDirContext>
         </ThemeProvider>

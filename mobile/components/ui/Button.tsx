@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -41,12 +42,12 @@ export function Button({
   const style = LOOKS[look];
   const { box, tone } = disabled ? { ...DISABLED, box: style.box && DISABLED.box } : style;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${compact ? 'min-h-touch px-4' : 'min-h-[52px] px-6'} ${box} ${className}`}
     >
       {busy ? (
@@ -57,6 +58,6 @@ export function Button({
       <Text bold center tone={tone} size={compact ? 'detail' : 'body'} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

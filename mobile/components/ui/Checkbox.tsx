@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface CheckboxProps {
@@ -22,7 +23,8 @@ export function Checkbox({
   className = '',
 }: CheckboxProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
+      repeats
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
@@ -32,6 +34,6 @@ export function Checkbox({
     >
       <Icon name={checked ? 'checkbox' : 'square-outline'} size={26} color={disabled ? 'glow' : 'accent'} />
       <View className="flex-1">{children ?? <Text>{label}</Text>}</View>
-    </Pressable>
+    </Tappable>
   );
 }

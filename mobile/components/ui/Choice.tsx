@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ChoiceProps {
@@ -23,11 +24,11 @@ export function Choice({
 }: ChoiceProps): ReactElement {
   const box = selected ? 'border-accent bg-accent' : disabled ? 'border-band bg-band' : 'border-line bg-page';
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-touch min-w-touch items-center justify-center rounded-box border px-3 py-1 active:opacity-70 ${box} ${className}`}
     >
       <Text center size="detail" bold={!disabled} tone={selected ? 'page' : disabled ? 'muted' : 'ink'}>
@@ -38,7 +39,7 @@ export function Choice({
           {detail}
         </Text>
       ) : null}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface IconButtonProps {
   icon: IconName;
@@ -9,6 +9,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   disabled?: boolean;
+  /** As for `Tappable`. */
+  repeats?: boolean;
   className?: string;
 }
 
@@ -18,17 +20,19 @@ export function IconButton({
   onPress,
   color,
   disabled,
+  repeats,
   className = '',
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-touch w-touch items-center justify-center rounded-full active:opacity-60 ${className}`}
     >
       <Icon name={icon} size={22} color={disabled ? 'glow' : color} />
-    </Pressable>
+    </Tappable>
   );
 }

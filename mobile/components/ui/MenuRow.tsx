@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface MenuRowProps {
@@ -14,9 +14,9 @@ interface MenuRowProps {
 
 export function MenuRow({ icon, label, value, onPress, isLeaving }: MenuRowProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-touch flex-row items-center gap-gap active:opacity-60"
     >
       <Icon name={icon} color={isLeaving ? 'danger' : 'accent'} />
@@ -29,6 +29,6 @@ export function MenuRow({ icon, label, value, onPress, isLeaving }: MenuRowProps
         </Text>
       ) : null}
       {!isLeaving && <Icon name="chevron-forward" size={20} />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -11,6 +11,7 @@ import { useLocale } from '@/i18n/use-locale';
 import { colors, radii, sizes } from '@/theme';
 import { IconButton } from './IconButton';
 import { InSheet } from './in-sheet';
+import { TapShield } from './tap-shield';
 import { Heading } from './Text';
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -83,6 +84,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -55,6 +55,8 @@ export function Stepper({
           icon="remove"
           label={t('common.decrease', { name })}
           disabled={value <= min}
+          // The bin is about to take this button's place.
+          repeats={!onRemove || value > min + 1}
           onPress={() => step(-1)}
         />
       )}
@@ -74,6 +76,7 @@ export function Stepper({
         icon="add"
         label={t('common.increase', { name })}
         disabled={value >= max}
+        repeats
         onPress={() => step(1)}
       />
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface UnderlineTabProps {
@@ -10,16 +11,16 @@ interface UnderlineTabProps {
 
 export function UnderlineTab({ label, selected, onPress }: UnderlineTabProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="tab"
       aria-selected={selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-touch min-w-touch grow justify-center border-b-2 px-2 py-1 active:opacity-70 ${selected ? 'border-accent' : 'border-transparent'}`}
     >
       <Text center size="detail" bold={selected} tone={selected ? 'accent' : 'muted'}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { useLocale } from '@/i18n/use-locale';
 import { Button } from './Button';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
+import { TapShield } from './tap-shield';
 import { Heading, Text } from './Text';
 
 interface Question {
@@ -60,6 +61,7 @@ export function DialogOutlet(): ReactElement | null {
           />
         </View>
       </View>
+      <TapShield />
     </Modal>
   );
 }

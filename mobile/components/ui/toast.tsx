@@ -1,8 +1,10 @@
 import { SECOND } from '@dental/core/duration';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { sizes } from '@/theme';
+import { Settling } from './Settling';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Toast {
@@ -44,18 +46,20 @@ export function ToastOutlet(): ReactElement | null {
         {message}
       </Text>
       {action && (
-        <Pressable
-          role="button"
-          className="min-h-touch justify-center px-4 active:opacity-70"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <Text size="detail" tone="page" bold className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
+        <Settling isNew on={toast}>
+          <Tappable
+            role="button"
+            className="min-h-touch justify-center px-4 active:opacity-70"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text size="detail" tone="page" bold className="underline">
+              {action.label}
+            </Text>
+          </Tappable>
+        </Settling>
       )}
     </View>
   );

@@ -5,12 +5,12 @@ import { fromDecimal, toDecimal, type Piastres } from '@dental/core/money';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Settling } from '@/components/ui/Settling';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOrderAction } from '@/data/counter';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 import { ActionBar } from '../ActionBar';
-import { TapGuard } from '../TapGuard';
 import { itemName, shortsText } from '../wording';
 import { CashFields } from './CashFields';
 import { Figure } from './Figure';
@@ -90,9 +90,9 @@ export function Handover({ order, startsOpen, onConfirm, children }: HandoverPro
           <Figure label={t('counter.change')} value={cash.problem ? '–' : price(cash.change)} />
           {looksMistyped && <Notice kind="warning" message={t('counter.muchChange')} />}
           {collection.error && <Notice kind="error" message={collection.error.message} />}
-          <TapGuard key={total}>
+          <Settling isNew on={total}>
             <Button label={t('counter.collect')} busy={collection.isPending} onPress={confirm} />
-          </TapGuard>
+          </Settling>
         </Sheet>
       )}
     </>

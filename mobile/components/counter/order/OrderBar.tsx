@@ -3,11 +3,11 @@ import type { Piastres } from '@dental/core/money';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { BottomBar } from '@/components/ui/Screen';
+import { Settling } from '@/components/ui/Settling';
 import { useOrderAction } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import { ActionBar } from '../ActionBar';
 import type { Arrival } from '../arrival';
-import { TapGuard } from '../TapGuard';
 import { useIsHandedOverByMe } from './ending';
 import { Figure } from './Figure';
 import { Handover } from './Handover';
@@ -60,5 +60,9 @@ export function OrderBar({ order, arrival, onDone }: OrderBarProps): ReactElemen
     );
   }
 
-  return order.status === firstStatus ? nextStep() : <TapGuard key={order.status}>{nextStep()}</TapGuard>;
+  return (
+    <Settling key={order.status} on={order.status} isNew={order.status !== firstStatus}>
+      {nextStep()}
+    </Settling>
+  );
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { CardList } from '@/components/ui/CardList';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Paper, PaperRow } from './paper';
 
@@ -28,13 +29,13 @@ function Row({ label, details = [], value, standsOut, orderId }: PaperRow): Reac
   );
   if (!orderId) return <View className={look}>{content}</View>;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => router.push(`/counter/${orderId}`)}
       className={`${look} active:opacity-70`}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 
