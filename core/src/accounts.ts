@@ -7,6 +7,8 @@ export const INTERN_YEAR = 6;
 export const STUDY_YEARS = [1, 2, 3, 4, 5, INTERN_YEAR] as const;
 export const MAX_NAME_LENGTH = 80;
 export const SIGN_IN_CODE_LENGTH = 6;
+/** A code that the server's own command issues. */
+export const ISSUED_CODE_LENGTH = 12;
 export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_WAIT_SECONDS = 30;
 export const DAYS_UNTIL_PURGE = 30;

@@ -20,7 +20,7 @@ export const LAYERS = {
     ['auth', 'branch', 'stock'],
     ['http', 'outbox'],
     ['context.ts'],
-    ['db', 'senders'],
+    ['db', 'fork-process.ts', 'senders'],
     ['dictionary'],
     ['background.ts', 'hash.ts', 'paths.ts', 'settings', 'stop-signals.ts'],
   ],

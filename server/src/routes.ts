@@ -13,9 +13,11 @@ import { serveScans } from './scans/routes';
 import { serveSearch } from './catalog/search-routes';
 import { serveTeam } from './accounts/team-routes';
 import { serveStock } from './stock/routes';
+import { serveBlocks } from './accounts/block-routes';
 
 export function serveApi(route: Router, context: Context, reader: ListReader): void {
   serveAccounts(route, context);
+  serveBlocks(route, context);
   serveBranch(route, context);
   serveCatalog(route, context);
   serveCounter(route, context);

@@ -17,7 +17,7 @@ import { serveApi } from './routes';
 import type { ListReader } from './scans/list-reader';
 import { photoReader } from './scans/photo-reader';
 import type { CodeSender } from './senders/code-sender';
-import { isProduction, type Settings } from './settings';
+import { isLive, type Settings } from './settings';
 
 const DATABASE_PATIENCE = 30 * SECOND;
 
@@ -42,7 +42,7 @@ export async function createServer({
   clock = Date.now,
   onQuery,
 }: ServerParts): Promise<Server> {
-  const db = await openDatabase(settings, { patience: DATABASE_PATIENCE, onQuery });
+  const db = await openDatabase(settings, { patience: DATABASE_PATIENCE, isServer: true, onQuery });
   const app = await createApp(settings);
   const context: Context = {
     db,
@@ -53,7 +53,7 @@ export async function createServer({
     log: app.log,
   };
   await publishDictionary(context);
-  if (!isProduction(settings)) await loadStarterIfEmpty(context);
+  if (!isLive(settings)) await loadStarterIfEmpty(context);
 
   await serveOpenApi(app);
   serveHealth(app, context);

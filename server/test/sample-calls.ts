@@ -49,6 +49,12 @@ async function onScan({ context }: Stage, caller: Client) {
   return { params: { id } };
 }
 
+async function onCustomer(stage: Stage) {
+  const customer = await stage.signIn('student');
+  await onOrder([])(stage, customer);
+  return { params: { id: (await customer.call('GET /me')).id } };
+}
+
 /** Sets the stage for one valid call by a new account. A route that is absent needs no input. */
 const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
   'POST /auth/request-code': () => ({ body: { identifier: address() } }),
@@ -113,6 +119,8 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
   'DELETE /admin/team/:id': async ({ signIn }) => ({
     params: { id: (await (await signIn('staff')).call('GET /me')).id },
   }),
+  'PUT /admin/blocked/:id': onCustomer,
+  'DELETE /admin/blocked/:id': onCustomer,
   'GET /admin/products/:id': () => ({ params: { id: 1 } }),
   'POST /admin/products': async (stage) => ({
     body: {

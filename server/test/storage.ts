@@ -6,7 +6,7 @@ import pg from 'pg';
 
 export interface Storage {
   /** The settings that point a server at it. */
-  environment: { DATA_DIR: string; DATABASE_URL?: string };
+  environment: { DATA_DIR: string; BACKUP_DIR: string; DATABASE_URL?: string };
   remove(): Promise<void>;
 }
 
@@ -22,7 +22,11 @@ export async function createStorage(clusterUrl?: string): Promise<Storage> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (clusterUrl) await administer(clusterUrl, `create database ${name}`);
   return {
-    environment: { DATA_DIR, ...(clusterUrl && { DATABASE_URL: `${clusterUrl}/${name}` }) },
+    environment: {
+      DATA_DIR,
+      BACKUP_DIR: join(DATA_DIR, 'backups'),
+      ...(clusterUrl && { DATABASE_URL: `${clusterUrl}/${name}` }),
+    },
     remove: async () => {
       rmSync(DATA_DIR, { recursive: true, force: true });
       if (clusterUrl) await administer(clusterUrl, `drop database ${name} with (force)`);

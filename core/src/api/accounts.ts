@@ -31,7 +31,10 @@ export const accountRoutes = {
     summary: 'Send a one-time code',
     access: 'public',
     body: z.object({ identifier }),
-    response: z.object({ resendAfterSeconds: z.int() }),
+    response: z.object({
+      resendAfterSeconds: z.int(),
+      newNumbersPaused: z.boolean().describe('Today no more SMS go to numbers without an account'),
+    }),
     refuses: [
       'channel_unavailable',
       'locked_out',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { findSpanFault } from '../branch/hours';
 import { cleanTyped } from '../digits';
+import { parseAmount, toDecimal } from '../money';
 import { date, instant, instantInput, text, time, uuid } from './fields';
 import type { RouteTable } from './route';
 
@@ -25,6 +26,13 @@ export const branch = z.object({
     .overwrite(cleanTyped)
     .regex(/^(\+?[\d ()-]{5,})?$/),
   slotCapacity: capacity,
+  newCustomerLimitEgp: text(30)
+    .overwrite((typed) => {
+      const piastres = parseAmount(typed);
+      return piastres === null ? '' : toDecimal(piastres);
+    })
+    .min(1)
+    .describe('What a customer who has never collected an order may hold in open orders'),
   weeklyHours: z.array(spans).length(7).describe('Sunday first'),
   exceptions: z.array(hoursException).max(400),
 });

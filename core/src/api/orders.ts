@@ -121,6 +121,8 @@ export const orderRoutes = {
       'discontinued',
       'price_changed',
       'too_many_open_orders',
+      'order_too_large',
+      'account_blocked',
       'deletion_pending',
     ],
   },
@@ -162,7 +164,7 @@ export const orderRoutes = {
       seenSlotStart: instantInput.optional().describe('The slot in which the user saw the order'),
     }),
     response: order,
-    refuses: ['slot_full', 'slot_unavailable', 'wrong_status', 'edited_elsewhere'],
+    refuses: ['slot_full', 'slot_unavailable', 'order_too_large', 'wrong_status', 'edited_elsewhere'],
   },
   'PUT /orders/:id/lines': {
     summary: "Change the lines of one's own Placed order or, as staff, of any open one",
@@ -170,6 +172,13 @@ export const orderRoutes = {
     params: byUuid,
     body: linesChange,
     response: order,
-    refuses: ['stock_short', 'discontinued', 'price_changed', 'wrong_status', 'edited_elsewhere'],
+    refuses: [
+      'stock_short',
+      'discontinued',
+      'price_changed',
+      'order_too_large',
+      'wrong_status',
+      'edited_elsewhere',
+    ],
   },
 } satisfies RouteTable;

@@ -52,6 +52,8 @@ export const REFUSALS = {
     totalEgp: amount,
     prices: z.array(z.object({ variantId: catalogId, priceEgp: amount })),
   }),
+  order_too_large: refusal(409, { limitEgp: amount, phone: z.string() }),
+  account_blocked: refusal(409, { phone: z.string() }),
   too_many_open_orders: refusal(409, limit),
   wrong_status: refusal(409, { status: orderStatus }),
 

@@ -13,6 +13,9 @@ export const teamMember = z.object({
 });
 export type TeamMember = z.output<typeof teamMember>;
 
+const blockedAccount = teamMember.pick({ id: true, name: true, identifier: true });
+export type BlockedAccount = z.output<typeof blockedAccount>;
+
 export const teamRoutes = {
   'GET /admin/team': {
     summary: 'Managers, then staff',
@@ -27,9 +30,30 @@ export const teamRoutes = {
     refuses: ['last_manager'],
   },
   'DELETE /admin/team/:id': {
-    summary: "Withdraw a role; the account stays, as a customer's",
+    summary: "Withdraw a role; the account is signed out everywhere, and stays as a customer's",
     access: 'manager',
     params: byUuid,
     refuses: ['last_manager'],
+  },
+  'GET /admin/blocked': {
+    summary: 'Blocked customers',
+    access: 'manager',
+    response: z.object({ accounts: z.array(blockedAccount) }),
+  },
+  'PUT /admin/blocked/:id': {
+    summary: 'Stop a customer from ordering, and cancel their open orders',
+    access: 'manager',
+    params: byUuid,
+    response: z.object({ cancelled: z.int() }),
+  },
+  'DELETE /admin/blocked/:id': { summary: 'Let a customer order again', access: 'manager', params: byUuid },
+  'GET /admin/alerts': {
+    summary: 'What is wrong with the shop, such as a failed backup',
+    access: 'manager',
+    response: z.object({
+      alerts: z.array(
+        z.object({ kind: z.enum(['backup_failed', 'clock_doubted', 'sms_ceiling']), message: z.string() }),
+      ),
+    }),
   },
 } satisfies RouteTable;

@@ -24,9 +24,12 @@ function namePattern(name: string): string {
   return `(?<=(?:^|[^\\p{L}\\p{N}])[ولب]{0,2})${name.split(/\s+/).map(literally).join('\\s+')}(?![\\p{L}\\p{N}])`;
 }
 
-/** Gives a function that takes a user's full name, and their number or address in any spelling, out of a text. */
+/**
+ * Gives a function that takes a user's full name, and their number or address in any spelling, out of a text. A name
+ * of one word could be anybody's, or no name at all, so it stays.
+ */
 export function mentionRemover({ name, authId }: Pick<User, 'name' | 'authId'>): (text: string) => string {
   const contact = channelOf(authId) === 'sms' ? numberPattern(authId) : literally(authId);
-  const mention = new RegExp(name ? `${contact}|${namePattern(name)}` : contact, 'giu');
+  const mention = new RegExp(/\s/.test(name) ? `${contact}|${namePattern(name)}` : contact, 'giu');
   return (text) => text.replace(mention, BLANK);
 }

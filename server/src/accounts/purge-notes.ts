@@ -3,22 +3,29 @@ import { mentionRemover } from './mentions';
 import type { User } from '../db/tables/accounts';
 
 type Note = string | null;
+type Customer = { userId: string | null; name: string | null };
 
 /** What staff wrote on the user's own orders goes whole. Other orders' notes only lose mentions of the user. */
 export async function purgeNotes(tx: Db, user: User): Promise<void> {
   const removeMentions = mentionRemover(user);
-  const cleaned = (note: Note, customerId: string | null): Note =>
-    note === null || customerId === user.id ? null : removeMentions(note);
+  const removeContact = mentionRemover({ ...user, name: '' });
+  const cleaned = (note: Note, customer: Customer): Note => {
+    if (note === null || customer.userId === user.id) return null;
+    // On a namesake's order, the name is theirs.
+    const isNamesake = customer.name !== null && removeMentions(customer.name) !== customer.name;
+    return (isNamesake ? removeContact : removeMentions)(note);
+  };
 
   const orders = await tx
     .selectFrom('orders')
-    .select(['id', 'userId', 'cashNote', 'cancelReason'])
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['orders.id', 'userId', 'name', 'cashNote', 'cancelReason'])
     .where((eb) => eb('cashNote', 'is not', null).or('cancelReason', 'is not', null))
-    .orderBy('id')
+    .orderBy('orders.id')
     .execute();
   for (const order of orders) {
-    const cashNote = cleaned(order.cashNote, order.userId);
-    const cancelReason = cleaned(order.cancelReason, order.userId);
+    const cashNote = cleaned(order.cashNote, order);
+    const cancelReason = cleaned(order.cancelReason, order);
     if (cashNote === order.cashNote && cancelReason === order.cancelReason) continue;
     await tx.updateTable('orders').set({ cashNote, cancelReason }).where('id', '=', order.id).execute();
   }
@@ -26,12 +33,13 @@ export async function purgeNotes(tx: Db, user: User): Promise<void> {
   const corrections = await tx
     .selectFrom('orderEvents')
     .innerJoin('orders', 'orders.id', 'orderId')
-    .select(['orderEvents.id', 'detail', 'userId'])
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['orderEvents.id', 'detail', 'userId', 'name'])
     .where('kind', '=', 'cash_corrected')
     .execute();
-  for (const { id, detail, userId } of corrections) {
+  for (const { id, detail, ...customer } of corrections) {
     const { note = null, ...amounts } = JSON.parse(detail ?? '{}') as { note?: Note };
-    const kept = cleaned(note, userId);
+    const kept = cleaned(note, customer);
     if (kept === note) continue;
     await tx
       .updateTable('orderEvents')

@@ -119,7 +119,8 @@ test.skipIf(inject('postgresUrl'))(
 );
 
 test.for([
-  ['Ali', 'ali paid; quality was fine', '… paid; quality was fine'],
+  ['Ali Nour', 'ali nour paid; Ali Nouran did not', '… paid; Ali Nouran did not'],
+  ['Nour', 'Nour paid, see 01277700123', 'Nour paid, see …'],
   ['اسم تجريبي', 'الباقي لاسم  تجريبي', 'الباقي ل…'],
   ['A. (B)', 'A. (B) and Ax (B)', '… and Ax (B)'],
   ['', 'Ring +20 127-770-0123 or 01277700123, not 01277700124', 'Ring … or …, not 01277700124'],

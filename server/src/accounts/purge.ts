@@ -19,6 +19,7 @@ function dueUsers({ tx, now }: Pick<Change, 'tx' | 'now'>) {
 async function purgeUser(current: Change, { id, authId }: User): Promise<void> {
   const { tx } = current;
   await tx.deleteFrom('signInAttempts').where('identifier', '=', authId).execute();
+  await tx.deleteFrom('issuedCodes').where('identifier', '=', authId).execute();
   // The user may have kept the account, or another instance purged it, since the job looked.
   const user = await lockingRows(tx, dueUsers(current).where('id', '=', id)).executeTakeFirst();
   if (!user) return;

@@ -13,8 +13,8 @@ import { findOrCreateUser, toProfile, updateUser } from '../auth/users';
 
 export function serveAccounts(route: Router, context: Context): void {
   route('POST /auth/request-code', async ({ body, language, request }) => {
-    await sendCode(context, body.identifier, language, request.ip);
-    return { resendAfterSeconds: RESEND_WAIT_SECONDS };
+    const sent = await sendCode(context, body.identifier, language, request.ip);
+    return { resendAfterSeconds: RESEND_WAIT_SECONDS, ...sent };
   });
 
   route('POST /auth/verify', async ({ body, language }) => {

@@ -1,12 +1,13 @@
 import { isStaff, STAFF_ROLES, type Role } from '@dental/core/accounts';
 import type { TeamMember } from '@dental/core/api/team';
 import type { User } from '../db/tables/accounts';
-import { findOrCreateUser, updateUser } from '../auth/users';
+import { findOrCreateUser, setRole } from '../auth/users';
 import type { Context } from '../context';
 import { change, type Change } from '../db/change';
 import { refusal } from '../http/refusal';
 import type { Router } from '../http/router';
 import { checkAnotherManager, lockWithManagers } from './managers';
+import { readAlerts } from './alerts';
 
 function toMember({ id, name, authId, role, deleteRequestedAt }: User): TeamMember {
   return { id, name, identifier: authId, role, isLeaving: deleteRequestedAt !== null };
@@ -18,7 +19,7 @@ async function changeRole(current: Change, userId: string, roleFor: (user: User)
   if (!managers.some((manager) => manager.id === current.actorId)) throw refusal('forbidden');
   const role = roleFor(user);
   if (role !== 'manager') checkAnotherManager(user, managers);
-  return updateUser(current.tx, userId, { role });
+  return setRole(current, user, role);
 }
 
 function customerRole(user: User): Role {
@@ -27,6 +28,8 @@ function customerRole(user: User): Role {
 }
 
 export function serveTeam(route: Router, context: Context): void {
+  route('GET /admin/alerts', async ({ language }) => ({ alerts: await readAlerts(context, language) }));
+
   route('GET /admin/team', async () => {
     const members = await context.db
       .selectFrom('users')

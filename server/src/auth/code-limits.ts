@@ -16,14 +16,19 @@ const RESEND_WAIT = RESEND_WAIT_SECONDS * SECOND;
 type Attempt = Selectable<AccountTables['signInAttempts']>;
 type CodeCount = Pick<Attempt, 'codesSent' | 'countedSince'>;
 
+/** What is left of a span. One that starts far in the future was begun under a wrong clock, and holds nobody up. */
+export function timeLeft(since: number, span: number, now: number): number {
+  return Math.abs(now - since) < span ? since + span - now : 0;
+}
+
 /** The wrong tries that still count, and how long until they are forgotten. */
 export function recentWrongTries(attempt: Attempt, now: number): { count: number; wait: number } {
-  const wait = attempt.lastWrongAt + WRONG_TRIES_MEMORY - now;
+  const wait = timeLeft(attempt.lastWrongAt, WRONG_TRIES_MEMORY, now);
   return { count: wait > 0 ? attempt.wrongTries : 0, wait };
 }
 
 function withOneMore({ codesSent, countedSince }: CodeCount, span: number, now: number): CodeCount {
-  const startsAgain = codesSent === 0 || now >= countedSince + span;
+  const startsAgain = codesSent === 0 || timeLeft(countedSince, span, now) === 0;
   return startsAgain ? { codesSent: 1, countedSince: now } : { codesSent: codesSent + 1, countedSince };
 }
 
@@ -37,7 +42,7 @@ export async function countForIdentifier({ tx, now }: Change, identifier: string
     .executeTakeFirstOrThrow();
   const wrongTries = recentWrongTries(attempt, now);
   if (wrongTries.count >= MAX_WRONG_TRIES) throw signInRefusal('locked_out', waitDetails(wrongTries.wait));
-  const wait = attempt.lastSentAt + RESEND_WAIT - now;
+  const wait = timeLeft(attempt.lastSentAt, RESEND_WAIT, now);
   if (wait > 0) throw signInRefusal('too_soon', waitDetails(wait));
   const count = withOneMore(attempt, IDENTIFIER_SPAN, now);
   if (count.codesSent > CODES_PER_IDENTIFIER)

@@ -1,3 +1,4 @@
+import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
 import { IDENTIFIER_SPAN, SOURCE_SPAN, WRONG_TRIES_MEMORY } from './code-limits';
 import { TOKEN_LIFETIME } from './tokens';
@@ -14,6 +15,8 @@ export async function forgetExpiredSignIns({ db, clock }: Context): Promise<void
     .deleteFrom('signInSources')
     .where('countedSince', '<', now - SOURCE_SPAN)
     .execute();
+  await db.deleteFrom('issuedCodes').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('unusedSmsCodes').where('date', '<', cairoDate(now)).execute();
   await db
     .deleteFrom('tokens')
     .where('lastUsedAt', '<', now - TOKEN_LIFETIME)

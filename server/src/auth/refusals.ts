@@ -10,6 +10,11 @@ export const accountRefusal = defineRefusals({
     en: 'This account is being deleted. Choose to keep it first.',
     ar: 'هذا الحساب في انتظار الحذف. اختر الاحتفاظ به أولًا.',
   },
+  staff_not_blocked: {
+    code: 'invalid_input',
+    en: 'This account is on the team. Withdraw its role first.',
+    ar: 'هذا الحساب ضمن فريق العمل. اسحب صلاحيته أولًا.',
+  },
   last_manager: {
     en: 'The branch needs a manager. Make someone else a manager first.',
     ar: 'لا بد للفرع من مدير. عيّن مديرًا آخر أولًا.',
@@ -18,6 +23,11 @@ export const accountRefusal = defineRefusals({
 
 export const signInRefusal = defineRefusals({
   wrong_code: { en: 'Wrong code', ar: 'الرمز غير صحيح' },
+  code_expired: {
+    code: 'wrong_code',
+    en: 'Wrong code: it has expired. Ask for a new one.',
+    ar: 'الرمز غير صحيح: انتهت صلاحيته. اطلب رمزًا جديدًا.',
+  },
   codes_spent: {
     code: 'wrong_code',
     en: 'Wrong code, too many times. Ask for a new one in {minutes} min.',

@@ -34,7 +34,7 @@ export async function userOfToken({ db, clock }: Context, token: string): Promis
     .executeTakeFirst();
   if (!row) return null;
   const { lastUsedAt, ...user } = row;
-  if (now - lastUsedAt >= USE_RECORDED_EVERY) {
+  if (Math.abs(now - lastUsedAt) >= USE_RECORDED_EVERY) {
     const recording = crowdedWrite(db, (tx) =>
       tx.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash).execute(),
     );
@@ -48,4 +48,8 @@ export async function userOfToken({ db, clock }: Context, token: string): Promis
 
 export async function revokeToken(db: Db, token: string): Promise<void> {
   await db.deleteFrom('tokens').where('hash', '=', sha256(token)).execute();
+}
+
+export async function revokeTokensOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('tokens').where('userId', '=', userId).execute();
 }

@@ -11,6 +11,7 @@ import { openSqliteFile } from '../db/open';
 import { nextRevision } from '../db/revisions';
 import { checkSqliteFile } from '../db/sqlite';
 import type { Db } from '../db/tables';
+import { SERVING_LOCK } from '../db/postgres';
 
 export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
@@ -35,21 +36,33 @@ export async function writeBackup(db: Db, file: string): Promise<void> {
     if (isPostgres(db)) await copyToFile(db, partial);
     else await sql`vacuum into ${partial}`.execute(db);
     chmodSync(partial, 0o600);
+    if (!checkSqliteFile(partial)) throw new Error('The backup came out damaged, and was not kept.');
     const handle = await open(partial, 'r+');
     await handle.sync().finally(() => handle.close());
     renameSync(partial, file);
   });
 }
 
-/** An order taken during a move or a restore would be lost, so no other process may have the file open. */
-export async function holdAlone(sqlite: Db): Promise<void> {
-  await sql`pragma locking_mode = exclusive`.execute(sqlite);
-  await sqlite
-    .transaction()
-    .execute(() => Promise.resolve())
-    .catch((cause: unknown) => {
-      throw new Error('The embedded database is in use. Stop the server first.', { cause });
-    });
+/** An order taken during a move or a restore would be lost, so `work` runs only while no server has the database. */
+export async function withoutServers(db: Db, work: () => Promise<void>): Promise<void> {
+  const inUse = (cause?: unknown): never => {
+    throw new Error('The database is in use. Stop the server first.', { cause });
+  };
+  if (!isPostgres(db)) {
+    await sql`pragma locking_mode = exclusive`.execute(db);
+    await db
+      .transaction()
+      .execute(() => Promise.resolve())
+      .catch(inUse);
+    return work();
+  }
+  return db.transaction().execute(async (holder) => {
+    const lock = sql<{
+      isHeld: boolean;
+    }>`select pg_try_advisory_xact_lock(${sql.lit(SERVING_LOCK)}) as "isHeld"`;
+    if (!(await lock.execute(holder)).rows[0]?.isHeld) inUse();
+    await work();
+  });
 }
 
 export async function holdsData(db: Db): Promise<boolean> {

@@ -1,9 +1,9 @@
+import type { SlotDay } from '@dental/core/api/branch';
 import { bookingDates, isSlotStart } from '@dental/core/branch/slots';
 import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
-import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
 import { readBranch, viewBranch } from './details';
 import { branchRefusal } from './refusals';
 import { readSlotDays, readSlotFacts, toSlotDays } from './slots';
@@ -18,13 +18,13 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
   });
 
   // Every phone on the pickup screen polls this, and all get the same answer until one of its facts changes.
-  let week: { facts: string; packed: PackedAnswer } | undefined;
-  route('GET /slots/week', async ({ reply }) => {
+  let week: { facts: string; days: SlotDay[] } | undefined;
+  route('GET /slots/week', async () => {
     const now = clock();
     const read = await readSlotFacts(db, await readBranch(db), bookingDates(now), now);
     const facts = JSON.stringify(read);
-    if (week?.facts !== facts) week = { facts, packed: packAnswer({ days: toSlotDays(read) }) };
-    return sendPacked(reply, week.packed);
+    if (week?.facts !== facts) week = { facts, days: toSlotDays(read) };
+    return { days: week.days };
   });
 
   route('PUT /admin/slots', ({ commit, body: { start, capacity } }) =>

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { CatalogSnapshot } from '@dental/core/api/catalog';
 
-export type Encoding = 'br' | 'gzip' | 'identity';
+type Encoding = 'br' | 'gzip' | 'identity';
 
 /** Brotli's best level is slow, so a catalog beyond this many bytes gets a quick one. */
 const SMALL_CATALOG = 2_000_000;
@@ -16,15 +16,6 @@ const COMPRESSORS = {
 };
 
 const bodies = new WeakMap<CatalogSnapshot, Partial<Record<Encoding, Promise<Buffer>>>>();
-
-export function chooseEncoding(acceptEncoding = ''): Encoding {
-  const accepted = acceptEncoding
-    .toLowerCase()
-    .split(',')
-    .filter((entry) => !/;\s*q=0(\.0*)?\s*$/.test(entry))
-    .map((entry) => entry.split(';')[0]?.trim());
-  return (['br', 'gzip'] as const).find((encoding) => accepted.includes(encoding)) ?? 'identity';
-}
 
 /** The snapshot as it goes on the wire: made once for each version and encoding, on zlib's own threads. */
 export function encodedSnapshot(catalog: CatalogSnapshot, encoding: Encoding): Promise<Buffer> {

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { holdAlone, holdsData, replaceData } from '../backups/backups';
+import { holdsData, replaceData, withoutServers } from '../backups/backups';
 import { openDatabase, openSqliteFile, SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
+import { noteMove } from '../db/moved';
 
 export const moveCommand = new Command('move-to-postgres')
   .description('copy the embedded database into an empty PostgreSQL database')
@@ -18,9 +19,11 @@ export const moveCommand = new Command('move-to-postgres')
     try {
       if (await holdsData(db)) throw new Error('That database already holds data. Create an empty one.');
       const source = await openSqliteFile(file);
-      await holdAlone(source)
-        .then(() => replaceData({ db, clock: Date.now }, source))
-        .finally(() => source.destroy());
+      const move = async (): Promise<void> => {
+        await replaceData({ db, clock: Date.now }, source);
+        noteMove(settings.DATA_DIR, url);
+      };
+      await withoutServers(source, () => withoutServers(db, move)).finally(() => source.destroy());
     } finally {
       await db.destroy();
     }

@@ -1,5 +1,12 @@
 import { Command } from 'commander';
-import { backupName, holdAlone, holdsData, replaceData, withBackup, writeBackup } from '../backups/backups';
+import {
+  backupName,
+  holdsData,
+  replaceData,
+  withBackup,
+  withoutServers,
+  writeBackup,
+} from '../backups/backups';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 
@@ -14,13 +21,14 @@ export const restoreCommand = new Command('restore')
         const isReplacing = await holdsData(db);
         if (isReplacing && !replace)
           throw new Error('The database already holds data. To replace it, add --replace.');
-        if (!settings.DATABASE_URL) await holdAlone(db);
-        if (isReplacing) {
-          const kept = backupName(settings.BACKUP_DIR, 'before-restore', clock());
-          await writeBackup(db, kept);
-          console.log(`What the database held until now is in ${kept}`);
-        }
-        await replaceData(context, backup);
+        await withoutServers(db, async () => {
+          if (isReplacing) {
+            const kept = backupName(settings.BACKUP_DIR, 'before-restore', clock());
+            await writeBackup(db, kept);
+            console.log(`What the database held until now is in ${kept}`);
+          }
+          await replaceData(context, backup);
+        });
       });
       console.log(`Restored ${file}`);
     }),

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { chooseSender } from '../senders/choose-sender';
 import { createServer } from '../server';
-import { isProduction, readSettings, type Settings } from '../settings';
+import { isLive, readSettings, type Settings } from '../settings';
 import { STOP_SIGNALS } from '../stop-signals';
 import { explainDamage } from './damage';
 
@@ -31,7 +31,7 @@ export const startCommand = new Command('start')
   .action(async () => {
     const settings = readSettings(process.env);
     await serve(settings);
-    if (isProduction(settings)) return;
+    if (isLive(settings)) return;
     console.log('Sign in with any Egyptian mobile number, such as 01012345678. The code is printed here.');
     console.log('For the counter, run: npm run staff -- 01112345678 manager');
   });

@@ -9,7 +9,7 @@ import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/refusal';
-import { viewInOneState } from '../orders/consistent-view';
+import { viewConsistently } from '../orders/consistent-view';
 import type { OrderRow } from '../db/tables/orders';
 import { checkStatus } from '../orders/transitions';
 import { viewPage } from '../orders/view';
@@ -55,8 +55,7 @@ export async function readSlips(
 ): Promise<Answer<'GET /queue/slips'>> {
   const { chosen } = await chooseOrders(db, query, now);
   const read = () => readPage(db, chosen, query.after);
-  const { answer } = await viewInOneState(await read(), read, (page) => viewPage(db, page, worker));
-  return answer;
+  return viewConsistently(read, (page) => viewPage(db, page, worker));
 }
 
 export async function readPickList(db: Db, query: DayOrSlot, now: number): Promise<PickList> {

@@ -3,7 +3,7 @@ import type { User } from '../db/tables/accounts';
 import { readBranch } from '../branch/details';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
-import { viewInOneState } from '../orders/consistent-view';
+import { viewConsistently } from '../orders/consistent-view';
 import { findOrder } from '../orders/records';
 import type { OrderRow } from '../db/tables/orders';
 import { viewOrder } from '../orders/view';
@@ -31,8 +31,5 @@ async function toCounterOrder({ db, clock }: Context, order: OrderRow, worker: U
 
 export async function viewAtCounter(context: Context, id: string, worker: User): Promise<CounterOrder> {
   const read = async (): Promise<OrderRow> => found(await findOrder(context.db, id));
-  const { answer } = await viewInOneState(await read(), read, (order) =>
-    toCounterOrder(context, order, worker),
-  );
-  return answer;
+  return viewConsistently(read, (order) => toCounterOrder(context, order, worker));
 }

@@ -3,15 +3,20 @@ import { Kysely, Migrator, type Dialect, type Logger } from 'kysely';
 import type { Settings } from '../settings';
 import { makePrivateFolder } from './folder';
 import { migrations } from './migrations';
+import { refuseIfMoved } from './moved';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'branch.sqlite';
 
+export type Storage = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
+
 export interface DatabaseOptions {
   /** How many milliseconds a PostgreSQL query may take; no limit by default. */
   patience?: number;
+  /** Makes the process one that a restore must wait to see stopped. */
+  isServer?: boolean;
   onQuery?: Logger;
 }
 
@@ -32,12 +37,13 @@ export function openSqliteFile(file: string): Promise<Db> {
 
 /** Connects and brings the schema up to date. */
 export async function openDatabase(
-  settings: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>,
-  { patience, onQuery }: DatabaseOptions = {},
+  settings: Storage,
+  { onQuery, ...options }: DatabaseOptions = {},
 ): Promise<Db> {
   makePrivateFolder(settings.DATA_DIR, 'Check DATA_DIR.');
+  if (!settings.DATABASE_URL) refuseIfMoved(settings.DATA_DIR);
   const dialect = settings.DATABASE_URL
-    ? postgresDialect(settings.DATABASE_URL, patience)
+    ? postgresDialect(settings.DATABASE_URL, options)
     : sqliteDialect(join(settings.DATA_DIR, SQLITE_FILE));
   return migrated(dialect, onQuery);
 }

@@ -8,6 +8,9 @@ const CONNECT_TIMEOUT = 10 * SECOND;
 /** SQLSTATEs for a lost connection, a read-only or stalled transaction, a deadlock, a full disk and a shutdown. */
 const PASSING_FAULT = /^(08|25006|25P03|40|53|55P03|57|58)/;
 
+/** Every connection of a server shares this advisory lock, and a restore needs it alone. */
+export const SERVING_LOCK = 20_270_110;
+
 const nameOf = statementCache((_sql, index) => `s${index}`);
 
 /** PostgreSQL parses and plans a named statement once for each connection. */
@@ -32,7 +35,10 @@ function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
 }
 
 /** After `patience` milliseconds a silent database is given up, and so are the locks of a silent instance. */
-export function postgresDialect(connectionString: string, patience?: number): Dialect {
+export function postgresDialect(
+  connectionString: string,
+  { patience, isServer }: { patience?: number; isServer?: boolean } = {},
+): Dialect {
   // Instants, piastres, counts and sums all fit a JavaScript number.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -40,6 +46,8 @@ export function postgresDialect(connectionString: string, patience?: number): Di
   const pool = new pg.Pool({
     connectionString,
     types,
+    // One connection stays open, so that an idle server still holds its lock.
+    min: isServer ? 1 : 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT,
     query_timeout: patience,
     idle_in_transaction_session_timeout: patience,
@@ -52,7 +60,17 @@ export function postgresDialect(connectionString: string, patience?: number): Di
     const client = await pool.connect().catch((error: Error) => {
       throw new DatabaseUnavailable(error);
     });
-    const connection = wrapped.get(client) ?? withPreparedStatements(client);
+    const known = wrapped.get(client);
+    if (known) return known;
+    const connection = withPreparedStatements(client);
+    if (isServer) {
+      await connection
+        .query(`select pg_advisory_lock_shared(${SERVING_LOCK})`, [])
+        .catch((error: unknown) => {
+          client.release(true);
+          throw error;
+        });
+    }
     wrapped.set(client, connection);
     return connection;
   };

@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { chmodSync, statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -50,8 +50,15 @@ function withPreparedStatements(database: Database.Database): SqliteDatabase {
   };
 }
 
+/** SQLite gives its log files the database's own mode, but an earlier release's may still be there. */
+function keepPrivate(file: string): void {
+  for (const path of [file, `${file}-wal`, `${file}-shm`])
+    if ((statSync(path, { throwIfNoEntry: false })?.mode ?? 0) & 0o077) chmodSync(path, 0o600);
+}
+
 export function sqliteDialect(file: string): Dialect {
   const connection = new Database(file);
+  keepPrivate(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');

@@ -1,25 +1,70 @@
+import { finished } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { isStaff } from '@dental/core/accounts';
+import type { Route } from '@dental/core/api/route';
 import { MINUTE } from '@dental/core/duration';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { ownerOf, type User } from '../db/tables/accounts';
 import { refusal } from './refusal';
 
 /** A stock-take by an outside program sends one call for each variant. */
 const STAFF_FACTOR = 10;
+const MOST_OPEN_CALLS = 120;
+/** An upload holds megabytes while it arrives. */
+const CALLS_TO_AN_UPLOAD = 20;
 
-export type AccountLimit = (request: FastifyRequest) => Promise<void>;
+/** Keeps one account from taking the server from the rest. A class shares one IP address, so that isn't counted. */
+export interface AccountLimit {
+  /** Refuses a call past the account's rate, or past what it may have open at once. */
+  admit(user: User, route: Route, reply: FastifyReply): Promise<void>;
+  /** Runs a customer's handlers one at a time, with everybody else's in between. */
+  inTurn<T>(user: User | null, route: Route, work: () => Promise<T>): Promise<T>;
+}
 
-/** Stops a runaway client. A class shares one IP address, so calls count by account. */
+const shareOf = (user: User): number => (isStaff(user.role) ? STAFF_FACTOR : 1);
+
 export async function createAccountLimit(app: FastifyInstance, callsAMinute: number): Promise<AccountLimit> {
   await app.register(rateLimit, { global: false });
   const count = app.createRateLimit({
     timeWindow: MINUTE,
-    max: ({ user }) => callsAMinute * (user && isStaff(user.role) ? STAFF_FACTOR : 1),
-    keyGenerator: ({ user }) => user?.id ?? '',
+    max: ({ user }) => callsAMinute * (user ? shareOf(user) : 1),
+    keyGenerator: ({ user }) => (user ? ownerOf(user) : ''),
   });
-  return async (request) => {
-    const usage = await count(request);
-    if (!usage.isAllowed && usage.isExceeded)
-      throw refusal('too_many_calls', { retryAfterSeconds: usage.ttlInSeconds });
+  const openCalls = new Map<string, number>();
+  const lastInLine = new Map<string, Promise<unknown>>();
+
+  function addOpenCalls(owner: string, calls: number): number {
+    const open = (openCalls.get(owner) ?? 0) + calls;
+    if (open > 0) openCalls.set(owner, open);
+    else openCalls.delete(owner);
+    return open;
+  }
+
+  return {
+    async admit(user, route, reply) {
+      const usage = await count(reply.request);
+      if (!usage.isAllowed && usage.isExceeded)
+        throw refusal('too_many_calls', { retryAfterSeconds: usage.ttlInSeconds });
+      const calls = route.upload ? CALLS_TO_AN_UPLOAD : 1;
+      const open = addOpenCalls(ownerOf(user), calls);
+      finished(reply.raw, () => addOpenCalls(ownerOf(user), -calls));
+      if (open > MOST_OPEN_CALLS * shareOf(user)) throw refusal('too_many_calls', { retryAfterSeconds: 1 });
+    },
+
+    inTurn(user, route, work) {
+      // An upload's handler waits for the phone's connection, which must not hold up its other calls.
+      if (!user || isStaff(user.role) || route.upload) return work();
+      const owner = ownerOf(user);
+      const result =
+        lastInLine
+          .get(owner)
+          ?.then(() => setImmediate())
+          .then(work) ?? work();
+      const leave = (): void => void (lastInLine.get(owner) === turn && lastInLine.delete(owner));
+      const turn: Promise<unknown> = result.then(leave, leave);
+      lastInLine.set(owner, turn);
+      return result;
+    },
   };
 }

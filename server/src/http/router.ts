@@ -17,7 +17,7 @@ import { languageOf } from './language';
 import { handleOnce, repeatSignOut, type Commit } from './once';
 import { schemaOf } from './openapi';
 import { refusal } from './refusal';
-import { shrinkAnswer } from './small-answers';
+import { scopeForReads } from './reads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -50,12 +50,13 @@ export async function createRouter(
   context: Context,
   findCaller: (token: string) => Promise<User | null>,
 ): Promise<Router> {
-  const limitAccount = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
+  const accountLimit = await createAccountLimit(app, context.settings.CALLS_PER_MINUTE);
   app.decorateRequest('user', null).decorateRequest('uploadHash', null);
+  const { reads } = await scopeForReads(app);
   return (key, handler) => {
     const route: Route = contract[key];
     const { method, path } = splitRoute(key);
-    app.route({
+    (method === 'GET' ? reads : app).route({
       method,
       url: path,
       schema: schemaOf(route, method, path),
@@ -65,15 +66,16 @@ export async function createRouter(
         request.user = await findCaller(bearerToken(request));
         if (!request.user && (await repeatSignOut(context, route, reply))) return reply;
         if (!request.user) throw refusal('unauthorized');
-        await limitAccount(request);
+        await accountLimit.admit(request.user, route, reply);
         if (!mayCall(request.user, route.access)) throw refusal('forbidden');
       },
-      onSend: shrinkAnswer,
       handler: async (request, reply) => {
         const { params, query, body, user } = request;
         const call = { params, query, body, user, language: languageOf(request), request, reply };
-        const answer = await handleOnce(context, route, reply, (commit) =>
-          handler({ ...call, commit } as unknown as Call<typeof key>),
+        const answer = await accountLimit.inTurn(user, route, () =>
+          handleOnce(context, route, reply, (commit) =>
+            handler({ ...call, commit } as unknown as Call<typeof key>),
+          ),
         );
         // Awaiting a reply that the handler has sent gives undefined too.
         return answer ?? (reply.sent ? reply : reply.code(204).send());

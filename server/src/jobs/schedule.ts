@@ -6,6 +6,8 @@ import { tidyScans } from '../scans/upkeep';
 import type { Context } from '../context';
 import { markNoShows } from '../counter/no-shows';
 import { forgetOldWrites } from '../http/write-keys';
+import { backUpDaily } from '../backups/daily';
+import { isClockTrusted } from './clock-guard';
 
 const JOBS: ((context: Context) => Promise<void>)[] = [
   markNoShows,
@@ -14,12 +16,13 @@ const JOBS: ((context: Context) => Promise<void>)[] = [
   purgeDeletedAccounts,
   sendOrderMessages,
   tidyScans,
+  backUpDaily,
 ];
 
 export async function runJobs(context: Context): Promise<void> {
-  for (const job of JOBS) {
-    await job(context).catch((err: unknown) => context.log.error({ err }, `${job.name} failed`));
-  }
+  const attempt = <T>(job: (context: Context) => Promise<T>): Promise<T | void> =>
+    job(context).catch((err: unknown) => context.log.error({ err }, `${job.name} failed`));
+  if (await attempt(isClockTrusted)) for (const job of JOBS) await attempt(job);
 }
 
 /** Runs the jobs now and then every minute. The function returned stops them, and waits for a run under way. */

@@ -1,15 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
 /**
- * Views orders whose rows have been read, and starts again if those have changed by the end. A commit in between
+ * Reads orders' rows and views them, and starts again if the rows have changed by the end. A commit in between
  * would otherwise show an earlier total or status beside later lines.
  */
-export async function viewInOneState<Rows, View>(
-  rows: Rows,
+export async function viewConsistently<Rows, View>(
   read: () => Promise<Rows>,
   view: (rows: Rows) => Promise<View>,
-): Promise<{ rows: Rows; answer: View }> {
-  const answer = await view(rows);
-  const latest = await read();
-  return isDeepStrictEqual(latest, rows) ? { rows, answer } : viewInOneState(latest, read, view);
+): Promise<View> {
+  for (let rows = await read(); ;) {
+    const answer = await view(rows);
+    const latest = await read();
+    if (isDeepStrictEqual(latest, rows)) return answer;
+    rows = latest;
+  }
 }

@@ -8,6 +8,8 @@ import { findOrder, UNITS_LEFT, visibleTo } from './records';
 import type { OrderRow } from '../db/tables/orders';
 
 export const ORDERS_PER_PAGE = 20;
+/** A page of very long orders ends early, so that reading it holds nobody up. */
+const LINES_PER_PAGE = 1000;
 
 export async function readOwnOrders(
   db: Db,
@@ -21,11 +23,22 @@ export async function readOwnOrders(
     own = own.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)));
   }
   const read = await own
+    .select((eb) =>
+      eb
+        .selectFrom('orderLines')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('orderId', '=', 'orders.id')
+        .as('lineCount'),
+    )
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(ORDERS_PER_PAGE + 1)
     .execute();
-  return toPage(read, ORDERS_PER_PAGE);
+  let lines = 0;
+  const fitting = read.filter(
+    ({ lineCount }, index) => (lines += lineCount ?? 0) <= LINES_PER_PAGE || index === 0,
+  );
+  return toPage(read, Math.min(fitting.length, ORDERS_PER_PAGE));
 }
 
 export async function readCollected(db: Db, userId: string): Promise<Line[]> {

@@ -1,27 +1,58 @@
+import type { Branch } from '@dental/core/api/branch';
+import { leftToRight } from '@dental/core/language';
+import { fromDecimal } from '@dental/core/money';
 import { MAX_OPEN_ORDERS, OPEN_STATUSES } from '@dental/core/orders/status';
+import { lockOwnersAccounts, ownersAccounts } from '../auth/users';
+import { readBranch } from '../branch/details';
 import type { Change } from '../db/change';
-import { lockingRows } from '../db/engine';
+import { oneOf } from '../db/one-of';
 import type { OrderRow } from '../db/tables/orders';
 import { orderRefusal } from './refusals';
 
 /** Makes the changes that count towards one customer's limits take turns. It comes before the order's own lock. */
-export async function lockCustomerOf({ tx }: Change, orderId: string): Promise<void> {
-  const owner = tx.selectFrom('orders').select('userId').where('id', '=', orderId);
-  await lockingRows(tx, tx.selectFrom('users').select('id').where('id', '=', owner)).execute();
+export async function lockCustomerOf(change: Change, orderId: string): Promise<void> {
+  const order = await change.tx
+    .selectFrom('orders')
+    .select('userId')
+    .where('id', '=', orderId)
+    .executeTakeFirst();
+  if (order?.userId) await lockOwnersAccounts(change, order.userId);
 }
 
-/** The limits on an account's open orders, for one that is being placed or is growing. Its customer is locked. */
+/** The branch's number, ready to stand in a sentence. */
+function phoneOf({ phone }: Branch): { phone: string; onPhone: string } {
+  return { phone, onPhone: phone && ` (${leftToRight(phone)})` };
+}
+
+/**
+ * The limits on open orders, for one that is being placed or is growing. They count all the accounts of one
+ * owner, which are locked.
+ */
 export async function checkLimits(
   { tx }: Change,
   order: Pick<OrderRow, 'id' | 'userId' | 'total'>,
 ): Promise<void> {
-  const others = await tx
+  if (order.userId === null) return;
+  const accounts = await ownersAccounts(tx, order.userId).select(['id', 'blockedAt']).execute();
+  const branch = await readBranch(tx);
+  if (accounts.some(({ blockedAt }) => blockedAt !== null))
+    throw orderRefusal('account_blocked', phoneOf(branch));
+
+  const ids = accounts.map(({ id }) => id);
+  const theirs = tx
     .selectFrom('orders')
-    .select('id')
-    .where('userId', '=', order.userId)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('id', '<>', order.id)
-    .execute();
+    .select('total')
+    .where('userId', ...oneOf(tx, ids));
+  const others = await theirs.where('status', 'in', OPEN_STATUSES).where('id', '<>', order.id).execute();
   if (others.length >= MAX_OPEN_ORDERS)
     throw orderRefusal('too_many_open_orders', { limit: MAX_OPEN_ORDERS });
+
+  const limit = fromDecimal(branch.newCustomerLimitEgp);
+  const held = others.reduce((sum, { total }) => sum + total, order.total);
+  if (held > limit && !(await theirs.where('status', '=', 'collected').limit(1).executeTakeFirst()))
+    throw orderRefusal('order_too_large', {
+      limitEgp: branch.newCustomerLimitEgp,
+      pounds: Math.floor(limit / 100),
+      ...phoneOf(branch),
+    });
 }

@@ -17,7 +17,7 @@ export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** Also stamps the order, so that polls notice a change that leaves the rest of its row as it is. */
+/** Also gives the order a new stamp, so that its row shows a change to its lines or history too. */
 export async function lockOrder({ tx }: Change, id: string): Promise<OrderRow> {
   return found(
     await tx

@@ -24,6 +24,14 @@ export const orderRefusal = defineRefusals({
     en: 'You have {limit} open orders. Collect or cancel one first.',
     ar: 'لديك {limit} طلبات مفتوحة. استلم أحدها أو ألغِه أولًا.',
   },
+  order_too_large: {
+    en: 'Until you have collected an order, your open orders can come to EGP {pounds} at most. For more, call the branch{onPhone}.',
+    ar: 'قبل استلام أول طلب، لا يمكن أن يزيد إجمالي طلباتك المفتوحة على {pounds} ج.م. لطلب أكبر اتصل بالفرع{onPhone}.',
+  },
+  account_blocked: {
+    en: 'This account can’t place orders. Please call the branch{onPhone}.',
+    ar: 'هذا الحساب موقوف عن الطلب. من فضلك اتصل بالفرع{onPhone}.',
+  },
   id_reused: {
     en: 'An earlier attempt at this order already went through.',
     ar: 'تم تسجيل هذا الطلب بالفعل في محاولة سابقة.',

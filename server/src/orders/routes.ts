@@ -4,11 +4,11 @@ import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { actOnOrder } from './act-on-order';
 import { changeLines } from './change-lines';
+import { viewConsistently } from './consistent-view';
 import { readCollected, readOwnOrders } from './history';
 import { tellOfNewHours } from './hours-changed';
 import { lockCustomerOf } from './limits';
 import { placeOrder } from './place';
-import { OrderPolls } from './polls';
 import { findOrder, partyOf, visibleTo } from './records';
 import { sendOrderMessages } from './send-messages';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
@@ -16,7 +16,6 @@ import { viewNewOrder, viewOrder, viewPage } from './view';
 
 export function serveOrders(route: Router, context: Context): void {
   const { db } = context;
-  const polls = new OrderPolls();
 
   route('POST /orders', ({ commit, user, body }) =>
     commit(
@@ -28,9 +27,8 @@ export function serveOrders(route: Router, context: Context): void {
     ),
   );
 
-  route('GET /orders', ({ user, query, reply }) =>
-    polls.answer(
-      { user, reply },
+  route('GET /orders', ({ user, query }) =>
+    viewConsistently(
       () => readOwnOrders(db, user, query),
       (page) => viewPage(db, page, user),
     ),
@@ -38,9 +36,8 @@ export function serveOrders(route: Router, context: Context): void {
 
   route('GET /orders/collected', async ({ user }) => ({ collected: await readCollected(db, user.id) }));
 
-  route('GET /orders/:id', ({ user, params, reply }) =>
-    polls.answer(
-      { user, reply },
+  route('GET /orders/:id', ({ user, params }) =>
+    viewConsistently(
       async () => visibleTo(user, await findOrder(db, params.id)),
       (order) => viewOrder(db, order, user),
     ),

@@ -1,8 +1,7 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import type { ChildProcess } from 'node:child_process';
 import type { ScanFailure } from '@dental/core/api/scans';
 import { MINUTE, SECOND } from '@dental/core/duration';
-import { PACKAGE_ROOT } from '../paths';
+import { forkProcess } from '../fork-process';
 import { STOP_SIGNALS } from '../stop-signals';
 import { ReadingFailed, type ListReader, type ReadLine } from './list-reader';
 
@@ -14,18 +13,6 @@ export const READING_DEADLINE = MINUTE;
 interface Reading {
   photo: Buffer;
   finish(answer: ReaderAnswer): void;
-}
-
-function forkReader(): ChildProcess {
-  const isSource = import.meta.url.endsWith('.ts');
-  const child = fork(new URL(`./reader.process.${isSource ? 'ts' : 'js'}`, import.meta.url), {
-    cwd: PACKAGE_ROOT,
-    execArgv: isSource ? ['--import', 'tsx'] : [],
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
-  return child;
 }
 
 /** Reads one photo at a time in a process of its own, which yields to orders and can die without harm. */
@@ -61,7 +48,7 @@ export function photoReader({
   }
 
   function startChild(): ChildProcess {
-    const started = forkReader();
+    const started = forkProcess(import.meta.url, 'reader');
     return started
       .on('message', (answer: ReaderAnswer) => child === started && queue[0]?.finish(answer))
       .on('exit', (_code, signal) => child === started && onExit(signal))

@@ -1,5 +1,5 @@
 import { channelOf, type Channel } from '@dental/core/identifier';
-import { isProduction, type Settings } from '../settings';
+import { isLive, type Settings } from '../settings';
 import { codeMessage } from './code-message';
 import type { CodeSender, Deliver } from './code-sender';
 import { localSender } from './local-sender';
@@ -12,7 +12,7 @@ export function chooseSender(settings: Settings): CodeSender {
   if (settings.SMS_URL) deliveries.set('sms', smsDelivery(settings.SMS_URL, settings));
   if (settings.SMTP_URL) deliveries.set('email', mailDelivery(settings.SMTP_URL, settings));
   if (deliveries.size === 0) {
-    if (isProduction(settings))
+    if (isLive(settings))
       throw new Error('A production server needs a real sender for sign-in codes. Set SMS_URL or SMTP_URL.');
     return localSender(console.log);
   }

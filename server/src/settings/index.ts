@@ -39,6 +39,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   throw new Error(`These settings are wrong. ${faults.join('; ')}`);
 }
 
-export function isProduction(settings: Settings): boolean {
-  return settings.NODE_ENV === 'production';
+/** Real customers can reach a shop that has a real sender, whatever `NODE_ENV` says. */
+export function isLive({ NODE_ENV, SMS_URL, SMTP_URL }: Settings): boolean {
+  return NODE_ENV === 'production' || Boolean(SMS_URL ?? SMTP_URL);
 }

@@ -16,4 +16,5 @@ export const senderVariables = {
   /** The app gives up on a call after 15 seconds, so it must hear of a failure before then. */
   SEND_TIMEOUT_MS: z.coerce.number().int().min(1).max(14_000).default(10_000),
   CODES_PER_IP: z.coerce.number().int().min(LEAST_CODES_PER_IP).default(3000),
+  UNUSED_SMS_PER_DAY: z.coerce.number().int().min(1).default(2000),
 };

@@ -3,9 +3,8 @@ import type { Context } from '../context';
 import { currentRevisions } from '../db/revisions';
 import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
-import { packAnswer, sendPacked, type PackedAnswer } from '../http/small-answers';
 import { lockStock } from './ledger';
-import { currentStock, readUnitsOnSale, type StockLevels } from './levels';
+import { currentStock, readUnitsOnSale } from './levels';
 
 const stockRefusal = defineRefusals({
   too_many_units: {
@@ -16,19 +15,14 @@ const stockRefusal = defineRefusals({
 });
 
 export function serveStock(route: Router, context: Context): void {
-  const packedLevels = new WeakMap<StockLevels, PackedAnswer>();
-
-  route('GET /stock', async ({ query: { since }, reply }) => {
+  route('GET /stock', async ({ query: { since } }) => {
     if (since) {
       const { stock: revision, catalog: catalogVersion } = await currentRevisions(context.db);
       if (since === revision) return { stock: {}, revision, catalogVersion };
       if (since < revision)
         return { stock: await readUnitsOnSale(context.db, since), revision, catalogVersion };
     }
-    const levels = await currentStock(context);
-    const packed = packedLevels.get(levels) ?? packAnswer(levels);
-    packedLevels.set(levels, packed);
-    return sendPacked(reply, packed);
+    return currentStock(context);
   });
 
   route('PUT /admin/stock', ({ commit, body }) =>

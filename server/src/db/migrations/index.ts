@@ -11,6 +11,7 @@ import * as kinds from './009-kinds';
 import * as faculties from './011-faculties';
 import * as writeKeys from './012-write-keys';
 import * as outbox from './013-outbox';
+import * as guards from './017-guards';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   '011-faculties': faculties,
   '012-write-keys': writeKeys,
   '013-outbox': outbox,
+  '017-guards': guards,
 };
