@@ -8,6 +8,7 @@ import * as lists from './006-lists';
 import * as scans from './007-scans';
 import * as orderStamps from './008-order-stamps';
 import * as kinds from './009-kinds';
+import * as priceLists from './010-price-lists';
 import * as faculties from './011-faculties';
 import * as writeKeys from './012-write-keys';
 import * as outbox from './013-outbox';
@@ -23,6 +24,7 @@ export const migrations: Record<string, Migration> = {
   '007-scans': scans,
   '008-order-stamps': orderStamps,
   '009-kinds': kinds,
+  '010-price-lists': priceLists,
   '011-faculties': faculties,
   '012-write-keys': writeKeys,
   '013-outbox': outbox,

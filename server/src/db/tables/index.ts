@@ -5,6 +5,7 @@ import type { CatalogTables } from './catalog';
 import type { ListTables } from './lists';
 import type { OrderTables } from './orders';
 import type { OutboxTables } from './outbox';
+import type { PriceListTables } from './price-lists';
 import type { ScanTables } from './scans';
 import type { StockTables } from './stock';
 
@@ -16,6 +17,7 @@ export interface Tables
     ListTables,
     OrderTables,
     OutboxTables,
+    PriceListTables,
     ScanTables,
     StockTables {
   /** `dictionary` holds the fingerprint of the kinds that the catalog's version was last moved for. */
