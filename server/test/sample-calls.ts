@@ -132,6 +132,17 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
     params: { id: 1 },
     body: { ...(await product(stage)), stamp: undefined },
   }),
+  'PUT /admin/products/:id/kind': () => ({ params: { id: 2 }, body: { item: '' } }),
+  'GET /admin/kinds': () => ({ query: { name: 'gloves' } }),
+  'PUT /admin/prices': async ({ manager }) => {
+    const [variant] = (await manager.call('GET /admin/products/:id', { params: { id: 2 } })).variants;
+    const { id, priceEgp } = variant!;
+    return { body: { prices: [{ variantId: id, priceEgp, seenPriceEgp: priceEgp }] } };
+  },
+  'GET /admin/stock': () => ({ query: { since: 1 } }),
+  'DELETE /admin/categories/:id': async ({ manager }) => ({
+    params: { id: (await manager.call('POST /admin/categories', { body: category })).id },
+  }),
   'POST /admin/photos': async () => ({ form: await photoForm() }),
   'GET /images/:id': async ({ manager }) => {
     const { url } = await manager.call('POST /admin/photos', { form: await photoForm() });

@@ -72,6 +72,7 @@ export const REFUSALS = {
   unknown_photo: refusal(400),
   unreadable_photo: refusal(400),
   sku_taken: refusal(409, { sku: z.string() }),
+  category_in_use: refusal(409),
   edited_elsewhere: refusal(409),
 
   invalid_csv: refusal(400, {

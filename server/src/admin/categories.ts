@@ -3,6 +3,7 @@ import type { Category } from '@dental/core/api/catalog';
 import type { Change } from '../db/change';
 import { nextRevision } from '../db/revisions';
 import { found, refusal } from '../http/refusal';
+import { adminRefusal } from './refusals';
 import { freeCode } from './rows';
 
 /** The tree has two levels and products sit on shelves, so a group stays a group and a shelf a shelf. */
@@ -26,4 +27,20 @@ export async function saveCategory(current: Change, input: CategoryInput, id?: n
     .returning('id')
     .executeTakeFirstOrThrow();
   return { ...input, ...created };
+}
+
+/** A group takes its shelves with it. */
+export async function removeCategory(current: Change, id: number): Promise<void> {
+  const { tx } = current;
+  await nextRevision(current, 'catalog');
+  const product = await tx
+    .selectFrom('products')
+    .innerJoin('categories', 'categories.id', 'products.categoryId')
+    .select('products.id')
+    .where((eb) => eb('categories.id', '=', id).or('categories.parentId', '=', id))
+    .limit(1)
+    .executeTakeFirst();
+  if (product) throw adminRefusal('category_in_use');
+  await tx.deleteFrom('categories').where('parentId', '=', id).execute();
+  found(await tx.deleteFrom('categories').where('id', '=', id).returning('id').executeTakeFirst());
 }

@@ -3,14 +3,17 @@ import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
-import { saveCategory } from './categories';
+import { recogniseKind } from '../dictionary/recognise';
+import { removeCategory, saveCategory } from './categories';
 import { exportProducts } from './csv/export';
 import { importFile } from './csv/import';
 import { InvalidCsv } from './csv/problems';
+import { readUnitsHeld, savePrices } from './figures';
+import { offerKits } from './kit-offers';
 import { readAllKits, saveKit } from './kits';
 import { readPhoto, reencode, storePhoto } from './photos';
 import { readManagedProduct } from './read-product';
-import { saveProduct } from './save-product';
+import { saveProduct, setKind } from './save-product';
 
 export function serveAdmin(route: Router, context: Context): void {
   const { db, clock } = context;
@@ -20,6 +23,16 @@ export function serveAdmin(route: Router, context: Context): void {
   route('PUT /admin/products/:id', ({ commit, params, body }) =>
     commit((current) => saveProduct(current, body, params.id)),
   );
+  route('PUT /admin/products/:id/kind', ({ commit, params, body }) =>
+    commit((current) => setKind(current, params.id, body.item)),
+  );
+  route('GET /admin/kinds', async ({ query }) => {
+    const { kind, sure, alternatives } = recogniseKind(query);
+    return { codes: (kind ? [kind, ...alternatives] : alternatives).map(({ code }) => code), sure };
+  });
+
+  route('PUT /admin/prices', ({ commit, body }) => commit((current) => savePrices(current, body.prices)));
+  route('GET /admin/stock', ({ query }) => readUnitsHeld(db, query.since));
 
   route('POST /admin/photos', async ({ commit, request }) => {
     const jpeg = await reencode(await readUpload(request, 'photo', MAX_PRODUCT_PHOTO_MEGABYTES));
@@ -35,6 +48,7 @@ export function serveAdmin(route: Router, context: Context): void {
   });
 
   route('GET /admin/kits', async () => ({ kits: await readAllKits(db) }));
+  route('GET /admin/year-kits', async () => ({ offers: await offerKits(context) }));
   route('POST /admin/kits', ({ commit, body }) => commit((current) => saveKit(current, body)));
   route('PUT /admin/kits/:id', ({ commit, params, body }) =>
     commit((current) => saveKit(current, body, params.id)),
@@ -43,6 +57,9 @@ export function serveAdmin(route: Router, context: Context): void {
   route('POST /admin/categories', ({ commit, body }) => commit((current) => saveCategory(current, body)));
   route('PUT /admin/categories/:id', ({ commit, params, body }) =>
     commit((current) => saveCategory(current, body, params.id)),
+  );
+  route('DELETE /admin/categories/:id', ({ commit, params }) =>
+    commit((current) => removeCategory(current, params.id)),
   );
 
   route('GET /admin/export', async ({ reply }) => {
