@@ -1,8 +1,8 @@
 import type { Kind } from '@dental/core/kinds/kind';
-import { normalise, wordsOf } from '@dental/core/search/text';
-import { addTo, stemOf } from '@dental/core/search/vocabulary';
-import { dictionary } from './dictionary';
-import { once } from './once';
+import { hasDigit } from '@dental/core/search/text';
+import { remembered } from './once';
+import { readName, type NameWord, type ReadName } from './read-name';
+import { weighKinds, type Evidence } from './weigh-kinds';
 
 export interface Listing {
   /** In Arabic, English or both. */
@@ -19,24 +19,88 @@ export interface Recognition {
   alternatives: Kind[];
 }
 
-const stemsOf = (text: string): string[] => wordsOf(normalise(text)).map(stemOf);
+const MOST_ALTERNATIVES = 5;
+/** Scores are in words: about 1.2 for each that a kind explains. */
+const LEAST_SCORE = 0.6;
+const SURE_SCORE = 0.95;
+const SURE_LEAD = 0.3;
+const SURE_SPELLING = 0.8;
+const LEAST_SHARE = 0.5;
+/** A word is an everyday one if more kinds than this use it. */
+const COMMON_WORD = 3;
+const HEADING = { sameKind: 0.35, sameShelf: 0.25 };
 
-const phrasesByWord = once(() => {
-  const phrases = new Map<string, { kind: Kind; words: string[] }[]>();
-  for (const kind of dictionary().kinds) {
-    for (const words of [kind.nameEn, kind.nameAr, ...kind.terms, ...kind.tradeNames].map(stemsOf)) {
-      addTo(phrases, words[0] ?? '', { kind, words });
-    }
+const kindsUnder = remembered((heading: string): Evidence[] =>
+  weighKinds(readName(heading, '')).filter(({ matches }) => matches.length > 0),
+);
+
+function favourHeading(candidates: Evidence[], headed: Evidence[]): void {
+  for (const candidate of candidates) {
+    const { profile } = candidate;
+    if (headed.some((other) => other.profile === profile)) candidate.score += HEADING.sameKind;
+    else if (headed[0]?.profile.kind.shelf === profile.kind.shelf) candidate.score += HEADING.sameShelf;
   }
-  return phrases;
-});
+  candidates.sort((a, b) => b.score - a.score);
+}
 
-export function recogniseKind({ name }: Listing): Recognition {
-  const said = stemsOf(name);
-  const found = said
-    .flatMap((word) => phrasesByWord().get(word) ?? [])
-    .filter(({ words }) => words.every((word) => said.includes(word)))
-    .sort((a, b) => b.words.length - a.words.length);
-  const [kind = null, ...others] = new Set(found.map((phrase) => phrase.kind));
-  return { kind, sure: (found[0]?.words.length ?? 0) > 1, alternatives: others.slice(0, 4) };
+/** The share of the words, by weight, that the kind accounts for. Asides, makers, sizes and colours don't count. */
+function shareExplained(
+  { words }: ReadName,
+  { explained }: Evidence,
+  counts: (word: NameWord) => boolean,
+): number {
+  let [part, whole] = [0, 0];
+  words.forEach((word, at) => {
+    const isExplained = (explained & (1 << at)) !== 0;
+    if (isExplained) part += word.weight;
+    if (isExplained || (!word.isAside && word.role === 'plain' && !hasDigit(word.text) && counts(word)))
+      whole += word.weight;
+  });
+  return part / whole;
+}
+
+/** One everyday word is no proof beside a word that nobody knows: "car oil", "phone holder". */
+function restsOnCommonWord(name: ReadName, best: Evidence): boolean {
+  const senses = best.matches[0]?.phrase.senses ?? [];
+  return (
+    senses.length < 2 && senses.every((sense) => (name.mentions.get(sense)?.kinds?.size ?? 0) > COMMON_WORD)
+  );
+}
+
+function isLikely(name: ReadName, best: Evidence): boolean {
+  if (best.score < LEAST_SCORE) return false;
+  return best.matches.length > 0 || shareExplained(name, best, () => true) > LEAST_SHARE;
+}
+
+function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boolean {
+  const [match] = best.matches;
+  if (!match || best.score < SURE_SCORE || best.score - (next?.score ?? 0) < SURE_LEAD) return false;
+  if (match.quality < SURE_SPELLING && match.phrase.senses.length === 1) return false;
+  const namesAnotherThing = name.words.some(
+    ({ role, isAside }, at) =>
+      !isAside && !(best.explained & (1 << at)) && (role === 'thing' || role === 'device' || role === 'set'),
+  );
+  const isStrict = restsOnCommonWord(name, best);
+  return (
+    !namesAnotherThing && shareExplained(name, best, (word) => isStrict || word.senses.size > 0) > LEAST_SHARE
+  );
+}
+
+/** What sort of product a row of a price list is. A kind that is not sure is a guess for a manager to confirm. */
+export function recogniseKind({ name, brand = '', category = '' }: Listing): Recognition {
+  const read = readName(name, brand);
+  const headed = kindsUnder(category);
+  const candidates = weighKinds(read);
+  favourHeading(candidates, headed);
+  const [best, next] = candidates;
+  const isFound = best !== undefined && isLikely(read, best);
+  const kind = (isFound ? best : headed[0])?.profile.kind ?? null;
+  const others = new Set(
+    [...candidates.slice(0, MOST_ALTERNATIVES + 1), ...headed].map((one) => one.profile.kind),
+  );
+  return {
+    kind,
+    sure: isFound && isSure(read, best, next),
+    alternatives: [...others].filter((other) => other !== kind).slice(0, MOST_ALTERNATIVES),
+  };
 }

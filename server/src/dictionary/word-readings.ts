@@ -1,0 +1,93 @@
+import type { Matches } from '@dental/core/search/matches';
+import { addLooseSounds, addSoundAlikes } from '@dental/core/search/sound-matches';
+import { hasDigit, isArabic, withoutPrefixes } from '@dental/core/search/text';
+import { addTypos } from '@dental/core/search/typo-matches';
+import { stemOf } from '@dental/core/search/vocabulary';
+import { entryOf, glossary, roleOf, senseOf, type Role } from './glossary';
+import { remembered } from './once';
+import { phraseIndex } from './phrase-index';
+
+/** What one written word may mean. */
+export interface WordReading {
+  /** Each sense with its likelihood, which is 1 for what is spelt as the dictionary spells it. */
+  senses: Map<string, number>;
+  role: Role;
+  /** The sense that has the role. */
+  main: string;
+}
+
+const QUALITY = { prefixed: 0.95, twoWords: 0.8, otherScript: 0.78, misspelt: 0.68, coined: 0.6 };
+/** Corrections this close to the best one are kept beside it. */
+const CLOSE = 0.06;
+
+export function isKnown(word: string): boolean {
+  return entryOf(word) !== undefined || phraseIndex().kindsBySense.has(stemOf(word));
+}
+
+function sensesOf(word: string): string[] {
+  const parts = phraseIndex().runTogether.get(stemOf(word)) ?? [];
+  return isKnown(word) ? [senseOf(word), ...parts] : parts;
+}
+
+/** Known words that this one may be a slip for, or the Arabic spelling of. */
+function corrections(word: string): [string, number][] {
+  const { vocabulary } = phraseIndex();
+  const matches: Matches = new Map();
+  const known = isKnown(word);
+  if (!known) addTypos(matches, vocabulary, word);
+  if (word.length > 3 || isArabic(word)) addSoundAlikes(matches, vocabulary, word, known);
+  if (!known && matches.size === 0 && isArabic(word)) addLooseSounds(matches, vocabulary, word, false);
+  const least = Math.max(
+    known ? QUALITY.otherScript : QUALITY.misspelt,
+    Math.max(...matches.values()) - CLOSE,
+  );
+  return [...matches].filter(([, quality]) => quality >= least);
+}
+
+/** "Handfile" as two known words, and "EsCom100" as a word and a number. */
+function halves(word: string): string[] {
+  const numbered = /^([a-z]{3,})(\d+)$/.exec(word);
+  if (numbered) return numbered.slice(1).filter(isKnown);
+  for (let at = 3; at <= word.length - 3; at++) {
+    const parts = [word.slice(0, at), word.slice(at)];
+    if (word.length > 6 && parts.every(isKnown)) return parts;
+  }
+  return [];
+}
+
+export const readWord = remembered((word: string): WordReading => {
+  const senses = new Map<string, number>();
+  const offer = (meanings: string[], quality: number): void => {
+    for (const sense of meanings) senses.set(sense, Math.max(quality, senses.get(sense) ?? 0));
+  };
+  offer(sensesOf(word), 1);
+  if (senses.size === 0 && isArabic(word)) offer(withoutPrefixes(word).flatMap(sensesOf), QUALITY.prefixed);
+
+  const isUnknown = senses.size === 0;
+  if (!hasDigit(word.replace(/(?<=[a-z])[2357](?=[a-z])|^[37](?=[a-z]{3})/g, ''))) {
+    const mayBeBorrowed = isArabic(word) && isKnown(word) && !entryOf(word);
+    if (isUnknown || mayBeBorrowed) {
+      for (const [other, quality] of corrections(word)) offer(sensesOf(other), quality);
+    }
+  }
+  if (isUnknown) offer(halves(word).flatMap(sensesOf), QUALITY.twoWords);
+  if (senses.size === 0) {
+    const coinage = glossary().coinages.find(
+      ({ piece }) => word.endsWith(piece) || (piece.length > 3 && word.startsWith(piece)),
+    );
+    if (coinage) offer([coinage.sense], QUALITY.coined);
+  }
+
+  const [main = word, quality = 0] = [...senses].sort((a, b) => b[1] - a[1])[0] ?? [];
+  const isWhole = isKnown(word) || (senses.size === 1 && quality > QUALITY.coined);
+  return { senses, main, role: isWhole ? roleOf(main) : 'plain' };
+});
+
+/** The Latin names that two Arabic words may spell between them. */
+export const soundedTogether = remembered((joined: string): [string, number][] => {
+  const matches: Matches = new Map();
+  addSoundAlikes(matches, phraseIndex().vocabulary, joined, true);
+  return [...matches]
+    .filter(([word, quality]) => word.length > 5 && quality >= QUALITY.otherScript && isKnown(word))
+    .map(([word, quality]) => [senseOf(word), quality]);
+});
