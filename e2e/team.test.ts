@@ -18,6 +18,8 @@ test.for(LANGUAGES)(
 
     await phone.tap(/Test manager/);
     await phone.tap(t('team.remove'));
+    await phone.look('team-question');
+    await phone.tap(t('team.removeConfirm'));
     await phone.sees(/The branch needs a manager|لا بد للفرع من مدير/);
     await phone.look('team-last-manager');
     await phone.tap(t('common.close'));
@@ -33,12 +35,15 @@ test.for(LANGUAGES)(
 
     await phone.tap(/Test staff/);
     await phone.tap(t('team.remove'));
+    expect(await clerk.call('GET /me')).toMatchObject({ role: 'staff' });
+    await phone.tap(t('team.removeConfirm'));
     await phone.seesNo('Test staff');
     expect(await clerk.call('GET /me')).toMatchObject({ role: 'dentist' });
 
     await phone.tap(/Test manager/);
     await phone.tap(phone.control('radio', t('account.staff')));
     await phone.tap(t('common.save'));
+    await phone.tap(t('team.demoteConfirm'));
     await phone.sees(phone.control('tab', t('tabs.profile')));
     await phone.seesNo(phone.control('tab', t('tabs.catalog')));
   },

@@ -9,6 +9,8 @@ export interface Photo {
   uri: string;
   width: number;
   height: number;
+  /** As the picker reports it. */
+  mimeType?: string;
 }
 
 /** A part of a photo, each edge as a fraction of the width or height. */
@@ -29,13 +31,20 @@ export async function choosePhoto(source: PhotoSource): Promise<Photo | 'cancell
   const asset = (await launch({ mediaTypes: ['images'], quality: 1 })).assets?.[0];
   if (!asset) return 'cancelled';
   if (asset.width === 0) throw new Error('The file is not a picture');
-  return { uri: asset.uri, width: asset.width, height: asset.height };
+  return { uri: asset.uri, width: asset.width, height: asset.height, mimeType: asset.mimeType };
+}
+
+interface Shrinking {
+  crop?: Crop;
+  longEdge?: number;
+  /** Makes a PNG of what may be transparent, which a JPEG would turn black. */
+  keepsTransparency?: boolean;
 }
 
 /** A JPEG of the cropped part, no longer than `longEdge` and without the original's metadata. */
 export async function shrinkPhoto(
   photo: Photo,
-  { crop = WHOLE_PHOTO, longEdge = PHOTO_LONG_EDGE }: { crop?: Crop; longEdge?: number } = {},
+  { crop = WHOLE_PHOTO, longEdge = PHOTO_LONG_EDGE, keepsTransparency = false }: Shrinking = {},
 ): Promise<Photo> {
   const width = Math.floor((crop.right - crop.left) * photo.width);
   const height = Math.floor((crop.bottom - crop.top) * photo.height);
@@ -48,7 +57,8 @@ export async function shrinkPhoto(
   if (Math.max(width, height) > longEdge)
     edit.resize(width > height ? { width: longEdge } : { height: longEdge });
   const image = await edit.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+  const isPng = keepsTransparency && /png|webp|gif/.test(photo.mimeType ?? '');
+  return image.saveAsync({ format: isPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: PHOTO_QUALITY });
 }
 
 /** The multipart body that carries a shrunk photo: `api(route, input, { data: await photoForm(photo) })`. */

@@ -6,11 +6,17 @@ import { LANGUAGES } from '../language';
 import { date, instant, parsedText, text, uuid } from './fields';
 import type { RouteTable } from './route';
 
+export const MAX_FACULTY_LENGTH = 80;
+
 export const identifier = parsedText(parseIdentifier).describe(
   'An Egyptian mobile number or an e-mail address',
 );
 export const personName = text(MAX_NAME_LENGTH).min(1);
 export const studyYear = z.int().min(1).max(INTERN_YEAR);
+
+const faculty = text(MAX_FACULTY_LENGTH)
+  .nullable()
+  .describe('As kits name it. Null until asked, and empty for any other');
 
 export const profile = z.object({
   id: uuid,
@@ -19,6 +25,7 @@ export const profile = z.object({
   email: z.string().nullable(),
   role: z.enum(ROLES),
   studyYear: studyYear.nullable(),
+  faculty: faculty.optional(),
   language: z.enum(LANGUAGES),
   createdAt: instant,
   deleteRequestedAt: instant.nullable(),
@@ -61,6 +68,7 @@ export const accountRoutes = {
         name: personName,
         role: z.enum(CUSTOMER_ROLES),
         studyYear: studyYear.nullable(),
+        faculty,
         language: z.enum(LANGUAGES),
       })
       .partial(),

@@ -1,14 +1,13 @@
-import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH, STUDY_YEARS } from '@dental/core/accounts';
+import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH } from '@dental/core/accounts';
 import { personName, type Profile } from '@dental/core/api/accounts';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Choice, Choices } from '@/components/ui/Choice';
-import { Field, Labelled } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
 import { useUpdateProfile } from '@/data/account';
-import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
 import { RoleChoices } from './RoleChoices';
+import { YearChoices } from './YearChoices';
 import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
 
 interface ProfileFormProps {
@@ -20,8 +19,7 @@ interface ProfileFormProps {
 }
 
 export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileFormProps): ReactElement {
-  const locale = useLocale();
-  const { t, language } = locale;
+  const { t, language } = useLocale();
   const [name, setName] = useState(profile.name);
   const [role, setRole] = useState<(typeof CUSTOMER_ROLES)[number]>(
     profile.role === 'dentist' ? 'dentist' : 'student',
@@ -68,19 +66,11 @@ export function ProfileForm({ profile, band, submitLabel, onSaved }: ProfileForm
           <RoleChoices label={t('account.role')} roles={CUSTOMER_ROLES} selected={role} onSelect={setRole} />
         )}
         {isStudent && (
-          <Labelled label={t('account.studyYear')} error={hasTried && lacksYear && t('account.yearMissing')}>
-            <Choices label={t('account.studyYear')}>
-              {STUDY_YEARS.map((year) => (
-                <Choice
-                  key={year}
-                  label={studyYearName(locale, year)}
-                  selected={year === studyYear}
-                  onPress={() => setStudyYear(year)}
-                  className="grow basis-[30%]"
-                />
-              ))}
-            </Choices>
-          </Labelled>
+          <YearChoices
+            selected={studyYear}
+            error={hasTried && lacksYear && t('account.yearMissing')}
+            onSelect={setStudyYear}
+          />
         )}
       </ScrollBody>
     </Screen>

@@ -6,10 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { IdentifierField } from '@/components/account/IdentifierField';
 import { RoleChoices } from '@/components/account/RoleChoices';
 import { Button } from '@/components/ui/Button';
+import { ask } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
-import { useGrantRole, useWithdrawRole } from '@/data/team';
+import { useGrantRole, useTeam, useWithdrawRole } from '@/data/team';
 import { useLocale } from '@/i18n/use-locale';
 
 interface MemberSheetProps {
@@ -25,6 +26,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
     member?.role === 'manager' ? 'manager' : 'staff',
   );
   const [isInvalid, setInvalid] = useState(false);
+  const members = useTeam().data?.members ?? [];
   const grant = useGrantRole();
   const withdraw = useWithdrawRole();
   const error = grant.error ?? withdraw.error;
@@ -34,17 +36,30 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
     showToast(message);
   }
 
-  function save(): void {
+  function confirm(question: 'demote' | 'remove', { name, identifier }: TeamMember): Promise<boolean> {
+    return ask({
+      title: t(`team.${question}Question`, { name: name || leftToRight(formatIdentifier(identifier)) }),
+      message: t(`team.${question}Effect`),
+      confirmLabel: t(`team.${question}Confirm`),
+      destructive: true,
+    });
+  }
+
+  async function save(): Promise<void> {
     const identifier = parseIdentifier(typed);
     setInvalid(!identifier);
     withdraw.reset();
-    if (identifier)
-      grant.mutate({ body: { identifier, role } }, { onSuccess: () => finish(t('team.saved')) });
+    if (!identifier) return;
+    // Adding a number that is already a manager's changes that manager too.
+    const known = members.find((one) => one.identifier === identifier);
+    if (known?.role === 'manager' && role !== 'manager' && !(await confirm('demote', known))) return;
+    grant.mutate({ body: { identifier, role } }, { onSuccess: () => finish(t('team.saved')) });
   }
 
-  function remove(id: string): void {
+  async function remove(leaver: TeamMember): Promise<void> {
+    if (!(await confirm('remove', leaver))) return;
     grant.reset();
-    withdraw.mutate({ params: { id } }, { onSuccess: () => finish(t('team.removed')) });
+    withdraw.mutate({ params: { id: leaver.id } }, { onSuccess: () => finish(t('team.removed')) });
   }
 
   const title = member ? member.name || leftToRight(formatIdentifier(member.identifier)) : t('team.add');
@@ -73,7 +88,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
           look="dangerLink"
           label={t('team.remove')}
           busy={withdraw.isPending}
-          onPress={() => remove(member.id)}
+          onPress={() => remove(member)}
         />
       )}
     </Sheet>

@@ -15,12 +15,20 @@ const SheetInput =
 export interface InputProps extends TextInputProps {
   /** For numbers, codes and addresses, which read left to right in Arabic too. */
   leftToRight?: boolean;
+  /** For what is Arabic in either language. */
+  rightToLeft?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** A bare text input with the app's font and direction. Forms use `Field`. */
-export function Input({ leftToRight, className = '', style, ...props }: InputProps): ReactElement {
-  const direction = useLocale().isRtl && !leftToRight ? 'rtl' : 'ltr';
+export function Input({
+  leftToRight,
+  rightToLeft,
+  className = '',
+  style,
+  ...props
+}: InputProps): ReactElement {
+  const direction = (useLocale().isRtl && !leftToRight) || rightToLeft ? 'rtl' : 'ltr';
   const Component = use(InSheet) ? SheetInput : TextInput;
   return (
     <Component

@@ -41,6 +41,7 @@ const names: Record<string, Bilingual> = {
   slotStart: { en: 'Pickup time', ar: 'موعد الاستلام' },
   start: { en: 'Slot', ar: 'الموعد' },
   status: { en: 'Status', ar: 'الحالة' },
+  faculty: { en: 'Faculty', ar: 'الكلية' },
   studyYear: { en: 'Study year', ar: 'السنة الدراسية' },
   titleAr: { en: 'Arabic title', ar: 'العنوان بالعربية' },
   titleEn: { en: 'English title', ar: 'العنوان بالإنجليزية' },

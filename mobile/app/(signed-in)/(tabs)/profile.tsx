@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BranchRow } from '@/components/account/BranchRow';
 import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
+import { FacultyRow } from '@/components/account/FacultyRow';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { ProfileSummary } from '@/components/account/ProfileSummary';
 import { TitleBand } from '@/components/ui/Band';
@@ -22,6 +23,7 @@ export default function ProfileScreen(): ReactElement | null {
       <ScrollBody>
         <ProfileSummary profile={profile} />
         <MenuRow icon="create-outline" label={t('profile.edit')} onPress={() => router.push('/my-details')} />
+        {profile.role === 'student' && <FacultyRow faculty={profile.faculty} />}
         <LanguageRow />
         <Divider />
         {!isStaff(profile.role) && (

@@ -12,6 +12,7 @@ export interface User {
   name: string;
   role: Role;
   studyYear: number | null;
+  faculty: string | null;
   language: Language;
   createdAt: number;
   deleteRequestedAt: number | null;
