@@ -1,8 +1,11 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { chmodSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { contract, type RouteKey } from '@dental/core/api/contract';
 import type { Kysely } from 'kysely';
 import { expect, inject, test } from 'vitest';
+import { issueCode } from '../src/auth/issued-codes';
+import { change } from '../src/db/change';
 import type { Db } from '../src/db/tables';
 import { sha256 } from '../src/hash';
 import { faultsInBooks } from './books';
@@ -67,11 +70,11 @@ test('with rows in every table, a restore and a move each bring all of them', as
   const stage = await openStage(environment);
   for (const key of Object.keys(contract) as RouteKey[]) {
     const { caller, input } = await sampleCall(stage, key);
-    await caller.outcome(key, input);
+    await caller.outcome(key, { ...input, headers: { 'idempotency-key': randomUUID() } });
   }
   await stage.close();
   const db = await connect(environment);
-  // These three hold only unfinished work.
+  // These hold only unfinished work.
   const { id: orderId } = await db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
   await db.insertInto('bagsToUnpack').values({ orderId }).execute();
   const { id: userId } = await db.selectFrom('users').select('id').executeTakeFirstOrThrow();
@@ -80,6 +83,8 @@ test('with rows in every table, a restore and a move each bring all of them', as
     .insertInto('outbox')
     .values({ ...owed, dueAt: Number.MAX_SAFE_INTEGER })
     .execute();
+  await change({ db, clock: Date.now }, null, (current) => issueCode(current, '+201000000000'));
+  await db.insertInto('unusedSmsCodes').values({ date: '2027-01-10', count: 1 }).execute();
   await db.insertInto('pendingScrubs').values({ id: orderId }).execute();
   const before = await contentsOf(db);
   expect(Object.keys(before).filter((table) => before[table] === sha256(''))).toEqual([]);
@@ -112,18 +117,15 @@ test('neither a backup nor a restore overwrites anything unasked', async () => {
   expect(await contentsOf(db)).toEqual(before);
 });
 
-test.skipIf(inject('postgresUrl'))(
-  'a restore is refused while a server has the embedded database open',
-  async () => {
-    const { environment, db, BACKUP_DIR } = await branchWithHistory();
-    const backup = join(BACKUP_DIR, 'one.sqlite');
-    await runCommand(['backup', backup], environment);
-    await db.destroy();
+test('a restore is refused while a server has the database open', async () => {
+  const { environment, db, BACKUP_DIR } = await branchWithHistory();
+  const backup = join(BACKUP_DIR, 'one.sqlite');
+  await runCommand(['backup', backup], environment);
+  await db.destroy();
 
-    const ended = await runCommand(['restore', backup, '--replace'], { ...environment, BACKUP_DIR });
-    expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('Stop the server first') });
-  },
-);
+  const ended = await runCommand(['restore', backup, '--replace'], { ...environment, BACKUP_DIR });
+  expect(ended).toEqual({ exitCode: 1, output: expect.stringContaining('Stop the server first') });
+});
 
 test.runIf(inject('postgresUrl'))('a stopped branch moves from SQLite to an empty PostgreSQL', async () => {
   const { environment, server, db, tokens, kitOrder } = await branchWithHistory('');
@@ -137,6 +139,25 @@ test.runIf(inject('postgresUrl'))('a stopped branch moves from SQLite to an empt
   expect(await move()).toMatchObject({ exitCode: 0 });
   expect(await contentsOf(await connect(target))).toEqual(before);
   expect((await move()).output).toContain('already holds data');
+  const forgetful = await runCommand(['start'], environment);
+  expect(forgetful).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining(target.DATABASE_URL!.split('@')[1]!),
+  });
   const student = new Client((await startBuiltServer(target)).url, tokens[0]);
   expect(await student.outcome('POST /orders', kitOrder())).toBe('ok');
 });
+
+test.skipIf(inject('postgresUrl'))(
+  'only its owner can read the database, even one from an earlier release',
+  async () => {
+    const environment = await temporaryStorage(undefined);
+    await (await connect(environment)).destroy();
+    chmodSync(join(environment.DATA_DIR, 'branch.sqlite'), 0o644);
+    await startBuiltServer(environment);
+    const modes = readdirSync(environment.DATA_DIR).map(
+      (name) => statSync(join(environment.DATA_DIR, name)).mode & 0o777,
+    );
+    expect(modes).toEqual([0o600, 0o600, 0o600]);
+  },
+);

@@ -13,19 +13,19 @@ import type { Context } from '../src/context';
 import { change } from '../src/db/change';
 import { localSender } from '../src/senders/local-sender';
 import { createServer, type ServerParts } from '../src/server';
-import { readSettings } from '../src/settings';
+import { isLive, readSettings } from '../src/settings';
 import { unitsOnSale } from '../src/stock/ledger';
 import { Client } from './client';
-import { createStorage } from './storage';
+import { OPENING_TIME } from './opening-time';
+import { createStorage, type Storage } from './storage';
 
 declare module 'vitest' {
   interface ProvidedContext {
     postgresUrl?: string;
+    sampleShop: Storage['environment'];
   }
 }
 
-/** Tests start on Sunday 10 January 2027 at 09:00 in Cairo. */
-export const OPENING_TIME = '2027-01-10T09:00:00+02:00';
 export const NOON = '2027-01-10T12:00:00+02:00';
 
 export type Account = Client & { identifier: string; profile: Profile };
@@ -130,7 +130,8 @@ export async function openBranch(
   environment: NodeJS.ProcessEnv = {},
   parts: Partial<ServerParts> = {},
 ): Promise<TestBranch> {
-  const storage = await createStorage(inject('postgresUrl'));
+  const template = isLive(readSettings(environment)) ? undefined : inject('sampleShop');
+  const storage = await createStorage(inject('postgresUrl'), template);
   const branch = new TestBranch();
   await branch.start({ ...storage.environment, ...environment }, parts);
   onTestFinished(async () => {

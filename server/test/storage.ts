@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -16,11 +16,16 @@ async function administer(clusterUrl: string, statement: string): Promise<void> 
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty data folder and, given a PostgreSQL cluster, an empty database in it. */
-export async function createStorage(clusterUrl?: string): Promise<Storage> {
+/** A data folder and, given a PostgreSQL cluster, a database in it: empty, or copies of a closed `template`. */
+export async function createStorage(
+  clusterUrl?: string,
+  template?: Storage['environment'],
+): Promise<Storage> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'dental-data-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (clusterUrl) await administer(clusterUrl, `create database ${name}`);
+  const from = template?.DATABASE_URL?.split('/').at(-1) ?? 'template1';
+  if (template) cpSync(template.DATA_DIR, DATA_DIR, { recursive: true });
+  if (clusterUrl) await administer(clusterUrl, `create database ${name} template ${from}`);
   return {
     environment: {
       DATA_DIR,

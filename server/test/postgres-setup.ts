@@ -1,8 +1,0 @@
-import type { TestProject } from 'vitest/node';
-import { startPostgres } from './postgres-cluster';
-
-export default async function setup(project: TestProject): Promise<() => void> {
-  const cluster = await startPostgres();
-  project.provide('postgresUrl', cluster.url);
-  return () => cluster.remove();
-}
