@@ -28,11 +28,36 @@ test.for([
   ['خالد', 'Khaled', 'sound'],
   ['Sarah', 'سارة', 'sound'],
   ['sherif', 'شريف', 'sound'],
+  ['El Sayed', 'السيد', 'sound'],
+  ['sayed', 'Al-Sayed', 'spelling'],
+  ['Salaheldin', 'صلاح الدين', 'sound'],
+  ['mohamed', 'محمود', null],
+  ['Ali', 'علاء', null],
   ['ahmed', 'محمد', null],
   ['ali', 'Laila', null],
   ['?', 'Test', null],
 ] as const)('"%s" matches "%s" by %s', ([typed, name, by]) => {
   expect(matchName(nameWords(typed), name)).toBe(by);
+});
+
+test.for(
+  Object.entries({
+    Ali: 'علي',
+    Aya: 'آية',
+    Yara: 'يارا',
+    Mai: 'مي',
+    Doaa: 'دعاء',
+    Alaa: 'علاء',
+    Wael: 'وائل',
+    Yehia: 'يحيى',
+    Haitham: 'هيثم',
+    Fathy: 'فتحي',
+  }),
+)('%s and %s find each other', ([latin, arabic]) => {
+  expect([matchName(nameWords(latin), arabic), matchName(nameWords(arabic), latin)]).toEqual([
+    'sound',
+    'sound',
+  ]);
 });
 
 describe('cash', () => {

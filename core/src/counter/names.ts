@@ -1,28 +1,13 @@
 import { cleanTyped } from '../digits';
+import { soundsOf } from './name-sounds';
 
-/** Letters that Egyptians use for one another when they write a name, by the consonant that stands for them. */
-const CONSONANTS = {
-  b: 'بپp',
-  d: 'دض',
-  f: 'فڤv',
-  g: 'جغj',
-  h: 'حه',
-  k: 'كقخqc',
-  l: 'ل',
-  m: 'م',
-  n: 'ن',
-  r: 'ر',
-  s: 'سصثش',
-  t: 'تط',
-  z: 'زذظ',
-};
-const CONSONANT_OF = new Map(
-  Object.entries(CONSONANTS).flatMap(([consonant, letters]) =>
-    [consonant, ...letters].map((letter) => [letter, consonant] as const),
-  ),
-);
+/** "El", "Abd" and "Abou" are written both joined to the next word and apart from it. */
+const PREFIX = /(^| )(عبد|ابو|ال|abd(?: ?[aeu]l)?|ab(?:ou|u|o)(?: ?[ae]?l)?|[ae]l) (?=.)/g;
+/** So are "El Din" and "Allah" to the word before, except in "Abdallah". */
+const SUFFIX = /^(?!abd|عبد)(.{2,}?)(الدين|الله|[aeu][ld]d(?:i|ee|ie)ne?|[au]llah?)$/;
+const ARTICLE = /^(?:ال|[ae]l)(?=.{3})/;
 
-/** A name's words, without case, accents, hamzas or the gap that some write inside "Abdel Rahman". */
+/** A name's words without case, accents or hamzas, and divided in one way however they were written. */
 export function nameWords(name: string): string[] {
   return cleanTyped(name)
     .normalize('NFKD')
@@ -30,27 +15,35 @@ export function nameWords(name: string): string[] {
     .replace(/[\p{M}ـ'’]/gu, '')
     .replace(/ة/g, 'ه')
     .replace(/ى/g, 'ي')
-    .replace(/(^|\s)(عبد|abd[\s-]*(?:[aeu]l)?)[\s-]+/g, (_, before: string, prefix: string) =>
-      before.concat(prefix.replace(/[\s-]/g, '')),
-    )
-    .split(/[^\p{L}\p{N}]+/u)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(PREFIX, (_, gap: string, prefix: string) => gap + prefix.replace(/ /g, ''))
+    .split(' ')
+    .flatMap((word) => SUFFIX.exec(word)?.slice(1) ?? word)
     .filter(Boolean);
 }
 
-/** The same for "Mohamed", "Muhammad" and "محمد": a word's consonants, marked so that it equals no word. */
-export function soundOf(word: string): string {
-  const letters = word.replace(/([kgs])h/g, '$1').replace(/([aeiou])h$|ه$/, '$1');
-  const consonants = [...letters].map((letter) => CONSONANT_OF.get(letter) ?? '').join('');
-  // One consonant would match too many names, and a number has no sound.
-  const sound = consonants.replace(/(.)\1+/g, '$1');
-  return sound.length > 1 && !/\d/.test(word) ? `~${sound}` : word;
+/** "El Sharkawy" also goes by "Sharkawy". */
+function formsOf(word: string): string[] {
+  return ARTICLE.test(word) ? [word, word.replace(ARTICLE, '')] : [word];
+}
+
+/** A word's sounds, marked so that none equals a word. A number, which has no sound, stands for itself. */
+export function soundKeys(word: string): string[] {
+  const sounds = formsOf(word).flatMap(soundsOf);
+  return sounds.length > 0 ? sounds.map((sound) => `~${sound}`) : [word];
+}
+
+/** Every whole word and sound by which a name can be looked up. */
+export function nameKeys(name: string): string[] {
+  return [...new Set(nameWords(name).flatMap((word) => [...formsOf(word), ...soundKeys(word)]))];
 }
 
 /** Whether each typed word starts a word of the name or, failing that, sounds like one. */
 export function matchName(typed: string[], name: string): 'spelling' | 'sound' | null {
   const words = nameWords(name);
-  const unmatched = typed.filter((start) => !words.some((word) => word.startsWith(start)));
+  const forms = words.flatMap(formsOf);
+  const unmatched = typed.filter((start) => !forms.some((form) => form.startsWith(start)));
   if (unmatched.length === 0) return typed.length > 0 ? 'spelling' : null;
-  const sounds = words.map(soundOf);
-  return unmatched.every((word) => sounds.includes(soundOf(word))) ? 'sound' : null;
+  const sounds = words.flatMap(soundKeys);
+  return unmatched.every((word) => soundKeys(word).some((key) => sounds.includes(key))) ? 'sound' : null;
 }

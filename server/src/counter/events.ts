@@ -1,4 +1,7 @@
 import type { OrderEvent } from '@dental/core/api/orders';
+import { groupBy } from '@dental/core/group-by';
+import { formatIdentifier } from '@dental/core/identifier';
+import { leftToRight } from '@dental/core/language';
 import type { Selectable } from 'kysely';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
@@ -9,12 +12,26 @@ export type EventWithWorker = Selectable<OrderTables['orderEvents']> & {
   authId: string | null;
 };
 
-export function readEvents(
+/** Two workers who have one name each get their number or address beside it. */
+function tellNamesakesApart(events: EventWithWorker[]): EventWithWorker[] {
+  const shared = new Set(
+    Array.from(groupBy(events, (event) => event.name))
+      .filter(([, named]) => named.some((event) => event.actorId !== named[0]?.actorId))
+      .map(([name]) => name),
+  );
+  return events.map((event) =>
+    event.name && event.authId && shared.has(event.name)
+      ? { ...event, name: `${event.name} (${leftToRight(formatIdentifier(event.authId))})` }
+      : event,
+  );
+}
+
+export async function readEvents(
   db: Db,
   orderIds: string[],
   kinds: OrderEvent['kind'][],
 ): Promise<EventWithWorker[]> {
-  return db
+  const events = await db
     .selectFrom('orderEvents')
     .leftJoin('users', 'users.id', 'orderEvents.actorId')
     .selectAll('orderEvents')
@@ -23,4 +40,5 @@ export function readEvents(
     .where('kind', 'in', kinds)
     .orderBy('orderEvents.id')
     .execute();
+  return tellNamesakesApart(events);
 }

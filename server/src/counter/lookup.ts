@@ -1,87 +1,96 @@
-import type { Answer } from '@dental/core/api/contract';
-import { matchName, nameWords, soundOf } from '@dental/core/counter/names';
+import { MAX_LOOKUP_RESULTS, type Lookup } from '@dental/core/api/counter';
+import { matchOrders } from '@dental/core/counter/lookup';
+import { nameWords, soundKeys } from '@dental/core/counter/names';
 import { parseCodeAtEnd, parseScannedCode } from '@dental/core/counter/scanned-code';
-import { cleanTyped } from '@dental/core/digits';
 import { parseIdentifier } from '@dental/core/identifier';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
 import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
-import { readEntries } from './entries';
 import { customersWith } from '../orders/name-index';
+import { readEntries } from './entries';
 
-const MOST_RESULTS = 20;
-const SHORTEST_PART = 3;
+/** One more than is shown, to tell whether there are more. */
+const MOST_READ = MAX_LOOKUP_RESULTS + 1;
 
-/** The latest orders of these customers. */
-async function ordersOf(db: Db, userIds: string[]): Promise<string[]> {
+interface Match {
+  id: string;
+  soundsAlike: boolean;
+}
+
+async function latestOrdersOf(db: Db, userIds: string[], soundsAlike: boolean): Promise<Match[]> {
   if (userIds.length === 0) return [];
   const rows = await db
     .selectFrom('orders')
     .select('id')
     .where('userId', ...oneOf(db, userIds))
     .orderBy('createdAt', 'desc')
-    .limit(MOST_RESULTS)
+    .limit(MOST_READ)
     .execute();
-  return rows.map((row) => row.id);
+  return rows.map(({ id }) => ({ id, soundsAlike }));
 }
 
-async function customersMatching(db: Db, text: string): Promise<string[]> {
+/** Past orders are many, so these need the whole number or address, or whole words of the name. */
+async function pastOrdersMatching(db: Db, text: string): Promise<Match[]> {
   const identifier = parseIdentifier(text);
   if (identifier) {
-    const users = await db.selectFrom('users').select('id').where('authId', '=', identifier).execute();
-    return users.map((user) => user.id);
+    const user = await db
+      .selectFrom('users')
+      .select('id')
+      .where('authId', '=', identifier)
+      .executeTakeFirst();
+    return latestOrdersOf(db, user ? [user.id] : [], false);
   }
   const words = nameWords(text);
-  const bySpelling = await customersWith(db, words, MOST_RESULTS);
-  return [...bySpelling, ...(await customersWith(db, words.map(soundOf), MOST_RESULTS - bySpelling.length))];
+  const spellings = words.map((word) => [word]);
+  const spelt = await latestOrdersOf(db, await customersWith(db, spellings, MOST_READ), false);
+  if (spelt.length === MOST_READ) return spelt;
+  const alike = await customersWith(db, words.map(soundKeys), MOST_READ);
+  return [...spelt, ...(await latestOrdersOf(db, alike, true))];
 }
 
-/** Open orders are few, so a part of a code, name, number or address is enough to find one. */
-async function openOrdersMatching(db: Db, text: string): Promise<string[]> {
+async function openOrdersMatching(db: Db, text: string): Promise<Match[]> {
   const open = await db
     .selectFrom('orders')
     .leftJoin('users', 'users.id', 'orders.userId')
-    .select(['orders.id', 'code', 'name', 'authId'])
+    .select(['orders.id', 'code', 'name', 'authId as contact'])
     .where('status', 'in', OPEN_STATUSES)
     .orderBy('slotStart')
     .orderBy('orders.createdAt')
     .orderBy('orders.id')
     .execute();
-  const words = nameWords(text);
-  const part = cleanTyped(text).toLowerCase().replace(/\s/g, '');
-  const contact =
-    parseIdentifier(text) ?? (/^[\d()+-]+$/.test(part) ? part.replace(/^00(?=201)|\D/g, '') : part);
-  const matches = open.map(({ id, code, name, authId }) => {
-    const isInCode = part.length >= SHORTEST_PART && code.toLowerCase().includes(part);
-    // An address counts only from its start, or "Mai" would find everyone at Gmail.
-    const isInContact =
-      contact.length >= SHORTEST_PART &&
-      (authId?.startsWith('+') ? authId.includes(contact) : authId?.startsWith(contact));
-    return { id, by: isInCode || isInContact ? 'spelling' : matchName(words, name ?? '') };
-  });
-  return ['spelling', 'sound'].flatMap((by) =>
-    matches.filter((match) => match.by === by).map(({ id }) => id),
-  );
+  return matchOrders(text, open).map(({ order, soundsAlike }) => ({ id: order.id, soundsAlike }));
 }
 
-async function ordersWithCode(db: Db, code: string | null): Promise<string[]> {
+async function ordersMatching(db: Db, text: string): Promise<Match[]> {
+  const open = await openOrdersMatching(db, text);
+  if (open.length >= MOST_READ) return open;
+  const all = [...open, ...(await pastOrdersMatching(db, text))];
+  return all.filter(({ id }, index) => all.findIndex((first) => first.id === id) === index);
+}
+
+async function ordersWithCode(db: Db, code: string | null): Promise<Match[]> {
   if (!code) return [];
   const rows = await db.selectFrom('orders').select('id').where('code', '=', code).execute();
-  return rows.map((row) => row.id);
+  return rows.map(({ id }) => ({ id, soundsAlike: false }));
 }
 
-async function ordersMatching(db: Db, text: string): Promise<string[]> {
-  const open = await openOrdersMatching(db, text);
-  const past = open.length < MOST_RESULTS ? await ordersOf(db, await customersMatching(db, text)) : [];
-  return [...new Set([...open, ...past])].slice(0, MOST_RESULTS);
-}
-
-export async function lookUp(db: Db, text: string, now: number): Promise<Answer<'GET /queue/lookup'>> {
+async function findMatches(db: Db, text: string): Promise<{ matches: Match[]; isCode: boolean }> {
   const exact = await ordersWithCode(db, parseScannedCode(text));
-  const matching = exact.length > 0 ? [] : await ordersMatching(db, text);
-  if (matching.length > 0) return { orders: await readEntries(db, matching, now), isCode: false };
-
+  if (exact.length > 0) return { matches: exact, isCode: true };
+  const matches = await ordersMatching(db, text);
+  if (matches.length > 0) return { matches, isCode: false };
   // Tried last, since a name or a number can end in somebody else's code by chance.
-  const ids = exact.length > 0 ? exact : await ordersWithCode(db, parseCodeAtEnd(text));
-  return { orders: await readEntries(db, ids, now), isCode: ids.length > 0 };
+  const atEnd = await ordersWithCode(db, parseCodeAtEnd(text));
+  return { matches: atEnd, isCode: atEnd.length > 0 };
+}
+
+export async function lookUp(db: Db, text: string, now: number): Promise<Lookup> {
+  const { matches, isCode } = await findMatches(db, text);
+  const shown = new Map(matches.slice(0, MAX_LOOKUP_RESULTS).map(({ id, soundsAlike }) => [id, soundsAlike]));
+  const entries = await readEntries(db, [...shown.keys()], now);
+  return {
+    orders: entries.map((entry) => ({ ...entry, soundsAlike: shown.get(entry.id) ?? false })),
+    isCode,
+    hasMore: matches.length > shown.size,
+  };
 }

@@ -9,7 +9,7 @@ import type { Db, Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import { findOrder } from '../orders/records';
 import type { OrderRow } from '../db/tables/orders';
-import { readEntries } from './entries';
+import { readEntries, readOrdersShortOfStock } from './entries';
 
 export const QUEUE_PAGE_SIZE = 40;
 
@@ -69,11 +69,13 @@ export async function readQueue(
   { status, after }: Received<'GET /queue'>['query'],
   now: number,
 ): Promise<Answer<'GET /queue'>> {
-  const [{ rows, next }, counts, slots] = await Promise.all([
+  const [{ rows, next }, counts, slots, short] = await Promise.all([
     readPage(db, ordersOn(db, status), after),
     countTabs(db),
     countBySlot(ordersOn(db, status)),
+    readOrdersShortOfStock(db),
   ]);
   const ids = rows.map((row) => row.id);
-  return { orders: await readEntries(db, ids, now), next, counts, slots, today: cairoDate(now) };
+  const orders = await readEntries(db, ids, now);
+  return { orders, next, counts, slots, shortOfStock: [...short.values()], today: cairoDate(now) };
 }

@@ -37,6 +37,11 @@ export const counterRefusal = defineRefusals({
     en: 'This line has just been changed. Look at it again.',
     ar: 'تم تعديل هذا الصنف للتو. راجعه مرة أخرى.',
   },
+  order_changed: {
+    code: 'line_changed',
+    en: 'The items of this order have just been changed. Look at them again.',
+    ar: 'تم تعديل أصناف هذا الطلب للتو. راجعها مرة أخرى.',
+  },
   short_too_large: {
     code: 'invalid_input',
     en: 'At most {most} can be marked on this line.',

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { actOnOrder } from '../orders/act-on-order';
 import { readClosingSheet } from './closing';
@@ -6,10 +7,10 @@ import { correctCash } from './corrections';
 import { lookUp } from './lookup';
 import { readPickList, readSlips, setPicks, startOrders } from './picking';
 import { readQueue } from './queue';
-import { setShort, takeOffSale } from './shorts';
+import { setShort } from './shorts';
 import { changeStatus, markUnpacked } from './status';
 import { swapUnits } from './swap';
-import { viewAtCounter } from './view';
+import { readVersions, viewAtCounter } from './view';
 import { currentCatalog } from '../catalog/cache';
 
 export function serveCounter(route: Router, context: Context): void {
@@ -19,12 +20,18 @@ export function serveCounter(route: Router, context: Context): void {
   route('GET /queue/lookup', ({ query }) => lookUp(db, query.q, clock()));
   route('GET /queue/pick-list', ({ query }) => readPickList(db, query, clock()));
   route('GET /queue/slips', ({ user, query }) => readSlips(db, user, query, clock()));
-  route('GET /queue/:id', ({ user, params }) => viewAtCounter(context, params.id, user));
+  route('GET /queue/versions', () => readVersions(db, clock()));
+  route('GET /queue/copies', async ({ user, query }) => ({
+    orders: await viewAtCounter(context, query.ids, user),
+  }));
+  route('GET /queue/:id', async ({ user, params }) =>
+    found((await viewAtCounter(context, [params.id], user))[0]),
+  );
 
   route('GET /closing', ({ query }) => readClosingSheet(db, query.date, clock()));
 
   route('POST /queue/start', ({ commit, body }) =>
-    commit(async (current) => ({ started: await startOrders(current, body.orderIds) })),
+    commit(async (current) => ({ started: await startOrders(current, body) })),
   );
 
   route('PATCH /orders/:id/status', ({ commit, user, params, body }) =>
@@ -52,9 +59,5 @@ export function serveCounter(route: Router, context: Context): void {
 
   route('POST /orders/:id/cash', ({ commit, user, params, body }) =>
     actOnOrder(context, { user, commit }, params.id, (current, order) => correctCash(current, order, body)),
-  );
-
-  route('POST /stock/off-sale', ({ commit, body }) =>
-    commit((current) => takeOffSale(current, body.variantId)),
   );
 }

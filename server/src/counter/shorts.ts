@@ -1,5 +1,4 @@
 import type { ShortChange } from '@dental/core/api/counter';
-import type { StockLevel } from '@dental/core/api/stock';
 import { OPEN_STATUSES } from '@dental/core/orders/status';
 import type { Change } from '../db/change';
 import { found } from '../http/refusal';
@@ -7,11 +6,17 @@ import { amendOrder, readLines } from '../orders/records';
 import { missingFields } from '../orders/settle';
 import type { OrderRow } from '../db/tables/orders';
 import { checkStatus } from '../orders/transitions';
-import { lockStock } from '../stock/ledger';
 import { counterRefusal } from './refusals';
 
-/** Changes the total at once. Stock moves only when the order ends, so an undo is always safe. */
-export async function setShort(change: Change, order: OrderRow, short: ShortChange): Promise<OrderRow> {
+/**
+ * Changes the total at once. Stock moves only when the order ends, so an undo is always safe.
+ * A line that gets units back is to be picked again.
+ */
+export async function setShort(
+  change: Change,
+  order: OrderRow,
+  { seen, ...short }: ShortChange,
+): Promise<OrderRow> {
   checkStatus(order, OPEN_STATUSES);
   const { variantId, shortQty, reason } = short;
   const line = found(
@@ -19,26 +24,20 @@ export async function setShort(change: Change, order: OrderRow, short: ShortChan
   );
   const [before, other] =
     reason === 'missing' ? [line.missingQty, line.declinedQty] : [line.declinedQty, line.missingQty];
-  if (shortQty > line.qty - other) throw counterRefusal('short_too_large', { most: line.qty - other });
   if (shortQty === before) return order;
+  const isAsSeen =
+    !seen ||
+    (seen.qty === line.qty && seen.missingQty === line.missingQty && seen.declinedQty === line.declinedQty);
+  if (!isAsSeen) throw counterRefusal('line_changed');
+  if (shortQty > line.qty - other) throw counterRefusal('short_too_large', { most: line.qty - other });
 
   const fields =
     reason === 'missing' ? await missingFields(change, line, shortQty) : { declinedQty: shortQty };
   await change.tx
     .updateTable('orderLines')
-    .set(fields)
+    .set({ ...fields, picked: shortQty < before ? 0 : line.picked })
     .where('orderId', '=', order.id)
     .where('variantId', '=', variantId)
     .execute();
   return amendOrder(change, order, { total: order.total - line.price * (shortQty - before) }, 'short', short);
-}
-
-/** Not a count: units marked missing are still written off when their orders end. */
-export async function takeOffSale(change: Change, variantId: number): Promise<StockLevel> {
-  found(await change.tx.selectFrom('variants').select('id').where('id', '=', variantId).executeTakeFirst());
-  const stock = await lockStock(change, [variantId]);
-  const onSale = stock.level(variantId).stock;
-  if (onSale > 0) stock.move(variantId, 'off_sale', { onHand: -onSale });
-  await stock.save();
-  return stock.level(variantId);
 }

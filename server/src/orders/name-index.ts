@@ -1,18 +1,15 @@
-import { nameWords, soundOf } from '@dental/core/counter/names';
+import { nameKeys } from '@dental/core/counter/names';
 import { insertMany } from '../db/insert-many';
+import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 
 const MOST_WORDS = 6;
 const COMMON_FROM = 200;
 
-export function indexedWords(name: string): string[] {
-  return [...new Set(nameWords(name).flatMap((word) => [word, soundOf(word)]))];
-}
-
 /** Lets the counter find past orders by name without reading every customer. */
 export async function indexCustomerName(tx: Db, userId: string, endedAt: number): Promise<void> {
   const user = await tx.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirst();
-  const rows = indexedWords(user?.name ?? '').map((word) => ({ userId, word, endedAt }));
+  const rows = nameKeys(user?.name ?? '').map((word) => ({ userId, word, endedAt }));
   await tx.deleteFrom('customerWords').where('userId', '=', userId).execute();
   if (rows.length === 0) return;
   await insertMany(tx, 'customerWords', rows)
@@ -30,43 +27,48 @@ export async function reindexCustomerName(tx: Db, userId: string): Promise<void>
   if (indexed) await indexCustomerName(tx, userId, indexed.endedAt);
 }
 
+/** The keys that one typed word may be stored under: its spelling, or each of its sounds. */
+type Keys = string[];
+
 /** Starting from the rarest word keeps a search for "Ziad Mohamed" from reading every Mohamed. */
-async function rarestFirst(db: Db, words: string[]): Promise<string[]> {
+async function rarestFirst(db: Db, words: Keys[]): Promise<Keys[]> {
   if (words.length < 2) return words;
   const counted = await Promise.all(
-    words.map(async (word) => {
+    words.map(async (keys) => {
       const bearers = db
         .selectFrom('customerWords')
         .select('word')
-        .where('word', '=', word)
-        .orderBy('endedAt')
+        .where('word', ...oneOf(db, keys))
+        .orderBy('word')
         .limit(COMMON_FROM);
       const { count } = await db
         .selectFrom(bearers.as('bearers'))
         .select(db.fn.countAll<number>().as('count'))
         .executeTakeFirstOrThrow();
-      return { word, count };
+      return { keys, count };
     }),
   );
-  return counted.sort((a, b) => a.count - b.count).map(({ word }) => word);
+  return counted.sort((a, b) => a.count - b.count).map(({ keys }) => keys);
 }
 
-/** The latest customers whose names have all of these words, or sounds. */
-export async function customersWith(db: Db, words: string[], limit: number): Promise<string[]> {
-  const [rarest, ...others] = await rarestFirst(db, words.slice(0, MOST_WORDS));
-  if (rarest === undefined) return [];
-  const rows = await db
+function latestWith(
+  db: Db,
+  key: string,
+  otherWords: Keys[],
+  limit: number,
+): Promise<{ userId: string; endedAt: number }[]> {
+  return db
     .selectFrom('customerWords')
-    .select('userId')
-    .where('word', '=', rarest)
+    .select(['userId', 'endedAt'])
+    .where('word', '=', key)
     .where(({ and, exists, selectFrom }) =>
       and(
-        others.map((word) =>
+        otherWords.map((keys) =>
           exists(
             selectFrom('customerWords as other')
               .select('other.word')
               .whereRef('other.userId', '=', 'customerWords.userId')
-              .where('other.word', '=', word),
+              .where('other.word', ...oneOf(db, keys)),
           ),
         ),
       ),
@@ -74,5 +76,12 @@ export async function customersWith(db: Db, words: string[], limit: number): Pro
     .orderBy('endedAt', 'desc')
     .limit(limit)
     .execute();
-  return rows.map((row) => row.userId);
+}
+
+/** The latest customers whose names have a key of each word. */
+export async function customersWith(db: Db, words: Keys[], limit: number): Promise<string[]> {
+  const [rarest = [], ...others] = await rarestFirst(db, words.slice(0, MOST_WORDS));
+  // A query for each key, since only one key's rows are in the index by date.
+  const rows = (await Promise.all(rarest.map((key) => latestWith(db, key, others, limit)))).flat();
+  return [...new Set(rows.sort((a, b) => b.endedAt - a.endedAt).map((row) => row.userId))].slice(0, limit);
 }

@@ -1,3 +1,4 @@
+import { unitsLeft } from '@dental/core/orders/lines';
 import type { Change } from '../db/change';
 import type { OrderLineRow } from '../db/tables/orders';
 import { missingAlreadyGone, readHolds, unitsUnaccounted } from '../stock/holds';
@@ -24,8 +25,8 @@ export async function missingFields(
 
 /** Ends a reservation: what was handed over leaves, what is missing is written off, and the rest is on sale. */
 export function settleUnits(stock: LockedStock, line: OrderLineRow, handedOver: boolean): void {
-  const { orderId, variantId, qty, missingQty, declinedQty } = line;
-  const taken = handedOver ? qty - missingQty - declinedQty : 0;
+  const { orderId, variantId, qty, missingQty } = line;
+  const taken = handedOver ? unitsLeft(line) : 0;
   const lost = missingQty - missingAlreadyGone(line, stock.timesCounted(variantId));
   if (taken > 0) stock.move(variantId, 'collected', { onHand: -taken, reserved: -taken, orderId });
   if (taken < qty) stock.move(variantId, 'released', { reserved: taken - qty, orderId });

@@ -49,7 +49,7 @@ export class LockedStock {
       variantId,
       onHand: row.onHand + onHandChange,
       reserved: row.reserved + reservedChange,
-      counts: row.counts + (cause === 'counted' ? 1 : 0),
+      counts: row.counts + (cause === 'counted' || cause === 'off_sale' ? 1 : 0),
       revision: this.revision,
     });
     const { actorId, now: at } = this.change;

@@ -1,18 +1,8 @@
-import { MAX_UNITS } from '@dental/core/api/stock';
 import type { Context } from '../context';
 import { currentRevisions } from '../db/revisions';
-import { defineRefusals, found } from '../http/refusal';
 import type { Router } from '../http/router';
-import { lockStock } from './ledger';
+import { count, receive, takeOffSale, takeOut } from './actions';
 import { currentStock, readUnitsOnSale } from './levels';
-
-const stockRefusal = defineRefusals({
-  too_many_units: {
-    code: 'invalid_input',
-    en: 'At most {most} units of one item can be on hand.',
-    ar: 'أقصى كمية يمكن تسجيلها للصنف الواحد هي {most}.',
-  },
-});
 
 export function serveStock(route: Router, context: Context): void {
   route('GET /stock', async ({ query: { since } }) => {
@@ -26,18 +16,10 @@ export function serveStock(route: Router, context: Context): void {
   });
 
   route('PUT /admin/stock', ({ commit, body }) =>
-    commit(async (current) => {
-      const { variantId } = body;
-      found(
-        await current.tx.selectFrom('variants').select('id').where('id', '=', variantId).executeTakeFirst(),
-      );
-      const stock = await lockStock(current, [variantId]);
-      if ('received' in body) stock.move(variantId, 'received', { onHand: body.received });
-      else stock.move(variantId, 'counted', { onHand: body.onHand - stock.level(variantId).onHand });
-      if (stock.level(variantId).onHand > MAX_UNITS)
-        throw stockRefusal('too_many_units', { fields: ['received'], most: MAX_UNITS });
-      await stock.save();
-      return stock.level(variantId);
-    }),
+    commit((change) => ('received' in body ? receive(change, body) : count(change, body))),
+  );
+  route('POST /stock/take-out', ({ commit, body }) => commit((change) => takeOut(change, body)));
+  route('POST /stock/off-sale', ({ commit, body }) =>
+    commit((change) => takeOffSale(change, body.variantId)),
   );
 }

@@ -78,6 +78,7 @@ test('a delivery adds, a count sets, and neither touches what is reserved', asyn
     onHand: 1,
     reserved: 3,
     stock: 0,
+    affectedOrders: [expect.objectContaining({ qty: 3 })],
   });
 });
 

@@ -1,13 +1,23 @@
+import type { TakeOutCause } from '@dental/core/api/stock';
 import type { Generated } from 'kysely';
 
 export type StockCause =
-  'received' | 'counted' | 'off_sale' | 'placed' | 'swapped' | 'collected' | 'released' | 'written_off';
+  | 'received'
+  | 'counted'
+  | 'off_sale'
+  | 'placed'
+  | 'swapped'
+  | 'collected'
+  | 'released'
+  | 'written_off'
+  | 'unpacked'
+  | TakeOutCause;
 
 export interface StockRow {
   variantId: number;
   onHand: number;
   reserved: number;
-  /** How often the variant has been counted. */
+  /** How often the variant has been counted, or its shelf found empty. */
   counts: number;
   revision: number;
 }
@@ -25,4 +35,6 @@ export interface StockTables {
     actorId: string | null;
     at: number;
   };
+  /** Units that went off sale while their bag waited to be unpacked, and the variant's `counts` at the time. */
+  offSaleInBags: { orderId: string; variantId: number; qty: number; counts: number };
 }
