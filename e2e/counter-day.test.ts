@@ -1,4 +1,4 @@
-import { LANGUAGES, leftToRight } from '@dental/core/language';
+import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { QUEUE_PAGE_SIZE } from '../server/src/counter/queue';
 import { openBranch } from '../server/test/branch';
@@ -40,7 +40,7 @@ test.for(LANGUAGES)(
     const current = () => account.call('GET /orders/:id', { params: order });
     const edit = (variantId: number) => {
       const line = order.lines.find((candidate) => candidate.variantId === variantId)!;
-      return staff.tap(t('counter.editLine', { name: `${locale.name(line)} ${leftToRight(line.label)}` }));
+      return staff.tap(t('counter.editLine', { name: `${locale.name(line)} (${locale.label(line.label)})` }));
     };
 
     await staff.sees(order.code);
@@ -75,25 +75,26 @@ test.for(LANGUAGES)(
     await staff.sees(locale.price(order.totalEgp));
     await edit(cotton);
     await staff.tap(t('common.increase', { name: t('counter.missing') }));
-    await staff.tap(staff.control('checkbox', t('counter.offSale', { units: 11 })));
+    await staff.tap(staff.control('checkbox', t('counter.offSale')));
     await staff.look('counter-short');
     await staff.tap(t('common.save'));
     await staff.sees(t('counter.takenOffSale'));
+    await staff.sees(t('counter.affected'));
+    await staff.tap(t('common.close'));
     expect(await branch.stockOf(cotton)).toMatchObject({ stock: 0 });
 
     await edit(coat);
-    await staff.tapTab(t('counter.swapTab'));
-    await staff.tap(staff.control('radio', /\bMen L\b/));
+    await staff.tapTab(t('counter.replaceTab'));
     await staff.look('counter-swap');
-    await staff.tap(t('counter.swap'));
-    await staff.sees(t('counter.swapSaved'));
+    await staff.tap(staff.page.getByRole('radio').filter({ hasText: locale.label('Men L') }));
+    await staff.sees(t('counter.changeSaved', { total: '' }).slice(0, -1));
     await staff.look('counter-amended');
     const slip = await printed(staff, t('counter.printSlip'));
-    for (const text of [order.code, MARKUP, 'Men L', locale.price((await current()).totalEgp)])
+    for (const text of [order.code, MARKUP, locale.label('Men L'), locale.price((await current()).totalEgp)])
       expect(slip).toContain(text);
 
     await staff.tap(t('counter.ready'));
-    await staff.sees(t('counter.unticked', { count: 2 }));
+    await staff.sees(t('counter.unticked', { count: 3 }));
     await staff.tap(t('counter.readyAnyway'));
     await staff.sees(staff.button(t('counter.cash')));
   },

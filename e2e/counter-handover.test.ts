@@ -39,7 +39,7 @@ test.for(LANGUAGES)(
     staff.taps = 0;
     await staff.tap(staff.control('radio', locale.number(500)));
     await staff.sees(staff.page.getByRole('status').filter({ hasText: locale.price(70_00) }));
-    await staff.sees(t('counter.notInBag'));
+    await staff.sees(t('counter.tellChanges'));
     await staff.look('counter-cash');
     await staff.tap(t('counter.collect'));
 

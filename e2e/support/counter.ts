@@ -15,6 +15,7 @@ export async function startOrder(staff: Phone): Promise<void> {
 }
 
 export async function markReady(staff: Phone): Promise<void> {
+  await staff.tap(staff.t('counter.tickAll'));
   await staff.tap(staff.t('counter.ready'));
   await staff.sees(staff.button(staff.t('counter.cash')));
 }

@@ -1,37 +1,61 @@
 import type { Answer, RouteKey, Sent } from '@dental/core/api/contract';
-import type { CounterOrder, QueueTab } from '@dental/core/api/counter';
-import type { Order } from '@dental/core/api/orders';
+import type { CounterOrder, Lookup, QueueTab } from '@dental/core/api/counter';
+import type { Order, OrderLine } from '@dental/core/api/orders';
+import type { AffectedOrder } from '@dental/core/api/stock';
+import { lookUpAmong, queueAmong } from '@dental/core/counter/copies';
+import { unitsToPack } from '@dental/core/counter/packing';
+import type { OrderStatus } from '@dental/core/orders/status';
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
-  useMutationState,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from './api';
 import { isRefusal } from './api-error';
+import { isOnline, useOnline } from './connection';
+import { refreshCopies, updateCopy, useCopies, type Copies } from './counter-copies';
 import { queryClient } from './query-client';
 import { syncShop } from './stock';
 import { LIVE, refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
+import { workerId } from './worker';
 
-export type Queue = Answer<'GET /queue'>;
+type Queue = Answer<'GET /queue'>;
 type SlipsQuery = Sent<'GET /queue/slips'>['query'];
 type OrderAction = Extract<
   RouteKey,
-  'PATCH /orders/:id/status' | `POST /orders/:id/${'short' | 'swap' | 'unpacked' | 'cash'}`
+  'PATCH /orders/:id/status' | 'PUT /orders/:id/lines' | `POST /orders/:id/${'unpacked' | 'cash'}`
 >;
-type Picks = Sent<'POST /orders/:id/picks'>;
+
+/** An answer of the server's or, while it can't be reached, one from the device's copies. */
+interface Reading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+  isFromCopies: boolean;
+}
+
+function useOfflineCopies(): Copies | null {
+  const online = useOnline();
+  return useCopies((copies) => (online ? null : copies));
+}
+
+interface QueueReading extends Reading<Queue> {
+  /** While another tab loads, the last one's answer still gives these. */
+  counts: Queue['counts'] | undefined;
+  readMore: () => void;
+}
 
 /** The pages read so far as one, with the counts of the first. */
-export function useQueue(status: QueueTab): UseInfiniteQueryResult<Queue> {
-  return useInfiniteQuery({
+export function useQueue(status: QueueTab): QueueReading {
+  const query = useInfiniteQuery({
     queryKey: ['GET /queue', status],
     queryFn: ({ pageParam }) => api('GET /queue', { query: { status, after: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next ?? undefined,
-    select: ({ pages }) => {
+    select: ({ pages }): Queue => {
       // An order that moved to a later slot between two pages would be in both.
       const orders = new Map(pages.flatMap((page) => page.orders).map((order) => [order.id, order]));
       return { ...(pages[0] as Queue), orders: [...orders.values()] };
@@ -40,34 +64,71 @@ export function useQueue(status: QueueTab): UseInfiniteQueryResult<Queue> {
     subscribed: useIsFocused(),
     ...LIVE,
   });
+  // An order that has been seen in the queue should open if the connection drops a moment later.
+  useEffect(() => void refreshCopies(), [query.data]);
+  const copies = useOfflineCopies();
+  const copied = copies && queueAmong(copies.orders, status, copies.today);
+  return {
+    data: copied ?? (query.isPlaceholderData ? undefined : query.data),
+    counts: (copied ?? query.data)?.counts,
+    error: query.error,
+    refetch: query.refetch,
+    isFromCopies: copied !== null,
+    readMore: () => void (!copied && query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+  };
 }
 
-export function useLookup(q: string): Query<'GET /queue/lookup'> {
-  return useApiQuery(
+export function useLookup(q: string): Reading<Lookup> {
+  const copies = useOfflineCopies();
+  const { data, error, refetch } = useApiQuery(
     'GET /queue/lookup',
     { query: { q } },
     { ...LIVE, enabled: q !== '', placeholderData: keepPreviousData },
   );
+  return {
+    data: copies && q ? lookUpAmong(copies.orders, q) : data,
+    error,
+    refetch,
+    isFromCopies: copies !== null,
+  };
 }
 
-/** For Enter and the camera, which must not act on an old answer. */
-export function useLookupNow(): Mutation<'GET /queue/lookup'> {
-  return useApiMutation('GET /queue/lookup');
+async function lookUpNow(q: string): Promise<Lookup & Pick<Reading<Lookup>, 'isFromCopies'>> {
+  const copies = useCopies.getState();
+  try {
+    if (!copies || isOnline())
+      return { ...(await api('GET /queue/lookup', { query: { q } })), isFromCopies: false };
+  } catch (error) {
+    if (!copies || isRefusal(error)) throw error;
+  }
+  return { ...lookUpAmong(copies.orders, q), isFromCopies: true };
+}
+
+/** For Enter and the camera, which must not act on the answer to earlier text. */
+export function useLookupNow(): UseMutationResult<Awaited<ReturnType<typeof lookUpNow>>, Error, string> {
+  return useMutation({ mutationFn: lookUpNow });
 }
 
 export function useCounterOrder(id: string | undefined): Query<'GET /queue/:id'> {
-  // Not kept once closed: a handover must never start from an old status or total.
-  return useApiQuery(
+  // Not kept once closed: with a connection, an order must never open with an old status or total.
+  const query = useApiQuery(
     'GET /queue/:id',
     { params: { id: id ?? '' } },
     { ...LIVE, enabled: id !== undefined, gcTime: 0 },
   );
+  const copy = useOfflineCopies()?.orders.find((order) => order.id === id);
+  const { data } = query;
+  useEffect(() => {
+    if (copy && !data) remember('GET /queue/:id', { params: { id: copy.id } }, copy);
+  }, [copy, data]);
+  return query;
 }
 
-function rememberAtCounter(order: Order): void {
+export function rememberAtCounter(order: Order & Partial<CounterOrder>): void {
   const input = { params: { id: order.id } };
   const shown = queryClient.getQueryData<CounterOrder>(['GET /queue/:id', input]);
   if (shown) remember('GET /queue/:id', input, { ...shown, ...order });
+  updateCopy(order);
 }
 
 function refreshCounter(): void {
@@ -77,70 +138,66 @@ function refreshCounter(): void {
 /** A refusal usually means that a colleague was first, so the screens are read again either way. */
 export function useOrderAction<K extends OrderAction>(key: K): Mutation<K> {
   return useApiMutation(key, {
-    onSuccess: (order) => rememberAtCounter(order as Order),
+    onSuccess: (order) =>
+      rememberAtCounter({
+        ...(order as Order),
+        ...(key === 'PATCH /orders/:id/status' && { statusSetBy: workerId() }),
+      }),
     onSettled: refreshCounter,
   });
 }
 
-export interface Shorts {
-  missing: number;
-  declined: number;
+type StatusInput = Sent<'PATCH /orders/:id/status'>;
+
+/** The call that gives a status to the order as the worker sees it, and is refused if it has changed. */
+export function statusCall(
+  order: Order,
+  status: OrderStatus,
+  details?: Omit<StatusInput['body'], 'status'>,
+): StatusInput {
+  const isAboutTheBag = status === 'ready' || status === 'collected';
+  const seenLines = isAboutTheBag ? unitsToPack(order.lines) : undefined;
+  return { params: { id: order.id }, body: { status, seenStatus: order.status, seenLines, ...details } };
 }
 
+export type Shorts = Pick<OrderLine, 'missingQty' | 'declinedQty'>;
+
 interface ShortsChange {
-  variantId: number;
-  from: Shorts;
+  /** As the worker saw it. The change is refused if the line is no longer so. */
+  line: OrderLine;
   to: Shorts;
   offSale?: boolean;
 }
 
-export function useSetShorts(id: string): UseMutationResult<void, Error, ShortsChange> {
+/** Answers with the orders that an empty shelf leaves short. */
+export function useSetShorts(id: string): UseMutationResult<AffectedOrder[], Error, ShortsChange> {
   return useMutation({
-    mutationFn: async ({ variantId, from, to, offSale }) => {
+    mutationFn: async ({ line: { variantId, qty, missingQty, declinedQty }, to, offSale }) => {
+      const seen = { qty, missingQty, declinedQty };
       // The number that falls goes first, to make room for the one that rises.
       const reasons =
-        to.missing < from.missing ? (['missing', 'declined'] as const) : (['declined', 'missing'] as const);
-      for (const reason of reasons.filter((candidate) => to[candidate] !== from[candidate])) {
-        const body = { variantId, reason, shortQty: to[reason] };
+        to.missingQty < missingQty ? (['missing', 'declined'] as const) : (['declined', 'missing'] as const);
+      for (const reason of reasons) {
+        const shortQty = to[`${reason}Qty`];
+        if (shortQty === seen[`${reason}Qty`]) continue;
+        const body = { variantId, reason, shortQty, seen };
         rememberAtCounter(await api('POST /orders/:id/short', { params: { id }, body }));
+        seen[`${reason}Qty`] = shortQty;
       }
-      if (offSale) await api('POST /stock/off-sale', { body: { variantId } }).then(syncShop);
+      if (!offSale) return [];
+      const { affectedOrders } = await api('POST /stock/off-sale', { body: { variantId } });
+      void syncShop();
+      return affectedOrders;
     },
     onSettled: refreshCounter,
   });
 }
 
-const PICK_RETRIES = 40;
-
-/**
- * Ticks show at once and reach the server in the order in which they were made. They wait out a dead spot between
- * the shelves for about two minutes; one that is refused, or waits longer, falls back.
- */
-export function usePicks(
-  order: Order,
-  onError?: (error: Error) => void,
-): { picked: Set<number>; setPicked: (variantIds: number[], picked: boolean) => void } {
-  const mutationKey = ['picks', order.id];
-  const { mutate } = useApiMutation('POST /orders/:id/picks', {
-    mutationKey,
-    scope: { id: order.id },
-    retry: (failures, error) => failures < PICK_RETRIES && !isRefusal(error),
-    retryDelay: LIVE.refetchInterval,
-    onSuccess: rememberAtCounter,
-    onError,
+export function useTakeOut(): Mutation<'POST /stock/take-out'> {
+  return useApiMutation('POST /stock/take-out', {
+    onSuccess: () => void syncShop(),
+    onSettled: refreshCounter,
   });
-  const unsaved = useMutationState({
-    filters: { mutationKey, status: 'pending' },
-    select: (mutation) => (mutation.state.variables as Picks).body,
-  });
-  const picked = new Set(order.lines.filter((line) => line.picked).map((line) => line.variantId));
-  for (const change of unsaved)
-    for (const id of change.variantIds) picked[change.picked ? 'add' : 'delete'](id);
-  return {
-    picked,
-    setPicked: (variantIds, isPicked) =>
-      mutate({ params: { id: order.id }, body: { variantIds, picked: isPicked } }),
-  };
 }
 
 export function usePickList(query: Sent<'GET /queue/pick-list'>['query']): Query<'GET /queue/pick-list'> {

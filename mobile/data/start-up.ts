@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Ionicons } from '@/assets/icons';
 import { colors } from '@/theme';
 import { loadSavedCatalog } from './catalog';
+import { loadSavedCopies } from './counter-copies';
 import { applyLanguage } from './language';
 import { loadSavedStock } from './stock';
 import { loadStores } from './store';
@@ -13,7 +14,7 @@ import { loadStores } from './store';
 export async function startUp(): Promise<void> {
   await Promise.allSettled([
     loadAsync({ IBMPlexSansArabic_400Regular, IBMPlexSansArabic_700Bold, ...Ionicons.font }),
-    loadStores().finally(applyLanguage),
+    loadStores().finally(applyLanguage).then(loadSavedCopies),
     loadSavedCatalog(),
     loadSavedStock(),
     setBackgroundColorAsync(colors.page),

@@ -24,6 +24,7 @@ test('staff find an order, print its slip and make it ready', async () => {
   await tap(t('counter.printSlip'));
   await tap(t('counter.start'));
   await tap(t('counter.ready'));
+  await tap(t('counter.readyAnyway'));
 
   await sees(t('counter.cash'));
   expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining(code) });

@@ -19,7 +19,7 @@ const kit = ({ lines }: Stage) => ({
 const product = ({ manager }: Stage) => manager.call('GET /admin/products/:id', { params: { id: 1 } });
 const variantId = 1;
 
-/** The year 2 kit, and one unit of the first variant to short or swap. */
+/** The year 2 kit, and one unit of the first variant to short. */
 function orderBody({ slotStart, lines }: Stage) {
   return {
     id: randomUUID(),
@@ -74,6 +74,7 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
   'GET /search': () => ({ query: { q: 'compozit a3' } }),
   'GET /products/:id': () => ({ params: { id: 1 }, query: { variant: variantId } }),
   'PUT /admin/stock': () => ({ body: { variantId, onHand: 5000 } }),
+  'POST /stock/take-out': () => ({ body: { variantId, qty: 1, cause: 'sold' } }),
   'POST /stock/off-sale': () => ({ body: { variantId: 2000 } }),
   'POST /orders': (stage) => ({ body: orderBody(stage) }),
   'GET /orders': async (stage, caller) => onOrder([])(stage, caller).then(() => ({})),
@@ -85,6 +86,9 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
     onOrder([], { body: { lines: orderBody(stage).lines.concat({ variantId, qty: 1 }) } })(stage, caller),
   'GET /queue': () => ({ query: { status: 'placed' } }),
   'GET /queue/lookup': () => ({ query: { q: 'test' } }),
+  'GET /queue/copies': async (stage, caller) => ({
+    query: { ids: (await onOrder([])(stage, caller)).params.id },
+  }),
   'GET /queue/:id': onOrder([]),
   'POST /queue/start': async (stage, caller) => ({
     body: { orderIds: [(await onOrder([])(stage, caller)).params.id] },
@@ -96,9 +100,6 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
     body: { variantIds: [variantId] as number[], picked: true },
   }),
   'POST /orders/:id/short': onOrder(['preparing'], { body: { variantId, shortQty: 1, reason: 'missing' } }),
-  'POST /orders/:id/swap': onOrder(['preparing'], {
-    body: { variantId, toVariantId: 2, qty: 1, lineQty: 1 },
-  }),
   'POST /orders/:id/unpacked': onOrder(['preparing', 'cancelled']),
   'POST /orders/:id/cash': onOrder(['preparing', 'ready', 'collected'], {
     body: { cashReceived: '1.00', note: 'Test' },

@@ -79,7 +79,7 @@ export const counterOrder = order.extend({
 });
 export type CounterOrder = z.output<typeof counterOrder>;
 
-const item = orderLine.pick({
+export const item = orderLine.pick({
   variantId: true,
   nameAr: true,
   nameEn: true,
@@ -152,14 +152,6 @@ export const shortChange = z.object({
     .describe('The line as the worker saw it'),
 });
 export type ShortChange = z.output<typeof shortChange>;
-
-export const swap = z.object({
-  variantId: catalogId,
-  toVariantId: catalogId,
-  qty: z.int().min(1).max(MAX_QTY),
-  lineQty: z.int().describe("The line's quantity before the swap, so that a repeated call can't swap twice"),
-});
-export type Swap = z.output<typeof swap>;
 
 export const cashChange = z.object({ cashReceived: amountInput, note: note.min(1) });
 export type CashChange = z.output<typeof cashChange>;
@@ -245,12 +237,6 @@ export const counterRoutes = {
     summary: "Set a line's missing or declined units",
     body: shortChange,
     refuses: ['wrong_status', 'line_changed'],
-  },
-  'POST /orders/:id/swap': {
-    ...onOrder,
-    summary: 'Swap units for another size or shade of the same price',
-    body: swap,
-    refuses: ['wrong_status', 'line_changed', 'swap_not_allowed', 'stock_short'],
   },
   'POST /orders/:id/unpacked': { ...onOrder, summary: "Record that a bag's goods are back on the shelves" },
   'POST /orders/:id/cash': {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { amount, catalogId } from './fields';
 import { order, orderStatus } from './orders';
 import { slot } from './branch';
+import { stockLevel } from './stock';
 
 function refusal<Shape extends z.ZodRawShape = Record<never, never>>(
   status: number,
@@ -59,8 +60,8 @@ export const REFUSALS = {
 
   confirmation_required: refusal(409),
   cash_mismatch: refusal(409, { totalEgp: amount }),
-  swap_not_allowed: refusal(409),
   line_changed: refusal(409),
+  stock_moved: refusal(409, stockLevel.shape),
 
   list_exists: refusal(409, { name: z.string().nullable() }),
   too_many_lists: refusal(409, limit),

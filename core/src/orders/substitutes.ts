@@ -17,15 +17,15 @@ function isSameSize(catalog: Catalog, wanted: Offer, offer: Offer): boolean {
 }
 
 /**
- * Another product of the same kind, in the same size or shade, at the nearest price. Its stock must cover
+ * Other products of the same kind, in the same size or shade, nearest in price first. Each one's stock must cover
  * the whole line on top of what the cart already holds of it, so that taking it always clears the line.
  */
-export function findSubstitute(
+export function findSubstitutes(
   catalog: Catalog,
   line: Priced,
   cart: readonly Line[],
   stock: KnownStock,
-): Offer | undefined {
+): Offer[] {
   const coversLine = ({ variant }: Offer): boolean => {
     const inCart = cart.find(({ variantId }) => variantId === variant.id)?.qty ?? 0;
     return inCart + line.qty <= Math.min(stock[variant.id] ?? 0, MAX_QTY);
@@ -34,5 +34,9 @@ export function findSubstitute(
   return alternativesTo(catalog, line.product)
     .flatMap((product) => product.variants.flatMap(({ id }) => catalog.offerByVariantId.get(id) ?? []))
     .filter((offer) => offer.onSale && coversLine(offer) && isSameSize(catalog, line, offer))
-    .sort((a, b) => priceGap(a) - priceGap(b) || a.price - b.price)[0];
+    .sort((a, b) => priceGap(a) - priceGap(b) || a.price - b.price);
+}
+
+export function findSubstitute(...sought: Parameters<typeof findSubstitutes>): Offer | undefined {
+  return findSubstitutes(...sought)[0];
 }

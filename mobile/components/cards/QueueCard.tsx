@@ -14,11 +14,24 @@ interface QueueCardProps {
   onPress: () => void;
   /** Where no heading names the slot. */
   showsSlot?: boolean;
+  /** It was found by the sound of the name, so it may be somebody else's. */
+  soundsAlike?: boolean;
   selected?: boolean;
 }
 
-export function QueueCard({ order, onPress, showsSlot, selected }: QueueCardProps): ReactElement {
-  const { t, price, slot } = useLocale();
+export function QueueCard({
+  order,
+  onPress,
+  showsSlot,
+  soundsAlike,
+  selected,
+}: QueueCardProps): ReactElement {
+  const { t, price, slot, list } = useLocale();
+  const warnings = [
+    soundsAlike && t('counter.soundsAlike'),
+    order.shortOfStock && t('counter.shortOfStock'),
+    order.otherBags > 0 && t('counter.otherBags', { count: order.otherBags }),
+  ].filter((warning) => warning !== false && warning !== undefined);
   return (
     <Card onPress={onPress} className={`!gap-0.5 !py-2 ${selected ? '!border-accent !bg-page' : ''}`}>
       <View className="flex-row flex-wrap items-center gap-2">
@@ -38,6 +51,11 @@ export function QueueCard({ order, onPress, showsSlot, selected }: QueueCardProp
             : t('common.items', { count: order.lineCount })}
         </Text>
       </View>
+      {warnings.length > 0 && (
+        <Text bold size="detail" tone="deep">
+          {list(warnings)}
+        </Text>
+      )}
       {showsSlot && <PanelRow label={slot(order.slot)} value={price(order.totalEgp)} />}
     </Card>
   );

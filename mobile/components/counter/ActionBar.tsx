@@ -15,7 +15,7 @@ export function ActionBar({ problem, disabled, children, ...button }: ActionBarP
   const { t } = useLocale();
   const online = useOnline();
   return (
-    <BottomBar problem={online ? problem : t('common.needsConnection')}>
+    <BottomBar problem={online ? problem : t('counter.needsServer')}>
       {children}
       <Button {...button} disabled={disabled || !online} />
     </BottomBar>

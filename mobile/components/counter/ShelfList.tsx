@@ -1,12 +1,12 @@
 import type { Item } from '@dental/core/api/counter';
 import { byShelf } from '@dental/core/counter/shelves';
-import { leftToRight } from '@dental/core/language';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardList } from '@/components/ui/CardList';
 import { Heading, Text } from '@/components/ui/Text';
 import { useCatalog } from '@/data/catalog';
 import { useLocale } from '@/i18n/use-locale';
+import { itemCode } from './wording';
 
 interface ShelfListProps<Line> {
   lines: Line[];
@@ -53,14 +53,14 @@ export function ShelfList<Line extends Item>({
 
 /** What to take and how many, with the size or shade and the SKU large enough to check against the box. */
 export function ItemToPick({ item, qty }: { item: Item; qty: number }): ReactElement {
-  const { name, number } = useLocale();
+  const { name, label, number } = useLocale();
   return (
     <View className="flex-row items-center gap-gap">
       <View className="flex-1">
         <Text>{name(item)}</Text>
-        {item.label ? <Text size="heading">{leftToRight(item.label)}</Text> : null}
+        {item.label ? <Text size="heading">{label(item.label)}</Text> : null}
         <Text size="detail" tone="muted">
-          {leftToRight(`${item.sku} · ${item.brand}`)}
+          {itemCode(item)}
         </Text>
       </View>
       <View className={`min-w-touch rounded-box px-2 py-1 ${qty > 1 ? 'bg-deep' : 'bg-page'}`}>

@@ -6,8 +6,20 @@ import type { Locale } from '@/i18n/use-locale';
 
 // Phrases that the screens and the printed pages share.
 
-export function itemName({ name }: Locale, item: Item): string {
-  return item.label ? `${name(item)} ${leftToRight(item.label)}` : name(item);
+/** The size goes in brackets, since it can repeat the name's last word: "Typodont Tooth (Tooth 16)". */
+export function itemName({ name, label }: Locale, item: Pick<Item, 'nameAr' | 'nameEn' | 'label'>): string {
+  return item.label ? `${name(item)} (${label(item.label)})` : name(item);
+}
+
+export function itemCode({ sku, brand }: Pick<Item, 'sku' | 'brand'>): string {
+  return leftToRight([sku, brand].filter(Boolean).join(' · '));
+}
+
+export function priceChangeText({ t, price }: Locale, difference: Piastres): string {
+  if (difference === 0) return t('counter.samePrice');
+  return t(difference > 0 ? 'counter.costsMore' : 'counter.costsLess', {
+    amount: price(Math.abs(difference)),
+  });
 }
 
 export function shortsText({ t, list }: Locale, line: Pick<OrderLine, 'missingQty' | 'declinedQty'>): string {

@@ -59,7 +59,7 @@ test('the contract keeps /admin for managers, the counter for staff, and only si
   const accessTo = (paths: RegExp) =>
     new Set(ROUTES.filter((key) => paths.test(key)).map((key) => contract[key].access));
   expect(accessTo(/ \/admin|\/cash$/)).toEqual(new Set(['manager']));
-  expect(accessTo(/ \/(queue|closing|stock\/)|\/orders\/:id\/(status|short|swap|picks|unpacked)/)).toEqual(
+  expect(accessTo(/ \/(queue|closing|stock\/)|\/orders\/:id\/(status|short|picks|unpacked)/)).toEqual(
     new Set(['staff']),
   );
   const open = ROUTES.filter((key) => contract[key].access === 'public');

@@ -24,15 +24,6 @@ export const counterRefusal = defineRefusals({
     en: 'The cash differs from the total. Add a note that says why.',
     ar: 'المبلغ يختلف عن الإجمالي. اكتب ملاحظة بالسبب.',
   },
-  swap_not_allowed: {
-    en: 'Only another size or shade of the same product, at the same price, can be swapped in.',
-    ar: 'التبديل متاح فقط بمقاس أو درجة أخرى من نفس المنتج وبنفس السعر.',
-  },
-  swap_too_large: {
-    code: 'invalid_input',
-    en: 'At most {most} can be swapped.',
-    ar: 'أقصى عدد يمكن تبديله هو {most}.',
-  },
   line_changed: {
     en: 'This line has just been changed. Look at it again.',
     ar: 'تم تعديل هذا الصنف للتو. راجعه مرة أخرى.',

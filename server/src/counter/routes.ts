@@ -9,9 +9,7 @@ import { readPickList, readSlips, setPicks, startOrders } from './picking';
 import { readQueue } from './queue';
 import { setShort } from './shorts';
 import { changeStatus, markUnpacked } from './status';
-import { swapUnits } from './swap';
 import { readVersions, viewAtCounter } from './view';
-import { currentCatalog } from '../catalog/cache';
 
 export function serveCounter(route: Router, context: Context): void {
   const { db, clock } = context;
@@ -45,13 +43,6 @@ export function serveCounter(route: Router, context: Context): void {
   route('POST /orders/:id/short', ({ commit, user, params, body }) =>
     actOnOrder(context, { user, commit }, params.id, (current, order) => setShort(current, order, body)),
   );
-
-  route('POST /orders/:id/swap', async ({ commit, user, params, body }) => {
-    const catalog = await currentCatalog(context);
-    return actOnOrder(context, { user, commit }, params.id, (current, order) =>
-      swapUnits(current, catalog, order, body),
-    );
-  });
 
   route('POST /orders/:id/unpacked', ({ commit, user, params }) =>
     actOnOrder(context, { user, commit }, params.id, markUnpacked),

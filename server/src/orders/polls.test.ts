@@ -49,14 +49,17 @@ test('a poll shows every change to the order, though all have one time', async (
   const branch = await openBranch();
   const { student, manager, order, params, lines, cotton, coat, pick, showsAtOnce } =
     await watchAnOrder(branch);
-  const swap = { variantId: coat, toVariantId: await branch.variant(COAT_L, 10), qty: 1, lineQty: 2 };
+  const large = await branch.variant(COAT_L, 10);
+  const swap = {
+    lines: lines.map((line) => (line.variantId === coat ? { ...line, variantId: large } : line)),
+  };
   const slotStart = '2027-01-10T15:00:00+02:00';
 
   await showsAtOnce(() => manager.call('POST /orders/:id/reschedule', { params, body: { slotStart } }));
   await showsAtOnce(() => manager.call('POST /queue/start', { body: { orderIds: [order.id] } }));
   await showsAtOnce(() => pick(cotton, true));
   await showsAtOnce(() => pick(cotton, false).then(() => pick(coat, true)));
-  await showsAtOnce(() => manager.call('POST /orders/:id/swap', { params, body: swap }));
+  await showsAtOnce(() => manager.call('PUT /orders/:id/lines', { params, body: swap }));
   await showsAtOnce(async () => {
     for (const qty of [1, 0]) await manager.call('POST /orders/:id/short', shortOf(order, cotton, qty));
   });

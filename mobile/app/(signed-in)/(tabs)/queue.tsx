@@ -4,10 +4,10 @@ import { OrderDetail } from '@/components/counter/order/OrderDetail';
 import { LookupField } from '@/components/counter/queue/LookupField';
 import { LookupResults } from '@/components/counter/queue/LookupResults';
 import { QueueTabs } from '@/components/counter/queue/QueueTabs';
-import { ReportLinks } from '@/components/counter/queue/ReportLinks';
+import { QueueTools } from '@/components/counter/queue/QueueTools';
 import { ScanBar } from '@/components/counter/queue/ScanBar';
 import { Split } from '@/components/counter/queue/Split';
-import { useDesk } from '@/components/counter/queue/use-desk';
+import { useQueueScreen } from '@/components/counter/queue/use-queue-screen';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
@@ -16,7 +16,7 @@ import { useLocale } from '@/i18n/use-locale';
 
 export default function QueueScreen(): ReactElement {
   const { t } = useLocale();
-  const { isWide, visit, open, close, lookup } = useDesk();
+  const { isWide, visit, open, close, lookup } = useQueueScreen();
   const query = useCounterOrder(visit?.id);
   const sought = lookup.text.trim();
 
@@ -34,7 +34,7 @@ export default function QueueScreen(): ReactElement {
     <Screen
       fullWidth={isWide}
       band={
-        <TitleBand title={t('counter.queue')} actions={<ReportLinks withLabels={isWide} />}>
+        <TitleBand title={t('counter.queue')} actions={<QueueTools withLabels={isWide} />}>
           <LookupField {...lookup} />
         </TitleBand>
       }

@@ -45,7 +45,7 @@ export default function PickListScreen(): ReactElement {
           )}
         </TitleBand>
       }
-      bar={current && <StartAllBar placedIds={current.placedIds} />}
+      bar={current && <StartAllBar list={current} slotStart={chosen.slotStart} />}
     >
       <Loaded query={query}>
         {(loaded) => (

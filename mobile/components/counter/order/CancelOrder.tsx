@@ -2,7 +2,7 @@ import type { Order } from '@dental/core/api/orders';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useOrderAction } from '@/data/counter';
+import { statusCall, useOrderAction } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import { NoteField } from '../fields';
 
@@ -29,7 +29,7 @@ export function CancelOrder({ order }: { order: Order }): ReactElement {
             label={t('counter.cancelAndTell')}
             disabled={!reason.trim()}
             busy={change.isPending}
-            onPress={() => change.mutate({ params: { id: order.id }, body: { status: 'cancelled', reason } })}
+            onPress={() => change.mutate(statusCall(order, 'cancelled', { reason }))}
           />
         </Sheet>
       )}

@@ -1,48 +1,41 @@
-import type { OrderLine } from '@dental/core/api/orders';
-import { swapChoices } from '@dental/core/counter/swaps';
-import { fromDecimal } from '@dental/core/money';
+import type { Order, OrderLine } from '@dental/core/api/orders';
 import { useEffect, useState, type ReactElement } from 'react';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { Sheet } from '@/components/ui/Sheet';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { useCatalog } from '@/data/catalog';
 import { syncShop } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 import { itemName } from '../wording';
-import { unitsToPack } from './lines';
+import { ReplaceForm } from './ReplaceForm';
 import { ShortForm, type ShortFormProps } from './ShortForm';
-import { SwapForm } from './SwapForm';
+
+const TABS = ['short', 'replace'] as const;
+export type LineTab = (typeof TABS)[number];
 
 interface LineSheetProps {
-  orderId: string;
+  order: Order;
   line: OrderLine;
+  firstTab: LineTab;
   shorts: ShortFormProps['shorts'];
   onClose: () => void;
 }
 
-export function LineSheet({ orderId, line, shorts, onClose }: LineSheetProps): ReactElement {
+export function LineSheet({ order, line, firstTab, shorts, onClose }: LineSheetProps): ReactElement {
   const locale = useLocale();
-  const catalog = useCatalog();
-  const [tab, setTab] = useState<'short' | 'swap'>('short');
-  const choices =
-    catalog && unitsToPack(line) > 0
-      ? swapChoices(catalog, line.variantId, fromDecimal(line.priceSnapshot))
-      : [];
-  // Both forms quote the stock.
+  const [tab, setTab] = useState(firstTab);
+  // Only what is in stock is offered as a replacement.
   useEffect(() => void syncShop(), []);
   return (
     <Sheet title={itemName(locale, line)} onClose={onClose}>
-      {choices.length > 0 && (
-        <UnderlineTabs
-          tabs={(['short', 'swap'] as const).map((value) => ({
-            value,
-            label: locale.t(`counter.${value}Tab`),
-          }))}
-          selected={tab}
-          onSelect={setTab}
-        />
-      )}
-      {tab === 'swap' && choices.length > 0 ? (
-        <SwapForm orderId={orderId} line={line} choices={choices} onDone={onClose} />
+      <UnderlineTabs
+        tabs={TABS.map((value) => ({ value, label: locale.t(`counter.${value}Tab`) }))}
+        selected={tab}
+        onSelect={setTab}
+      />
+      {tab === 'replace' ? (
+        <WithCatalog>
+          {(catalog) => <ReplaceForm catalog={catalog} order={order} line={line} onDone={onClose} />}
+        </WithCatalog>
       ) : (
         <ShortForm line={line} shorts={shorts} onDone={onClose} />
       )}

@@ -2,9 +2,9 @@ import type { CounterOrder } from '@dental/core/api/counter';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialog';
-import { showToast } from '@/components/ui/toast';
-import { useOrderAction } from '@/data/counter';
+import { statusCall, useOrderAction } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
+import { tellFailure } from '../tell';
 
 export function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
   const { t, slot } = useLocale();
@@ -21,10 +21,9 @@ export function NoShowButton({ order }: { order: CounterOrder }): ReactElement {
       destructive: true,
     });
     if (!confirmed) return;
-    change.mutate(
-      { params: { id: order.id }, body: { status: 'no_show', customerConfirmed: needsTheirWord } },
-      { onError: (error) => showToast(error.message) },
-    );
+    await change
+      .mutateAsync(statusCall(order, 'no_show', { customerConfirmed: needsTheirWord }))
+      .catch(tellFailure);
   }
 
   return (

@@ -4,41 +4,42 @@ import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/i18n/use-locale';
 import type { Arrival } from '../arrival';
-import { workerText } from '../wording';
-import { endingOf, useIsHandedOverByMe } from './ending';
+import { statusStep, useIsOwnStep } from './status-step';
 
-/** Says plainly why an order can't be handed over. */
-export function OrderNotice({
-  order,
-  arrival,
-}: {
+interface OrderNoticeProps {
   order: CounterOrder;
   arrival: Arrival;
-}): ReactElement | null {
-  const locale = useLocale();
-  const { t, slot } = locale;
-  const { status, cancelReason } = order;
-  // One's own handover is good news; a pass that was used before, or by a colleague just now, is a warning.
-  const [wasOpen] = useState(isOpen(status));
-  const isMine = useIsHandedOverByMe(order);
-  if (isOpen(status)) {
-    const isEarly = arrival === 'pass' && status !== 'ready';
-    return isEarly ? <Notice kind="warning" message={t('counter.notReady')} /> : null;
-  }
+}
 
-  const ending = endingOf(order);
-  const facts = { name: workerText(locale, ending?.by ?? null), when: ending ? slot(ending.when) : '' };
+/** Says why an order can't be handed over, or what a colleague has just done with it. */
+export function OrderNotice({ order, arrival }: OrderNoticeProps): ReactElement | null {
+  const locale = useLocale();
+  const { t } = locale;
+  const { status, cancelReason } = order;
+  const [firstStatus] = useState(status);
+  const isOwnStep = useIsOwnStep(order);
+  const step = statusStep(locale, order);
+
+  if (isOpen(status)) {
+    const sentences = [
+      arrival === 'pass' && status !== 'ready' && t('counter.notReady'),
+      status !== firstStatus && !isOwnStep && t('counter.setBy', { ...step, status: t(`status.${status}`) }),
+      order.slotClosed && t('counter.slotClosed'),
+    ].filter(Boolean);
+    return sentences.length > 0 ? <Notice kind="warning" message={sentences.join('\n')} /> : null;
+  }
   if (status === 'collected') {
-    const isReused = arrival === 'pass' && !(wasOpen && isMine);
+    // One's own handover is good news; a pass that was used before, or by a colleague just now, is a warning.
+    const isReused = arrival === 'pass' && !(isOpen(firstStatus) && isOwnStep);
     return (
       <Notice
         kind={isReused ? 'error' : 'info'}
-        message={t(isReused ? 'counter.alreadyCollected' : 'counter.wasCollected', facts)}
+        message={t(isReused ? 'counter.alreadyCollected' : 'counter.wasCollected', step)}
       />
     );
   }
   const sentences = [
-    t(status === 'no_show' ? 'counter.wasNoShow' : 'counter.wasCancelled', facts),
+    t(status === 'no_show' ? 'counter.wasNoShow' : 'counter.wasCancelled', step),
     cancelReason && t('counter.reasonWas', { reason: cancelReason }),
     order.needsUnpacking && t('counter.unpackHint'),
   ];

@@ -1,13 +1,16 @@
 import type { CounterOrder } from '@dental/core/api/counter';
+import { linesToPack } from '@dental/core/counter/packing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ask } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/Text';
-import { useOrderAction, usePicks } from '@/data/counter';
+import { isRefusal } from '@/data/api-error';
+import { statusCall } from '@/data/counter';
+import { usePicks } from '@/data/counter-ticks';
+import type { Mutation } from '@/data/use-api';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 import { ActionBar } from '../ActionBar';
-import { linesToPack } from './lines';
 
 function Progress({ done, all }: { done: number; all: number }): ReactElement {
   const { t } = useLocale();
@@ -23,33 +26,38 @@ function Progress({ done, all }: { done: number; all: number }): ReactElement {
   );
 }
 
+interface PackingBarProps {
+  order: CounterOrder;
+  packing: Mutation<'PATCH /orders/:id/status'>;
+}
+
 /** Start, then Mark ready, with the ticks counted in view however long the list is. */
-export function PackingBar({ order }: { order: CounterOrder }): ReactElement {
+export function PackingBar({ order, packing }: PackingBarProps): ReactElement {
   const { t } = useLocale();
-  const change = useOrderAction('PATCH /orders/:id/status');
-  const { picked } = usePicks(order);
-  const lines = linesToPack(order);
-  const unticked = lines.filter((line) => !picked.has(line.variantId)).length;
+  const { isPicked } = usePicks(order);
+  const lines = linesToPack(order.lines);
+  const unticked = lines.filter((line) => !isPicked(line)).length;
   const status = order.status === 'placed' ? 'preparing' : 'ready';
   const isEmpty = status === 'ready' && lines.length === 0;
+  // A refusal is shown above the bar, until it is read.
+  const failure =
+    !isRefusal(packing.error) && packing.variables?.body.status === status && packing.error?.message;
 
   async function moveOn(): Promise<void> {
-    // Someone who packs from a printed list ticks nothing; someone who ticked most lines has missed the rest.
-    const hasGaps = status === 'ready' && unticked > 0 && unticked < lines.length;
     const question = {
       title: t('counter.unticked', { count: unticked }),
       confirmLabel: t('counter.readyAnyway'),
     };
-    if (hasGaps && !(await ask(question))) return;
-    change.mutate({ params: { id: order.id }, body: { status } }, { onSuccess: feelSuccess });
+    if (status === 'ready' && unticked > 0 && !(await ask(question))) return;
+    packing.mutate(statusCall(order, status), { onSuccess: feelSuccess });
   }
 
   return (
     <ActionBar
       label={t(status === 'ready' ? 'counter.ready' : 'counter.start')}
-      problem={isEmpty ? t('counter.nothingLeft') : change.error?.message}
+      problem={isEmpty ? t('counter.nothingLeft') : failure}
       disabled={isEmpty}
-      busy={change.isPending}
+      busy={packing.isPending}
       onPress={moveOn}
     >
       {status === 'ready' && !isEmpty && <Progress done={lines.length - unticked} all={lines.length} />}

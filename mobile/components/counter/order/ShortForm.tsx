@@ -1,5 +1,6 @@
 import type { OrderLine } from '@dental/core/api/orders';
 import { fromDecimal } from '@dental/core/money';
+import { unitsLeft } from '@dental/core/orders/lines';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -7,9 +8,9 @@ import { Notice } from '@/components/ui/Notice';
 import { PanelRow } from '@/components/ui/Panel';
 import { showToast } from '@/components/ui/toast';
 import type { Shorts, useSetShorts } from '@/data/counter';
-import { useStock } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
-import { UnitsRow } from './UnitsRow';
+import { tellAffected, tellFailure } from '../tell';
+import { UnitsRow } from '../UnitsRow';
 
 export interface ShortFormProps {
   line: OrderLine;
@@ -17,34 +18,43 @@ export interface ShortFormProps {
   onDone: () => void;
 }
 
+/** A number that the worker has changed, and what it was then. */
+type Edits = Partial<Record<keyof Shorts, { from: number; to: number }>>;
+
 export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElement {
   const { t, price } = useLocale();
-  const { variantId, qty } = line;
-  const from: Shorts = { missing: line.missingQty, declined: line.declinedQty };
-  // Only what was touched here is kept, so that saving doesn't undo a colleague's change to the other number.
-  const [edits, setEdits] = useState<Partial<Shorts>>({});
-  const to = { ...from, ...edits };
+  const { qty } = line;
+  const [edits, setEdits] = useState<Edits>({});
   const [wantsOffSale, setWantsOffSale] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const onSale = useStock(variantId) ?? 0;
-  const offersOffSale = to.missing > 0 && onSale > 0;
-  const left = Math.max(0, qty - to.missing - to.declined);
+  // A colleague's change to either number shows at once, in place of any edit to that number.
+  const isOvertaken = (field: keyof Shorts): boolean => (edits[field]?.from ?? line[field]) !== line[field];
+  const valueOf = (field: keyof Shorts): number =>
+    (isOvertaken(field) ? null : edits[field]?.to) ?? line[field];
+  const edit = (field: keyof Shorts, to: number): void =>
+    setEdits({ ...edits, [field]: { from: line[field], to } });
+  const to: Shorts = { missingQty: valueOf('missingQty'), declinedQty: valueOf('declinedQty') };
+  const hasCollided = (['missingQty', 'declinedQty'] as const).some(
+    (field) => isOvertaken(field) && edits[field]?.to !== line[field],
+  );
+  const left = Math.max(0, unitsLeft({ qty, ...to }));
 
   function undo(): void {
-    shorts.mutate({ variantId, from: to, to: from }, { onError: (error) => showToast(error.message) });
+    shorts.mutate({ line: { ...line, ...to }, to: line }, { onError: tellFailure });
   }
 
   function save(): void {
-    const offSale = offersOffSale && wantsOffSale;
+    const offSale = to.missingQty > 0 && wantsOffSale;
     shorts.mutate(
-      { variantId, from, to, offSale },
+      { line, to, offSale },
       {
         onError: (error) => setProblem(error.message),
-        onSuccess: () => {
+        onSuccess: (affectedOrders) => {
           onDone();
-          // Stock that was taken off sale comes back only by a count, so an undo would promise too much.
+          // An empty shelf is recorded as a count, which an undo could not take back.
           if (offSale) showToast(t('counter.takenOffSale'));
           else showToast(t('counter.shortSaved'), { label: t('common.undo'), onPress: undo });
+          tellAffected(affectedOrders);
         },
       },
     );
@@ -56,38 +66,35 @@ export function ShortForm({ line, shorts, onDone }: ShortFormProps): ReactElemen
         name={t('counter.missing')}
         hint={t('counter.missingHint')}
         min={0}
-        max={qty - to.declined}
-        value={to.missing}
-        onChange={(missing) => setEdits({ ...edits, missing })}
+        max={qty - to.declinedQty}
+        value={to.missingQty}
+        onChange={(missing) => edit('missingQty', missing)}
       />
       <UnitsRow
         name={t('counter.declined')}
         hint={t('counter.declinedHint')}
         min={0}
-        max={qty - to.missing}
-        value={to.declined}
-        onChange={(declined) => setEdits({ ...edits, declined })}
+        max={qty - to.missingQty}
+        value={to.declinedQty}
+        onChange={(declined) => edit('declinedQty', declined)}
       />
       {left > 1 && (
         <Button
           compact
           look="outline"
           label={t('counter.allMissing')}
-          onPress={() => setEdits({ ...edits, missing: qty - to.declined })}
+          onPress={() => edit('missingQty', qty - to.declinedQty)}
         />
       )}
-      {offersOffSale && (
-        <Checkbox
-          label={t('counter.offSale', { units: onSale })}
-          checked={wantsOffSale}
-          onChange={setWantsOffSale}
-        />
+      {to.missingQty > 0 && (
+        <Checkbox label={t('counter.offSale')} checked={wantsOffSale} onChange={setWantsOffSale} />
       )}
       <PanelRow
         isTotal
         label={t('counter.leftInBag', { left, all: qty })}
         value={price(fromDecimal(line.priceSnapshot) * left)}
       />
+      {hasCollided && <Notice kind="warning" message={t('counter.lineMoved')} />}
       {problem && <Notice kind="error" message={problem} />}
       <Button label={t('common.save')} busy={shorts.isPending} onPress={save} />
     </>

@@ -9,6 +9,7 @@ import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useQueue } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import type { OpenOrder } from '../arrival';
+import { QueueNotices } from './QueueNotices';
 
 function SlotHeading({ slot, orders, today }: SlotCount & { today: string }): ReactElement {
   const { t, list, day, time } = useLocale();
@@ -25,7 +26,7 @@ function SlotHeading({ slot, orders, today }: SlotCount & { today: string }): Re
 }
 
 interface QueueTabsProps {
-  /** Keeps the chosen tab while lookup results show in its place. */
+  /** While lookup results show. It stays mounted, to remember its tab. */
   isHidden: boolean;
   selectedId?: string;
   onOpen: OpenOrder;
@@ -34,11 +35,9 @@ interface QueueTabsProps {
 export function QueueTabs({ isHidden, selectedId, onOpen }: QueueTabsProps): ReactElement | null {
   const { t, number } = useLocale();
   const [tab, setTab] = useState<QueueTab>('placed');
-  const { data, error, refetch, isPlaceholderData, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    useQueue(tab);
+  const queue = useQueue(tab);
   if (isHidden) return null;
-  // While another tab loads, the last one's answer still gives the counts.
-  const counts = data?.counts;
+  const { counts } = queue;
   const tabs = QUEUE_TABS.filter((value) => value !== 'unpack' || value === tab || counts?.unpack).map(
     (value) => {
       const title = value === 'unpack' ? t('counter.unpackTab') : t(`status.${value}`);
@@ -48,14 +47,17 @@ export function QueueTabs({ isHidden, selectedId, onOpen }: QueueTabsProps): Rea
   return (
     <>
       <UnderlineTabs tabs={tabs} selected={tab} onSelect={setTab} />
-      <Loaded query={{ data: isPlaceholderData ? undefined : data, error, refetch }}>
-        {({ orders, slots, today }) => (
+      <Loaded query={queue}>
+        {({ orders, slots, shortOfStock, today }) => (
           <CardList
             key={tab}
             data={orders}
             keyExtractor={(order) => order.id}
-            onEndReached={() => hasNextPage && !isFetchingNextPage && fetchNextPage()}
+            onEndReached={queue.readMore}
             onEndReachedThreshold={2}
+            ListHeaderComponent={
+              <QueueNotices isFromCopies={queue.isFromCopies} shortOfStock={shortOfStock} />
+            }
             ListEmptyComponent={
               <EmptyState icon="file-tray" title={t('counter.empty')} message={t(`counter.empty_${tab}`)} />
             }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { BottomBar } from '@/components/ui/Screen';
 import { useLocale } from '@/i18n/use-locale';
-import { ActionBar } from '../ActionBar';
 import type { OpenOrder } from '../arrival';
 import { ScanSheet } from './ScanSheet';
 
@@ -9,12 +10,14 @@ export function ScanBar({ onOpen, isSecondary }: { onOpen: OpenOrder; isSecondar
   const [isScanning, setScanning] = useState(false);
   return (
     <>
-      <ActionBar
-        icon="qr-code"
-        look={isSecondary ? 'outline' : 'primary'}
-        label={t('counter.scan')}
-        onPress={() => setScanning(true)}
-      />
+      <BottomBar>
+        <Button
+          icon="qr-code"
+          look={isSecondary ? 'outline' : 'primary'}
+          label={t('counter.scan')}
+          onPress={() => setScanning(true)}
+        />
+      </BottomBar>
       {isScanning && (
         <ScanSheet
           onClose={() => setScanning(false)}

@@ -31,14 +31,13 @@ export function ScanSheet({ onFound, onClose }: ScanSheetProps): ReactElement {
     // Shown in the field, so that the button can try again if the call fails.
     setTyped(code);
     feelTap();
-    lookup.mutate(
-      { query: { q: code } },
-      {
-        onSuccess: ({ isCode, orders: [order] }) =>
-          isCode && order ? onFound(order) : setProblem(t('counter.unknownCode')),
-        onError: (error) => setProblem(error.message),
-      },
-    );
+    lookup.mutate(code, {
+      onSuccess: ({ isCode, isFromCopies, orders: [order] }) =>
+        isCode && order
+          ? onFound(order)
+          : setProblem(t(isFromCopies ? 'counter.notOnDevice' : 'counter.unknownCode')),
+      onError: (error) => setProblem(error.message),
+    });
   }
 
   return (

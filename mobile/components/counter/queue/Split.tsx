@@ -8,7 +8,7 @@ interface SplitProps {
   className?: string;
 }
 
-/** The queue's column and the open order's, for the body and for the bar under it. */
+/** Two columns: the queue, and the open order. The screen's body and its bar each use one, so that they line up. */
 export function Split({ detail, children, className = '' }: SplitProps): ReactElement {
   return (
     <View className={`flex-row ${className}`}>

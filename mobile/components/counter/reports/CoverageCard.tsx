@@ -10,12 +10,14 @@ import { useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 import { Card } from '@/components/cards/Card';
 import { OfferSummary } from '@/components/products/OfferSummary';
+import { itemName } from '../wording';
 
 const FEW_KITS = 10;
 const NEXT_SHOWN = 2;
 
 export function CoverageCard({ catalog, kit }: { catalog: Catalog; kit: Kit }): ReactElement {
-  const { t, pick, name, list } = useLocale();
+  const locale = useLocale();
+  const { t, pick, list } = locale;
   const levels = useStockLevels();
   const { wholeKits, items } = kitCoverage(catalog, kit, (variantId) => levels[variantId] ?? 0);
   const [first, ...next] = items.slice(0, NEXT_SHOWN + 1);
@@ -47,7 +49,7 @@ export function CoverageCard({ catalog, kit }: { catalog: Catalog; kit: Kit }): 
       {next.map(({ offer, kits }) => (
         <Text key={offer.variant.id} size="detail" tone="muted">
           {t('closing.then', {
-            name: `${name(offer.product)} ${leftToRight(offer.variant.label)}`,
+            name: itemName(locale, { ...offer.product, label: offer.variant.label }),
             kits: t('closing.kits', { count: kits }),
           })}
         </Text>

@@ -2,11 +2,15 @@ import type { SlotTime } from '@dental/core/api/branch';
 import type { Item, PickList } from '@dental/core/api/counter';
 import type { Order } from '@dental/core/api/orders';
 import type { Catalog } from '@dental/core/catalog/catalog';
+import { linesToPack } from '@dental/core/counter/packing';
 import { byShelf } from '@dental/core/counter/shelves';
 import { leftToRight } from '@dental/core/language';
+import { amendmentsOf } from '@dental/core/orders/amendments';
+import { unitsLeft } from '@dental/core/orders/lines';
+import { isOpen } from '@dental/core/orders/status';
+import { amendmentWords } from '@/components/orders/amendment-words';
 import type { Locale } from '@/i18n/use-locale';
-import { linesToPack, unitsToPack } from '../order/lines';
-import { itemName, shortsText } from '../wording';
+import { itemCode, itemName, shortsText } from '../wording';
 import type { Paper, PaperSection } from './paper';
 
 function checklist<Line extends Item>(
@@ -20,33 +24,38 @@ function checklist<Line extends Item>(
     isChecklist: true,
     rows: shelf.lines.map((line) => {
       const { qty, detail } = describe(line);
-      const details = [locale.list([leftToRight(`${line.sku} · ${line.brand}`), detail])];
+      const details = [locale.list([itemCode(line), detail])];
       return { label: itemName(locale, line), details, value: locale.number(qty) };
     }),
   }));
 }
 
+function paymentText({ t, price }: Locale, { status, totalEgp, cashReceived }: Order): string {
+  if (isOpen(status)) return `${t('counter.due')}: ${price(totalEgp)}`;
+  return cashReceived === null ? t(`status.${status}`) : `${t('counter.paid')}: ${price(cashReceived)}`;
+}
+
 /** Goes on the bag, where other customers can see it, so it carries no number or address. */
 export function packingSlip(locale: Locale, catalog: Catalog | null, order: Order): Paper {
   const { t, slot, price } = locale;
-  const rows = checklist(locale, catalog, linesToPack(order), (line) => ({
-    qty: unitsToPack(line),
+  const rows = checklist(locale, catalog, linesToPack(order.lines), (line) => ({
+    qty: unitsLeft(line),
     detail: price(line.priceSnapshot),
   })).flatMap((shelf) => shelf.rows);
   const shorts = order.lines
     .filter((line) => line.shortQty > 0)
     .map((line) => ({ label: itemName(locale, line), value: shortsText(locale, line) }));
+  const changes = amendmentsOf(order)
+    .filter(({ kind }) => kind !== 'missing')
+    .map((amendment) => ({ label: amendmentWords(locale, amendment), value: '' }));
   return {
     title: leftToRight(order.code),
-    facts: [
-      order.customer?.name || t('counter.noName'),
-      slot(order.slot),
-      `${t('counter.due')}: ${price(order.totalEgp)}`,
-    ],
+    facts: [order.customer?.name || t('counter.noName'), slot(order.slot), paymentText(locale, order)],
     sections: [
       // In shelf order but without the shelves' names, which would take a kit on to a second sheet.
       { title: t('common.items', { count: rows.length }), isChecklist: true, rows },
       ...(shorts.length > 0 ? [{ title: t('closing.shorts'), rows: shorts }] : []),
+      ...(changes.length > 0 ? [{ title: t('counter.event_changed'), rows: changes }] : []),
     ],
   };
 }

@@ -9,11 +9,11 @@ import type { Arrival, OpenOrder } from '../arrival';
 interface Visit {
   id: string;
   arrival: Arrival;
-  /** Scanning the order that is already open starts its handover afresh. */
+  /** Counts the openings, so that scanning the order that is already open starts its handover afresh. */
   number: number;
 }
 
-interface Desk {
+interface QueueScreenState {
   isWide: boolean;
   /** The order beside the list, in a wide window. */
   visit: Visit | undefined;
@@ -22,8 +22,8 @@ interface Desk {
   lookup: { text: string; onChange: (text: string) => void; onEnter: (text: string) => void };
 }
 
-/** What the queue screen is looking for and looking at. */
-export function useDesk(): Desk {
+/** The queue screen's search text, and the order that it has open. */
+export function useQueueScreen(): QueueScreenState {
   const isWide = useWindowDimensions().width >= sizes.wideFrom;
   const [visit, setVisit] = useState<Visit>();
   const [text, setText] = useState('');
@@ -36,16 +36,13 @@ export function useDesk(): Desk {
     else router.push({ pathname: '/counter/[id]', params: { id, arrival } });
   };
 
-  /** Anything but a single match, a failure included, is left to the results under the field. */
+  /** Enter opens an order only if it is the one sure match. Anything else is left to the results under the field. */
   function onEnter(typed: string): void {
     if (!typed.trim()) return;
-    lookup.mutate(
-      { query: { q: typed } },
-      {
-        onSuccess: ({ isCode, orders: [only, another] }) =>
-          only && !another && open(only, isCode ? 'pass' : 'list'),
-      },
-    );
+    lookup.mutate(typed, {
+      onSuccess: ({ isCode, orders: [only, another] }) =>
+        only && !another && !only.soundsAlike && open(only, isCode ? 'pass' : 'list'),
+    });
   }
 
   return {

@@ -6,14 +6,16 @@ import { Text } from '@/components/ui/Text';
 export function UnitsRow({
   hint,
   ...stepper
-}: ComponentProps<typeof Stepper> & { hint: string }): ReactElement {
+}: ComponentProps<typeof Stepper> & { hint?: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-gap">
       <View className="flex-1">
         <Text bold>{stepper.name}</Text>
-        <Text size="detail" tone="muted">
-          {hint}
-        </Text>
+        {hint ? (
+          <Text size="detail" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
       </View>
       <Stepper {...stepper} />
     </View>

@@ -1,7 +1,9 @@
 import type { OrderLine } from '@dental/core/api/orders';
+import { unitsLeft } from '@dental/core/orders/lines';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/cards/Card';
+import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -9,19 +11,30 @@ import { feelTap } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 import { itemName, shortsText } from '../wording';
 import { ItemToPick } from '../ShelfList';
-import { unitsToPack } from './lines';
 
-interface LineCardProps {
+interface PackingLineProps {
   line: OrderLine;
   isPicked: boolean;
+  isUnsent: boolean;
+  /** How many more units of it the open orders want than there are. */
+  lacking?: number;
   onPick?: (isPicked: boolean) => void;
   onEdit?: () => void;
+  onReplace?: () => void;
 }
 
-export function LineCard({ line, isPicked, onPick, onEdit }: LineCardProps): ReactElement {
+export function PackingLine({
+  line,
+  isPicked,
+  isUnsent,
+  lacking,
+  onPick,
+  onEdit,
+  onReplace,
+}: PackingLineProps): ReactElement {
   const locale = useLocale();
   const name = itemName(locale, line);
-  const qty = unitsToPack(line);
+  const qty = unitsLeft(line);
   const item = <ItemToPick item={line} qty={qty} />;
   return (
     <Card className={`!gap-0 !py-2 ${onPick && isPicked ? '!bg-band' : ''}`}>
@@ -52,10 +65,32 @@ export function LineCard({ line, isPicked, onPick, onEdit }: LineCardProps): Rea
           />
         )}
       </View>
-      {line.shortQty > 0 && (
-        <Text bold size="detail" tone="danger">
-          {locale.list([locale.t('counter.ordered', { units: line.qty }), shortsText(locale, line)])}
+      {isUnsent && (
+        <Text bold size="detail" tone="warning">
+          {locale.t('counter.unsent')}
         </Text>
+      )}
+      {lacking !== undefined && (
+        <Text bold size="detail" tone="warning">
+          {locale.t('counter.lacking', { units: lacking })}
+        </Text>
+      )}
+      {line.shortQty > 0 && (
+        <View className="flex-row items-center gap-2">
+          <Text bold size="detail" tone="danger" className="flex-1">
+            {locale.list([locale.t('counter.ordered', { units: line.qty }), shortsText(locale, line)])}
+          </Text>
+          {onReplace && (
+            <Button
+              compact
+              look="outline"
+              icon="swap-horizontal"
+              label={locale.t('counter.replaceTab')}
+              spokenLabel={locale.t('counter.replaceLine', { name })}
+              onPress={onReplace}
+            />
+          )}
+        </View>
       )}
     </Card>
   );
