@@ -12,7 +12,7 @@ const IN_ENGLISH = new Map(
 );
 /** A shade with no opacity named is the body shade. */
 const UNSAID = new Set(['size', 'no', 'no.', 'number', 'shade', 'iso', 'x', 'body']);
-const COLOURS = new Set(
+export const COLOURS = new Set(
   'blue green red yellow black white pink grey navy teal burgundy brown beige orange purple'.split(' '),
 );
 const AMOUNT = /\d(?:k?g|m?l)$/;

@@ -1,8 +1,12 @@
-import type { CatalogSnapshot, Product, Variant } from '../api/catalog';
+import type { Variant } from '../api/catalog';
+import type { SizeFit } from '../api/search';
 import { cleanTyped } from '../digits';
-import { indexProducts, isOnSale, type ProductIndex } from './product-index';
+import { confidenceRater } from './confidence';
+import { indexProducts, type Entry, type ProductIndex, type Searchable } from './product-index';
 import { readQuery } from './query';
-import { rank, type Ranked, type SizeFit } from './ranking';
+import { rank, type Ranked } from './ranking';
+import { chooseVariant, fittingVariants } from './sizing';
+import { WordMatcher } from './word-matches';
 
 export interface SearchOptions {
   /** Units on sale; without it, or where it gives undefined, a variant counts as in stock. */
@@ -18,94 +22,101 @@ export interface SearchOptions {
 
 export interface SearchResult {
   productId: number;
-  /** The size or shade that the query names, or else the first one in stock. */
+  /** The size or shade that the query names, or else the kind's usual one, or else the first one in stock. */
   variantId: number;
-  /** From 0 to 1; under 0.6 is doubtful. */
+  /** That this is the product meant, whatever its size: from 0 to 1, and under 0.6 is doubtful. */
   confidence: number;
   size: SizeFit;
+  /** With `notSold`, the size that was asked for. */
+  unsoldSize?: string;
 }
-
-type Searchable = Pick<CatalogSnapshot, 'products' | 'categories'>;
 
 /** The rest of a longer query is ignored. */
 export const LONGEST_QUERY = 200;
 const DEFAULT_LIMIT = 60;
 /** Enough to order equals, and too little to pass a better match. */
 const IN_STOCK_BONUS = 0.015;
-/** Results that score under this share of the best one are left out. */
-const LEAST_SHARE_OF_BEST = 0.63;
 
 export class SearchEngine {
   private readonly index: ProductIndex;
-  private bySku: Map<string, Ranked> | undefined;
+  private readonly matcher: WordMatcher;
+  /** By a whole SKU, and by its part up to the last dash. */
+  private readonly bySku = new Map<string, Entry>();
 
   constructor(private readonly catalog: Searchable) {
     this.index = indexProducts(catalog);
+    this.matcher = new WordMatcher(this.index.vocabulary);
+    for (const entry of this.index.entries) {
+      for (const variant of entry.product.variants) {
+        const sku = variant.sku.toUpperCase();
+        const family = sku.slice(0, sku.lastIndexOf('-') + 1);
+        this.bySku.set(sku, entry);
+        if (!this.bySku.has(family)) this.bySku.set(family, entry);
+      }
+    }
   }
 
   /** Best first, one result for each product. */
-  search(query: string, options: SearchOptions = {}): SearchResult[] {
-    const { stockOf, inStockOnly, limit = DEFAULT_LIMIT } = options;
-    const { products } = this.index;
-    const text = query.slice(0, LONGEST_QUERY);
-    const passes = this.filterFor(options);
-    const accepts = (position: number): boolean => passes(products[position]!);
-    const bySku = this.findSku(text).filter(({ position }) => accepts(position));
-    const ranked = bySku.length > 0 ? bySku : rank(this.index, readQuery(this.index, text), accepts);
+  search(typed: string, options: SearchOptions = {}): SearchResult[] {
+    const { stockOf, inStockOnly, isFinished = false, limit = DEFAULT_LIMIT } = options;
+    const text = typed.slice(0, LONGEST_QUERY);
+    const hasUnits = (variant: Variant): boolean => (stockOf?.(variant.id) ?? 1) > 0;
+    const passes = this.filterFor(options, hasUnits);
+    const bySku = this.findSku(text, passes, hasUnits, inStockOnly);
+    if (bySku) return bySku;
+    const query = readQuery(this.index, this.matcher, text, isFinished);
+    if (!query) return [];
 
-    const least = LEAST_SHARE_OF_BEST * ranked.reduce((best, { score }) => Math.max(best, score), 0);
-    const isInStock = (variant: Variant): boolean => variant.active && (stockOf?.(variant.id) ?? 1) > 0;
-    const results = [];
-    for (const { position, variants, score, confidence, size } of ranked) {
-      if (score < least) continue;
-      const stocked = variants.find(isInStock);
-      const variant = stocked ?? (inStockOnly ? undefined : variants.find(isOnSale));
-      if (variant)
-        results.push({ position, variant, size, confidence, score: score + (stocked ? IN_STOCK_BONUS : 0) });
-    }
-    return results
-      .sort((a, b) => b.score - a.score || a.position - b.position)
-      .slice(0, limit)
-      .map(({ position, variant, size, confidence }) => ({
-        productId: products[position]!.id,
+    const isInStock = (one: Ranked): boolean => !stockOf || fittingVariants(one).some(hasUnits);
+    const accepts = passes && ((position: number): boolean => passes(this.index.entries[position]!));
+    const ranked = rank(this.index, query, { accepts, isInStock, limit })
+      .filter((one) => !inStockOnly || isInStock(one))
+      .map((one) => ({ one, score: one.tally.score + (isInStock(one) ? IN_STOCK_BONUS : 0) }))
+      .sort((a, b) => b.score - a.score || a.one.position - b.one.position)
+      .map(({ one }) => one);
+    const confidenceOf = confidenceRater(this.index, query, ranked);
+    return ranked.slice(0, limit).map((one) => {
+      const { variant, size, unsoldSize } = chooseVariant(one, query.terms, hasUnits);
+      return {
+        productId: one.entry.product.id,
         variantId: variant.id,
-        confidence,
+        confidence: confidenceOf(one),
         size,
-      }));
+        unsoldSize,
+      };
+    });
   }
 
-  private filterFor({ categoryId, brand }: SearchOptions): (product: Product) => boolean {
+  /** Undefined if no filter is set. */
+  private filterFor(
+    { categoryId, brand, inStockOnly }: SearchOptions,
+    hasUnits: (variant: Variant) => boolean,
+  ): ((entry: Entry) => boolean) | undefined {
+    if (categoryId === undefined && brand === undefined && !inStockOnly) return undefined;
     const shelves = this.catalog.categories.filter(({ parentId }) => parentId === categoryId);
     const shelfIds = new Set([categoryId, ...shelves.map(({ id }) => id)]);
-    return (product) =>
+    return ({ product, variants }) =>
       (categoryId === undefined || shelfIds.has(product.categoryId)) &&
-      (brand === undefined || product.brand === brand);
+      (brand === undefined || product.brand === brand) &&
+      (!inStockOnly || variants.some(hasUnits));
   }
 
-  /** A whole SKU, or its part before the last dash. The table is built for the first query that could be one. */
-  private findSku(query: string): Ranked[] {
+  /** Undefined unless the query is a SKU, or the part of one before its last dash. */
+  private findSku(
+    query: string,
+    passes: ((entry: Entry) => boolean) | undefined,
+    hasUnits: (variant: Variant) => boolean,
+    inStockOnly = false,
+  ): SearchResult[] | undefined {
     const typed = cleanTyped(query).toUpperCase();
-    if (!/^(?=.*[\d-])[!-~]{4,}$/.test(typed)) return [];
-    if (!this.bySku) {
-      const bySku = (this.bySku = new Map<string, Ranked>());
-      this.index.products.forEach((product, position) => {
-        for (const variant of product.variants) {
-          const sku = variant.sku.toUpperCase();
-          const family = sku.slice(0, sku.lastIndexOf('-') + 1);
-          bySku.set(sku, { position, variants: [variant], score: 1, confidence: 1, size: 'named' });
-          if (!bySku.has(family))
-            bySku.set(family, {
-              position,
-              variants: product.variants,
-              score: 1,
-              confidence: 1,
-              size: 'missing',
-            });
-        }
-      });
-    }
-    const found = this.bySku.get(typed) ?? this.bySku.get(`${typed}-`);
-    return found ? [found] : [];
+    if (!/^(?=.*[\d-])[!-~]{4,}$/.test(typed)) return undefined;
+    const entry = this.bySku.get(typed) ?? this.bySku.get(`${typed}-`);
+    if (!entry || passes?.(entry) === false) return undefined;
+    const isWhole = this.bySku.has(typed) && !typed.endsWith('-');
+    const named = entry.variants.filter(({ sku }) => !isWhole || sku.toUpperCase() === typed);
+    const variant = named.find(hasUnits) ?? (inStockOnly ? undefined : named[0]);
+    const size = entry.variants.length === 1 ? 'only' : isWhole ? 'named' : 'missing';
+    return variant ? [{ productId: entry.product.id, variantId: variant.id, confidence: 1, size }] : [];
   }
 }
 

@@ -1,66 +1,81 @@
-import type { Variant } from '../api/catalog';
-import type { ProductIndex } from './product-index';
-import type { Term } from './query';
+import type { Query } from './query';
+import type { Label, Range } from './ranges';
 
-/** For each term, the quality of its match in a variant's label, and how many of the label's words are left. */
-export interface LabelFit {
+/** The labels of a range that add most to a query. */
+export interface RangeFit {
+  /** Places in the range. */
+  places: number[];
+  /** For each term, the quality of its match in these labels. */
   qualities: number[];
+  /** How many words of such a label the query lacks. */
   unmatched: number;
 }
 
-type LabelFitter = (label: string) => LabelFit | null;
+type LabelFit = Omit<RangeFit, 'places'>;
 
-export function touchesLabels(index: ProductIndex, { matches }: Term, least = 0): boolean {
-  return [...matches].some(([word, quality]) => quality >= least && index.labelWords.has(word));
-}
-
-function fitLabel(words: string[], terms: Term[]): LabelFit | null {
-  if (!words.some((word) => terms.some(({ matches }) => matches.has(word)))) return null;
+function fitLabel({ words }: Label, { terms, meanings }: Query): LabelFit | null {
+  let isTouched = false;
+  for (let i = 0; i < words.length; i++) if (meanings.has(words[i]!)) isTouched = true;
+  if (!isTouched) return null;
   // Each word answers one term, so that "25 25" needs both #25 and 25 mm.
   const free = words.slice();
-  const qualities = terms.map(({ matches, kind }, at) => {
-    const fits = free.map((word) => matches.get(word) ?? 0);
-    const best = Math.max(0, ...fits);
-    const taken = fits.indexOf(best);
+  const qualities: number[] = [];
+  for (let at = 0; at < terms.length; at++) {
+    const { matches, kind } = terms[at]!;
+    let best = 0;
+    let taken = -1;
+    for (let i = 0; i < free.length; i++) {
+      const quality = matches.get(free[i]!) ?? 0;
+      if (quality <= best) continue;
+      best = quality;
+      taken = i;
+    }
+    qualities.push(best);
+    if (best === 0) continue;
     // But two terms that were joined into one word, as in "a 2", share it.
     const next = terms[at + 1];
-    const isShared = next && next.kind !== kind && next.matches.get(free[taken] ?? '') === best;
-    if (best > 0 && !isShared) free.splice(taken, 1);
-    return best;
-  });
-  return { qualities, unmatched: free.length };
-}
-
-/** Fits labels to a query, each distinct label once. Null if the query names no size, shade or colour. */
-export function labelFitter(index: ProductIndex, terms: Term[]): LabelFitter | null {
-  if (!terms.some((term) => touchesLabels(index, term))) return null;
-  const fits = new Map<string, LabelFit | null>();
-  return (label) => {
-    let fit = fits.get(label);
-    if (fit === undefined) fits.set(label, (fit = fitLabel(index.wordsByLabel.get(label) ?? [], terms)));
-    return fit;
-  };
-}
-
-/** The variants whose labels add most to what the product's text (`inText`) has matched already. */
-export function fitVariants(
-  variants: Variant[],
-  inText: number[],
-  terms: Term[],
-  fitOf: LabelFitter | null,
-): { variants: Variant[]; fit: LabelFit | null } {
-  let best = { variants, fit: null as LabelFit | null };
-  if (!fitOf) return best;
-  let bestGain = 0;
-  for (const variant of variants) {
-    const fit = variant.active ? fitOf(variant.label) : null;
-    if (!fit) continue;
-    let gain = -0.001 * fit.unmatched;
-    for (let at = 0; at < terms.length; at++) {
-      gain += terms[at]!.weight * fit.qualities[at]! * (inText[at]! > 0.8 ? 0.3 : 1);
-    }
-    if (gain === bestGain) best.variants.push(variant);
-    else if (gain > bestGain) [best, bestGain] = [{ variants: [variant], fit }, gain];
+    if (!(next && next.kind !== kind && next.matches.get(free[taken]!) === best)) free.splice(taken, 1);
   }
-  return best;
+  // "A2" alone is the body shade, not the enamel.
+  return { qualities, unmatched: free.length - Number(free.includes('body')) };
+}
+
+/** Fits labels to one query, each distinct label and range once. */
+export class LabelFitter {
+  private readonly labelFits = new Map<Label, LabelFit | null>();
+  private readonly rangeFits = new Map<Range, (RangeFit | null)[]>();
+
+  constructor(private readonly query: Query) {}
+
+  /** `inText` is what the product's text has matched already. Null if no label has any of the query. */
+  fit(range: Range, inText: number[]): RangeFit | null {
+    if (!this.query.touchesLabels) return null;
+    let matched = 0;
+    for (let at = 0; at < inText.length; at++) if (inText[at]! > 0.8) matched |= 1 << at;
+    let fits = this.rangeFits.get(range);
+    if (!fits) this.rangeFits.set(range, (fits = []));
+    if (fits[matched] === undefined) fits[matched] = this.bestLabels(range, matched);
+    return fits[matched] ?? null;
+  }
+
+  private bestLabels({ labels }: Range, matched: number): RangeFit | null {
+    const { terms } = this.query;
+    let best: RangeFit | null = null;
+    let bestGain = 0;
+    for (let place = 0; place < labels.length; place++) {
+      const label = labels[place]!;
+      let fit = this.labelFits.get(label);
+      if (fit === undefined) this.labelFits.set(label, (fit = fitLabel(label, this.query)));
+      if (fit === null) continue;
+      let gain = -0.001 * fit.unmatched;
+      for (let at = 0; at < terms.length; at++) {
+        gain += terms[at]!.weight * fit.qualities[at]! * (matched & (1 << at) ? 0.3 : 1);
+      }
+      if (gain === bestGain) best?.places.push(place);
+      if (gain <= bestGain) continue;
+      best = { places: [place], qualities: fit.qualities, unmatched: fit.unmatched };
+      bestGain = gain;
+    }
+    return best;
+  }
 }

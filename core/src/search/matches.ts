@@ -6,5 +6,9 @@ export function offer(matches: Matches, word: string, quality: number): void {
 }
 
 export function bestQuality(matches: Matches): number {
-  return Math.max(0, ...matches.values());
+  let best = 0;
+  matches.forEach((quality) => {
+    if (quality > best) best = quality;
+  });
+  return best;
 }

@@ -1,97 +1,151 @@
 import type { CatalogSnapshot, Product, Variant } from '../api/catalog';
-import { FILLER, SPOKEN_FORMS } from './spoken';
-import { hasDigit, isArabic, normalise, wordsOf } from './text';
+import { groupBy } from '../group-by';
+import type { Kind } from '../kinds/kind';
+import { phraseReader, type Phrase } from './phrases';
+import { rangeReader, type Range } from './ranges';
+import { SPOKEN_FORMS } from './spoken';
 import { addTo, Vocabulary } from './vocabulary';
 
-export type Field = 'name' | 'item' | 'term' | 'brand' | 'shelf' | 'group';
+export type Searchable = Pick<CatalogSnapshot, 'products' | 'categories' | 'kinds'>;
 
-/** A name, item code, search term, brand or shelf, kept once however many products have it. */
-export interface Phrase {
-  field: Field;
-  words: string[];
-  /** How many of the words say what the thing is; pack sizes and filler do not. */
-  length: number;
-  /** The noun that the other words describe: "holder" in "Needle Holder", ماسك in "ماسك إبر". */
-  head: string | undefined;
-  products: number[];
+/** The products that share a kind and a shelf, and so all the words of both. A kind that is not sold has none. */
+export interface Family {
+  id: number;
+  kind: Kind | undefined;
+  /** The words of the kind's English name. */
+  nameWords: string[];
+  /** Its products' kind is doubtful. */
+  isGuess: boolean;
+  /** Positions in `entries`. */
+  members: number[];
+  /** How much of a staple it is: the log of the number of brands that the shop keeps. */
+  staple: number;
+}
+
+/** A product on sale. */
+export interface Entry {
+  product: Product;
+  family: Family;
+  /** Its own names, brand and search terms. */
+  phrases: Phrase[];
+  /** From 0 to 1: how much of its kind's name its own name repeats, which bears the kind out. */
+  typical: number;
+  variants: Variant[];
+  range: Range;
 }
 
 export interface ProductIndex {
-  /** The products on sale; phrases refer to them by position. */
-  products: Product[];
-  /** For each product, how much of a staple it is: the log of the number of brands that the shop keeps. */
-  staples: number[];
-  phrasesByWord: Map<string, Phrase[]>;
-  wordsByLabel: Map<string, string[]>;
-  labelWords: Set<string>;
+  entries: Entry[];
+  families: Family[];
+  familiesByWord: Map<string, { family: Family; phrases: Phrase[] }[]>;
+  /** Positions in `entries`, by the words of their own phrases and by those of their labels. */
+  entriesByWord: Map<string, number[]>;
+  entriesByLabelWord: Map<string, number[]>;
+  brandWords: Set<string>;
+  kindNameWords: Set<string>;
   vocabulary: Vocabulary;
 }
 
-export const isOnSale = (variant: Variant): boolean => variant.active;
-const isTelling = (word: string): boolean => !FILLER.has(word) && !hasDigit(word);
+/** Past this many brands, more say nothing about what customers mean. */
+const BROADEST = 8;
 
-function headOf(text: string, words: string[]): string | undefined {
-  const first = words[0] ?? '';
-  if (isArabic(first) || words.length === 1) return first;
-  const clause = text.search(/ (?:with|for) |[(,]/);
-  const named = clause < 0 ? words : wordsOf(text.slice(0, clause));
-  // Short words at the end are shanks and units: "Diamond Bur FG".
-  return named.filter((word) => word.length > 2 && !hasDigit(word)).pop();
+function fileUnder(positions: Map<string, number[]>, words: Iterable<string>, position: number): void {
+  for (const word of words) {
+    const filed = positions.get(word);
+    if (!filed) positions.set(word, [position]);
+    else if (filed[filed.length - 1] !== position) filed.push(position);
+  }
 }
 
-function labelWordsOf(label: string): string[] {
-  // After a number L is litres, but alone it is a size.
-  const words = wordsOf(normalise(label).replace(/(\d) l$/, '$1l'));
-  // A range such as #15-40 is an assorted box.
-  if (/\d-[1-9]/.test(label) && !words.includes('assorted')) words.push('assorted');
-  return words.filter((word) => !FILLER.has(word) && word !== 'x');
-}
+export function indexProducts({ products, categories, kinds }: Searchable): ProductIndex {
+  const [read, readRange] = [phraseReader(), rangeReader()];
+  const kindByCode = new Map(kinds.map((kind) => [kind.code, kind]));
+  const categoryById = new Map(categories.map((category) => [category.id, category]));
+  const families: Family[] = [];
+  const familiesByWord: ProductIndex['familiesByWord'] = new Map();
 
-export function indexProducts(catalog: Pick<CatalogSnapshot, 'products' | 'categories'>): ProductIndex {
-  const products = catalog.products.filter((product) => product.active && product.variants.some(isOnSale));
-  const categories = new Map(catalog.categories.map((category) => [category.id, category]));
-  const breadths = new Map<string, number>();
-  const phrases: Record<Field, Map<string, Phrase>> = {
-    name: new Map(),
-    item: new Map(),
-    term: new Map(),
-    brand: new Map(),
-    shelf: new Map(),
-    group: new Map(),
-  };
-  const phrasesByWord = new Map<string, Phrase[]>();
-  const wordsByLabel = new Map<string, string[]>();
-
-  function add(field: Field, source: string, position: number): void {
-    const known = phrases[field].get(source);
-    if (known) return void known.products.push(position);
-    const text = normalise(source);
-    const words = wordsOf(text);
-    const length = words.filter(isTelling).length || 1;
-    const phrase = { field, words, length, head: headOf(text, words), products: [position] };
-    phrases[field].set(source, phrase);
-    for (const word of words) addTo(phrasesByWord, word, phrase);
+  function addFamily(item: string, isGuess = false, categoryId = 0): Family {
+    const kind = kindByCode.get(item);
+    const nameWords = read('name', [kind?.nameEn ?? ''])[0]?.words ?? [];
+    const family: Family = { id: families.length, kind, nameWords, isGuess, members: [], staple: 0 };
+    families.push(family);
+    const shelf = categoryById.get(categoryId);
+    const group = categoryById.get(shelf?.parentId ?? 0);
+    const phrases = [
+      ...read('name', kind ? [item, kind.nameEn, kind.nameAr] : [item]),
+      ...read('term', kind?.terms ?? []),
+      ...read('trade', isGuess ? [] : (kind?.tradeNames ?? [])),
+      ...read(
+        'shelf',
+        [shelf, group].flatMap((category) => (category ? [category.nameEn, category.nameAr] : [])),
+      ),
+    ];
+    const byWord = new Map<string, Phrase[]>();
+    for (const phrase of phrases) for (const word of phrase.words) addTo(byWord, word, phrase);
+    byWord.forEach((having, word) => addTo(familiesByWord, word, { family, phrases: having }));
+    return family;
   }
 
-  products.forEach((product, position) => {
-    add('name', product.nameEn, position);
-    add('name', product.nameAr, position);
-    add('item', product.item, position);
-    add('brand', product.brand, position);
-    for (const term of product.searchTerms) add('term', term, position);
-    const shelf = categories.get(product.categoryId);
-    const group = categories.get(shelf?.parentId ?? 0);
-    if (shelf) for (const name of [shelf.nameEn, shelf.nameAr]) add('shelf', name, position);
-    if (group) for (const name of [group.nameEn, group.nameAr]) add('group', name, position);
-    breadths.set(product.item, (breadths.get(product.item) ?? 0) + 1);
-    for (const { label } of product.variants) {
-      if (!wordsByLabel.has(label)) wordsByLabel.set(label, labelWordsOf(label));
-    }
-  });
+  const familyByKey = new Map<string, Family>();
+  const entries: Entry[] = [];
+  const entriesByWord = new Map<string, number[]>();
+  const entriesByLabelWord = new Map<string, number[]>();
+  for (const product of products) {
+    const { item, kindDoubtful, categoryId } = product;
+    const variants = product.variants.filter(({ active }) => active);
+    if (!product.active || variants.length === 0) continue;
+    const key = `${categoryId} ${kindDoubtful} ${item}`;
+    const family = familyByKey.get(key) ?? addFamily(item, kindDoubtful, categoryId);
+    familyByKey.set(key, family);
+    const phrases = [
+      ...read('name', [product.nameEn, product.nameAr]),
+      ...read('brand', [product.brand]),
+      ...read(
+        'term',
+        product.searchTerms.filter((term) => !family.kind?.terms.includes(term)),
+      ),
+    ];
+    const range = readRange(variants);
+    const typical =
+      family.nameWords.filter((word) => phrases[0]?.words.includes(word)).length /
+      (family.nameWords.length || 1);
+    const position = entries.push({ product, family, phrases, typical, variants, range }) - 1;
+    family.members.push(position);
+    for (const { words } of phrases) fileUnder(entriesByWord, words, position);
+    fileUnder(entriesByLabelWord, range.words, position);
+  }
 
-  const labelWords = new Set([...wordsByLabel.values()].flat());
-  const spoken = SPOKEN_FORMS.map(({ form }) => form);
-  const vocabulary = new Vocabulary([...phrasesByWord.keys(), ...labelWords, ...spoken]);
-  const staples = products.map(({ item }) => Math.log2(breadths.get(item) ?? 1));
-  return { products, staples, phrasesByWord, wordsByLabel, labelWords, vocabulary };
+  const sold = groupBy(entries, ({ family }) => family.kind);
+  for (const family of families) {
+    if (family.kind) family.staple = Math.log2(Math.min(sold.get(family.kind)?.length ?? 1, BROADEST));
+  }
+  for (const kind of kinds) if (!sold.has(kind)) addFamily(kind.code);
+
+  const brands = read('brand', [...new Set(entries.map(({ product }) => product.brand))]);
+  const isTradeOnly = (word: string): boolean =>
+    familiesByWord.get(word)!.every(({ phrases }) => phrases.every(({ field }) => field === 'trade'));
+  const common = new Set([
+    ...[...familiesByWord.keys()].filter((word) => !isTradeOnly(word)),
+    ...entriesByWord.keys(),
+    ...entriesByLabelWord.keys(),
+    ...SPOKEN_FORMS.map(({ form }) => form),
+  ]);
+  const vocabulary = new Vocabulary(common, familiesByWord.keys());
+  const brandWords = new Set(brands.flatMap(({ words }) => words));
+  const kindNameWords = new Set(families.flatMap(({ nameWords }) => nameWords));
+  return {
+    entries,
+    families,
+    familiesByWord,
+    entriesByWord,
+    entriesByLabelWord,
+    brandWords,
+    kindNameWords,
+    vocabulary,
+  };
+}
+
+/** Whether a word is in some name, term, brand or shelf. */
+export function isInPhrases(index: ProductIndex, word: string): boolean {
+  return index.familiesByWord.has(word) || index.entriesByWord.has(word);
 }

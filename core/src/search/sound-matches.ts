@@ -1,8 +1,7 @@
 import { offer, type Matches } from './matches';
-import { soundDistance, soundKey, soundsOf } from './sound';
-import { editDistance } from './spelling';
+import { keysOneEditFrom, soundDistance, soundKey, soundsOf } from './sound';
 import { isArabic, singular, withoutPrefixes } from './text';
-import type { Vocabulary } from './vocabulary';
+import { SOUND_START, type Vocabulary } from './vocabulary';
 
 const SAME_SOUND = 0.9;
 
@@ -55,7 +54,7 @@ export function addSoundAlikes(
   for (const spelling of spellings) {
     for (const sound of soundsOf(spelling)) {
       const key = soundKey(sound);
-      for (const other of vocabulary.withSoundKey(key)) {
+      for (const other of vocabulary.bySoundKey.get(key) ?? []) {
         // A word that the catalog has is not a misspelling of another, but it may be its other script.
         if ((isKnown && isArabic(other.word) === isArabic(typed)) || !mayBeSameWord(typed, other.word))
           continue;
@@ -75,21 +74,21 @@ export function addLooseSounds(
 ): void {
   const [sound = ''] = soundsOf(typed);
   const key = soundKey(sound);
-  if (key.length < 3) return;
-  for (const other of vocabulary.withFirstSoundOf(key)) {
-    if (Math.abs(other.key.length - key.length) > 1 && !other.key.startsWith(key)) continue;
-    if (!mayBeSameWord(typed, other.word)) continue;
-    if (isLast && other.key.startsWith(key) && other.sound.length > sound.length) {
-      const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
-      const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
-      offer(matches, other.word, 0.64 + 0.03 * Math.min(key.length, 5) - (1.2 * distance) / key.length);
-    }
-    if (
-      key.length >= 4 &&
-      Math.abs(other.key.length - key.length) <= 1 &&
-      editDistance(key, other.key, 1) === 1
-    ) {
-      offer(matches, other.word, soundQuality(sound, other.sound, key) - 0.06);
-    }
+  if (key.length < SOUND_START) return;
+  for (const other of isLast ? (vocabulary.bySoundStart.get(key.slice(0, SOUND_START)) ?? []) : []) {
+    if (other.sound.length <= sound.length || !other.key.startsWith(key) || !mayBeSameWord(typed, other.word))
+      continue;
+    const starts = [-1, 0, 1].map((extra) => other.sound.slice(0, sound.length + extra));
+    const distance = Math.min(...starts.map((start) => soundDistance(`${sound}.`, `${start}.`)));
+    offer(matches, other.word, 0.64 + 0.03 * Math.min(key.length, 5) - (1.2 * distance) / key.length);
   }
+  if (key.length < 4) return;
+  keysOneEditFrom(key).forEach((misheard) => {
+    const others = vocabulary.bySoundKey.get(misheard);
+    if (others === undefined) return;
+    for (const other of others) {
+      if (mayBeSameWord(typed, other.word))
+        offer(matches, other.word, soundQuality(sound, other.sound, key) - 0.06);
+    }
+  });
 }

@@ -24,14 +24,15 @@ const LATIN_SPELLING = new RegExp(
   'g',
 );
 const SILENT_IN_LATIN = /^k(?=n)|^w(?=r)/;
-const SILENT_E = /([aeiouy][^aeiouy]*[^aeiouyc])(?<!tur)e(s?)$/;
+/** But for the e of "-ture", which is read with its letters. */
+const SILENT_E = /(tures?$)|([aeiouy][^aeiouy]*[^aeiouyc])e(s?)$/;
 
 function soundOf(word: string): string {
   const sound = isArabic(word)
     ? word.replace(/ه$/, 'ا').replace(/تش|دج|./g, (letter) => ARABIC_SOUNDS[letter] ?? '')
     : word
         .replace(SILENT_IN_LATIN, '')
-        .replace(SILENT_E, '$1$2')
+        .replace(SILENT_E, '$1$2$3')
         .replace(LATIN_SPELLING, (letters) => LATIN_SOUNDS[letters] ?? '');
   // Arabic writes a doubled consonant once, so two in a row have a vowel between them.
   return sound.replace(isArabic(word) ? /([aiu])\1+/g : /(.)\1+/g, '$1');
@@ -42,7 +43,7 @@ const OTHER_READINGS: [RegExp, string][] = [
   [/ق/g, 'ء'],
   [/2/g, 'q'],
   [/^ا(?![ليو])/g, 'ي'],
-  [/ch(?=.{4})|(?<=.{3})ch/g, 'k'],
+  [/ch(?=.{4})|(.{3})ch/g, '$1k'],
   [/th/g, 't'],
   [/ذ/g, 'د'],
   [/([ae])h$/g, '$1'],
@@ -60,6 +61,24 @@ export function soundsOf(word: string): string[] {
 /** The consonants alone, which spellings of one word share. */
 export function soundKey(sound: string): string {
   return sound.replace(/[aiu]/g, '').replace(/(.)\1+/g, '$1');
+}
+
+const CONSONANTS = [...'bcdfghklmnrstx'];
+
+/** The keys with one consonant, not the first, changed, added, dropped or swapped with the next. */
+export function keysOneEditFrom(key: string): string[] {
+  const keys: string[] = [];
+  for (let at = 1; at <= key.length; at++) {
+    const [before, from, after] = [key.slice(0, at), key.slice(at), key.slice(at + 1)];
+    if (from !== '') keys.push(before + after);
+    if (after !== '') keys.push(before + after.charAt(0) + key.charAt(at) + after.slice(1));
+    for (let i = 0; i < CONSONANTS.length; i++) {
+      const start = before + CONSONANTS[i]!;
+      keys.push(start + from);
+      if (from !== '' && CONSONANTS[i] !== key[at]) keys.push(start + after);
+    }
+  }
+  return keys;
 }
 
 const VOWEL_GAP = 0.25;

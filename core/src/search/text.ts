@@ -39,6 +39,10 @@ const WORD = new RegExp(`${MEASURE}|(${CODE}|[ء-ي]+)|(${NUMBER})`, 'g');
 /** "Latex-free" becomes one word, so that it is no match for "latex". */
 const NEGATION = /\b(?:non|without)[ -]|\b([a-z]+)[ -]free\b/g;
 
+/** Makers write A2 Body as A2B. */
+const SHADE_WITH_OPACITY = /\b([a-d][1-4](?:\.5)?)([bde])\b/g;
+const OPACITIES: Record<string, string> = { b: 'body', d: 'dentin', e: 'enamel' };
+
 /** One spelling for each number, but for #0, #00 and #000, which are three sizes. */
 function plainNumber(number: string): string {
   if (/^0+$|\+/.test(number)) return number;
@@ -50,6 +54,7 @@ export function wordsOf(text: string): string[] {
   const words: string[] = [];
   const spaced = text
     .replace(/(\d)[x*](?=[\d.])/g, '$1 ')
+    .replace(SHADE_WITH_OPACITY, (_, shade: string, letter: string) => `${shade} ${OPACITIES[letter]}`)
     .replace(NEGATION, 'non$1')
     .replace(/بدون |من غير /g, 'بدون');
   for (let match = WORD.exec(spaced); match; match = WORD.exec(spaced)) {
@@ -81,6 +86,16 @@ export function isSize(word: string): boolean {
   return /^[\d.+-]+(?:[a-z]|[cm]m|ml|kg)?$|^[a-z]{1,2}\d+(\.5)?$|^[a-z]\d+[a-z]$|[014]|\d\d\d|\dpcs$/.test(
     word,
   );
+}
+
+/** The sort of size that a word is: a shade, a letter, a length, a jaw, a bare number or a measure in some unit. */
+export function sizeShape(word: string): string | undefined {
+  if (/^o?[a-d][1-4](?:\.5)?$/.test(word)) return 'shade';
+  if (/^(?:x*[sl]|m|small|medium|large)$/.test(word)) return 'letter';
+  if (word === 'long' || word === 'short') return 'length';
+  if (word === 'upper' || word === 'lower') return 'jaw';
+  const measure = /^[\d.-]+([cm]m|m?l|k?g)?$/.exec(word);
+  return measure ? (measure[1] ?? 'number') : undefined;
 }
 
 /** Without the ending of a plural or a feminine. */

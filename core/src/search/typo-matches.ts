@@ -1,7 +1,7 @@
 import { offer, type Matches } from './matches';
 import { editDistance, hasFewBits, letterMask } from './spelling';
 import { isArabic, undotted } from './text';
-import type { Vocabulary } from './vocabulary';
+import type { Clue, Vocabulary } from './vocabulary';
 
 const QUALITY = { swap: 0.91, oneTypo: 0.82, twoTypos: 0.73, twoTyposInLongWord: 0.78 };
 const UNLIKELY = 0.08;
@@ -37,13 +37,24 @@ export function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string
   if (typed.length < 4) return;
   const edits = typed.length >= 7 ? 2 : 1;
   const mask = letterMask(typed);
+  const [first, second] = [typed.charAt(0), typed.charAt(1)];
+  // The first letter is right, or else it was changed, left out, put in, or swapped with the second.
+  const clues: Clue[] = [
+    [0, first],
+    [1, second],
+    [1, first],
+    [0, second],
+  ];
+  if (edits > 1) clues.push([1, typed.charAt(2)]);
   for (let length = typed.length - edits; length <= typed.length + edits; length++) {
-    const { words, masks } = vocabulary.spelledLike(typed, length);
-    for (let i = 0; i < masks.length; i++) {
-      if (!hasFewBits(masks[i]! & ~mask, edits) || !hasFewBits(mask & ~masks[i]!, edits)) continue;
-      const word = words[i]!;
-      const distance = editDistance(typed, word, edits);
-      if (distance <= edits) offer(matches, word, typoQuality(typed, word, distance));
+    for (const clue of clues) {
+      const spellings = vocabulary.spelledWith(clue, length);
+      for (let i = 0; i < spellings.length; i++) {
+        const { word, mask: other } = spellings[i]!;
+        if (!hasFewBits(other & ~mask, edits) || !hasFewBits(mask & ~other, edits)) continue;
+        const distance = editDistance(typed, word, edits);
+        if (distance <= edits) offer(matches, word, typoQuality(typed, word, distance));
+      }
     }
   }
 }

@@ -8,11 +8,13 @@ export interface Sounded {
   key: string;
 }
 
-/** Words of one script and length, with the letter mask of each. */
-interface Spellings {
-  words: string[];
-  masks: number[];
+interface Spelling {
+  word: string;
+  mask: number;
 }
+
+/** Fewer consonants than this begin too many words. */
+export const SOUND_START = 3;
 
 export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
@@ -33,49 +35,51 @@ function shortForms(size: string): string[] {
   return fraction.length === 1 ? [fraction, `${fraction}0`] : [fraction];
 }
 
+/** A place in a word, and the letter there. */
+export type Clue = [place: 0 | 1, letter: string];
+
 /** The catalog's words, filed in each way that a typed word is looked up. */
 export class Vocabulary {
   readonly words: ReadonlySet<string>;
+  readonly common: ReadonlySet<string>;
   readonly byStem = new Map<string, string[]>();
+  /** A word's singular and plural, itself included. */
+  readonly formsByWord = new Map<string, string[]>();
   readonly byUndotted = new Map<string, string[]>();
-  readonly byInitial = new Map<string, string[]>();
+  /** By their first letter, and by their first two. */
+  readonly byStart = new Map<string, string[]>();
   readonly sizesByShortForm = new Map<string, string[]>();
-  private readonly byShape = new Map<number, Spellings>();
-  private readonly bySoundKey = new Map<string, Sounded[]>();
-  private readonly byFirstSound = new Map<string, Sounded[]>();
+  readonly bySoundKey = new Map<string, Sounded[]>();
+  readonly bySoundStart = new Map<string, Sounded[]>();
+  private readonly byClue = new Map<string, Spelling[]>();
 
-  constructor(words: Iterable<string>) {
-    this.words = new Set(words);
+  /** A `rare` word is not completed from its start, and hides no other reading of what was typed. */
+  constructor(common: Iterable<string>, rare: Iterable<string> = []) {
+    this.common = new Set(common);
+    this.words = new Set([...this.common, ...rare]);
+    for (const word of this.common) {
+      addTo(this.byStart, word.charAt(0), word);
+      if (word.length > 1) addTo(this.byStart, word.slice(0, 2), word);
+    }
     for (const word of this.words) {
-      addTo(this.byInitial, word.charAt(0), word);
       if (hasDigit(word)) for (const form of shortForms(word)) addTo(this.sizesByShortForm, form, word);
       else if (word.length > 1) this.fileWord(word);
     }
   }
 
-  spelledLike(word: string, length: number): Spellings {
-    const shape = isArabic(word) ? -length : length;
-    let spellings = this.byShape.get(shape);
-    if (!spellings) this.byShape.set(shape, (spellings = { words: [], masks: [] }));
-    return spellings;
-  }
-
-  withSoundKey(key: string): Sounded[] {
-    return this.bySoundKey.get(key) ?? [];
-  }
-
-  withFirstSoundOf(key: string): Sounded[] {
-    return this.byFirstSound.get(key.charAt(0)) ?? [];
+  /** The words of this length that have this letter in this place. */
+  spelledWith([place, letter]: Clue, length: number): Spelling[] {
+    return this.byClue.get(`${place}${letter}${length}`) ?? [];
   }
 
   private fileWord(word: string): void {
     const stem = stemOf(word);
     addTo(this.byStem, stem, word);
+    this.formsByWord.set(word, this.byStem.get(stem)!);
     if (word.length < (isArabic(word) ? 2 : 3)) return;
     if (isArabic(word)) addTo(this.byUndotted, undotted(word), word);
-    const { words, masks } = this.spelledLike(word, word.length);
-    words.push(word);
-    masks.push(letterMask(word));
+    const spelling = { word, mask: letterMask(word) };
+    for (const place of [0, 1]) addTo(this.byClue, `${place}${word.charAt(place)}${word.length}`, spelling);
     this.fileSounds(word, word);
     // A stem that is a word itself leads here through `byStem`.
     if (stem !== word && !this.words.has(stem)) this.fileSounds(word, stem);
@@ -86,7 +90,7 @@ export class Vocabulary {
       const sounded = { word, sound, key: soundKey(sound) };
       if (sounded.key === '') continue;
       addTo(this.bySoundKey, sounded.key, sounded);
-      addTo(this.byFirstSound, sounded.key.charAt(0), sounded);
+      addTo(this.bySoundStart, sounded.key.slice(0, SOUND_START), sounded);
     }
   }
 }
