@@ -14,13 +14,17 @@ export interface SentCode {
   resendAt: number;
   /** False where the server sent none because it had sent one already. */
   isNew: boolean;
+  /** Today the shop sends no more SMS to numbers without an account. */
+  newNumbersPaused?: boolean;
 }
 
 async function requestCode(identifier: string): Promise<SentCode> {
   const after = (seconds: number): number => Date.now() + seconds * SECOND;
   try {
-    const { resendAfterSeconds } = await api('POST /auth/request-code', { body: { identifier } });
-    return { identifier, resendAt: after(resendAfterSeconds), isNew: true };
+    const { resendAfterSeconds, newNumbersPaused } = await api('POST /auth/request-code', {
+      body: { identifier },
+    });
+    return { identifier, resendAt: after(resendAfterSeconds), isNew: true, newNumbersPaused };
   } catch (error) {
     // These leave an earlier code that works, so they lead on to the code step like a success.
     if (!isRefusal(error, 'too_soon', 'too_many_codes')) throw error;

@@ -1,6 +1,8 @@
+import type { Answer } from '@dental/core/api/contract';
+import { MINUTE } from '@dental/core/duration';
 import { syncProfile } from './account';
 import { refresh, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
-import { useSession } from './session';
+import { useProfile, useSession } from './session';
 
 export function useTeam(): Query<'GET /admin/team'> {
   return useApiQuery('GET /admin/team', {});
@@ -18,4 +20,24 @@ export function useGrantRole(): Mutation<'PUT /admin/team'> {
 
 export function useWithdrawRole(): Mutation<'DELETE /admin/team/:id'> {
   return useApiMutation('DELETE /admin/team/:id', { onSuccess: (_, { params }) => showChange(params.id) });
+}
+
+export function useBlockedCustomers(): Query<'GET /admin/blocked'> {
+  return useApiQuery('GET /admin/blocked', {});
+}
+
+export function useBlockCustomer(): Mutation<'PUT /admin/blocked/:id'> {
+  return useApiMutation('PUT /admin/blocked/:id', {
+    onSuccess: () => refresh('GET /queue', 'GET /queue/:id'),
+  });
+}
+
+export function useUnblockCustomer(): Mutation<'DELETE /admin/blocked/:id'> {
+  return useApiMutation('DELETE /admin/blocked/:id', { onSuccess: () => refresh('GET /admin/blocked') });
+}
+
+export function useShopAlerts(): Answer<'GET /admin/alerts'>['alerts'] {
+  const enabled = useProfile()?.role === 'manager';
+  const { data } = useApiQuery('GET /admin/alerts', {}, { enabled, refetchInterval: MINUTE });
+  return data?.alerts ?? [];
 }

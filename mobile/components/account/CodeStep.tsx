@@ -65,6 +65,7 @@ export function CodeStep({ sent, onSentAgain, onLeaving, onChangeIdentifier }: C
         {t('account.codeSentTo', { identifier: leftToRight(formatIdentifier(identifier)) })}
       </Text>
       {!sent.isNew && !error && <Notice message={t('account.useEarlierCode')} />}
+      {sent.newNumbersPaused && <Notice kind="warning" message={t('account.newNumbersPaused')} />}
       <CodeBoxes code={code} onChange={enter} />
       {error && <Notice kind="error" message={error.message} />}
       <Button

@@ -15,19 +15,21 @@ interface IdentifierStepProps {
   typed: string;
   onType: (typed: string) => void;
   onSent: (sent: SentCode) => void;
+  onHasCode: (identifier: string) => void;
 }
 
-export function IdentifierStep({ typed, onType, onSent }: IdentifierStepProps): ReactElement {
+export function IdentifierStep({ typed, onType, onSent, onHasCode }: IdentifierStepProps): ReactElement {
   const { t } = useLocale();
   const [isInvalid, setInvalid] = useState(false);
   const hasLapsed = useLastEnding() === 'lapsed';
   const request = useRequestCode();
 
-  function submit(): void {
+  function goOn(next: (identifier: string) => void): void {
     const identifier = parseIdentifier(typed);
     setInvalid(!identifier);
-    if (identifier && !request.isPending) request.mutate(identifier, { onSuccess: onSent });
+    if (identifier && !request.isPending) next(identifier);
   }
+  const submit = (): void => goOn((identifier) => request.mutate(identifier, { onSuccess: onSent }));
 
   return (
     <ScrollBody>
@@ -46,6 +48,7 @@ export function IdentifierStep({ typed, onType, onSent }: IdentifierStepProps): 
         error={isInvalid ? t('account.identifierInvalid') : request.error?.message}
       />
       <Button label={t('account.sendCode')} busy={request.isPending} onPress={submit} />
+      <Button compact look="link" label={t('account.haveCode')} onPress={() => goOn(onHasCode)} />
     </ScrollBody>
   );
 }

@@ -9,6 +9,10 @@ export const account = defineMessages(
     identifier: 'Mobile number or e-mail',
     identifierInvalid: 'Enter an Egyptian mobile number or an e-mail address.',
     sendCode: 'Send code',
+    haveCode: 'I have a code from the branch',
+    issuedCode: 'Twelve-digit code',
+    newNumbersPaused:
+      'If this number is new to us, no message will come today. Sign up with an e-mail address, or ask at the branch.',
     enterCode: 'Enter your code',
     codeSentTo: 'We sent six digits to {{identifier}}',
     code: 'Six-digit code',
@@ -45,6 +49,10 @@ export const account = defineMessages(
     identifier: 'رقم الموبايل أو البريد الإلكتروني',
     identifierInvalid: 'أدخل رقم موبايل مصريًا أو بريدًا إلكترونيًا صحيحًا.',
     sendCode: 'أرسل الرمز',
+    haveCode: 'معي رمز من الفرع',
+    issuedCode: 'الرمز المكوّن من ١٢ رقمًا',
+    newNumbersPaused:
+      'إذا كان هذا الرقم جديدًا عندنا فلن تصلك رسالة اليوم. سجّل ببريد إلكتروني، أو اسأل في الفرع.',
     enterCode: 'أدخل الرمز',
     codeSentTo: 'أرسلنا ستة أرقام إلى {{identifier}}',
     code: 'الرمز المكوّن من ستة أرقام',

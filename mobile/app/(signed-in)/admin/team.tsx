@@ -1,6 +1,7 @@
 import type { TeamMember } from '@dental/core/api/team';
 import { useState, type ReactElement } from 'react';
 import { MemberCard } from '@/components/cards/MemberCard';
+import { BlockedCustomers } from '@/components/team/BlockedCustomers';
 import { MemberSheet } from '@/components/team/MemberSheet';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
@@ -25,6 +26,7 @@ export default function TeamScreen(): ReactElement {
           <CardList
             data={members}
             keyExtractor={(member) => member.id}
+            ListFooterComponent={<BlockedCustomers />}
             renderItem={({ item }) => <MemberCard member={item} onPress={() => setSheet({ member: item })} />}
           />
         )}
