@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { personName } from './api/accounts';
 import { formatDigits, parseWholeNumber } from './digits';
 import { formatIdentifier, parseIdentifier } from './identifier';
 
@@ -12,6 +13,7 @@ test.for([
   '+20 010 1234 5678',
   '+20 (0) 10 1234 5678',
   '\u202a+20\u00a010\u20111234\u20115678\u202c',
+  '010\u20601234\u00ad5678\ufe0f',
   '\u200f01012345678\u200e\n',
 ])('%j is one account', (typed) => {
   expect(parseIdentifier(typed)).toBe('+201012345678');
@@ -55,4 +57,9 @@ test('a number is shown as Egyptians write it, and an address as it is', () => {
 test('a whole number is read in either set of digits, and shown in the language’s own', () => {
   expect(['١٢', ' 7\u200f', '1.5', '-1', ''].map(parseWholeNumber)).toEqual([12, 7, null, null, null]);
   expect([formatDigits(120, 'ar'), formatDigits(120, 'en')]).toEqual(['١٢٠', '120']);
+});
+
+test.for(['\u200b', '\u2060 \u00ad', '\u3164', '\u2800\ufe0f', '\u064e'])('%j is no name', (typed) => {
+  expect(personName.safeParse(typed).success).toBe(false);
+  expect(personName.parse(`منى${typed}`)).toContain('منى');
 });

@@ -24,7 +24,8 @@ export function fromDecimal(decimal: string): Piastres {
 }
 
 export function formatPrice(amount: Piastres, language: Language): string {
-  const grouped = toDecimal(amount).replace(/\B(?=(\d{3})+\.)/g, ',');
-  if (language === 'en') return `EGP\u00a0${grouped}`;
-  return `${formatDigits(grouped.replace(/,/g, '٬').replace('.', '٫'), language)}\u00a0ج.م`;
+  const decimal = toDecimal(amount);
+  if (language === 'en') return `EGP\u00a0${decimal.replace(/\B(?=(\d{3})+\.)/g, ',')}`;
+  // Arabic's sign for thousands looks like its decimal sign, so it is left out.
+  return `${formatDigits(decimal.replace('.', '٫'), language)}\u00a0ج.م`;
 }

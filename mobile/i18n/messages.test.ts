@@ -12,6 +12,12 @@ test.each(Object.entries(subjects))('%s has every Arabic plural form', (_subject
 test('Arabic counts, prices and times use Arabic forms and digits', () => {
   const { t, price, slot } = LOCALES.ar;
   expect([2, 5, 31].map((count) => t('common.items', { count }))).toEqual(['صنفان', '٥ أصناف', '٣١ صنفًا']);
-  expect(price('1250.00')).toBe('١٬٢٥٠٫٠٠\u00a0ج.م');
+  expect(price('1250.00')).toBe('١٢٥٠٫٠٠\u00a0ج.م');
   expect(slot({ date: '2027-01-10', time: '12:30' })).toBe('الأحد ١٠ يناير، ١٢:٣٠\u00a0م');
+});
+
+test('the sign that ends a Latin word stays beside it in an Arabic name', () => {
+  const named = { nameAr: 'سيليكون HD+ خفيف', nameEn: 'Silicone HD+ light' };
+  expect(LOCALES.ar.name(named)).toBe('سيليكون HD+\u200e خفيف');
+  expect(LOCALES.en.name(named)).toBe(named.nameEn);
 });

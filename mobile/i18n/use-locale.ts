@@ -27,6 +27,11 @@ export interface Locale {
   slot(slot: Pick<SlotTime, 'date' | 'time'>): string;
 }
 
+/** In Arabic text, the sign that ends a Latin word would jump to its other side: "HD+" would show as "+HD". */
+function withSignsInPlace(text: string): string {
+  return text.replace(/[a-z][\d.]*[+#%°™®*!'"]+/gi, '$&\u200e');
+}
+
 function createLocale(language: Language): Locale {
   const t = i18n.getFixedT(language);
   const [weekdays, months] = [t('calendar.weekdays').split(','), t('calendar.months').split(',')];
@@ -37,7 +42,8 @@ function createLocale(language: Language): Locale {
     isRtl: language === 'ar',
     number: (value) => formatDigits(value, language),
     price: (amount) => formatPrice(typeof amount === 'string' ? fromDecimal(amount) : amount, language),
-    name: (named) => nameIn(language, named),
+    name: (named) =>
+      language === 'ar' ? withSignsInPlace(nameIn(language, named)) : nameIn(language, named),
     label: (label) => labelIn(language, label),
     pick: (arabic, english) => (language === 'ar' ? arabic : english),
     list: (items) => items.join(comma),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseWholeNumber } from '../digits';
+import { looksEmpty, parseWholeNumber } from '../digits';
 import { parseAmount } from '../money';
 import { MAX_LINES, MAX_QTY, sumRepeatedLines } from '../orders/lines';
 
@@ -17,13 +17,17 @@ export function parsedText<T>(parse: (text: string) => T | null): z.ZodType<T, s
     });
 }
 
-/** No field accepts NUL, which PostgreSQL can't store, or half a surrogate pair, which UTF-8 can't. */
+/**
+ * No field accepts NUL, which PostgreSQL can't store, or half a surrogate pair, which UTF-8 can't. Invisible
+ * characters alone count as empty.
+ */
 export function text(max: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(max)
-    .refine((value) => !/[\0\ud800-\udfff]/u.test(value));
+    .refine((value) => !/[\0\ud800-\udfff]/u.test(value))
+    .overwrite((value) => (looksEmpty(value) ? '' : value));
 }
 
 /** A number in a path or a query string. */
