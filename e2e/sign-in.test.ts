@@ -1,5 +1,6 @@
 import { SECOND } from '@dental/core/duration';
 import { expect, test } from 'vitest';
+import { studyYearName } from '../mobile/i18n/study-year';
 import { openBranch } from '../server/test/branch';
 import { COTTON } from '../server/test/counter';
 import { openPhone } from './support/phone';
@@ -52,6 +53,8 @@ test('a 401 returns to Sign in, and the cart survives for that account only', as
   await phone.tap(t('lists.reorderNamed', { name: 'Monthly' }));
   await account.call('POST /auth/sign-out');
   await phone.page.reload();
+  await phone.sees(t('account.lapsed'));
+  await phone.look('signed-out');
 
   branch.now += 30 * SECOND;
   await signInOnScreen(phone, branch, other.identifier);
@@ -62,4 +65,39 @@ test('a 401 returns to Sign in, and the cart survives for that account only', as
   await signInOnScreen(phone, branch, account.identifier);
   await phone.tapTab(t('tabs.cart'));
   expect(await phone.field(/Quantity of Cotton Rolls/).inputValue()).toBe('2');
+});
+
+test("a kit's link opens once a new student has signed up, also after a restart", async () => {
+  const branch = await openBranch();
+  const [kit] = (await (await branch.signIn()).call('GET /kits', { query: { year: 3 } })).kits;
+  const phone = await openPhone(branch, { path: `kit/${kit.id}` });
+  const { t } = phone;
+  await signInOnScreen(phone, branch, '01012345678');
+  await phone.sees(t('account.welcome'));
+  await phone.page.reload();
+  await phone.field(t('account.name')).fill('Mona');
+  await phone.tap(phone.control('radio', studyYearName(phone.locale, 2)));
+  await phone.tap(t('account.continue'));
+
+  await phone.sees(phone.control('heading', kit.titleEn));
+  await phone.tap(t('common.back'));
+  await phone.sees(t('home.greeting', { name: 'Mona' }));
+});
+
+test("a friend's phone in English leaves the account in Arabic, and follows a role that comes and goes", async () => {
+  const branch = await openBranch();
+  const [account, manager] = [await branch.signIn('student', { language: 'ar' }), await branch.manager()];
+  const phone = await openPhone(branch, { account, language: 'en' });
+  const { t } = phone;
+  phone.expectFailedRequest(/401/);
+  await phone.sees(t('kits.add'));
+
+  const member = await manager.call('PUT /admin/team', {
+    body: { identifier: account.identifier, role: 'staff' },
+  });
+  await phone.sees(t('counter.empty'));
+  expect(await account.call('GET /me')).toMatchObject({ language: 'ar' });
+
+  await manager.call('DELETE /admin/team/:id', { params: member });
+  await phone.sees(t('account.lapsed'));
 });

@@ -4,6 +4,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { keepAppCurrent } from '@/components/shell/keep-app-current';
+import { useRememberLink } from '@/data/link';
 import { useProfile } from '@/data/session';
 import { startUp } from '@/data/start-up';
 
@@ -14,6 +15,7 @@ void preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const [isReady, setReady] = useState(false);
   const profile = useProfile();
+  useRememberLink(isReady);
 
   useEffect(() => {
     void startUp().then(() => {

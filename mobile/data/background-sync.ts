@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { syncProfile } from './account';
 import { probeServer } from './api';
+import { keepBranchOffline } from './branch';
 import { isOnline, useConnection, useOnline, watchNetwork } from './connection';
 import { queryClient } from './query-client';
 import { useSession } from './session';
@@ -49,6 +50,7 @@ export function useBackgroundSync(): void {
     if (!isSignedIn) return;
     followProfile();
     void syncShop();
+    keepBranchOffline();
     const stops = [repeat(followProfile, PROFILE_EVERY), repeat(syncShop, SHOP_EVERY)];
     return () => stops.forEach((stop) => stop());
   }, [isSignedIn, online, isInFront]);

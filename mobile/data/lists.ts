@@ -5,12 +5,7 @@ import { api } from './api';
 import { KEPT_OFFLINE } from './query-client';
 import { refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
 
-const RECENT_LISTS = 3;
-
-export function useRecentLists(): Query<'GET /lists'> {
-  return useApiQuery('GET /lists', { query: { limit: RECENT_LISTS } }, KEPT_OFFLINE);
-}
-
+/** Home reads these too, which keeps them for use offline. */
 export function useLists(): UseInfiniteQueryResult<SavedList[]> {
   return useInfiniteQuery({
     queryKey: ['GET /lists', 'pages'],

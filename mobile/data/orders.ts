@@ -28,12 +28,12 @@ export function showOrderChange(order: Order): void {
   void syncShop();
 }
 
-/** Only these few are polled. One that leaves them has ended, and that is when the longer lists are read again. */
+/** Only these few are polled, while there are any. One that leaves them has ended, and that is when the longer lists are read again. */
 export function useOpenOrders(): Pick<Query<'GET /orders'>, 'error' | 'refetch'> & {
   data: Order[] | undefined;
 } {
-  const { data, error, refetch } = useApiQuery('GET /orders', OPEN_ORDERS, LIVE);
   const kept = passes.useValue();
+  const { data, error, refetch } = useApiQuery('GET /orders', OPEN_ORDERS, kept.length > 0 ? LIVE : {});
   useEffect(() => {
     if (!data) return;
     const hasEnded = passes.get().some(({ id }) => !data.orders.some((order) => order.id === id));

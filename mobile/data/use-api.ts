@@ -18,6 +18,13 @@ export type Mutation<K extends RouteKey> = UseMutationResult<Answer<K>, Error, S
 /** Spread into a query that should follow other people's changes while its screen shows. */
 export const LIVE = { refetchInterval: 3 * SECOND };
 
+export function apiQuery<K extends RouteKey>(
+  key: K,
+  input: Sent<K>,
+): { queryKey: readonly unknown[]; queryFn: () => Promise<Answer<K>> } {
+  return { queryKey: [key, input], queryFn: () => api(key, input) };
+}
+
 /** A screen's query. It rests while the screen is covered, and is fetched again when the user comes back. */
 export function useApiQuery<K extends RouteKey>(
   key: K,
@@ -25,7 +32,7 @@ export function useApiQuery<K extends RouteKey>(
   options?: Omit<UseQueryOptions<Answer<K>>, 'queryKey' | 'queryFn'>,
 ): Query<K> {
   const subscribed = useIsFocused();
-  return useQuery({ queryKey: [key, input], queryFn: () => api(key, input), subscribed, ...options });
+  return useQuery({ ...apiQuery(key, input), subscribed, ...options });
 }
 
 export function useApiMutation<K extends RouteKey>(

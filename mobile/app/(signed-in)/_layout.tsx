@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AppStack } from '@/components/shell/AppStack';
+import { useOpenRememberedLink } from '@/data/link';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
+  useOpenRememberedLink();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <AppStack>
       <Stack.Screen name="(tabs)" />
-    </Stack>
+    </AppStack>
   );
 }

@@ -5,14 +5,16 @@ import { ScrollView, View } from 'react-native';
 import { SavedListCard } from './SavedListCard';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Text';
-import { useRecentLists } from '@/data/lists';
+import { useLists } from '@/data/lists';
 import { useLocale } from '@/i18n/use-locale';
 import { sizes } from '@/theme';
+
+const RECENT_LISTS = 3;
 
 /** Home's last three lists; nothing for a user who has none. It expects the gutter round it, and scrolls through it. */
 export function ReorderStrip({ catalog }: { catalog: Catalog }): ReactElement | null {
   const { t } = useLocale();
-  const lists = useRecentLists().data?.lists ?? [];
+  const lists = useLists().data?.slice(0, RECENT_LISTS) ?? [];
   const [first, second] = lists;
   if (!first) return null;
   return (

@@ -1,17 +1,22 @@
+import type { Order } from '@dental/core/api/orders';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/data/branch';
 import { useOpenOrders } from '@/data/orders';
-import { passes } from '@/data/passes';
 import { useLocale } from '@/i18n/use-locale';
 import { StatusPill } from '@/components/cards/StatusPill';
 
-function NextPickupCard(): ReactElement | null {
+/** The way to the soonest pass whose day hasn't gone by. */
+export function NextPickup(): ReactElement | null {
   const { t, slot } = useLocale();
-  const order = useOpenOrders().data?.[0];
+  const today = useToday() ?? '';
+  const lastDay = ({ status, slot: booked, collectBy }: Order): string =>
+    (status === 'ready' ? collectBy : booked).date;
+  const order = useOpenOrders().data?.find((open) => lastDay(open) >= today);
   if (!order) return null;
   return (
     <Card onPress={() => router.navigate(`/order/${order.id}`)} className="flex-row items-center">
@@ -24,15 +29,10 @@ function NextPickupCard(): ReactElement | null {
           <StatusPill status={order.status} />
         </View>
         <Text bold tone="deep">
-          {slot(order.slot)}
+          {order.slot.date < today ? t('home.collectBy', { when: slot(order.collectBy) }) : slot(order.slot)}
         </Text>
       </View>
       <Icon name="chevron-forward" size={20} color="deep" />
     </Card>
   );
-}
-
-/** The way to the soonest pass. A device that holds no pass asks the server nothing. */
-export function NextPickup(): ReactElement | null {
-  return passes.useValue().length > 0 ? <NextPickupCard /> : null;
 }

@@ -11,6 +11,7 @@ export const home = defineMessages(
     emptyShopHint: 'The branch is filling its shelves. Look again soon.',
     newRelease: 'A new version of the app is ready.',
     update: 'Update',
+    collectBy: 'Collect by {{when}}',
   },
   {
     greeting: 'أهلًا، {{name}}',
@@ -22,5 +23,6 @@ export const home = defineMessages(
     emptyShopHint: 'الفرع يجهّز أصنافه. عُد إلينا قريبًا.',
     newRelease: 'إصدار جديد من التطبيق جاهز.',
     update: 'تحديث',
+    collectBy: 'استلمه قبل {{when}}',
   },
 );
