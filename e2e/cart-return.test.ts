@@ -15,7 +15,7 @@ async function inScrolledCart(language: Language = 'en') {
   const account = await branch.signIn('student', { studyYear: 1, language });
   const student = await openPhone(branch, { account, language });
   const { t, page } = student;
-  const coatSize = student.control('radio', /Women S/);
+  const coatSize = student.page.getByRole('radio', { checked: true });
   await student.tap(t('kits.add'));
   await student.tapTab(t('tabs.cart'));
   await coatSize.hover();

@@ -1,4 +1,4 @@
-import { LANGUAGES, leftToRight } from '@dental/core/language';
+import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { studyYearName } from '../mobile/i18n/study-year';
 import { openBranch, orderOf, type Account } from '../server/test/branch';
@@ -69,12 +69,13 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
   await student.look('kit');
   await student.tap(t('kits.untickCollected'));
   await student.tap(t('common.increase', { name: coatName }));
-  await student.tap(t('cart.changeSizeOf', { name: coatName }));
-  await student.sees(student.control('radio', /Women S/));
+  await student.tap(new RegExp(`^${coatName}`));
+  const small = student.control('radio', locale.label('Women S'));
+  await student.sees(small);
   await student.look('kit-size');
-  await student.tap(student.control('radio', /Women S/));
+  await student.tap(small);
   await student.tap(t('common.save'));
-  await student.tap(student.page.getByRole('checkbox').nth(2));
+  await student.tap(student.page.getByRole('checkbox').first());
 
   const chosen = [{ variantId: await branch.variant('LB066-06'), qty: coat.qty + 1 }, ...rest];
   const { offerByVariantId } = await currentCatalog(branch.context);
@@ -85,9 +86,20 @@ test.for(LANGUAGES)('a kit is adjusted before it is added (%s)', async (language
   await student.sees(locale.price(total));
   await student.tap(t('kits.addSelected'));
   await student.look('kit-added');
+  await student.tap(t('kits.addAgain'));
+  await student.sees(t('kits.againQuestion'));
+  await student.tap(t('common.cancel'));
   await student.tap(t('cart.view'));
   await student.sees(t('cart.choosePickup'));
   expect(await savedCart(student)).toEqual(chosen);
+
+  await student.tapTab(t('tabs.home'));
+  await student.sees(t('kits.inCart'));
+  await student.tap(t('kits.add'));
+  await student.look('kit-again');
+  expect(await savedCart(student)).toEqual(chosen);
+  await student.tap(t('kits.addAgain'));
+  expect(await savedCart(student)).toContainEqual({ ...rest[0], qty: 2 * rest[0].qty });
 });
 
 test.for(LANGUAGES)(
@@ -97,20 +109,18 @@ test.for(LANGUAGES)(
     const account = await branch.signIn('student', { studyYear: 4, language });
     const student = await openPhone(branch, { account, language });
     const { t } = student;
-    const flag = t('cart.checkSize', { size: leftToRight('M') });
+    const { label } = student.locale;
+    const flag = t('cart.checkSize', { size: label('M') });
     const [medium, small] = [await branch.variant('IC001-03'), await branch.variant('IC001-02')];
 
     await student.tap(t('kits.add'));
     await student.tapTab(t('tabs.cart'));
-    await student.sees(t('cart.checkSize', { size: leftToRight('Navy M') }));
+    await student.sees(t('cart.checkSize', { size: label('Navy M') }));
     await student.look('cart-sizes');
-    await student.tap(student.control('radio', /Teal/));
-    await student.sees(t('cart.checkSize', { size: leftToRight('Teal M') }));
-    await student.tap(student.control('radio', /^\W?M\b/).first());
-    await student.tap(student.control('radio', /Black/));
-    await student.sees(t('cart.sizeSaved', { size: leftToRight('Black M') }));
+    await student.tap(student.control('radio', label('L')).first());
+    await student.sees(t('cart.sizeSaved', { size: label('Navy L') }));
     await student.sees(flag);
-    await student.tap(student.control('radio', /^\W?S\b/).last());
+    await student.tap(student.control('radio', label('S')));
     await student.seesNo(flag);
     await student.tap(t('cart.clear'));
     await student.sees(t('cart.empty'));
@@ -146,4 +156,17 @@ test('a year without a kit, and a dentist, get another first step, with scanning
   await phone.sees(t('kits.restock'));
   expect(await phone.text(t('home.scan')).count()).toBe(1);
   await phone.look('home-dentist');
+});
+
+test('a kit with nothing on sale says so, and offers nothing to add', async () => {
+  const branch = await openBranch();
+  const account = await branch.signIn();
+  const ids = (await kitOf(account, 2)).items.map((item) => item.variantId);
+  await reviseCatalog(branch, (tx) =>
+    tx.updateTable('variants').set({ active: 0 }).where('id', 'in', ids).execute(),
+  );
+  const student = await openPhone(branch, { account, path: 'kits' });
+
+  await student.sees(student.t('kits.nothingOnSale'));
+  await student.seesNo(student.button(student.t('kits.add')));
 });

@@ -6,6 +6,7 @@ import { nextRevision } from '../server/src/db/revisions';
 import { openBranch, type TestBranch } from '../server/test/branch';
 import { COAT_M, COTTON, GAUZE, place } from '../server/test/counter';
 import { openPhone, type Phone } from './support/phone';
+import { cartTab } from './support/shop';
 
 async function discontinue(branch: TestBranch, variantId: number): Promise<void> {
   await change(branch.context, null, async (current) => {
@@ -70,7 +71,8 @@ test.for(LANGUAGES)(
     branch.now += MINUTE;
     await phone.tap(t('common.back'));
     const reorder = (name: string): string => t('lists.reorderNamed', { name });
-    await phone.tap(reorder('Cotton 2'));
+    await phone.button(reorder('Cotton 2')).dblclick();
+    await phone.sees(cartTab(phone, 1));
     await phone.seesNo('Cotton 1');
     await phone.tap(reorder(kitTitle));
     await phone.look('reorder-strip');

@@ -3,7 +3,12 @@ import { MAX_QTY, sumRepeatedLines, type Line } from './orders/lines';
 export const CART_SOURCES = ['manual', 'kit', 'scan', 'reorder'] as const;
 export type CartSource = (typeof CART_SOURCES)[number];
 
-export interface CartLine extends Line {
+export interface IncomingLine extends Line {
+  /** The kit that brought the line into the cart. */
+  kitId?: number;
+}
+
+export interface CartLine extends IncomingLine {
   source: CartSource;
 }
 
@@ -17,24 +22,26 @@ export interface CartMerge {
   skipped: number[];
 }
 
-function byVariantId(cart: readonly CartLine[]): Map<number, CartLine> {
+function byVariantId<L extends Line>(cart: readonly L[]): Map<number, L> {
   return new Map(cart.map((line) => [line.variantId, line]));
 }
 
 export function mergeIntoCart(
   cart: readonly CartLine[],
-  incoming: readonly Line[],
+  incoming: readonly IncomingLine[],
   source: CartSource,
   isOnSale: (variantId: number) => boolean,
 ): CartMerge {
   const byVariant = byVariantId(cart);
+  const asGiven = byVariantId(incoming);
   const merge: Omit<CartMerge, 'lines'> = { added: [], capped: [], skipped: [] };
   for (const { variantId, qty } of sumRepeatedLines(incoming)) {
     if (!isOnSale(variantId)) {
       merge.skipped.push(variantId);
       continue;
     }
-    const line = byVariant.get(variantId) ?? { variantId, qty: 0, source };
+    const kitId = asGiven.get(variantId)?.kitId;
+    const line = byVariant.get(variantId) ?? { variantId, qty: 0, source, ...(kitId && { kitId }) };
     const added = Math.min(qty, MAX_QTY - line.qty);
     if (added < qty) merge.capped.push(variantId);
     if (added > 0) merge.added.push({ variantId, qty: added });

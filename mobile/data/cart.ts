@@ -8,6 +8,7 @@ import {
   type CartLine,
   type CartMerge,
   type CartSource,
+  type IncomingLine,
 } from '@dental/core/cart';
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import type { Line } from '@dental/core/orders/lines';
@@ -20,11 +21,13 @@ import { useCatalog } from './catalog';
 export type Undo = () => void;
 
 const cart = accountStore<CartLine[]>('cart', {
-  schema: z.array(lineSchema.extend({ source: z.enum(CART_SOURCES) })),
+  schema: z.array(lineSchema.extend({ source: z.enum(CART_SOURCES), kitId: z.int().optional() })),
   initial: [],
 });
 const ownSizes = accountStore<OwnSizes>('sizes', { schema: z.record(z.string(), z.string()), initial: {} });
 
+/** For a handler, which needn't redraw its screen at each change. */
+export const cartLines = cart.get;
 export const useOwnSizes = ownSizes.useValue;
 
 /** Leaves out a line that this catalog lacks, as after a restored backup. It stays saved, since a newer one may have it. */
@@ -44,7 +47,7 @@ function edit(change: (lines: CartLine[]) => CartLine[]): Undo {
   return () => cart.set(undoInCart(cart.get(), before, after));
 }
 
-export function addToCart(catalog: Catalog, lines: readonly Line[], source: CartSource): CartMerge {
+export function addToCart(catalog: Catalog, lines: readonly IncomingLine[], source: CartSource): CartMerge {
   const merge = mergeIntoCart(
     cart.get(),
     lines,

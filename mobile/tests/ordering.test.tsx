@@ -2,7 +2,7 @@ import { leftToRight } from '@dental/core/language';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { api } from '@/data/api';
-import { openApp, placeOrder, sees, signInAs, t, tap, tapTab, type } from './support/app';
+import { locale, openApp, placeOrder, sees, signInAs, t, tap, tapTab, type } from './support/app';
 
 const GLOVES = /Gloves|قفازات/;
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -42,18 +42,26 @@ test("Review leads back to the cart's question about a size", async () => {
   await tap(t('cart.choosePickup'));
   await tap(new RegExp(t('checkout.earliest')));
   await tap(t('cart.changeSize'));
-  await tap(/Women S/, 'radio');
+  await tap(locale.label('Women S'), 'radio');
 
-  await sees(t('cart.sizeSaved', { size: leftToRight('Women S') }));
+  await sees(t('cart.sizeSaved', { size: locale.label('Women S') }));
 });
 
-test('a kit is opened from the Kits tab and added', async () => {
+test('a kit is opened from the Kits tab and added, asks before it is added again, and is saved as a list', async () => {
   await signInAs('student');
   await openApp('/kits');
   await tap(t('kits.details'));
   await tap(t('kits.addSelected'));
 
   await sees(t('cart.added', { items: t('common.items', { count: 31 }) }));
+  await tap(t('kits.addAgain'));
+  await sees(t('kits.againQuestion'));
+  await tap(t('common.cancel'));
+  await tap(t('cart.view'));
+  await tap(t('lists.saveCart'));
+  await type(t('lists.name'), 'Term one');
+  await tap(t('common.save'));
+  await sees(t('lists.saved'));
 });
 
 test('an order is moved to another time from Orders', async () => {

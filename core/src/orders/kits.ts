@@ -1,5 +1,6 @@
 import { STUDY_YEARS } from '../accounts';
 import type { Kit } from '../api/catalog';
+import type { CartLine } from '../cart';
 import type { Catalog } from '../catalog/catalog';
 import type { Piastres } from '../money';
 import type { Line } from './lines';
@@ -18,8 +19,21 @@ export function summariseKit(catalog: Catalog, items: readonly Line[]): { count:
   return { count: lines.filter((line) => line.onSale).length, total };
 }
 
-export function isKitInCart(catalog: Catalog, items: readonly Line[], cart: readonly Line[]): boolean {
-  const inCart = new Set(cart.map((line) => line.variantId));
-  const onSale = priceLines(catalog, items).lines.filter((line) => line.onSale);
-  return onSale.length > 0 && onSale.every((line) => inCart.has(line.variantId));
+/** Whether the kit has been added, whole or adjusted, or everything in it is in the cart anyway. */
+export function isKitInCart(
+  catalog: Catalog,
+  kit: Pick<Kit, 'id' | 'items'>,
+  cart: readonly CartLine[],
+): boolean {
+  if (cart.some((line) => line.kitId === kit.id)) return true;
+  const onSale = priceLines(catalog, kit.items).lines.filter((line) => line.onSale);
+  return onSale.length > 0 && countInCart(catalog, onSale, cart) === onSale.length;
+}
+
+/** The lines whose product the cart holds, in any size. */
+export function countInCart(catalog: Catalog, lines: readonly Line[], cart: readonly Line[]): number {
+  const productOf = (line: Line): number | undefined =>
+    catalog.offerByVariantId.get(line.variantId)?.product.id;
+  const inCart = new Set(cart.map(productOf));
+  return lines.filter((line) => inCart.has(productOf(line))).length;
 }

@@ -10,7 +10,7 @@ interface KitCardProps {
   title: string;
   summary: string;
   onOpen: () => void;
-  onAdd: () => void;
+  onAdd?: () => void;
   /** Shown under the buttons. */
   children?: ReactNode;
 }
@@ -39,14 +39,16 @@ export function KitCard({ title, summary, onOpen, onAdd, children }: KitCardProp
           onPress={onOpen}
           className="min-w-[48%] grow"
         />
-        <Button
-          compact
-          icon="add"
-          label={t('kits.add')}
-          spokenLabel={t('kits.addNamed', { title })}
-          onPress={onAdd}
-          className="min-w-[48%] grow"
-        />
+        {onAdd && (
+          <Button
+            compact
+            icon="add"
+            label={t('kits.add')}
+            spokenLabel={t('kits.addNamed', { title })}
+            onPress={onAdd}
+            className="min-w-[48%] grow"
+          />
+        )}
       </View>
       {children}
     </Card>

@@ -1,5 +1,5 @@
 import { leftToRight } from '@dental/core/language';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -24,10 +24,11 @@ export interface LineCardProps {
   caption?: string;
   /** What needs saying about the line, one row each. */
   notes?: (LineNote | false)[];
-  /** Puts a box in the picture's place, and makes the text tick it. */
+  /** Puts a box in the picture's place. The text ticks it too, unless it has an `onPress`. */
   tick?: { label: string; checked: boolean; disabled?: boolean; onChange: (checked: boolean) => void };
-  /** For a line without a tick. */
   onPress?: () => void;
+  /** Shows that pressing the line leads to other sizes or shades. */
+  offersChoice?: boolean;
   /** Above the amount, such as a pill. */
   corner?: ReactNode;
   /** Under the amount: a stepper, or a button. */
@@ -36,80 +37,92 @@ export interface LineCardProps {
   children?: ReactNode;
 }
 
-/** One line of a kit, a cart, a list or an order, low enough for a phone to show six. */
-export function LineCard({
-  name,
-  details = [],
-  picture,
-  amount,
-  caption,
-  notes = [],
-  tick,
-  onPress,
-  corner,
-  control,
-  children,
-}: LineCardProps): ReactElement {
+type SummaryProps = Pick<LineCardProps, 'name' | 'details' | 'caption' | 'notes' | 'offersChoice'>;
+
+function Summary({ name, details = [], caption, notes = [], offersChoice }: SummaryProps): ReactElement {
   const facts = details.filter(Boolean).map(leftToRight).join(' · ');
-  const summary = (
-    <>
-      {tick ? (
-        <Icon
-          name={tick.checked ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={tick.disabled ? 'glow' : 'accent'}
-        />
-      ) : (
-        picture
-      )}
-      <View className="flex-1">
-        <Text size="detail" bold className="leading-5">
-          {name}
-        </Text>
-        {facts ? (
-          <Text size="caption" tone="muted">
+  const captions: LineCardProps['notes'] = [caption ? { text: caption, tone: 'muted' } : false, ...notes];
+  return (
+    <View className="flex-1">
+      <Text size="detail" bold className="leading-5">
+        {name}
+      </Text>
+      {facts ? (
+        <View className="flex-row items-center gap-1">
+          <Text size="caption" tone={offersChoice ? 'deep' : 'muted'} className="shrink">
             {facts}
           </Text>
-        ) : null}
-        {caption ? (
-          <Text size="caption" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
-        {notes.map(
-          (note) =>
-            note && (
-              <Text key={note.text} size="caption" bold tone={note.tone}>
-                {note.text}
-              </Text>
-            ),
-        )}
-      </View>
-    </>
+          {offersChoice && <Icon name="chevron-down" size={14} color="deep" />}
+        </View>
+      ) : null}
+      {captions.map(
+        (note) =>
+          note && (
+            <Text key={note.text} size="caption" bold={note.tone !== 'muted'} tone={note.tone}>
+              {note.text}
+            </Text>
+          ),
+      )}
+    </View>
   );
-  const look = 'min-h-touch grow basis-[150px] flex-row items-center gap-2 self-stretch';
+}
+
+const ROW = 'min-h-touch flex-row items-center';
+
+/** The part of the card that can be ticked or pressed. */
+function Body({ tick, onPress, picture, ...words }: LineCardProps): ReactElement {
+  const summary = <Summary {...words} />;
   return (
-    <View className="gap-1 rounded-card border border-line bg-card px-2 py-1">
-      <View className="flex-row items-center gap-x-2">
-        {tick ? (
-          <Tappable
-            repeats
-            role="checkbox"
-            aria-label={tick.label}
-            aria-checked={tick.checked}
-            disabled={tick.disabled}
-            onPress={() => tick.onChange(!tick.checked)}
-            className={`${look} shrink active:opacity-70`}
-          >
+    <View className={`${ROW} shrink grow basis-[170px] self-stretch`}>
+      {tick && (
+        <Tappable
+          repeats
+          role="checkbox"
+          aria-label={tick.label}
+          aria-checked={tick.checked}
+          disabled={tick.disabled}
+          onPress={() => tick.onChange(!tick.checked)}
+          className={`${ROW} self-stretch active:opacity-70 ${onPress ? '' : 'flex-1'}`}
+        >
+          <View className="w-touch items-center">
+            <Icon
+              name={tick.checked ? 'checkbox' : 'square-outline'}
+              size={26}
+              color={tick.disabled ? 'glow' : 'accent'}
+            />
+          </View>
+          {!onPress && summary}
+        </Tappable>
+      )}
+      {onPress ? (
+        <Tappable
+          role="button"
+          onPress={onPress}
+          className={`${ROW} flex-1 gap-2 self-stretch active:opacity-70`}
+        >
+          {!tick && picture}
+          {summary}
+        </Tappable>
+      ) : (
+        !tick && (
+          <View className={`${ROW} flex-1 gap-2`}>
+            {picture}
             {summary}
-          </Tappable>
-        ) : onPress ? (
-          <Tappable role="button" onPress={onPress} className={`${look} shrink active:opacity-70`}>
-            {summary}
-          </Tappable>
-        ) : (
-          <View className={`${look} shrink`}>{summary}</View>
-        )}
+          </View>
+        )
+      )}
+    </View>
+  );
+}
+
+/** One line of a kit, a cart, a list or an order, low enough for a phone to show six. */
+export function LineCard({ amount, corner, control, children, ...body }: LineCardProps): ReactElement {
+  const hasMore = Children.toArray(children).length > 0;
+  return (
+    <View className={`rounded-card border border-line bg-card py-1 pe-2 ${body.tick ? '' : 'ps-2'}`}>
+      {/* Under large text the amount drops below the name, so that no word is cut. */}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+        <Body {...body} />
         <View className="items-end">
           {corner}
           {amount ? (
@@ -120,7 +133,7 @@ export function LineCard({
           {control}
         </View>
       </View>
-      {children ? <View className="gap-1 pb-1">{children}</View> : null}
+      {hasMore && <View className={`gap-1 py-1 ${body.tick ? 'ps-2' : ''}`}>{children}</View>}
     </View>
   );
 }

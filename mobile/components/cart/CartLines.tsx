@@ -1,64 +1,71 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
-import { isWornKitLine } from '@dental/core/orders/sizes';
+import { attentionFirst } from '@dental/core/orders/attention';
+import { needsSizeCheck } from '@dental/core/orders/sizes';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { CartLineCard } from './CartLineCard';
-import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
-import { Notice } from '@/components/ui/Notice';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { LineList } from '@/components/ui/CardList';
+import { setCartQty, useOwnSizes } from '@/data/cart';
 import type { PricedCart, PricedLine } from '@/data/priced-cart';
-import { useLocale } from '@/i18n/use-locale';
+import { CartLineCard } from './CartLineCard';
+import { LineSheet } from './LineSheet';
 import { useCartEdits } from './use-cart-edits';
 
-/** What Review has sent the customer back to settle. */
-export type CartConcern = 'shortage' | 'size';
-
 export function CartLines({ catalog, cart }: { catalog: Catalog; cart: PricedCart }): ReactElement {
-  const { t } = useLocale();
-  const { reduce } = useCartEdits();
+  const edits = useCartEdits();
+  const sizes = useOwnSizes();
   const list = useRef<FlashListRef<PricedLine>>(null);
-  // Sizes that a kit chose go first, where they can't be missed.
-  const lines = [...cart.lines.filter(isWornKitLine), ...cart.lines.filter((line) => !isWornKitLine(line))];
+  const [openId, setOpenId] = useState<number>();
+  const open = cart.lines.find((line) => line.variantId === openId);
+  const oldPrices = new Map(cart.repriced.map((line) => [line.variantId, line.oldPrice]));
 
-  const firstBlocked = lines.findIndex((line) => line.available !== undefined);
-  const showFirstBlocked = useCallback(
-    () => void list.current?.scrollToIndex({ index: firstBlocked, animated: true }),
-    [firstBlocked],
-  );
+  // Whether each line that has been counted up or down was blocked before, since it must not move under the thumb.
+  const [wasBlocked, setWasBlocked] = useState<Record<number, boolean | undefined>>({});
+  const countsAsBlocked = (line: PricedLine): boolean =>
+    wasBlocked[line.variantId] ?? line.available !== undefined;
 
-  const { concern } = useLocalSearchParams<{ concern?: CartConcern }>();
+  function count(line: PricedLine, qty: number): void {
+    setWasBlocked({ ...wasBlocked, [line.variantId]: countsAsBlocked(line) });
+    setCartQty(line.variantId, qty);
+  }
+
+  const { show } = useLocalSearchParams<{ show?: 'concerns' }>();
+  if (show && Object.keys(wasBlocked).length > 0) setWasBlocked({});
   useEffect(() => {
-    if (!concern) return;
-    if (concern === 'shortage') showFirstBlocked();
-    else list.current?.scrollToOffset({ offset: 0 });
-    router.setParams({ concern: undefined });
-  }, [concern, showFirstBlocked]);
-
-  // It scrolls with the lines: pinned, it would leave them no room under large text.
-  const shortages =
-    cart.blocked.length > 0 ? (
-      <View className="pb-gap">
-        <Notice
-          kind="warning"
-          message={t('cart.overStock', { items: t('common.items', { count: cart.blocked.length }) })}
-        >
-          <View className="flex-row flex-wrap gap-2">
-            <Button compact label={t('cart.reduceAll')} onPress={() => reduce(cart.blocked)} />
-            <Button compact look="outline" label={t('cart.showShort')} onPress={showFirstBlocked} />
-          </View>
-        </Notice>
-      </View>
-    ) : null;
+    if (!show) return;
+    list.current?.scrollToOffset({ offset: 0 });
+    router.setParams({ show: undefined });
+  }, [show]);
 
   return (
-    <CardList
-      ref={list}
-      data={lines}
-      keyExtractor={(line) => String(line.variantId)}
-      ListHeaderComponent={shortages}
-      renderItem={({ item }) => <CartLineCard catalog={catalog} line={item} />}
-    />
+    <>
+      <LineList
+        ref={list}
+        data={attentionFirst(cart.lines, [
+          countsAsBlocked,
+          (line) => oldPrices.has(line.variantId),
+          (line) => needsSizeCheck(line, sizes),
+        ])}
+        keyExtractor={(line) => String(line.variantId)}
+        renderItem={({ item }) => (
+          <CartLineCard
+            catalog={catalog}
+            line={item}
+            oldPrice={oldPrices.get(item.variantId)}
+            onQty={(qty) => count(item, qty)}
+            onOpen={() => setOpenId(item.variantId)}
+          />
+        )}
+      />
+      {open && (
+        <LineSheet
+          catalog={catalog}
+          offer={open}
+          onResize={(offer) => edits.resize(open, offer)}
+          onRemove={() => edits.remove([open])}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
   );
 }

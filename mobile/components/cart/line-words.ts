@@ -1,14 +1,13 @@
-import { leftToRight } from '@dental/core/language';
 import type { Priced } from '@dental/core/orders/pricing';
 import type { Locale } from '@/i18n/use-locale';
 
 /** A product's name with its size or shade, where it comes in several. */
 export function lineName(
-  { name }: Locale,
+  { name, label }: Locale,
   { product, variant }: Pick<Priced, 'product' | 'variant'>,
 ): string {
   return variant.label && product.variants.length > 1
-    ? `${name(product)} ${leftToRight(`(${variant.label})`)}`
+    ? `${name(product)} (${label(variant.label)})`
     : name(product);
 }
 
@@ -16,4 +15,16 @@ export function lineName(
 export function shortageOf({ t }: Locale, { onSale, available }: Priced): string {
   if (!onSale) return t('cart.discontinued');
   return available ? t('cart.onlyAvailable', { available }) : t('cart.soldOut');
+}
+
+/** How many lines are short, and how many are no longer sold. */
+export function describeBlocked({ t }: Locale, blocked: readonly Priced[]): string {
+  const short = blocked.filter((line) => line.onSale).length;
+  const gone = blocked.length - short;
+  return [
+    short > 0 && t('cart.overStock', { items: t('common.items', { count: short }) }),
+    gone > 0 && t('cart.noLongerSold', { items: t('common.items', { count: gone }) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

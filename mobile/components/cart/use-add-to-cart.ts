@@ -1,6 +1,6 @@
-import type { CartMerge, CartSource } from '@dental/core/cart';
+import type { CartMerge, CartSource, IncomingLine } from '@dental/core/cart';
 import type { Catalog } from '@dental/core/catalog/catalog';
-import { MAX_QTY, type Line } from '@dental/core/orders/lines';
+import { MAX_QTY } from '@dental/core/orders/lines';
 import { ask } from '@/components/ui/dialog';
 import { addToCart, removeFromCart } from '@/data/cart';
 import { feelSuccess } from '@/device/haptics';
@@ -8,7 +8,7 @@ import { useLocale } from '@/i18n/use-locale';
 import { lineName } from './line-words';
 import { offerUndo } from './offer-undo';
 
-type AddToCart = (lines: readonly Line[], source: CartSource, onUndo?: () => void) => CartMerge;
+type AddToCart = (lines: readonly IncomingLine[], source: CartSource, onUndo?: () => void) => CartMerge;
 
 /** Adds lines from anywhere, and tells the user what went in, with an undo, and what didn't. */
 export function useAddToCart(catalog: Catalog): AddToCart {

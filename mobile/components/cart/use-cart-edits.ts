@@ -1,9 +1,11 @@
 import type { Offer } from '@dental/core/catalog/catalog';
 import { leftToRight } from '@dental/core/language';
 import { excessOf, type Priced } from '@dental/core/orders/pricing';
+import { showToast } from '@/components/ui/toast';
 import { rememberSize, removeFromCart, swapCartLine, type Undo } from '@/data/cart';
 import { feelTap } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
+import { lineName } from './line-words';
 import { offerUndo } from './offer-undo';
 
 interface CartEdits {
@@ -20,9 +22,10 @@ function report(message: string, undo: Undo): void {
 
 /** Changes to cart lines, each with its feedback and, where something is lost, its undo. */
 export function useCartEdits(): CartEdits {
-  const { t, name } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const describe = ([first, ...rest]: Priced[]): string =>
-    first && rest.length === 0 ? name(first.product) : t('common.items', { count: rest.length + 1 });
+    first && rest.length === 0 ? lineName(locale, first) : t('common.items', { count: rest.length + 1 });
   return {
     remove: (lines) => report(t('cart.removed', { name: describe(lines) }), removeFromCart(lines)),
     reduce: (lines) => {
@@ -42,6 +45,8 @@ export function useCartEdits(): CartEdits {
       feelTap();
       rememberSize(offer);
       swapCartLine(line.variantId, offer.variant.id);
+      if (offer.product.personalSize)
+        showToast(t('cart.sizeSaved', { size: locale.label(offer.variant.label) }));
     },
   };
 }

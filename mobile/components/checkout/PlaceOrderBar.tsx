@@ -7,7 +7,7 @@ import { Settling } from '@/components/ui/Settling';
 import { isRefusal } from '@/data/api-error';
 import { usePlaceOrder } from '@/data/checkout';
 import { useOnline } from '@/data/connection';
-import type { PricedCart } from '@/data/priced-cart';
+import { acceptPrices, type PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
 import { showPlaced } from '@/components/orders/show-placed';
 import { backToOrders, backToPickup } from './steps-back';
@@ -20,11 +20,9 @@ function leaveIfSlotIsGone(error: Error): void {
 interface PlaceOrderBarProps {
   cart: PricedCart;
   slot: SlotTime | null;
-  /** Given while there are new prices to accept, which then comes before placing. */
-  onAcceptPrices?: () => void;
 }
 
-export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps): ReactElement {
+export function PlaceOrderBar({ cart, slot }: PlaceOrderBarProps): ReactElement {
   const { t, price } = useLocale();
   const { mutate, reset, error, isPending, variables } = usePlaceOrder(showPlaced);
   const obstacle =
@@ -39,9 +37,9 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
     if (slot) mutate({ cart, slot }, { onError: leaveIfSlotIsGone });
   }
 
-  function acceptPrices(): void {
+  function accept(): void {
     reset();
-    onAcceptPrices?.();
+    acceptPrices(cart);
   }
 
   return (
@@ -51,8 +49,8 @@ export function PlaceOrderBar({ cart, slot, onAcceptPrices }: PlaceOrderBarProps
       )}
       <PanelRow isTotal label={t('common.total')} value={price(cart.total)} />
       <Settling on={cart.total}>
-        {onAcceptPrices && !obstacle && !isPending ? (
-          <Button look="outline" label={t('checkout.acceptPrices')} onPress={acceptPrices} />
+        {cart.repriced.length > 0 && !obstacle && !isPending ? (
+          <Button look="outline" label={t('checkout.acceptPrices')} onPress={accept} />
         ) : (
           <Button
             label={t(isRetry ? 'common.retry' : 'checkout.place')}

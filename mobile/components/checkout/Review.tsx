@@ -1,11 +1,10 @@
-import { pricesOf, repricedSince } from '@dental/core/orders/pricing';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { LineRow } from '@/components/orders/LineRow';
+import { OfferLineCard } from '@/components/cart/OfferLineCard';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
+import { LineList } from '@/components/ui/CardList';
 import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Heading } from '@/components/ui/Text';
@@ -22,12 +21,8 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const slot = chosenSlot.useValue();
-  // Prices stay live, so the ones that the customer has agreed to are held apart.
-  const [agreedPrices, setAgreedPrices] = useState(() => pricesOf(cart.lines));
-  const repriced = repricedSince(agreedPrices, cart.lines);
-  const acceptPrices = repriced.length > 0 ? () => setAgreedPrices(pricesOf(cart.lines)) : undefined;
   const list = useRef<FlashListRef<PricedLine>>(null);
-  const needsAttention = repriced.length > 0 || cart.blocked.length > 0;
+  const needsAttention = cart.repriced.length > 0 || cart.blocked.length > 0;
 
   useEffect(() => {
     if (needsAttention) list.current?.scrollToOffset({ offset: 0, animated: true });
@@ -36,7 +31,7 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
   const summary = (
     <View className="gap-gap pb-2">
       <BlockedNotice cart={cart} />
-      <RepricedNotice cart={cart} repriced={repriced} />
+      <RepricedNotice cart={cart} />
       <SizesNotice cart={cart} />
       <Panel>
         <BranchRows />
@@ -60,22 +55,16 @@ export function Review({ cart }: { cart: PricedCart }): ReactElement {
   return (
     <Screen
       band={<TitleBand back={backToPickup} title={t('checkout.reviewTitle')} />}
-      bar={<PlaceOrderBar cart={cart} slot={slot} onAcceptPrices={acceptPrices} />}
+      bar={<PlaceOrderBar cart={cart} slot={slot} />}
     >
       <LastAttemptNotice className="px-gutter pt-gap" />
-      <CardList
+      <LineList
         ref={list}
         data={cart.lines}
         keyExtractor={(line) => String(line.variantId)}
         ListHeaderComponent={summary}
-        renderItem={({ item: { product, variant, qty, price } }) => (
-          <LineRow
-            name={locale.name(product)}
-            brand={product.brand}
-            label={variant.label}
-            qty={qty}
-            price={price}
-          />
+        renderItem={({ item }) => (
+          <OfferLineCard line={item} caption={`${locale.number(item.qty)} × ${locale.price(item.price)}`} />
         )}
       />
     </Screen>

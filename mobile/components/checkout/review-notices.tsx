@@ -1,9 +1,8 @@
 import { totalOf } from '@dental/core/orders/lines';
-import type { Repriced } from '@dental/core/orders/pricing';
 import { needsSizeCheck } from '@dental/core/orders/sizes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { lineName, shortageOf } from '@/components/cart/line-words';
+import { describeBlocked, lineName, shortageOf } from '@/components/cart/line-words';
 import { useCartEdits } from '@/components/cart/use-cart-edits';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +10,7 @@ import { Divider, PanelRow } from '@/components/ui/Panel';
 import { useOwnSizes } from '@/data/cart';
 import type { PricedCart } from '@/data/priced-cart';
 import { useLocale } from '@/i18n/use-locale';
-import { showInCart } from './steps-back';
+import { showCartConcerns } from './steps-back';
 
 export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): ReactElement | null {
   const locale = useLocale();
@@ -19,33 +18,19 @@ export function BlockedNotice({ cart: { blocked } }: { cart: PricedCart }): Reac
   const { reduce } = useCartEdits();
   if (blocked.length === 0) return null;
   return (
-    <Notice
-      kind="warning"
-      message={t('cart.overStock', { items: t('common.items', { count: blocked.length }) })}
-    >
+    <Notice kind="warning" message={describeBlocked(locale, blocked)}>
       {blocked.map((line) => (
         <PanelRow key={line.variantId} label={lineName(locale, line)} value={shortageOf(locale, line)} />
       ))}
       <View className="flex-row flex-wrap gap-2">
         <Button compact label={t('cart.reduceAll')} onPress={() => reduce(blocked)} />
-        <Button
-          compact
-          look="outline"
-          label={t('checkout.seeSubstitutes')}
-          onPress={() => showInCart('shortage')}
-        />
+        <Button compact look="outline" label={t('checkout.seeSubstitutes')} onPress={showCartConcerns} />
       </View>
     </Notice>
   );
 }
 
-export function RepricedNotice({
-  cart,
-  repriced,
-}: {
-  cart: PricedCart;
-  repriced: Repriced[];
-}): ReactElement | null {
+export function RepricedNotice({ cart: { repriced, total } }: { cart: PricedCart }): ReactElement | null {
   const locale = useLocale();
   const { t, price } = locale;
   if (repriced.length === 0) return null;
@@ -62,7 +47,7 @@ export function RepricedNotice({
         />
       ))}
       <Divider />
-      <PanelRow label={t('common.total')} value={oldToNew(cart.total - rise, cart.total)} />
+      <PanelRow label={t('common.total')} value={oldToNew(total - rise, total)} />
     </Notice>
   );
 }
@@ -76,7 +61,7 @@ export function SizesNotice({ cart }: { cart: PricedCart }): ReactElement | null
   if (names.length === 0) return null;
   return (
     <Notice message={locale.t('checkout.checkSizes', { names: locale.list(names) })}>
-      <Button compact look="outline" label={locale.t('cart.changeSize')} onPress={() => showInCart('size')} />
+      <Button compact look="outline" label={locale.t('cart.changeSize')} onPress={showCartConcerns} />
     </Notice>
   );
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import type { CartConcern } from '@/components/cart/CartLines';
 
 // Each names its screen, since after a reload there is no history to go back through.
 
@@ -7,8 +6,9 @@ export function backToCart(): void {
   router.dismissTo('/cart');
 }
 
-export function showInCart(concern: CartConcern): void {
-  router.dismissTo(`/cart?concern=${concern}`);
+/** At its top, where the lines that need attention are. */
+export function showCartConcerns(): void {
+  router.dismissTo('/cart?show=concerns');
 }
 
 export function backToPickup(): void {

@@ -19,7 +19,7 @@ interface ActionBannerProps {
   icon: IconName;
   title: string;
   message: string;
-  action: ButtonProps;
+  action?: ButtonProps;
   link?: Pick<ButtonProps, 'label' | 'onPress'>;
   /** Shown last, so that the buttons stay under the thumb when it appears. */
   mark?: ReactNode;
@@ -32,13 +32,13 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
       <Text size="detail" tone="page">
         {message}
       </Text>
-      <View className="mt-2 flex-row flex-wrap items-center">
-        <Button compact look="light" {...action} />
+      <View className="mt-2 flex-row flex-wrap items-center gap-x-gap">
+        {action && <Button compact look="light" {...action} />}
         {link && (
           <Tappable
             role="button"
             onPress={link.onPress}
-            className="min-h-touch justify-center ps-gap active:opacity-70"
+            className="min-h-touch justify-center active:opacity-70"
           >
             <Text size="detail" tone="page" bold className="underline">
               {link.label}
@@ -53,15 +53,15 @@ function ActionBanner({ icon, title, message, action, link, mark }: ActionBanner
 
 export function KitBanner(props: KitProps): ReactElement {
   const { t } = useLocale();
-  const { title, summary, items, add, open } = useKit(props);
+  const { title, summary, add, open } = useKit(props);
   return (
     <ActionBanner
       icon="medkit"
       title={title}
       message={summary}
-      action={{ icon: 'add', label: t('kits.add'), onPress: add }}
+      action={add && { icon: 'add', label: t('kits.add'), onPress: add }}
       link={{ label: t('kits.details'), onPress: open }}
-      mark={<InCartMark catalog={props.catalog} items={items} tone="page" />}
+      mark={<InCartMark {...props} tone="page" />}
     />
   );
 }

@@ -6,17 +6,16 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import type { KitDraft } from './use-kit-draft';
 
-/** Above a kit's lines: what is short, what the user has already, and ticking them all at once. */
+/** Above a kit's lines: what the user has already, and ticking them all at once. */
 export function KitIntro({ draft: { lines, edit } }: { draft: KitDraft }): ReactElement {
   const { t } = useLocale();
   const ticked = lines.filter((line) => line.isTicked && line.onSale);
-  const short = ticked.filter((line) => line.available !== undefined);
   const owned = ticked.filter((line) => line.collected >= line.qty);
   const isAllTicked = lines.every((line) => line.isTicked || !line.onSale);
   const items = (count: number): string => t('common.items', { count });
   return (
-    <View className="-mt-2 gap-2 pb-gap">
-      <View className="flex-row items-center">
+    <View className="-mt-gap gap-1 pb-1">
+      <View className="flex-row items-center px-2">
         <Text size="detail" tone="muted" className="flex-1">
           {t('kits.adjustHelp')}
         </Text>
@@ -28,9 +27,6 @@ export function KitIntro({ draft: { lines, edit } }: { draft: KitDraft }): React
           className="-me-4"
         />
       </View>
-      {short.length > 0 && (
-        <Notice kind="warning" message={t('kits.short', { items: items(short.length) })} />
-      )}
       {owned.length > 0 && (
         <Notice message={t('kits.collectedBefore', { items: items(owned.length) })}>
           <Button

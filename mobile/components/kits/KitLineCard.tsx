@@ -1,56 +1,45 @@
-import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { hasOtherSizes } from '@dental/core/orders/sizes';
 import type { ReactElement } from 'react';
 import { lineName, shortageOf } from '@/components/cart/line-words';
-import { QuantityRow } from '@/components/cart/QuantityRow';
-import { ChangeSizeButton } from '@/components/cart/SizePicker';
-import type { DraftLine, LineEdit } from './use-kit-draft';
-import { Checkbox } from '@/components/ui/Checkbox';
-import { Text } from '@/components/ui/Text';
-import { rememberSize } from '@/data/cart';
+import { OfferLineCard } from '@/components/cart/OfferLineCard';
+import { Stepper } from '@/components/ui/Stepper';
 import { useLocale } from '@/i18n/use-locale';
-import { Card } from '@/components/cards/Card';
-import { OfferSummary } from '@/components/products/OfferSummary';
+import type { DraftLine, LineEdit } from './use-kit-draft';
 
 interface KitLineCardProps {
-  catalog: Catalog;
   line: DraftLine;
   onEdit: (change: LineEdit) => void;
+  onOpen: () => void;
 }
 
-export function KitLineCard({ catalog, line, onEdit }: KitLineCardProps): ReactElement {
+export function KitLineCard({ line, onEdit, onOpen }: KitLineCardProps): ReactElement {
   const locale = useLocale();
+  const { t, name } = locale;
   const isIncluded = line.isTicked && line.onSale;
-
-  function resize(offer: Offer): void {
-    rememberSize(offer);
-    onEdit({ variantId: offer.variant.id });
-  }
-
   return (
-    <Card>
-      <Checkbox
-        label={lineName(locale, line)}
-        checked={isIncluded}
-        disabled={!line.onSale}
-        onChange={(isTicked) => onEdit({ isTicked })}
-      >
-        <OfferSummary product={line.product} variant={line.variant} />
-      </Checkbox>
-      {line.available !== undefined && (
-        <Text size="detail" bold tone="danger">
-          {shortageOf(locale, line)}
-        </Text>
-      )}
-      {line.collected > 0 && (
-        <Text size="detail" bold tone="deep">
-          {locale.t('kits.collected', { qty: line.collected })}
-        </Text>
-      )}
-      {line.isTicked && hasOtherSizes(line) && (
-        <ChangeSizeButton catalog={catalog} offer={line} onPick={resize} />
-      )}
-      {isIncluded && <QuantityRow line={line} onChange={(qty) => onEdit({ qty })} />}
-    </Card>
+    <OfferLineCard
+      line={line}
+      tick={{
+        label: lineName(locale, line),
+        checked: isIncluded,
+        disabled: !line.onSale,
+        onChange: (isTicked) => onEdit({ isTicked }),
+      }}
+      onPress={onOpen}
+      offersChoice={hasOtherSizes(line)}
+      notes={[
+        line.available !== undefined && { text: shortageOf(locale, line), tone: 'danger' },
+        line.collected > 0 && { text: t('kits.collected', { qty: line.collected }), tone: 'deep' },
+      ]}
+      control={
+        line.onSale && (
+          <Stepper
+            name={name(line.product)}
+            value={line.qty}
+            onChange={(qty) => onEdit({ qty, isTicked: true })}
+          />
+        )
+      }
+    />
   );
 }

@@ -17,10 +17,10 @@ import { KitBanner } from './KitBanner';
 import { useKit, type KitProps } from './use-kit';
 
 function OtherYearsKit(props: KitProps): ReactElement {
-  const { title, summary, items, add, open } = useKit(props);
+  const { title, summary, add, open } = useKit(props);
   return (
     <KitCard title={title} summary={summary} onOpen={open} onAdd={add}>
-      <InCartMark catalog={props.catalog} items={items} tone="deep" />
+      <InCartMark {...props} tone="deep" />
     </KitCard>
   );
 }

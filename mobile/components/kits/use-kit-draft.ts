@@ -1,3 +1,4 @@
+import { attentionFirst } from '@dental/core/orders/attention';
 import type { Line } from '@dental/core/orders/lines';
 import { priceLines, type Priced } from '@dental/core/orders/pricing';
 import { inOwnSizes } from '@dental/core/orders/sizes';
@@ -27,10 +28,21 @@ export function useKitDraft({ catalog, kit }: KitProps): KitDraft {
   const [edits, setEdits] = useState<Record<number, LineEdit | undefined>>({});
   const collected = new Map(useCollected().data?.collected.map(({ variantId, qty }) => [variantId, qty]));
   const keyed = kit.items.map((item) => ({ ...item, key: item.variantId, isTicked: true }));
-  const edited = inOwnSizes(catalog, keyed, useOwnSizes()).map((line) => ({ ...line, ...edits[line.key] }));
-  const { lines } = priceLines(catalog, edited, useStockLevels());
+  const own = inOwnSizes(catalog, keyed, useOwnSizes());
+  const edited = own.map((line) => ({ ...line, ...edits[line.key] }));
+  const stock = useStockLevels();
+  const lines = priceLines(catalog, edited, stock).lines.map((line) => ({
+    ...line,
+    collected: collected.get(line.variantId) ?? 0,
+  }));
+  // Judged on the kit as it came, so that no line moves while it is being adjusted.
+  const blocked = new Set(priceLines(catalog, own, stock).blocked.map((line) => line.key));
   return {
-    lines: lines.map((line) => ({ ...line, collected: collected.get(line.variantId) ?? 0 })),
+    lines: attentionFirst(lines, [
+      (line) => blocked.has(line.key),
+      (line) => line.product.personalSize,
+      (line) => collected.has(line.key),
+    ]),
     edit: (changed, change) =>
       setEdits((all) => ({
         ...all,

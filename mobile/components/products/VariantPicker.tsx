@@ -1,6 +1,5 @@
 import type { Variant } from '@dental/core/api/catalog';
 import { variantAlong, variantAxes } from '@dental/core/catalog/variant-axes';
-import { leftToRight } from '@dental/core/language';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -15,44 +14,31 @@ interface VariantPickerProps {
   variants: readonly Variant[];
   selectedId: number | null | undefined;
   onSelect: (variantId: number) => void;
-  /** Called in place of `onSelect` for the first of two choices, such as a colour, which leaves the size as it was. */
-  onSelectFirst?: (variantId: number) => void;
 }
 
 /** A box for each size or shade. A long range becomes two short choices where its labels allow, or else folds. */
-export function VariantPicker({
-  variants,
-  selectedId,
-  onSelect,
-  onSelectFirst = onSelect,
-}: VariantPickerProps): ReactElement {
-  const { t } = useLocale();
+export function VariantPicker({ variants, selectedId, onSelect }: VariantPickerProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const levels = useStockLevels();
   const [isUnfolded, setUnfolded] = useState(false);
   const axes = variants.length > SHOWN_AT_FIRST ? variantAxes(variants) : null;
 
-  function box(
-    key: string | number,
-    label: string,
-    variantId: number | undefined,
-    select = onSelect,
-  ): ReactElement {
+  function box(key: string | number, label: string, variantId: number | undefined): ReactElement {
     return (
       <Choice
         key={key}
-        label={leftToRight(label)}
+        label={locale.label(label)}
         detail={levels[variantId ?? 0] === 0 ? t('browse.outOfStock') : undefined}
         selected={variantId === selectedId}
-        onPress={() => variantId !== undefined && select(variantId)}
+        onPress={() => variantId !== undefined && onSelect(variantId)}
       />
     );
   }
 
   if (axes) {
     const row = (axis: 0 | 1): ReactElement[] =>
-      axes.values[axis].map((value) =>
-        box(value, value, variantAlong(axes, selectedId, axis, value), axis === 0 ? onSelectFirst : onSelect),
-      );
+      axes.values[axis].map((value) => box(value, value, variantAlong(axes, selectedId, axis, value)));
     return (
       <View className="gap-gap">
         <Choices label={t('browse.variant')}>{row(0)}</Choices>

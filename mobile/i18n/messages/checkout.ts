@@ -32,7 +32,7 @@ export const checkout = defineMessages(
     checkSizes: 'The kit chose these sizes. Check that they fit you: {{names}}',
     editCart: 'Edit cart',
     seeSubstitutes: 'See substitutes',
-    resolveFirst: 'Reduce or swap the items above to continue.',
+    resolveFirst: 'Reduce or swap the marked items to continue.',
     pricesChanged: 'Prices have changed. Nothing is ordered until you accept them.',
     oldToNew: '{{before}} → {{after}}',
     acceptPrices: 'Accept new prices',

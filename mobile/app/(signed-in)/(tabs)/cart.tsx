@@ -5,6 +5,7 @@ import { EmptyCart } from '@/components/cart/EmptyCart';
 import { useCartEdits } from '@/components/cart/use-cart-edits';
 import { WithCatalog } from '@/components/products/WithCatalog';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
+import { SaveCartButton } from '@/components/lists/SaveCartButton';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { RestsWhileCovered } from '@/components/ui/RestsWhileCovered';
@@ -17,20 +18,23 @@ export default function CartScreen(): ReactElement {
   const cart = usePricedCart();
   const { remove } = useCartEdits();
   const hasLines = cart.lines.length > 0;
-  const clear = hasLines && (
-    <Button
-      compact
-      look="link"
-      label={t('cart.clear')}
-      onPress={() => remove(cart.lines)}
-      className="-me-4"
-    />
+  const actions = hasLines && (
+    <>
+      <SaveCartButton iconOnly lines={cart.lines} />
+      <Button
+        compact
+        look="link"
+        label={t('cart.clear')}
+        onPress={() => remove(cart.lines)}
+        className="-me-4"
+      />
+    </>
   );
   return (
     // An emptied cart drops its list at once, or the next one would open where this one was scrolled to.
     <RestsWhileCovered unless={!hasLines}>
       <Screen
-        band={<TitleBand title={t('cart.title')} actions={clear} />}
+        band={<TitleBand title={t('cart.title')} actions={actions} />}
         bar={hasLines && <CartBar cart={cart} />}
       >
         <LastAttemptNotice className="px-gutter pt-gap" />

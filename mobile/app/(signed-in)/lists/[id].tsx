@@ -1,3 +1,4 @@
+import { attentionFirst } from '@dental/core/orders/attention';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListLineCard } from '@/components/lists/ListLineCard';
@@ -6,7 +7,7 @@ import { listOffers, totalToday } from '@/components/lists/list-offers';
 import { ListActions } from '@/components/lists/ListActions';
 import { ReorderButton } from '@/components/lists/ReorderButton';
 import { TitleBand } from '@/components/ui/Band';
-import { CardList } from '@/components/ui/CardList';
+import { LineList } from '@/components/ui/CardList';
 import { PanelRow } from '@/components/ui/Panel';
 import { BottomBar, Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
@@ -36,8 +37,8 @@ export default function ListScreen(): ReactElement {
         {() => (
           <Loaded query={query}>
             {() => (
-              <CardList
-                data={offers}
+              <LineList
+                data={attentionFirst(offers, [(offer) => !offer.onSale])}
                 keyExtractor={(offer) => String(offer.variantId)}
                 renderItem={({ item }) => <ListLineCard offer={item} />}
               />

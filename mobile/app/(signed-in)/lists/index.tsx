@@ -1,19 +1,26 @@
 import type { ReactElement } from 'react';
 import { SavedListCard } from '@/components/lists/SavedListCard';
 import { WithCatalog } from '@/components/products/WithCatalog';
-import { SaveCartBar } from '@/components/lists/SaveCartBar';
+import { SaveCartButton } from '@/components/lists/SaveCartButton';
 import { TitleBand } from '@/components/ui/Band';
 import { CardList } from '@/components/ui/CardList';
-import { Screen } from '@/components/ui/Screen';
+import { BottomBar, Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded, Loading } from '@/components/ui/states';
+import { useCartLines } from '@/data/cart';
 import { useLists } from '@/data/lists';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function ListsScreen(): ReactElement {
   const { t } = useLocale();
   const query = useLists();
+  const lines = useCartLines();
+  const bar = lines.length > 0 && (
+    <BottomBar>
+      <SaveCartButton lines={lines} />
+    </BottomBar>
+  );
   return (
-    <Screen band={<TitleBand back title={t('lists.title')} />} bar={<SaveCartBar />}>
+    <Screen band={<TitleBand back title={t('lists.title')} />} bar={bar}>
       <WithCatalog>
         {(catalog) => (
           <Loaded query={query}>

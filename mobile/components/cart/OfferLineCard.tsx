@@ -1,0 +1,25 @@
+import type { Offer } from '@dental/core/catalog/catalog';
+import type { ReactElement } from 'react';
+import { LINE_PICTURE_SIZE, LineCard, type LineCardProps } from '@/components/cards/LineCard';
+import { ProductPicture } from '@/components/products/ProductPicture';
+import { useLocale } from '@/i18n/use-locale';
+
+interface OfferLineCardProps extends Partial<LineCardProps> {
+  line: Offer & { qty: number };
+}
+
+/** A `LineCard` of something in the catalog, at today's price. */
+export function OfferLineCard({ line, ...card }: OfferLineCardProps): ReactElement {
+  const { t, name, label, price } = useLocale();
+  const { product, variant, qty, onSale } = line;
+  return (
+    <LineCard
+      name={name(product)}
+      details={[label(variant.label), product.brand]}
+      picture={<ProductPicture product={product} size={LINE_PICTURE_SIZE} />}
+      amount={onSale ? price(line.price * qty) : undefined}
+      caption={onSale && qty > 1 ? t('cart.each', { price: price(line.price) }) : undefined}
+      {...card}
+    />
+  );
+}
