@@ -21,7 +21,7 @@ export interface Entry {
 }
 
 interface Glossary {
-  byStem: ReadonlyMap<string, Entry>;
+  byWord: ReadonlyMap<string, Entry>;
   /** The pieces that makers coin names from, longest first: a name in "-cem" is likely a cement. */
   coinages: { piece: string; sense: string }[];
 }
@@ -31,11 +31,11 @@ export function spelledWords(text: string): string[] {
 }
 
 export const glossary = once((): Glossary => {
-  const byStem = new Map<string, Entry>();
+  const byWord = new Map<string, Entry>();
   const add = (english: string, arabic: string, wordRole: Role, others: string[]): string => {
     const entry = { sense: stemOf(spelledWords(english).join('')), english, arabic, role: wordRole };
     for (const words of [english, arabic, ...others].map(spelledWords)) {
-      if (words.length > 0) byStem.set(stemOf(words.join('')), entry);
+      if (words.length > 0) byWord.set(words.join(''), entry);
     }
     return entry.sense;
   };
@@ -46,11 +46,14 @@ export const glossary = once((): Glossary => {
       return listIn(row.in_trade_names).map((piece) => ({ piece, sense }));
     })
     .sort((a, b) => b.piece.length - a.piece.length);
-  return { byStem, coinages };
+  // A word as it is spelt comes before another's stem: ماني is a maker, and ألماني is German.
+  const stems = [...byWord].map(([word, entry]) => [stemOf(word), entry] as const);
+  return { byWord: new Map([...stems, ...byWord]), coinages };
 });
 
 export function entryOf(word: string): Entry | undefined {
-  return glossary().byStem.get(stemOf(word));
+  const { byWord } = glossary();
+  return byWord.get(word) ?? byWord.get(stemOf(word));
 }
 
 /** One form for a word's plurals, spellings and translations. */

@@ -1,31 +1,42 @@
 import type { Kind } from '@dental/core/kinds/kind';
 import { nameIn, type Language } from '@dental/core/language';
-import { isArabic } from '@dental/core/search/text';
+import { hasDigit, isArabic } from '@dental/core/search/text';
 import { entryOf, spelledWords } from './glossary';
-import type { Profile } from './phrase-index';
-import { readName } from './read-name';
+import { phraseIndex, type Phrase, type Profile } from './phrase-index';
+import { readName, type NameWord, type ReadName } from './read-name';
 import type { Listing } from './recognise';
-import { weighKinds } from './weigh-kinds';
-import { readWord } from './word-readings';
+import { matchOf, type Match } from './weigh-kinds';
 
-/** Whether the kind's own name already says this word, or says the same in other words. */
-function isImplied(word: string, profile: Profile | undefined): boolean {
-  const { senses, main, role } = readWord(word);
-  if (role === 'filler') return true;
-  if (profile?.names.flat().some((sense) => senses.has(sense))) return true;
-  const isAnotherName = role === 'thing' || role === 'device' || (isArabic(word) && role === 'plain');
-  return isAnotherName && profile?.described.has(main) === true;
+const LEAST_SPELLING = 0.75;
+
+function longestTradeName(name: ReadName, tradeNames: Phrase[]): Match | undefined {
+  return tradeNames
+    .flatMap((phrase) => matchOf(name, phrase) ?? [])
+    .filter(({ quality }) => quality >= LEAST_SPELLING)
+    .sort((a, b) => b.score - a.score)[0];
+}
+
+/** Whether the kind's own name says this word, or says the same in other words. */
+function isImplied({ text, senses, main, role }: NameWord, { names, described }: Profile): boolean {
+  if (role === 'filler' || names.some((name) => name.some((sense) => senses.has(sense)))) return true;
+  return (
+    described.has(main) && (role === 'thing' || role === 'device' || (role === 'plain' && isArabic(text)))
+  );
+}
+
+function capitalised(word: string): string {
+  return /^[a-z]{4,}$/.test(word) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
 /** Makers' names and codes read best in Latin letters, and an unknown word is left as it is. */
 function translated(token: string, words: string[], language: Language): string {
   const [word = ''] = words;
-  const entry = words.length === 1 && isArabic(word) !== (language === 'ar') ? entryOf(word) : undefined;
-  if (!entry || /\d/.test(token + entry.english)) return token;
-  if (language === 'ar') return (entry.role !== 'maker' && entry.arabic) || token;
-  return /^[a-z]{3,}$/.test(entry.english) && entry.role !== 'aside' && entry.english !== 'pcs'
-    ? entry.english.charAt(0).toUpperCase() + entry.english.slice(1)
-    : entry.english;
+  if (language === 'en' && words.length === 1 && hasDigit(word) && /[ء-ي٠-٩]/.test(token)) return word;
+  const isForeign = words.length === 1 && !hasDigit(word) && isArabic(word) === (language === 'en');
+  const entry = isForeign ? entryOf(word) : undefined;
+  if (!entry) return token;
+  if (language === 'en') return capitalised(entry.english);
+  return entry.role === 'maker' || word.length < 3 ? token : entry.arabic || token;
 }
 
 /**
@@ -33,25 +44,24 @@ function translated(token: string, words: string[], language: Language): string 
  * tells it from others of its kind. Without a kind there is nothing to make one from, and the given name stands.
  */
 export function missingName(language: Language, kind: Kind | null, { name, brand = '' }: Listing): string {
-  if (!kind) return name;
-  const evidence = weighKinds(readName(name, brand)).find(({ profile }) => profile.kind.code === kind.code);
-  const tradeName = evidence?.matches.find(
-    ({ phrase, quality }) => phrase.isTradeName && quality > 0.75,
-  )?.phrase;
-  const inTradeName = (word: string): boolean =>
-    tradeName?.senses.some((sense) => readWord(word).senses.has(sense)) === true ||
-    (spelledWords(tradeName?.text ?? '')
-      .join('')
-      .includes(word) &&
-      word.length > 2);
-  const brandWords = spelledWords(brand);
-
+  const indexed = kind && phraseIndex().byCode.get(kind.code);
+  if (!indexed) return name;
+  const read = readName(name, brand);
+  const tradeName = longestTradeName(read, indexed.tradeNames);
+  const said = new Set([...spelledWords(brand), spelledWords(brand).join('')]);
+  read.words.forEach((word, at) => {
+    if ((tradeName?.places ?? 0) & (1 << at) || isImplied(word, indexed.profile)) said.add(word.text);
+  });
   const details = name.split(/[\s()]+/).flatMap((token) => {
     const words = spelledWords(token);
-    const isSaid = (word: string): boolean =>
-      brandWords.includes(word) || inTradeName(word) || isImplied(word, evidence?.profile);
-    return words.every(isSaid) ? [] : translated(token, words, language);
+    return words.every((word) => said.has(word)) ? [] : translated(token, words, language);
   });
-  const parts = [nameIn(language, kind), tradeName?.text ?? ''];
-  return [...(language === 'ar' ? parts : parts.reverse()), ...details].join(' ').trim().replace(/ +/g, ' ');
+
+  const kindName = nameIn(language, kind);
+  const kindWords = spelledWords(kindName);
+  // "Zetaplus Kit" before "Condensation Silicone Kit" says one word twice.
+  const line = (tradeName?.phrase.text.split(' ') ?? []).filter(
+    (word, at) => at === 0 || !kindWords.includes(word.toLowerCase()),
+  );
+  return [...(language === 'ar' ? [kindName, ...line] : [...line, kindName]), ...details].join(' ');
 }

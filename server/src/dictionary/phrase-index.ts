@@ -28,6 +28,7 @@ export interface Phrase {
 interface PhraseIndex {
   /** Each phrase is filed once, under its rarest sense. */
   phrases: ReadonlyMap<string, Phrase[]>;
+  byCode: ReadonlyMap<string, { profile: Profile; tradeNames: Phrase[] }>;
   kindsBySense: ReadonlyMap<string, Set<Profile>>;
   /** The senses of two or three words that may be written as one: "rubberdam". */
   runTogether: ReadonlyMap<string, string[]>;
@@ -53,6 +54,10 @@ function profileOf(kind: Kind): Profile {
   };
 }
 
+function keyOf(senses: string[]): string {
+  return senses.toSorted().join();
+}
+
 function runsIn(words: string[]): [string, string[]][] {
   return words
     .flatMap((_, at) => [words.slice(at, at + 2), words.slice(at, at + 3)])
@@ -62,7 +67,7 @@ function runsIn(words: string[]): [string, string[]][] {
 }
 
 export const phraseIndex = once((): PhraseIndex => {
-  const spellings = new Set(glossary().byStem.keys());
+  const spellings = new Set(glossary().byWord.keys());
   const runTogether = new Map<string, string[]>();
   const kindsBySense = new Map<string, Set<Profile>>();
 
@@ -75,12 +80,19 @@ export const phraseIndex = once((): PhraseIndex => {
     const mustAdjoin = words.some((word) => (isTradeName ? word.length <= 2 : /^[a-z]$/.test(word)));
     return { profile, text, isTradeName, senses, mustAdjoin };
   };
-  const all = dictionary().kinds.flatMap((kind) => {
-    const profile = profileOf(kind);
-    const described = [kind.nameEn, kind.nameAr, ...kind.terms].map((text) => phraseOf(profile, text, false));
-    // Spellings and translations of one term come to the same senses.
-    const distinct = new Map(described.map((phrase) => [phrase.senses.toSorted().join(), phrase]));
-    return [...distinct.values(), ...kind.tradeNames.map((text) => phraseOf(profile, text, true))];
+  const profiles = dictionary().kinds.map(profileOf);
+  const namedBy = new Map(profiles.flatMap((profile) => profile.names.map((name) => [keyOf(name), profile])));
+  const byCode = new Map<string, { profile: Profile; tradeNames: Phrase[] }>();
+  const all = profiles.flatMap((profile) => {
+    const { code, nameEn, nameAr, terms } = profile.kind;
+    const described = [nameEn, nameAr, ...terms].map((text) => phraseOf(profile, text, false));
+    // Translations of a term come to the same senses, and a kind's name is not another kind's term.
+    const own = [...new Map(described.map((phrase) => [keyOf(phrase.senses), phrase]))]
+      .filter(([key]) => (namedBy.get(key) ?? profile) === profile || profile.names.map(keyOf).includes(key))
+      .map(([, phrase]) => phrase);
+    const tradeNames = profile.kind.tradeNames.map((text) => phraseOf(profile, text, true));
+    byCode.set(code, { profile, tradeNames });
+    return [...own, ...tradeNames];
   });
 
   const phrases = new Map<string, Phrase[]>();
@@ -91,5 +103,5 @@ export const phraseIndex = once((): PhraseIndex => {
   }
   const longPairs = [...runTogether].filter(([joined, senses]) => joined.length > 6 && senses.length === 2);
   const vocabulary = new Vocabulary([...spellings, ...longPairs.map(([joined]) => joined)]);
-  return { phrases, kindsBySense, runTogether, vocabulary };
+  return { phrases, byCode, kindsBySense, runTogether, vocabulary };
 });

@@ -32,6 +32,7 @@ export interface ReadName {
 const MOST_WORDS = 30;
 const LONGEST_WORD = 30;
 const ASIDE = 0.5;
+const LETTER = 0.8;
 const REPEAT = 0.2;
 // prettier-ignore
 const ROLE_WEIGHTS: Record<Role, number> = {
@@ -63,9 +64,9 @@ function nameWords(name: string, brand: string): NameWord[] {
     const role = isMakers ? 'maker' : reading.role;
     const opensAside = role === 'aside' || (text.startsWith('لل') && role !== 'filler');
     isAside ||= opensAside && words.some((word) => word.weight >= ROLE_WEIGHTS.pack);
-    const isSlight = text.length === 1 || /^[\d.]/.test(text);
+    const most = /^[\d.]/.test(text) ? ROLE_WEIGHTS.detail : text.length === 1 ? LETTER : 1;
     const weight =
-      Math.min(ROLE_WEIGHTS[role], isSlight ? ROLE_WEIGHTS.detail : 1) *
+      Math.min(ROLE_WEIGHTS[role], most) *
       rarity(reading.main) *
       (isAside ? ASIDE : 1) *
       (words.some((word) => word.main === reading.main) ? REPEAT : 1);

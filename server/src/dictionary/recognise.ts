@@ -72,9 +72,18 @@ function isLikely(name: ReadName, best: Evidence): boolean {
   return best.matches.length > 0 || shareExplained(name, best, () => true) > LEAST_SHARE;
 }
 
+/** A narrow lead is enough for a phrase that holds the other's and more: "round diamond bur" over "diamond bur". */
+function leads(best: Evidence, next: Evidence): boolean {
+  const [own = 0, other = 0] = [best, next].map(({ matches }) =>
+    matches.reduce((all, { places }) => all | places, 0),
+  );
+  const saysMore = own !== other && (own & other) === other;
+  return best.score - next.score >= (saysMore ? SURE_LEAD / 3 : SURE_LEAD);
+}
+
 function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boolean {
   const [match] = best.matches;
-  if (!match || best.score < SURE_SCORE || best.score - (next?.score ?? 0) < SURE_LEAD) return false;
+  if (!match || best.score < SURE_SCORE || (next && !leads(best, next))) return false;
   if (match.quality < SURE_SPELLING && match.phrase.senses.length === 1) return false;
   const namesAnotherThing = name.words.some(
     ({ role, isAside }, at) =>

@@ -40,7 +40,7 @@ function adjoin(mentions: Mention[], places: number): boolean {
   return false;
 }
 
-function matchOf(name: ReadName, phrase: Phrase): Match | null {
+export function matchOf(name: ReadName, phrase: Phrase): Match | null {
   const mentions: Mention[] = [];
   let [places, quality, qualities] = [0, 1, 0];
   for (const sense of phrase.senses) {

@@ -1,4 +1,4 @@
-import type { Matches } from '@dental/core/search/matches';
+import { offer, type Matches } from '@dental/core/search/matches';
 import { addLooseSounds, addSoundAlikes } from '@dental/core/search/sound-matches';
 import { hasDigit, isArabic, withoutPrefixes } from '@dental/core/search/text';
 import { addTypos } from '@dental/core/search/typo-matches';
@@ -16,7 +16,14 @@ export interface WordReading {
   main: string;
 }
 
-const QUALITY = { prefixed: 0.95, twoWords: 0.8, otherScript: 0.78, misspelt: 0.68, coined: 0.6 };
+const QUALITY = {
+  prefixed: 0.95,
+  twoWords: 0.8,
+  sameScript: 0.8,
+  otherScript: 0.78,
+  misspelt: 0.68,
+  coined: 0.6,
+};
 /** Corrections this close to the best one are kept beside it. */
 const CLOSE = 0.06;
 
@@ -35,7 +42,14 @@ function corrections(word: string): [string, number][] {
   const matches: Matches = new Map();
   const known = isKnown(word);
   if (!known) addTypos(matches, vocabulary, word);
-  if (word.length > 3 || isArabic(word)) addSoundAlikes(matches, vocabulary, word, known);
+  if (word.length > 3 || isArabic(word)) {
+    const sounds: Matches = new Map();
+    addSoundAlikes(sounds, vocabulary, word, known);
+    for (const [other, quality] of sounds) {
+      // Two English words that share their consonants are seldom one: starter, straighter.
+      if (isArabic(word) || isArabic(other) || quality >= QUALITY.sameScript) offer(matches, other, quality);
+    }
+  }
   if (!known && matches.size === 0 && isArabic(word)) addLooseSounds(matches, vocabulary, word, false);
   const least = Math.max(
     known ? QUALITY.otherScript : QUALITY.misspelt,
@@ -57,25 +71,25 @@ function halves(word: string): string[] {
 
 export const readWord = remembered((word: string): WordReading => {
   const senses = new Map<string, number>();
-  const offer = (meanings: string[], quality: number): void => {
-    for (const sense of meanings) senses.set(sense, Math.max(quality, senses.get(sense) ?? 0));
+  const add = (meanings: string[], quality: number): void => {
+    for (const sense of meanings) offer(senses, sense, quality);
   };
-  offer(sensesOf(word), 1);
-  if (senses.size === 0 && isArabic(word)) offer(withoutPrefixes(word).flatMap(sensesOf), QUALITY.prefixed);
+  add(sensesOf(word), 1);
+  if (senses.size === 0 && isArabic(word)) add(withoutPrefixes(word).flatMap(sensesOf), QUALITY.prefixed);
 
   const isUnknown = senses.size === 0;
   if (!hasDigit(word.replace(/(?<=[a-z])[2357](?=[a-z])|^[37](?=[a-z]{3})/g, ''))) {
     const mayBeBorrowed = isArabic(word) && isKnown(word) && !entryOf(word);
     if (isUnknown || mayBeBorrowed) {
-      for (const [other, quality] of corrections(word)) offer(sensesOf(other), quality);
+      for (const [other, quality] of corrections(word)) add(sensesOf(other), quality);
     }
   }
-  if (isUnknown) offer(halves(word).flatMap(sensesOf), QUALITY.twoWords);
+  if (isUnknown) add(halves(word).flatMap(sensesOf), QUALITY.twoWords);
   if (senses.size === 0) {
     const coinage = glossary().coinages.find(
       ({ piece }) => word.endsWith(piece) || (piece.length > 3 && word.startsWith(piece)),
     );
-    if (coinage) offer([coinage.sense], QUALITY.coined);
+    if (coinage) add([coinage.sense], QUALITY.coined);
   }
 
   const [main = word, quality = 0] = [...senses].sort((a, b) => b[1] - a[1])[0] ?? [];
