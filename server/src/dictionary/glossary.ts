@@ -2,7 +2,7 @@ import { normalise, wordsOf } from '@dental/core/search/text';
 import { stemOf } from '@dental/core/search/vocabulary';
 import { z } from 'zod';
 import { listIn, readTable } from './dictionary';
-import { once } from './once';
+import { once, remembered } from './once';
 
 /**
  * What a word does in a name. A `thing` says what the product is, so "bur holder" is no bur. A `device` is a thing that
@@ -26,9 +26,7 @@ interface Glossary {
   coinages: { piece: string; sense: string }[];
 }
 
-export function spelledWords(text: string): string[] {
-  return wordsOf(normalise(text));
-}
+export const spelledWords = remembered((text: string): readonly string[] => wordsOf(normalise(text)));
 
 export const glossary = once((): Glossary => {
   const byWord = new Map<string, Entry>();

@@ -25,11 +25,11 @@ function isImplied({ text, senses, main, role }: NameWord, { names, described }:
 }
 
 function capitalised(word: string): string {
-  return /^[a-z]{4,}$/.test(word) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+  return /^[a-z]{3,}$/.test(word) && word !== 'pcs' ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
 /** Makers' names and codes read best in Latin letters, and an unknown word is left as it is. */
-function translated(token: string, words: string[], language: Language): string {
+function translated(token: string, words: readonly string[], language: Language): string {
   const [word = ''] = words;
   if (language === 'en' && words.length === 1 && hasDigit(word) && /[ء-ي٠-٩]/.test(token)) return word;
   const isForeign = words.length === 1 && !hasDigit(word) && isArabic(word) === (language === 'en');

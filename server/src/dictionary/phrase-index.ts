@@ -1,6 +1,6 @@
 import type { Kind } from '@dental/core/kinds/kind';
 import { addTo, stemOf, Vocabulary } from '@dental/core/search/vocabulary';
-import { dictionary } from './dictionary';
+import { dictionary, type Shelf } from './dictionary';
 import { glossary, roleOf, senseOf, spelledWords } from './glossary';
 import { once } from './once';
 
@@ -39,8 +39,11 @@ function tellingWords(text: string): string[] {
   return spelledWords(text).filter((word) => roleOf(word) !== 'filler');
 }
 
+function shelfWithCode(code?: string | null): Shelf | undefined {
+  return dictionary().shelves.find((shelf) => shelf.code === code);
+}
+
 function profileOf(kind: Kind): Profile {
-  const shelfWithCode = (code?: string | null) => dictionary().shelves.find((shelf) => shelf.code === code);
   const group = shelfWithCode(shelfWithCode(kind.shelf)?.parent);
   const field = tellingWords(`${group?.nameEn} ${group?.nameAr}`).filter((word) => roleOf(word) !== 'thing');
   const names = [kind.nameEn, kind.nameAr].map(tellingWords);
@@ -58,7 +61,7 @@ function keyOf(senses: string[]): string {
   return senses.toSorted().join();
 }
 
-function runsIn(words: string[]): [string, string[]][] {
+function runsIn(words: readonly string[]): [string, string[]][] {
   return words
     .flatMap((_, at) => [words.slice(at, at + 2), words.slice(at, at + 3)])
     .filter((run) => run.length > 1)

@@ -1,10 +1,10 @@
 import { writeSpeltWords } from '@dental/core/search/letter-names';
-import { hasDigit, isArabic, normalise, wordsOf } from '@dental/core/search/text';
+import { hasDigit, normalise, wordsOf } from '@dental/core/search/text';
 import { roleOf, senseOf, spelledWords, type Role } from './glossary';
 import { phraseIndex, type Profile } from './phrase-index';
 import { isKnown, readWord, soundedTogether, type WordReading } from './word-readings';
 
-export interface NameWord extends WordReading {
+export interface NameWord extends Omit<WordReading, 'rarity'> {
   text: string;
   /** How much it says about what the product is. */
   weight: number;
@@ -41,14 +41,8 @@ const ROLE_WEIGHTS: Record<Role, number> = {
 /** A wire's two sides in thousandths of an inch, which is all that many rows say of its shape: 16x22, .017 x .025. */
 const TWO_SIDES = /(?:^|[^\d.])(?:0?\.0|0)?(?:1[4-9]|2[01]) ?[x*] ?(?:0?\.0|0)?(?:1[6-9]|2[0-8])(?! ?[\dcm])/;
 
-/** A word that few kinds use says more, but not so much more that it outweighs two others. */
-function rarity(sense: string): number {
-  const kinds = phraseIndex().kindsBySense.get(sense)?.size ?? 1;
-  return 1 + 0.5 / Math.sqrt(kinds);
-}
-
 function writtenWords(name: string): string[] {
-  const text = writeSpeltWords(normalise(name), isKnown);
+  const text = writeSpeltWords(normalise(name.slice(0, MOST_WORDS * LONGEST_WORD)), isKnown);
   return wordsOf(TWO_SIDES.test(text) ? `rectangular ${text}` : text)
     .filter((word) => word.length <= LONGEST_WORD)
     .slice(0, MOST_WORDS);
@@ -67,7 +61,7 @@ function nameWords(name: string, brand: string): NameWord[] {
     const most = /^[\d.]/.test(text) ? ROLE_WEIGHTS.detail : text.length === 1 ? LETTER : 1;
     const weight =
       Math.min(ROLE_WEIGHTS[role], most) *
-      rarity(reading.main) *
+      reading.rarity *
       (isAside ? ASIDE : 1) *
       (words.some((word) => word.main === reading.main) ? REPEAT : 1);
     // A maker's name is never a slip for something else.
@@ -77,17 +71,11 @@ function nameWords(name: string, brand: string): NameWord[] {
   return words;
 }
 
-/** What the words from `first` to `last` mean as one: "hand piece", "Z.O.E", "زيتا بلس". */
-function joinedSenses(words: NameWord[], first: number, last: number): Iterable<[string, number]> {
-  const parts = words.slice(first, last + 1);
-  const joined = parts.map(({ text }) => text).join('');
-  if (/^\d/.test(joined) || (joined.length < 4 && parts.length < 3 && !hasDigit(joined))) return [];
-  if (isKnown(joined)) {
-    if (roleOf(joined) === 'maker') for (const part of parts) part.role = 'maker';
-    return [[senseOf(joined), 1]];
-  }
-  const mayBeBorrowed =
-    parts.length === 2 && parts.every(({ text }) => isArabic(text)) && parts[0]?.role !== 'thing';
+/** What neighbouring words mean as one: "hand piece", "Z.O.E", "زيتا بلس". */
+function joinedSenses(joined: string, first: NameWord, count: number): [string, number][] {
+  if (joined.length < 4 && count < 3 && !hasDigit(joined)) return [];
+  if (isKnown(joined)) return [[senseOf(joined), 1]];
+  const mayBeBorrowed = count === 2 && first.role !== 'thing' && /^[ء-ي]+$/.test(joined);
   return mayBeBorrowed ? soundedTogether(joined) : [];
 }
 
@@ -105,8 +93,15 @@ export function readName(name: string, brand: string): ReadName {
   };
   words.forEach((word, first) => {
     mention(word.senses, 1 << first);
-    for (let last = first + 1; last < Math.min(first + 3, words.length); last++) {
-      mention(joinedSenses(words, first, last), (2 << last) - (1 << first));
+    if (/^\d/.test(word.text)) return;
+    let joined = word.text;
+    for (let count = 2; count <= 3 && first + count <= words.length; count++) {
+      joined += words[first + count - 1]?.text;
+      const senses = joinedSenses(joined, word, count);
+      mention(senses, ((1 << count) - 1) << first);
+      if (senses.length > 0 && roleOf(joined) === 'maker') {
+        for (const part of words.slice(first, first + count)) part.role = 'maker';
+      }
     }
   });
   return {

@@ -1,5 +1,5 @@
 import { phraseIndex, type Phrase, type Profile } from './phrase-index';
-import type { Mention, ReadName } from './read-name';
+import type { Mention, NameWord, ReadName } from './read-name';
 
 /** A phrase that a name holds whole. Places are bits, one for each word of the name. */
 export interface Match {
@@ -78,7 +78,9 @@ function familyPlaces(name: ReadName, evidence: Evidence, tradeName: Match): num
         (word.role === 'thing' || (phrase.senses.length > 1 && (word.role !== 'detail' || isNeighbour))),
     ),
   );
-  return saysMore ? tradeName.places : 0;
+  if (!saysMore) return 0;
+  const isCoined = ({ main }: NameWord): boolean => !owner.described.has(main);
+  return name.words.reduce((all, word, at) => (isCoined(word) ? all | (1 << at) : all), 0) & tradeName.places;
 }
 
 function score(name: ReadName, evidence: Evidence, tradeName: Match | undefined): void {

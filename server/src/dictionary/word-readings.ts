@@ -14,6 +14,8 @@ export interface WordReading {
   role: Role;
   /** The sense that has the role. */
   main: string;
+  /** A word that few kinds use says more, but not so much more that it outweighs two others. */
+  rarity: number;
 }
 
 const QUALITY = {
@@ -27,8 +29,12 @@ const QUALITY = {
 /** Corrections this close to the best one are kept beside it. */
 const CLOSE = 0.06;
 
+/** A digit that stands for an Arabic letter, as in 7ashw and mo2akat. */
+const ARABIZI_LETTER = /(^|[a-z]{2})[2357](?=[a-z]{2})/g;
+
 export function isKnown(word: string): boolean {
-  return entryOf(word) !== undefined || phraseIndex().kindsBySense.has(stemOf(word));
+  const stem = stemOf(word);
+  return phraseIndex().kindsBySense.has(stem) || glossary().byWord.has(stem);
 }
 
 function sensesOf(word: string): string[] {
@@ -78,7 +84,7 @@ export const readWord = remembered((word: string): WordReading => {
   if (senses.size === 0 && isArabic(word)) add(withoutPrefixes(word).flatMap(sensesOf), QUALITY.prefixed);
 
   const isUnknown = senses.size === 0;
-  if (!hasDigit(word.replace(/(?<=[a-z])[2357](?=[a-z])|^[37](?=[a-z]{3})/g, ''))) {
+  if (!hasDigit(word.replace(ARABIZI_LETTER, '$1'))) {
     const mayBeBorrowed = isArabic(word) && isKnown(word) && !entryOf(word);
     if (isUnknown || mayBeBorrowed) {
       for (const [other, quality] of corrections(word)) add(sensesOf(other), quality);
@@ -94,7 +100,8 @@ export const readWord = remembered((word: string): WordReading => {
 
   const [main = word, quality = 0] = [...senses].sort((a, b) => b[1] - a[1])[0] ?? [];
   const isWhole = isKnown(word) || (senses.size === 1 && quality > QUALITY.coined);
-  return { senses, main, role: isWhole ? roleOf(main) : 'plain' };
+  const rarity = 1 + 0.5 / Math.sqrt(phraseIndex().kindsBySense.get(main)?.size ?? 1);
+  return { senses, main, rarity, role: isWhole ? roleOf(main) : 'plain' };
 });
 
 /** The Latin names that two Arabic words may spell between them. */
@@ -102,6 +109,6 @@ export const soundedTogether = remembered((joined: string): [string, number][] =
   const matches: Matches = new Map();
   addSoundAlikes(matches, phraseIndex().vocabulary, joined, true);
   return [...matches]
-    .filter(([word, quality]) => word.length > 5 && quality >= QUALITY.otherScript && isKnown(word))
+    .filter(([word, quality]) => word.length > 5 && quality >= QUALITY.twoWords && isKnown(word))
     .map(([word, quality]) => [senseOf(word), quality]);
 });

@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import { expect, test } from 'vitest';
+import { missingName } from './names';
+import { recogniseKind } from './recognise';
+
+test.each([
+  ['Straight Probe', 'probe'],
+  ['Rubber dam stamp', 'dam-template'],
+  ['saline', 'saline'],
+  ['Occlufast', 'bite-silicone'],
+  ['تروبيكالجين', 'alginate'],
+  ['زيتا بلس طقم', 'c-silicone-kit'],
+  ['handpice oil', 'handpiece-oil'],
+  ['rubberdam sheet', 'dam-sheet'],
+  ['جوانتي nitrile', 'nitrile-gloves'],
+  ['tips for scaler', 'scaler-tip'],
+  ['bur holder', 'bur-stand'],
+  ['elevator kit', 'elevator-set'],
+  ['battery for light cure', 'device-battery'],
+  ['Amelogen flow', 'flowable'],
+  ['niti 16x22 lower', 'niti-rect'],
+])('%s is surely %s', (name, code) => {
+  expect(recogniseKind({ name })).toMatchObject({ kind: { code }, sure: true });
+});
+
+test.each(['curette holder', 'burnisher kit', 'car oil', 'light cure 4g', 'Qwertycem'])(
+  'a guess at %s is not called sure',
+  (name) => expect(recogniseKind({ name }).sure).toBe(false),
+);
+
+test('a name that fits several kinds offers the others, and the heading over it chooses among them', () => {
+  const bare = recogniseKind({ name: 'polishing paste' });
+  expect(bare.sure).toBe(false);
+  expect([bare.kind, ...bare.alternatives].map((kind) => kind?.code)).toEqual(
+    expect.arrayContaining(['prophy-paste', 'polishing-paste']),
+  );
+  expect(recogniseKind({ name: 'polishing paste', category: 'Prophylaxis paste' }).kind?.code).toBe(
+    'prophy-paste',
+  );
+  expect(recogniseKind({ name: 'Zorvex 450', category: 'Alginate' })).toMatchObject({
+    kind: { code: 'alginate' },
+    sure: false,
+  });
+});
+
+test.each(['', '???', '12345', 'Delivery fee', 'x'.repeat(100_000)])(
+  'what names nothing has no kind (%#)',
+  (name) => {
+    expect(recogniseKind({ name })).toMatchObject({ kind: null, sure: false });
+  },
+);
+
+test('of a sloppy list 90% get the right kind, and at most 2% a wrong one called sure', () => {
+  const list = readFileSync(new URL('sloppy-names.csv', import.meta.url));
+  const rows = parse<{ name: string; kinds: string }>(list, { columns: true });
+  const wrong = rows
+    .map(({ name, kinds }) => ({ kinds, ...recogniseKind({ name }) }))
+    .filter(({ kinds, kind }) => !kinds.split('|').includes(kind?.code ?? ''));
+  expect(wrong.length / rows.length).toBeLessThanOrEqual(0.1);
+  expect(wrong.filter(({ sure }) => sure).length / rows.length).toBeLessThanOrEqual(0.02);
+});
+
+test.each([
+  ['ar', 'Zhermack Hydrogum 5', 'ألجينات Hydrogum 5'],
+  ['ar', 'Pakistan Needle holder', 'ماسك إبر باكستاني'],
+  ['en', 'جلاس لزق ميديسم', 'Medicem Glass Ionomer Luting Cement'],
+  ['en', 'فايلات ماني', 'K-Files Mani'],
+  ['en', 'صنف غريب', 'صنف غريب'],
+] as const)('the missing %s name of %s is %s', (language, name, made) => {
+  const listing = { name, brand: 'Zhermack' };
+  expect(missingName(language, recogniseKind(listing).kind, listing)).toBe(made);
+});
