@@ -20,7 +20,7 @@ export default defineConfig({
     hookTimeout: 180_000,
     expect: { requireAssertions: true, poll: { timeout: 20_000 } },
     projects: [
-      project('core', 'core/**/*.test.ts'),
+      project('core', '{core,scripts}/**/*.test.ts'),
       project('sqlite', SERVER_TESTS),
       ...(testsPostgres ? [project('postgres', SERVER_TESTS)] : []),
       project('browser', 'e2e/**/*.test.ts'),
