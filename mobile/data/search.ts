@@ -7,6 +7,12 @@ import { stockOf } from './stock';
 
 export type SearchFilters = Pick<SearchOptions, 'categoryId' | 'brand' | 'inStockOnly'>;
 
+export interface Found {
+  offer: Offer;
+  /** The size that the query names, if the product isn't sold in it. */
+  unsoldSize?: string;
+}
+
 export const NO_FILTERS: SearchFilters = {};
 const MOST_RESULTS = 300;
 const MOST_RECENT = 8;
@@ -18,12 +24,15 @@ export function countFilters(filters = NO_FILTERS): number {
 }
 
 /** Stock is read at the moment of the search, so that a refresh never reorders the list under a thumb. */
-export function useSearchResults(catalog: Catalog, query: string, filters = NO_FILTERS): Offer[] {
+export function useSearchResults(catalog: Catalog, query: string, filters = NO_FILTERS): Found[] {
   return useMemo(() => {
     if (!query) return [];
     return searchEngineFor(catalog)
       .search(query, { ...filters, stockOf, limit: MOST_RESULTS })
-      .flatMap(({ variantId }) => catalog.offerByVariantId.get(variantId) ?? []);
+      .flatMap(({ variantId, unsoldSize }) => {
+        const offer = catalog.offerByVariantId.get(variantId);
+        return offer ? { offer, unsoldSize: unsoldSize?.toUpperCase() } : [];
+      });
   }, [catalog, query, filters]);
 }
 

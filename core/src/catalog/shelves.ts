@@ -29,6 +29,16 @@ export function leadingOffer(
   return variant && catalog.offerByVariantId.get(variant.id);
 }
 
+/** The name of the drawing that stands in for a photograph: its kind's, or else its shelf's. */
+export function drawingOf(
+  { kindByCode, categoryById }: Catalog,
+  { item, kindDoubtful, categoryId }: Product,
+): string {
+  return (
+    (kindDoubtful ? undefined : kindByCode.get(item)?.drawing) ?? categoryById.get(categoryId)?.icon ?? ''
+  );
+}
+
 function arrange({ categories, products }: Catalog): Group[] {
   const sold = products.filter((product) => variantsOnSale(product).length > 0);
   const productsByShelf = groupBy(sold, (product) => product.categoryId);

@@ -15,7 +15,7 @@ interface ProductTileProps {
 
 /** An upright card for a sideways row. */
 export function ProductTile({ offer, picture, badge, onPress }: ProductTileProps): ReactElement {
-  const { name, price } = useLocale();
+  const { name, price, label } = useLocale();
   const { product, variant } = offer;
   return (
     <Tappable
@@ -32,7 +32,7 @@ export function ProductTile({ offer, picture, badge, onPress }: ProductTileProps
       </Text>
       {variant.label ? (
         <Text bold size="detail" numberOfLines={1}>
-          {leftToRight(variant.label)}
+          {label(variant.label)}
         </Text>
       ) : null}
       <Text bold size="detail" tone="deep" className="mt-auto">

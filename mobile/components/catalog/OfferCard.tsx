@@ -14,6 +14,8 @@ interface OfferCardProps {
   offer: Offer;
   /** On a shelf the card stands for all the product's sizes; in a search, for the one that was found. */
   showsRange?: boolean;
+  /** A size that was searched for and that it lacks. The card then stands for all its sizes too. */
+  unsoldSize?: string;
   onOpen: (offer: Offer) => void;
   onAdd?: (offer: Offer) => void;
 }
@@ -21,13 +23,14 @@ interface OfferCardProps {
 export const OfferCard = memo(function OfferCard({
   offer,
   showsRange,
+  unsoldSize,
   onOpen,
   onAdd,
 }: OfferCardProps): ReactElement {
-  const { t, name, price, list } = useLocale();
+  const { t, name, price, list, label } = useLocale();
   const { product, variant } = offer;
   const onSale = variantsOnSale(product);
-  const range = showsRange ? onSale : [variant];
+  const range = showsRange || unsoldSize ? onSale : [variant];
   // One scarce size must not make the whole range look scarce.
   const bestStocked = useFromStock((stockOf) =>
     range.reduce((best, next) => ((stockOf(next.id) ?? 0) > (stockOf(best.id) ?? 0) ? next : best), variant),
@@ -37,7 +40,8 @@ export const OfferCard = memo(function OfferCard({
   // A search that names no size finds the first, which must not pass for the only one.
   const details = [
     product.brand && leftToRight(product.brand),
-    range.length === 1 && variant.label && leftToRight(variant.label),
+    range.length === 1 && label(variant.label),
+    unsoldSize && t('search.sizeNotSold', { size: label(unsoldSize) }),
     onSale.length > 1 && t('browse.options', { count: onSale.length }),
   ].filter((detail): detail is string => Boolean(detail));
   return (

@@ -1,7 +1,7 @@
 import type { Product } from '@dental/core/api/catalog';
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
 import { relatedRows } from '@dental/core/catalog/related';
-import { variantsOnSale } from '@dental/core/catalog/shelves';
+import { drawingOf, variantsOnSale } from '@dental/core/catalog/shelves';
 import { leftToRight } from '@dental/core/language';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -26,7 +26,7 @@ interface ProductDetailsProps {
 }
 
 export function ProductDetails({ catalog, product, offer, onSelect }: ProductDetailsProps): ReactElement {
-  const { t, name, pick, price, list } = useLocale();
+  const { t, name, pick, price, list, label } = useLocale();
   const page = useRef<ScrollView>(null);
   const variant = offer?.variant;
   const variants = variantsOnSale(product);
@@ -43,13 +43,13 @@ export function ProductDetails({ catalog, product, offer, onSelect }: ProductDet
   return (
     <ScrollView ref={page} {...KEYBOARD_SCROLLABLE}>
       <View className="gap-padding p-gutter">
-        <ProductGallery product={product} icon={shelf?.icon ?? ''} />
+        <ProductGallery product={product} drawing={drawingOf(catalog, product)} />
         <View>
           <Text role="heading" aria-level={1} size="title">
             {name(product)}
           </Text>
           <Text tone="muted">
-            {list([product.brand, variant?.label ?? ''].filter(Boolean).map(leftToRight))}
+            {list([product.brand && leftToRight(product.brand), label(variant?.label ?? '')].filter(Boolean))}
           </Text>
         </View>
         {offer ? (

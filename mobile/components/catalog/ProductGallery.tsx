@@ -7,8 +7,8 @@ import { SERVER_URL } from '@/data/server-address';
 import { useLocale } from '@/i18n/use-locale';
 import { Tappable } from '@/components/ui/Tappable';
 
-/** The large picture, with thumbnails if there are several. The shelf's drawing stands in for a missing photograph. */
-export function ProductGallery({ product, icon }: { product: Product; icon: string }): ReactElement {
+/** The large picture, with thumbnails if there are several. A drawing stands in for a missing photograph. */
+export function ProductGallery({ product, drawing }: { product: Product; drawing: string }): ReactElement {
   const { t, name } = useLocale();
   const [chosen, setChosen] = useState(0);
   const [failed, setFailed] = useState<string>();
@@ -29,7 +29,7 @@ export function ProductGallery({ product, icon }: { product: Product; icon: stri
       ) : (
         <View className="h-44 items-center justify-center rounded-banner border border-line bg-card">
           <View className="h-36 w-36 items-center justify-center rounded-full bg-page">
-            <Drawing name={icon} size={104} />
+            <Drawing name={drawing} size={104} />
           </View>
         </View>
       )}

@@ -15,14 +15,16 @@ interface OfferSummaryProps {
 
 /** The top of every product, kit and cart card: picture, name, brand, and size or shade. */
 export function OfferSummary({ product, variant, children }: OfferSummaryProps): ReactElement {
-  const { name } = useLocale();
+  const { name, label } = useLocale();
   return (
     <View className="flex-row gap-gap">
       <ProductPicture product={product} size={64} />
       <View className="flex-1">
         <Text bold>{name(product)}</Text>
         <Text size="detail" tone="muted">
-          {[product.brand, variant?.label ?? ''].filter(Boolean).map(leftToRight).join(' · ')}
+          {[product.brand && leftToRight(product.brand), label(variant?.label ?? '')]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {children}
       </View>

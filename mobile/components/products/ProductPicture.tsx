@@ -1,4 +1,5 @@
 import type { Product } from '@dental/core/api/catalog';
+import { drawingOf } from '@dental/core/catalog/shelves';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,11 +7,11 @@ import { Drawing } from '@/components/drawings/Drawing';
 import { useCatalog } from '@/data/catalog';
 import { SERVER_URL } from '@/data/server-address';
 
-/** The first photograph, or the shelf's drawing if there is none or it can't be loaded, as when offline. */
+/** The first photograph, or a drawing if there is none or it can't be loaded, as when offline. */
 export function ProductPicture({ product, size }: { product: Product; size: number }): ReactElement {
   const [photo] = product.imageUrls;
   const [failed, setFailed] = useState<string>();
-  const shelf = useCatalog()?.categoryById.get(product.categoryId);
+  const catalog = useCatalog();
   const square = { width: size, height: size };
   return (
     <View
@@ -28,7 +29,7 @@ export function ProductPicture({ product, size }: { product: Product; size: numb
           style={square}
         />
       ) : (
-        <Drawing name={shelf?.icon ?? ''} size={size * 0.75} />
+        <Drawing name={catalog ? drawingOf(catalog, product) : ''} size={size * 0.75} />
       )}
     </View>
   );

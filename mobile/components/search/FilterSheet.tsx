@@ -53,7 +53,7 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t, name } = useLocale();
-  const products = useSearchResults(catalog, query).map(({ product }) => product);
+  const products = useSearchResults(catalog, query).map(({ offer }) => offer.product);
   const shelfIds = new Set(products.map(({ categoryId }) => categoryId));
   const groups = groupsOf(catalog).filter(
     ({ id, shelves }) => id === filters.categoryId || shelves.some((shelf) => shelfIds.has(shelf.id)),

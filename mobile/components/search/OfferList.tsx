@@ -3,7 +3,10 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { OfferCard } from '@/components/catalog/OfferCard';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/keyboard-scrollable';
+import { Notice } from '@/components/ui/Notice';
 import { ROOM_FOR_TOAST } from '@/components/ui/toast';
+import type { Found } from '@/data/search';
+import { useLocale } from '@/i18n/use-locale';
 import { sizes } from '@/theme';
 
 // In a browser this would take the focus from the field at any scroll, even by a wheel.
@@ -17,20 +20,27 @@ const SPACING = {
 const CARDS_ON_A_SCREEN = 6;
 
 interface OfferListProps {
-  offers: Offer[];
+  results: Found[];
   isShown: boolean;
   onOpen: (offer: Offer) => void;
   onAdd?: (offer: Offer) => void;
 }
 
 // A FlatList, because FlashList draws its first cards while it measures, which no keystroke can interrupt.
-const Cards = memo(function Cards({ offers, isShown, onOpen, onAdd }: OfferListProps): ReactElement {
+const Cards = memo(function Cards({ results, isShown, onOpen, onAdd }: OfferListProps): ReactElement {
+  const { t, label } = useLocale();
+  const unsoldSize = results[0]?.unsoldSize;
   return (
     <FlatList
       {...KEYBOARD_SCROLLABLE}
-      data={isShown ? offers : offers.slice(0, CARDS_ON_A_SCREEN)}
-      keyExtractor={({ product }) => String(product.id)}
-      renderItem={({ item }) => <OfferCard offer={item} onOpen={onOpen} onAdd={onAdd} />}
+      data={isShown ? results : results.slice(0, CARDS_ON_A_SCREEN)}
+      keyExtractor={({ offer }) => String(offer.product.id)}
+      ListHeaderComponent={
+        unsoldSize ? (
+          <Notice kind="warning" message={t('search.chooseAnother', { size: label(unsoldSize) })} />
+        ) : null
+      }
+      renderItem={({ item }) => <OfferCard {...item} onOpen={onOpen} onAdd={onAdd} />}
       initialNumToRender={CARDS_ON_A_SCREEN}
       maxToRenderPerBatch={2}
       windowSize={5}

@@ -26,9 +26,9 @@ function Candidates({ catalog, typed, onOpen }: CandidatesProps): ReactElement {
   const { t } = useLocale();
   return (
     <SearchLayers {...useSearchAhead(catalog, typed)}>
-      {({ query, offers }, isShown) =>
-        offers.length > 0 ? (
-          <OfferList offers={offers} isShown={isShown} onOpen={onOpen} />
+      {({ query, results }, isShown) =>
+        results.length > 0 ? (
+          <OfferList results={results} isShown={isShown} onOpen={onOpen} />
         ) : (
           <ScrollBody>
             <EmptyState

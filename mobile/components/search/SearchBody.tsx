@@ -33,21 +33,21 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
   return (
     <>
       <ResultsBar
-        found={shown.query ? shown.offers.length : undefined}
+        found={shown.query ? shown.results.length : undefined}
         filterCount={countFilters(shown.filters)}
         onFilter={openFilters}
       />
       <SearchLayers shown={shown} ahead={ahead}>
-        {({ query, offers, filters: applied }, isShown) => {
+        {({ query, results, filters: applied }, isShown) => {
           if (!query) return <SearchStart catalog={catalog} onSearch={typed.submit} />;
-          if (offers.length === 0)
+          if (results.length === 0)
             return (
               <NoMatches
                 isFiltered={countFilters(applied) > 0}
                 onClearFilters={() => setFilters(NO_FILTERS)}
               />
             );
-          return <OfferList offers={offers} isShown={isShown} onOpen={onOpen} onAdd={onAdd} />;
+          return <OfferList results={results} isShown={isShown} onOpen={onOpen} onAdd={onAdd} />;
         }}
       </SearchLayers>
       {sheet}
@@ -56,7 +56,7 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
           catalog={catalog}
           query={shown.query}
           filters={filters}
-          found={shown.offers.length}
+          found={shown.results.length}
           onChange={setFilters}
           onClose={() => setFiltering(false)}
         />

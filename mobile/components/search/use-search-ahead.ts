@@ -1,6 +1,6 @@
-import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import type { Catalog } from '@dental/core/catalog/catalog';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useReadyIndex, useSearchResults, type SearchFilters } from '@/data/search';
+import { useReadyIndex, useSearchResults, type Found, type SearchFilters } from '@/data/search';
 import type { TypedQuery } from './use-typed-query';
 
 export interface Search {
@@ -8,7 +8,7 @@ export interface Search {
   layer: number;
   query: string;
   filters: SearchFilters | undefined;
-  offers: Offer[];
+  results: Found[];
 }
 
 export interface Searches {
@@ -21,10 +21,10 @@ export interface Searches {
 export function useSearchAhead(catalog: Catalog, typed: TypedQuery, filters?: SearchFilters): Searches {
   const latest = typed.text.trim();
   const query = useDeferredValue(latest);
-  const offers = useSearchResults(catalog, query, filters);
-  const [shown, setShown] = useState<Search>({ layer: 0, query, filters, offers });
+  const results = useSearchResults(catalog, query, filters);
+  const [shown, setShown] = useState<Search>({ layer: 0, query, filters, results });
   const layer = query === shown.query && filters === shown.filters ? shown.layer : shown.layer + 1;
-  const ahead = useMemo(() => ({ layer, query, filters, offers }), [layer, query, filters, offers]);
+  const ahead = useMemo(() => ({ layer, query, filters, results }), [layer, query, filters, results]);
   useReadyIndex(catalog);
 
   useEffect(() => {
