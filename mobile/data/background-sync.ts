@@ -6,6 +6,7 @@ import { syncProfile } from './account';
 import { probeServer } from './api';
 import { keepBranchOffline } from './branch';
 import { isOnline, useConnection, useOnline, watchNetwork } from './connection';
+import { syncCounter } from './counter-ticks';
 import { queryClient } from './query-client';
 import { useSession } from './session';
 import { syncShop } from './stock';
@@ -34,7 +35,7 @@ function refetchOnReconnect(): () => void {
   });
 }
 
-/** Keeps the profile, stock and catalog fresh while the app is in front, and finds the way back online. */
+/** Keeps the profile, stock, catalog and the counter's copies fresh while the app is in front, and finds the way back online. */
 export function useBackgroundSync(): void {
   const isSignedIn = useSession((session) => session.token !== null);
   const online = useOnline();
@@ -50,8 +51,13 @@ export function useBackgroundSync(): void {
     if (!isSignedIn) return;
     followProfile();
     void syncShop();
+    void syncCounter();
     keepBranchOffline();
-    const stops = [repeat(followProfile, PROFILE_EVERY), repeat(syncShop, SHOP_EVERY)];
+    const stops = [
+      repeat(followProfile, PROFILE_EVERY),
+      repeat(syncShop, SHOP_EVERY),
+      repeat(syncCounter, SHOP_EVERY),
+    ];
     return () => stops.forEach((stop) => stop());
   }, [isSignedIn, online, isInFront]);
 }
