@@ -25,6 +25,7 @@ const LEAST_SCORE = 0.6;
 const SURE_SCORE = 0.95;
 const SURE_LEAD = 0.3;
 const SURE_SPELLING = 0.8;
+const SURE_SHARE = 0.55;
 const LEAST_SHARE = 0.5;
 /** A word is an everyday one if more kinds than this use it. */
 const COMMON_WORD = 3;
@@ -91,7 +92,7 @@ function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boo
   );
   const isStrict = restsOnCommonWord(name, best);
   return (
-    !namesAnotherThing && shareExplained(name, best, (word) => isStrict || word.senses.size > 0) > LEAST_SHARE
+    !namesAnotherThing && shareExplained(name, best, (word) => isStrict || word.senses.size > 0) > SURE_SHARE
   );
 }
 

@@ -75,8 +75,14 @@ function halves(word: string): string[] {
   return [];
 }
 
+function coinageIn(word: string): { piece: string; sense: string } | undefined {
+  return glossary().coinages.find(
+    ({ piece }) => word.endsWith(piece) || (piece.length > 3 && word.startsWith(piece)),
+  );
+}
+
 export const readWord = remembered((word: string): WordReading => {
-  const senses = new Map<string, number>();
+  const senses: Matches = new Map();
   const add = (meanings: string[], quality: number): void => {
     for (const sense of meanings) offer(senses, sense, quality);
   };
@@ -84,19 +90,17 @@ export const readWord = remembered((word: string): WordReading => {
   if (senses.size === 0 && isArabic(word)) add(withoutPrefixes(word).flatMap(sensesOf), QUALITY.prefixed);
 
   const isUnknown = senses.size === 0;
-  if (!hasDigit(word.replace(ARABIZI_LETTER, '$1'))) {
-    const mayBeBorrowed = isArabic(word) && isKnown(word) && !entryOf(word);
-    if (isUnknown || mayBeBorrowed) {
-      for (const [other, quality] of corrections(word)) add(sensesOf(other), quality);
+  const coinage = isUnknown ? coinageIn(word) : undefined;
+  const mayBeBorrowed = isArabic(word) && isKnown(word) && !entryOf(word);
+  if ((isUnknown || mayBeBorrowed) && !hasDigit(word.replace(ARABIZI_LETTER, '$1'))) {
+    for (const [other, quality] of corrections(word)) {
+      // One maker's "-cem" and "-comp" are two products, not a slip.
+      const isSibling = coinage && quality < QUALITY.sameScript && !other.includes(coinage.piece);
+      if (!isSibling) add(sensesOf(other), quality);
     }
   }
   if (isUnknown) add(halves(word).flatMap(sensesOf), QUALITY.twoWords);
-  if (senses.size === 0) {
-    const coinage = glossary().coinages.find(
-      ({ piece }) => word.endsWith(piece) || (piece.length > 3 && word.startsWith(piece)),
-    );
-    if (coinage) add([coinage.sense], QUALITY.coined);
-  }
+  if (coinage && senses.size === 0) add([coinage.sense], QUALITY.coined);
 
   const [main = word, quality = 0] = [...senses].sort((a, b) => b[1] - a[1])[0] ?? [];
   const isWhole = isKnown(word) || (senses.size === 1 && quality > QUALITY.coined);
