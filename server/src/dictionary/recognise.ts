@@ -68,6 +68,10 @@ function restsOnCommonWord(name: ReadName, best: Evidence): boolean {
   );
 }
 
+function describesSomeKind(name: ReadName, { main }: NameWord): boolean {
+  return [...(name.mentions.get(main)?.kinds ?? [])].some(({ described }) => described.has(main));
+}
+
 function isLikely(name: ReadName, best: Evidence): boolean {
   if (best.score < LEAST_SCORE) return false;
   return best.matches.length > 0 || shareExplained(name, best, () => true) > LEAST_SHARE;
@@ -92,7 +96,8 @@ function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boo
   );
   const isStrict = restsOnCommonWord(name, best);
   return (
-    !namesAnotherThing && shareExplained(name, best, (word) => isStrict || word.senses.size > 0) > SURE_SHARE
+    !namesAnotherThing &&
+    shareExplained(name, best, (word) => isStrict || describesSomeKind(name, word)) > SURE_SHARE
   );
 }
 

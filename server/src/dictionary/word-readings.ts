@@ -21,6 +21,7 @@ export interface WordReading {
 const QUALITY = {
   prefixed: 0.95,
   twoWords: 0.8,
+  clearSlip: 0.85,
   sameScript: 0.8,
   otherScript: 0.78,
   misspelt: 0.68,
@@ -95,7 +96,7 @@ export const readWord = remembered((word: string): WordReading => {
   if ((isUnknown || mayBeBorrowed) && !hasDigit(word.replace(ARABIZI_LETTER, '$1'))) {
     for (const [other, quality] of corrections(word)) {
       // One maker's "-cem" and "-comp" are two products, not a slip.
-      const isSibling = coinage && quality < QUALITY.sameScript && !other.includes(coinage.piece);
+      const isSibling = coinage && quality < QUALITY.clearSlip && !other.includes(coinage.piece);
       if (!isSibling) add(sensesOf(other), quality);
     }
   }
