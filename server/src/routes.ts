@@ -7,6 +7,7 @@ import type { Router } from './http/router';
 import { serveOrders } from './orders/routes';
 import { serveAdmin } from './admin/routes';
 import { serveLists } from './lists/routes';
+import { servePriceLists } from './admin/price-lists/routes';
 import { serveProducts } from './catalog/product-routes';
 import type { ListReader } from './scans/list-reader';
 import { serveScans } from './scans/routes';
@@ -24,6 +25,7 @@ export function serveApi(route: Router, context: Context, reader: ListReader): v
   serveOrders(route, context);
   serveAdmin(route, context);
   serveLists(route, context);
+  servePriceLists(route, context);
   serveProducts(route, context);
   serveScans(route, context, reader);
   serveSearch(route, context);

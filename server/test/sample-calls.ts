@@ -4,6 +4,7 @@ import type { OrderStatus } from '@dental/core/orders/status';
 import type { Client, Input } from './client';
 import { photoForm } from './photo-form';
 import type { Stage } from './stage';
+import { uploadOf } from './uploads';
 
 type Sample<K extends RouteKey> = (stage: Stage, caller: Client) => Input<K> | Promise<Input<K>>;
 
@@ -17,6 +18,8 @@ const kit = ({ lines }: Stage) => ({
   items: lines,
 });
 const product = ({ manager }: Stage) => manager.call('GET /admin/products/:id', { params: { id: 1 } });
+const priceList = () => uploadOf('file', 'sku,price_egp\nDS006-01,99.00\n');
+const preview = ({ manager }: Stage) => manager.call('POST /admin/imports', priceList());
 const variantId = 1;
 
 /** The year 2 kit, and one unit of the first variant to short. */
@@ -153,10 +156,16 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
   'PUT /admin/kits/:id': (stage) => ({ params: { id: 1 }, body: kit(stage) }),
   'POST /admin/categories': () => ({ body: category }),
   'PUT /admin/categories/:id': () => ({ params: { id: 1 }, body: category }),
-  'POST /admin/import': () => {
-    const form = new FormData();
-    form.set('file', new Blob(['sku,price_egp\nDS006-01,99.00\n']), 'prices.csv');
-    return { form };
+  'POST /admin/import': priceList,
+  'POST /admin/imports': priceList,
+  'PUT /admin/imports/:id': async (stage) => ({ params: await preview(stage), body: {} }),
+  'GET /admin/imports/:id/entries': async (stage) => ({
+    params: await preview(stage),
+    query: { sort: 'new_price', page: 0 },
+  }),
+  'POST /admin/imports/:id/save': async (stage) => {
+    const { id, stamp } = await preview(stage);
+    return { params: { id }, body: { stamp } };
   },
 };
 

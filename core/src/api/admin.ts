@@ -9,8 +9,6 @@ import type { RouteTable } from './route';
 import { stockLevel } from './stock';
 
 export const MEGABYTE = 1024 * 1024;
-export const MAX_CSV_MEGABYTES = 20;
-export const MAX_CSV_ROWS = 50_000;
 export const MAX_PRODUCT_PHOTO_MEGABYTES = 8;
 export const PRODUCT_PHOTO_EDGE = 1000;
 export const MAX_PHOTOS = 6;
@@ -142,23 +140,6 @@ export const categoryInput = z.object({
 });
 export type CategoryInput = z.output<typeof categoryInput>;
 
-export const importReport = z.object({
-  rows: z.int(),
-  newProducts: z.int(),
-  newVariants: z.int(),
-  changedProducts: z.int(),
-  changedVariants: z.int(),
-  unitsAdded: z.int(),
-  stockIgnored: z.int().describe('Known SKUs whose `stock` cell differs from their stock'),
-  ignoredColumns: z.array(z.string()),
-  changeCount: z.int(),
-  changes: z
-    .array(z.object({ sku: z.string(), column: z.string(), from: z.string(), to: z.string() }))
-    .describe('The first few; a new SKU is a change of `sku`, and a delivery one of `on_hand`'),
-});
-export type ImportReport = z.output<typeof importReport>;
-
-/** The details of an `invalid_csv` refusal. */
 export function skuKey(sku: string): string {
   return cleanTyped(sku).toLowerCase();
 }
@@ -259,14 +240,5 @@ export const adminRoutes = {
     access: 'manager',
     params: byCatalogId,
     refuses: ['category_in_use'],
-  },
-  'GET /admin/export': { summary: 'Every variant, as CSV', access: 'manager' },
-  'POST /admin/import': {
-    summary: `Apply a CSV of up to ${MAX_CSV_MEGABYTES} MB, whole or not at all; 400 \`invalid_csv\``,
-    access: 'manager',
-    query: z.object({ dryRun: z.stringbool().optional().describe('Only report what would change') }),
-    upload: 'file',
-    response: importReport,
-    refuses: ['invalid_csv'],
   },
 } satisfies RouteTable;

@@ -6,6 +6,7 @@ import { counterRoutes } from './counter';
 import { orderRoutes } from './orders';
 import { adminRoutes } from './admin';
 import { listRoutes } from './lists';
+import { priceListRoutes } from './price-lists';
 import { productRoutes } from './products';
 import { scanRoutes } from './scans';
 import { searchRoutes } from './search';
@@ -21,6 +22,7 @@ export const contract = {
   ...orderRoutes,
   ...adminRoutes,
   ...listRoutes,
+  ...priceListRoutes,
   ...productRoutes,
   ...scanRoutes,
   ...searchRoutes,

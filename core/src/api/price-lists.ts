@@ -52,6 +52,7 @@ export const entrySort = z.enum([
   'no_price',
   'two_prices',
   'repeated_row',
+  'units_shared',
   'stock_ignored',
   'doubtful_kind',
   'unknown_kind',
@@ -115,7 +116,7 @@ export const importReport = z.object({
 export type ImportReport = z.output<typeof importReport>;
 
 /** Also the details of the refusals `invalid_csv` and `unanswered_questions`. */
-const importProblems = z.object({
+export const importProblems = z.object({
   problemCount: z.int(),
   problems: z.array(
     z.object({ row: z.int().optional(), column: z.string().optional(), message: z.string() }),
@@ -178,12 +179,14 @@ export const priceListRoutes = {
     query: z.object({ dryRun: z.stringbool().optional().describe('Only report what would change') }),
     upload: 'file',
     response: importReport,
+    refuses: ['invalid_csv', 'unanswered_questions', 'preview_outdated'],
   },
   'POST /admin/imports': {
     summary: 'Preview a list, which is kept for a day. The catalog is not changed',
     access: 'manager',
     upload: 'file',
     response: importPreview,
+    refuses: ['invalid_csv'],
   },
   'PUT /admin/imports/:id': {
     summary: 'Preview it again, against the catalog as it is now and with the columns or sheet chosen',
@@ -191,6 +194,7 @@ export const priceListRoutes = {
     params: byUuid,
     body: layoutChoice,
     response: importPreview,
+    refuses: ['invalid_csv'],
   },
   'GET /admin/imports/:id/entries': {
     summary: `A page of ${ENTRIES_IN_A_PAGE} entries from one group of a preview`,
@@ -205,5 +209,6 @@ export const priceListRoutes = {
     params: byUuid,
     body: importDecisions.extend({ stamp: text(TEXT_LIMITS.short) }),
     response: importReport,
+    refuses: ['invalid_csv', 'unanswered_questions', 'preview_outdated'],
   },
 } satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amount, catalogId } from './fields';
 import { order, orderStatus } from './orders';
+import { importProblems } from './price-lists';
 import { slot } from './branch';
 import { stockLevel } from './stock';
 
@@ -76,12 +77,9 @@ export const REFUSALS = {
   category_in_use: refusal(409),
   edited_elsewhere: refusal(409),
 
-  invalid_csv: refusal(400, {
-    problemCount: z.int(),
-    problems: z.array(
-      z.object({ row: z.int().optional(), column: z.string().optional(), message: z.string() }),
-    ),
-  }),
+  invalid_csv: refusal(400, importProblems.shape),
+  unanswered_questions: refusal(409, importProblems.shape),
+  preview_outdated: refusal(409),
 };
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -31,8 +31,4 @@ export const adminRefusal = defineRefusals({
     en: 'Choose a JPEG, PNG or WebP picture of up to {megapixels} megapixels.',
     ar: 'اختر صورة JPEG أو PNG أو WebP لا تزيد على {megapixels} ميجابكسل.',
   },
-  invalid_csv: {
-    en: 'Nothing was imported. {firstProblem}',
-    ar: 'لم يتم استيراد أي شيء. {firstProblem}',
-  },
 });

@@ -1,13 +1,9 @@
-import { MAX_CSV_MEGABYTES, MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api/admin';
-import { cairoDate } from '@dental/core/cairo';
+import { MAX_PRODUCT_PHOTO_MEGABYTES } from '@dental/core/api/admin';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
 import { recogniseKind } from '../dictionary/recognise';
 import { removeCategory, saveCategory } from './categories';
-import { exportProducts } from './csv/export';
-import { importFile } from './csv/import';
-import { InvalidCsv } from './csv/problems';
 import { readUnitsHeld, savePrices } from './figures';
 import { offerKits } from './kit-offers';
 import { readAllKits, saveKit } from './kits';
@@ -16,7 +12,7 @@ import { readManagedProduct } from './read-product';
 import { saveProduct, setKind } from './save-product';
 
 export function serveAdmin(route: Router, context: Context): void {
-  const { db, clock } = context;
+  const { db } = context;
 
   route('GET /admin/products/:id', ({ params }) => readManagedProduct(db, params.id));
   route('POST /admin/products', ({ commit, body }) => commit((current) => saveProduct(current, body)));
@@ -61,18 +57,4 @@ export function serveAdmin(route: Router, context: Context): void {
   route('DELETE /admin/categories/:id', ({ commit, params }) =>
     commit((current) => removeCategory(current, params.id)),
   );
-
-  route('GET /admin/export', async ({ reply }) => {
-    const csv = await exportProducts(db);
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="products-${cairoDate(clock())}.csv"`)
-      .send(csv);
-  });
-  route('POST /admin/import', async ({ commit, query, request, language }) => {
-    const bytes = await readUpload(request, 'file', MAX_CSV_MEGABYTES);
-    return importFile(db, bytes, query.dryRun ? null : commit).catch((error: unknown) => {
-      throw error instanceof InvalidCsv ? error.refusalIn(language) : error;
-    });
-  });
 }

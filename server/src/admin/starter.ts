@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { ImportReport } from '@dental/core/api/admin';
+import { listColumn } from '@dental/core/api/price-lists';
 import { groupBy } from '@dental/core/group-by';
 import { parse } from 'csv-parse/sync';
-import { applySheet, lockCatalog } from './csv/import';
-import { readSheet, type Sheet } from './csv/sheet';
+import { readyOrRefused } from './price-lists/import';
+import type { Summary } from './price-lists/report';
+import { studyList } from './price-lists/study';
+import { applyWrites, lockCatalog } from './price-lists/write';
 import { change, type Change, type Records } from '../db/change';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/tables';
@@ -41,14 +43,14 @@ async function loadCategories({ tx }: Change): Promise<void> {
   }
 }
 
-function readProducts(withStock: boolean): Sheet {
-  const sheet = readSheet(readStarterFile('products'));
-  const worn = new Set<string | undefined>(readTable<'item'>('personal_sizes').map((row) => row.item));
-  for (const { cells } of sheet.rows) {
-    if (worn.has(cells.item)) cells.personal_size = 1;
-    if (!withStock) cells.stock = 0;
-  }
-  return sheet;
+async function loadProducts(current: Change, withStock: boolean): Promise<Summary> {
+  const csv = readStarterFile('products');
+  const headings = csv.slice(0, csv.indexOf('\n')).trim().split(',');
+  const columns = headings.map((name) => (name === 'stock' && !withStock ? null : listColumn.parse(name)));
+  const request = { bytes: Buffer.from(csv), choice: { columns }, now: current.now, decisions: {} };
+  const { writes, summary } = readyOrRefused(await studyList(current.tx, request), 'en');
+  await applyWrites(current, found(writes));
+  return summary;
 }
 
 /** Each product links to one product of every item that it is used with: its own brand's, where there is one. */
@@ -86,14 +88,14 @@ function anyProduct(db: Db): Promise<unknown> {
 export async function loadStarterIfEmpty(
   context: Records,
   { withStock = true } = {},
-): Promise<ImportReport | null> {
+): Promise<Summary | null> {
   if (await anyProduct(context.db)) return null;
   return change(context, null, async (current) => {
     await lockCatalog(current.tx);
     // Another instance may have loaded it while this one waited for the lock.
     if (await anyProduct(current.tx)) return null;
     await loadCategories(current);
-    const report = await applySheet(current, readProducts(withStock));
+    const report = await loadProducts(current, withStock);
     await loadUsedWith(current);
     await loadKits(current);
     return report;

@@ -1,31 +1,65 @@
-import { formatDigits } from '@dental/core/digits';
-import { leftToRight, type Bilingual, type Language } from '@dental/core/language';
-import type { Refusal } from '../../http/refusal';
-import { adminRefusal } from '../refusals';
-import type { RefusalDetails } from '@dental/core/api/refusals';
+import type { Bilingual } from '@dental/core/language';
 
-const MOST_LISTED = 50;
-const LONGEST_QUOTE = 60;
-
-const WORDINGS = {
-  no_header: {
-    en: 'No header row was found. The file must be a CSV with a column named sku and at least one more, such as price_egp. In Excel, use Save As and choose “CSV UTF-8”.',
-    ar: 'لم نجد صف العناوين. يجب أن يكون الملف CSV وفيه عمود اسمه sku وعمود آخر على الأقل مثل price_egp. في Excel اختر «حفظ باسم» ثم CSV UTF-8.',
+export const PROBLEM_WORDINGS = {
+  not_a_list: {
+    en: 'The file is neither an .xlsx workbook nor a CSV table. In Excel, use Save As and choose “Excel Workbook”, without a password.',
+    ar: 'الملف ليس جدول xlsx ولا CSV. في Excel اختر «حفظ باسم» ثم Excel Workbook، بدون كلمة مرور.',
   },
-  no_known_column: {
-    en: 'None of the columns beside sku is known. The names are: {value}.',
-    ar: 'لا يوجد عمود معروف غير sku. أسماء الأعمدة هي: {value}.',
+  no_rows: { en: 'The file has no rows of items.', ar: 'لا توجد في الملف صفوف أصناف.' },
+  no_such_sheet: {
+    en: 'The file has no sheet of items named “{value}”.',
+    ar: 'لا توجد في الملف ورقة أصناف باسم «{value}».',
+  },
+  columns_needed: {
+    en: 'Say what each column holds. A list needs a name or a SKU, and a price or something else to change.',
+    ar: 'حدّد ما في كل عمود. تحتاج القائمة إلى اسم الصنف أو كوده، ومعه السعر أو شيء آخر يتغيّر.',
+  },
+  repeated_column: {
+    en: 'The header has this column twice. Choose one of them.',
+    ar: 'هذا العمود مكرر في صف العناوين. اختر واحدًا منهما.',
+  },
+  second_header: {
+    en: 'Another table begins here, with other columns. Import it as a file of its own.',
+    ar: 'يبدأ هنا جدول آخر بأعمدة مختلفة. استورده في ملف مستقل.',
+  },
+  too_many_columns: {
+    en: 'The file has more than {limit} columns. Delete those that are not needed.',
+    ar: 'في الملف أكثر من {limit} عمود. احذف الأعمدة التي لا تحتاجها.',
+  },
+  too_large_unpacked: {
+    en: 'The workbook unpacks to more than {limit} MB. Copy the list into a new workbook, or split it.',
+    ar: 'حجم الملف بعد فك ضغطه أكبر من {limit} ميجابايت. انسخ القائمة إلى ملف جديد أو قسّمها.',
+  },
+  row_too_long: {
+    en: 'The row is far too long. Look for a quotation mark that is not closed.',
+    ar: 'الصف أطول من المسموح بكثير. ابحث عن علامة تنصيص لم تُغلق.',
+  },
+  swallowed_cells: {
+    en: 'A lone quotation mark joins this cell to what follows it (“{value}”). Write the value out in place of the mark.',
+    ar: 'علامة تنصيص منفردة ضمّت هذه الخلية إلى ما بعدها («{value}»). اكتب القيمة نفسها بدل العلامة.',
+  },
+  unclear_comma: {
+    en: 'Row {other} has a comma before its decimals, so “{value}” may be decimals or thousands. Write it without a comma, or with two decimals.',
+    ar: 'في الصف {other} فاصلة قبل الكسور، فالقيمة «{value}» قد تكون كسورًا أو آلافًا. اكتبها بدون فاصلة أو برقمين عشريين.',
+  },
+  no_sku: { en: 'The SKU is missing.', ar: 'الكود غير مكتوب.' },
+  no_name: { en: 'The name is missing.', ar: 'اسم الصنف غير مكتوب.' },
+  unknown_sku: {
+    en: '{value} is not in the catalog yet, and a new item needs a name.',
+    ar: 'الكود {value} غير موجود في الكتالوج، والصنف الجديد يحتاج اسمًا.',
+  },
+  mistyped_sku: {
+    en: '{value} is not in the catalog. Did you mean {other}?',
+    ar: 'الكود {value} غير موجود في الكتالوج. هل تقصد {other}؟',
   },
   one_column: {
     en: 'Each whole row is in one cell. In Excel, split them with Data, Text to Columns, and save again.',
     ar: 'كل صف مكتوب بأكمله في خلية واحدة. في Excel قسّمه من «بيانات» ثم «النص إلى أعمدة» واحفظ من جديد.',
   },
-  no_rows: { en: 'There are no rows under the header.', ar: 'لا توجد صفوف تحت صف العناوين.' },
   too_many_rows: {
     en: 'The file has more than {limit} rows. Split it.',
     ar: 'في الملف أكثر من {limit} صف. قسّمه على أكثر من ملف.',
   },
-  repeated_column: { en: 'The header has this column twice.', ar: 'هذا العمود مكرر في صف العناوين.' },
   open_quote: {
     en: 'A quotation mark is not closed, or has text after it.',
     ar: 'علامة تنصيص لم تُغلق، أو بعدها نص زائد.',
@@ -67,12 +101,7 @@ const WORDINGS = {
     ar: '«{value}» ليس عددًا صحيحًا من صفر إلى {limit}.',
   },
   not_flag: { en: '“{value}” is neither yes nor no.', ar: '«{value}» غير مفهومة. اكتب نعم أو لا.' },
-  no_sku: { en: 'The SKU is missing.', ar: 'الكود غير مكتوب.' },
   repeated_sku: { en: '{value} is in row {other} too.', ar: 'الكود {value} موجود أيضًا في الصف {other}.' },
-  needed_for_new: {
-    en: '{value} is not in the catalog yet, and a new SKU needs this column.',
-    ar: 'الكود {value} غير موجود في الكتالوج، والكود الجديد يحتاج هذا العمود.',
-  },
   unknown_shelf: {
     en: 'There is no shelf “{value}”. Create it under Categories first.',
     ar: 'لا يوجد رف باسم «{value}». أضفه من الأقسام أولًا.',
@@ -94,57 +123,3 @@ const WORDINGS = {
     ar: 'هذه الكمية تجعل المخزون أكبر من {limit}.',
   },
 } satisfies Record<string, Bilingual>;
-
-const PLACES = {
-  row: { en: 'Row {row}: ', ar: 'الصف {row}: ' },
-  cell: { en: 'Row {row}, column {column}: ', ar: 'الصف {row}، العمود {column}: ' },
-};
-
-export interface Problem {
-  kind: keyof typeof WORDINGS;
-  /** As a spreadsheet numbers it. */
-  row?: number;
-  column?: string;
-  value?: string;
-  limit?: number;
-  other?: number;
-}
-
-/** A cell as a message shows it: short, on one line, and with nothing that a terminal would obey. */
-export function quoteCell(cell: string): string {
-  const shown = cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell;
-  return shown.replace(/\p{Cc}/gu, ' ');
-}
-
-function describe(problem: Problem, language: Language): string {
-  const place = problem.row ? PLACES[problem.column ? 'cell' : 'row'][language] : '';
-  return (place + WORDINGS[problem.kind][language]).replace(/\{(\w+)\}/g, (_, name: keyof Problem) => {
-    const detail = problem[name] ?? '';
-    if (typeof detail === 'number') return formatDigits(detail, language);
-    const text = problem.kind === 'no_known_column' ? detail : quoteCell(detail);
-    return language === 'ar' ? leftToRight(text) : text;
-  });
-}
-
-/** Everything that is wrong with a file, so that one round of mending is enough. */
-export class InvalidCsv extends Error {
-  private readonly problems: Problem[];
-
-  constructor(problems: Problem[]) {
-    super();
-    this.problems = problems.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0));
-    this.message = this.refusalIn('en').message;
-  }
-
-  describedIn(language: Language): RefusalDetails<'invalid_csv'> {
-    const problems = this.problems
-      .slice(0, MOST_LISTED)
-      .map((problem) => ({ row: problem.row, column: problem.column, message: describe(problem, language) }));
-    return { problemCount: this.problems.length, problems };
-  }
-
-  refusalIn(language: Language): Refusal {
-    const described = this.describedIn(language);
-    return adminRefusal('invalid_csv', { ...described, firstProblem: described.problems[0]?.message });
-  }
-}

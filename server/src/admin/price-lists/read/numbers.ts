@@ -31,3 +31,12 @@ export function parseUnits(cell: string): number | null {
   const hundredths = parseAmount(plainNumber(cell));
   return hundredths !== null && hundredths % 100 === 0 ? hundredths / 100 : null;
 }
+
+export function hasDecimalComma(cell: string): boolean {
+  return /\d,\d{1,2}(?![\d,.])/.test(cleanTyped(cell));
+}
+
+/** Thousands in most files, but three decimals in one that writes a decimal comma. */
+export function hasCommaBeforeThree(cell: string): boolean {
+  return /\d,\d{3}(?![\d,.])/.test(cleanTyped(cell));
+}

@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openBranch } from '../../../test/branch';
-import { exportProducts, quoted } from './export';
+import { exportCsv, quoted } from './export';
 
 const DIALECT = { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ } as const;
 
@@ -29,7 +29,7 @@ test('each line has its own product’s cells, also for a variant that was added
     .orderBy('productId')
     .execute();
 
-  const csv = await exportProducts(db);
+  const csv = await exportCsv(db);
   const rows = parse<Record<string, string>>(csv, { bom: true, columns: true });
   expect(rows).toMatchObject(stored);
   expect(rows).toContainEqual(

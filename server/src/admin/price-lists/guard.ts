@@ -18,8 +18,18 @@ export function damageIn(cell: string): 'spreadsheet_error' | 'rewritten' | 'los
   return !cell.startsWith("'") && LOST_LETTERS.test(cell) ? 'lost_letters' : undefined;
 }
 
+/** Stands for the cell above. */
+export function isDitto(cell: string): boolean {
+  return /^(["“”〃]|''|,,|\/\/)$/.test(cell);
+}
+
+/** Whether the import would take the text for something else. */
+export function wouldBeMisread(text: string): boolean {
+  return text.startsWith("'") || isDitto(text) || damageIn(text) !== undefined;
+}
+
 function needsGuard(text: string): boolean {
-  if (text.startsWith("'") || STARTS_A_FORMULA.test(text) || damageIn(text)) return true;
+  if (wouldBeMisread(text) || STARTS_A_FORMULA.test(text)) return true;
   return LOOKS_LIKE_A_NUMBER_OR_DATE.test(text) && !SURVIVES_AS_TYPED.test(text);
 }
 

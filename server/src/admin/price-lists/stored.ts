@@ -1,11 +1,12 @@
+import type { ListColumn } from '@dental/core/api/price-lists';
 import { toDecimal } from '@dental/core/money';
 import type { Selectable } from 'kysely';
-import type { CatalogTables } from '../../db/tables/catalog';
-import { oneOf } from '../../db/one-of';
 import type { Db } from '../../db/tables';
-import { TERM_SEPARATOR, type Column } from './columns';
+import type { CatalogTables } from '../../db/tables/catalog';
+import { NO_PRICE, TERM_SEPARATOR } from './read/cells';
 
-export type StoredProduct = Selectable<CatalogTables['products']>;
+/** Its shelf is a code here, as in a file. */
+export type StoredProduct = Omit<Selectable<CatalogTables['products']>, 'categoryId'> & { shelf: string };
 export type StoredVariant = Selectable<CatalogTables['variants']> & { onHand: number; reserved: number };
 
 /** The catalog's rows, as import and export both see them. */
@@ -15,10 +16,10 @@ export interface StoredCatalog {
   variants: StoredVariant[];
 }
 
-/** The field that each column fills. The shelf is written as a code and stored as an id. */
+/** The field that each column fills. */
 export const PRODUCT_FIELDS = {
   item: 'item',
-  shelf: 'categoryId',
+  shelf: 'shelf',
   brand: 'brand',
   name_en: 'nameEn',
   name_ar: 'nameAr',
@@ -27,19 +28,18 @@ export const PRODUCT_FIELDS = {
   description_ar: 'descriptionAr',
   personal_size: 'personalSize',
   product_active: 'active',
-} as const satisfies Partial<Record<Column, keyof StoredProduct>>;
+} as const satisfies Partial<Record<ListColumn, keyof StoredProduct>>;
 
 export const VARIANT_FIELDS = { variant: 'label', price_egp: 'price', active: 'active' } as const;
 
-interface Reading {
-  /** All products by default. */
-  productIds?: number[];
-  /** Awaited after each long read, during which SQLite holds the event loop. */
-  pause?: () => Promise<void>;
-}
+export type ProductColumn = keyof typeof PRODUCT_FIELDS;
+export type VariantColumn = keyof typeof VARIANT_FIELDS;
+export type FieldColumn = ProductColumn | VariantColumn;
+export const PRODUCT_COLUMNS = Object.keys(PRODUCT_FIELDS) as ProductColumn[];
+export const VARIANT_COLUMNS = Object.keys(VARIANT_FIELDS) as VariantColumn[];
 
-export async function readStoredCatalog(db: Db, { productIds, pause }: Reading = {}): Promise<StoredCatalog> {
-  const wanted = productIds && oneOf(db, productIds);
+/** `pause` is awaited after each long read, during which SQLite holds the event loop. */
+export async function readStoredCatalog(db: Db, pause?: () => Promise<void>): Promise<StoredCatalog> {
   // Rows are never deleted, so reading children first leaves none without its parent.
   const variants = await db
     .selectFrom('variants')
@@ -49,28 +49,26 @@ export async function readStoredCatalog(db: Db, { productIds, pause }: Reading =
       fn.coalesce('onHand', lit(0)).as('onHand'),
       fn.coalesce('reserved', lit(0)).as('reserved'),
     ])
-    .$call((query) => (wanted ? query.where('productId', ...wanted) : query))
     .orderBy('productId')
     .orderBy('id')
     .execute();
   await pause?.();
-  const products = await db
-    .selectFrom('products')
-    .selectAll()
-    .$call((query) => (wanted ? query.where('id', ...wanted) : query))
-    .execute();
+  const rows = await db.selectFrom('products').selectAll().orderBy('id').execute();
   await pause?.();
   const shelves = await db.selectFrom('categories').selectAll().where('parentId', 'is not', null).execute();
+  const codes = new Map(shelves.map(({ id, code }) => [id, code]));
+  const products = rows.map(({ categoryId, ...product }) => ({
+    ...product,
+    shelf: codes.get(categoryId) ?? '',
+  }));
   return { shelves, products, variants };
 }
 
 /** A stored value as its column spells it. */
-export function cellText(column: Column, value: string | number, { shelves }: StoredCatalog): string {
+export function cellText(column: FieldColumn, value: string | number): string {
   switch (column) {
-    case 'shelf':
-      return shelves.find(({ id }) => id === value)?.code ?? '';
     case 'price_egp':
-      return toDecimal(Number(value));
+      return value === NO_PRICE ? '' : toDecimal(Number(value));
     case 'search_terms':
       return (JSON.parse(String(value)) as string[]).join(TERM_SEPARATOR);
     case 'personal_size':
