@@ -38,7 +38,7 @@ test.for(LANGUAGES)(
     expect(await clerk.call('GET /me')).toMatchObject({ role: 'staff' });
     await phone.tap(t('team.removeConfirm'));
     await phone.seesNo('Test staff');
-    expect(await clerk.call('GET /me')).toMatchObject({ role: 'dentist' });
+    expect(await clerk.outcome('GET /me')).toBe('unauthorized');
 
     await phone.tap(/Test manager/);
     await phone.tap(phone.control('radio', t('account.staff')));

@@ -25,7 +25,8 @@ export function formatDigits(value: string | number, language: Language): string
   return text.replace(/\d/g, (digit) => String.fromCharCode(ARABIC_ZERO + Number(digit)));
 }
 
+/** Reads "1000", "1,000" or "١٬٠٠٠"; null for anything else. */
 export function parseWholeNumber(text: string): number | null {
   const typed = cleanTyped(text);
-  return /^\d{1,9}$/.test(typed) ? Number(typed) : null;
+  return /^(\d{1,9}|[1-9]\d{0,2}([,٬]\d{3}){1,2})$/.test(typed) ? Number(typed.replace(/\D/g, '')) : null;
 }

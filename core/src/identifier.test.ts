@@ -55,7 +55,15 @@ test('a number is shown as Egyptians write it, and an address as it is', () => {
 });
 
 test('a whole number is read in either set of digits, and shown in the language’s own', () => {
-  expect(['١٢', ' 7\u200f', '1.5', '-1', ''].map(parseWholeNumber)).toEqual([12, 7, null, null, null]);
+  expect(['١٢', ' 7\u200f', '1,000', '1,5', '1.5', '-1', ''].map(parseWholeNumber)).toEqual([
+    12,
+    7,
+    1000,
+    null,
+    null,
+    null,
+    null,
+  ]);
   expect([formatDigits(120, 'ar'), formatDigits(120, 'en')]).toEqual(['١٢٠', '120']);
 });
 

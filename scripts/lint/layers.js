@@ -33,7 +33,7 @@ export const LAYERS = {
     ['search'],
     ['catalog'],
     ['cart'],
-    ['branch', 'products'],
+    ['branch', 'products', 'study'],
     ['cards'],
     ['drawings', 'ui'],
   ],

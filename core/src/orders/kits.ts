@@ -6,11 +6,14 @@ import type { Piastres } from '../money';
 import type { Line } from './lines';
 import { priceLines } from './pricing';
 
-/** Every study year with its kits, which may be none; the user's own year comes first. */
+/** Every study year with its kits, if any, the newest first; the user's own year comes first. */
 export function kitsByYear(kits: readonly Kit[], ownYear: number | null): { year: number; kits: Kit[] }[] {
   return [...STUDY_YEARS]
     .sort((a, b) => Number(b === ownYear) - Number(a === ownYear))
-    .map((year) => ({ year, kits: kits.filter((kit) => kit.studyYear === year) }));
+    .map((year) => ({
+      year,
+      kits: kits.filter((kit) => kit.studyYear === year).sort((a, b) => b.id - a.id),
+    }));
 }
 
 /** What adding the lines would bring: sold-out ones count, discontinued ones don't. */

@@ -1,11 +1,11 @@
 import type { Profile } from '@dental/core/api/accounts';
 import { facultiesOf } from '@dental/core/orders/faculties';
 import { useState, type ReactElement } from 'react';
+import { FacultyChoices } from '@/components/study/FacultyChoices';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCatalog } from '@/data/catalog';
 import { useLocale } from '@/i18n/use-locale';
-import { FacultyChoices } from './FacultyChoices';
 
 /** Shown only in a shop whose kits name faculties. */
 export function FacultyRow({ faculty }: Pick<Profile, 'faculty'>): ReactElement | null {

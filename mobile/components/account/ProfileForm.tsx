@@ -1,13 +1,13 @@
 import { CUSTOMER_ROLES, isStaff, MAX_NAME_LENGTH } from '@dental/core/accounts';
 import { personName, type Profile } from '@dental/core/api/accounts';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { YearChoices } from '@/components/study/YearChoices';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
 import { useUpdateProfile } from '@/data/account';
 import { useLocale } from '@/i18n/use-locale';
 import { RoleChoices } from './RoleChoices';
-import { YearChoices } from './YearChoices';
 import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
 
 interface ProfileFormProps {

@@ -1,12 +1,15 @@
 import type { Catalog } from '@dental/core/catalog/catalog';
+import { facultiesOfYear, kitsThatFit, mustAskFaculty } from '@dental/core/orders/faculties';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { FacultyChoices } from '@/components/study/FacultyChoices';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { NextPickup } from '@/components/orders/NextPickup';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { useProfile } from '@/data/session';
@@ -70,8 +73,18 @@ export function KitBanner(props: KitProps): ReactElement {
 function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const year = useProfile()?.studyYear;
-  const kit = catalog.kits.find((candidate) => candidate.studyYear === year);
+  const student = useProfile() ?? { studyYear: null };
+  const year = student.studyYear;
+  const [kit] = kitsThatFit(catalog.kits, student);
+  if (mustAskFaculty(catalog.kits, student))
+    return (
+      <Panel title={t('faculty.question')}>
+        <Text size="detail" tone="muted">
+          {t('faculty.why')}
+        </Text>
+        <FacultyChoices faculties={facultiesOfYear(catalog.kits, year)} />
+      </Panel>
+    );
   if (kit) return <KitBanner catalog={catalog} kit={kit} />;
   return year ? (
     <ActionBanner

@@ -1,5 +1,6 @@
 import type { Kit } from '@dental/core/api/catalog';
 import type { Catalog } from '@dental/core/catalog/catalog';
+import { kitsThatFit, mustAskFaculty } from '@dental/core/orders/faculties';
 import { kitsByYear } from '@dental/core/orders/kits';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,7 +17,7 @@ import { InCartMark } from './InCartMark';
 import { KitBanner } from './KitBanner';
 import { useKit, type KitProps } from './use-kit';
 
-function OtherYearsKit(props: KitProps): ReactElement {
+function OtherKit(props: KitProps): ReactElement {
   const { title, summary, add, open } = useKit(props);
   return (
     <KitCard title={title} summary={summary} onOpen={open} onAdd={add}>
@@ -30,13 +31,14 @@ interface YearProps {
   year: number;
   kits: Kit[];
   isOwn: boolean;
+  /** The one that Home shows. */
+  ownKit?: Kit;
 }
 
-function Year({ catalog, year, kits, isOwn }: YearProps): ReactElement {
+function Year({ catalog, year, kits, isOwn, ownKit }: YearProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const yearName = studyYearName(locale, year);
-  const KitView = isOwn ? KitBanner : OtherYearsKit;
   if (isOwn && kits.length === 0)
     return (
       <EmptyState
@@ -52,21 +54,24 @@ function Year({ catalog, year, kits, isOwn }: YearProps): ReactElement {
         <Heading>{yearName}</Heading>
         {isOwn && <Pill color="deep" label={t('kits.yourYear')} />}
       </View>
-      {kits.map((kit) => (
-        <KitView key={kit.id} catalog={catalog} kit={kit} />
-      ))}
+      {isOwn && ownKit && <KitBanner catalog={catalog} kit={ownKit} />}
+      {kits.map((kit) => kit !== ownKit && <OtherKit key={kit.id} catalog={catalog} kit={kit} />)}
       {kits.length === 0 && <Text tone="muted">{t('kits.noKitShort')}</Text>}
     </View>
   );
 }
 
 export function KitsByYear({ catalog }: { catalog: Catalog }): ReactElement {
-  const ownYear = useProfile()?.studyYear ?? null;
+  const student = useProfile() ?? { studyYear: null };
+  const ownYear = student.studyYear;
+  const [ownKit] = mustAskFaculty(catalog.kits, student) ? [] : kitsThatFit(catalog.kits, student);
   return (
     <CardList
       data={kitsByYear(catalog.kits, ownYear)}
       keyExtractor={({ year }) => String(year)}
-      renderItem={({ item }) => <Year catalog={catalog} {...item} isOwn={item.year === ownYear} />}
+      renderItem={({ item }) => (
+        <Year catalog={catalog} {...item} isOwn={item.year === ownYear} ownKit={ownKit} />
+      )}
     />
   );
 }

@@ -16,7 +16,7 @@ export interface KitProps {
 
 interface KitOnOffer {
   title: string;
-  /** The count and the total. */
+  /** The faculty, the count and the total. */
   summary: string;
   /** Absent where nothing in the kit is on sale. */
   add?: () => void;
@@ -49,9 +49,10 @@ export function useKit({ catalog, kit }: KitProps): KitOnOffer {
   const addKit = useAddKit({ catalog, kit });
   const items = inOwnSizes(catalog, kit.items, useOwnSizes());
   const { count, total } = summariseKit(catalog, items);
+  const contents = count > 0 ? [t('common.items', { count }), price(total)] : [t('kits.nothingOnSale')];
   return {
     title: pick(kit.titleAr, kit.titleEn),
-    summary: count > 0 ? list([t('common.items', { count }), price(total)]) : t('kits.nothingOnSale'),
+    summary: kit.faculty ? `${kit.faculty}\n${list(contents)}` : list(contents),
     add: count > 0 ? () => void addKit(items) : undefined,
     open: () => router.navigate(`/kit/${kit.id}`),
   };

@@ -6,12 +6,22 @@ import { useState, type ReactElement } from 'react';
 import { IdentifierField } from '@/components/account/IdentifierField';
 import { RoleChoices } from '@/components/account/RoleChoices';
 import { Button } from '@/components/ui/Button';
-import { ask } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useGrantRole, useTeam, useWithdrawRole } from '@/data/team';
 import { useLocale } from '@/i18n/use-locale';
+
+interface Question {
+  step: 'demote' | 'remove';
+  about: TeamMember;
+  onYes: () => void;
+}
+
+function nameOf({ name, identifier }: TeamMember): string {
+  return name || leftToRight(formatIdentifier(identifier));
+}
 
 interface MemberSheetProps {
   /** Absent for a new member. */
@@ -26,6 +36,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
     member?.role === 'manager' ? 'manager' : 'staff',
   );
   const [isInvalid, setInvalid] = useState(false);
+  const [question, setQuestion] = useState<Question>();
   const members = useTeam().data?.members ?? [];
   const grant = useGrantRole();
   const withdraw = useWithdrawRole();
@@ -36,33 +47,44 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
     showToast(message);
   }
 
-  function confirm(question: 'demote' | 'remove', { name, identifier }: TeamMember): Promise<boolean> {
-    return ask({
-      title: t(`team.${question}Question`, { name: name || leftToRight(formatIdentifier(identifier)) }),
-      message: t(`team.${question}Effect`),
-      confirmLabel: t(`team.${question}Confirm`),
-      destructive: true,
-    });
-  }
-
-  async function save(): Promise<void> {
+  function save(): void {
     const identifier = parseIdentifier(typed);
     setInvalid(!identifier);
     withdraw.reset();
     if (!identifier) return;
+    const send = (): void =>
+      grant.mutate({ body: { identifier, role } }, { onSuccess: () => finish(t('team.saved')) });
     // Adding a number that is already a manager's changes that manager too.
     const known = members.find((one) => one.identifier === identifier);
-    if (known?.role === 'manager' && role !== 'manager' && !(await confirm('demote', known))) return;
-    grant.mutate({ body: { identifier, role } }, { onSuccess: () => finish(t('team.saved')) });
+    if (known?.role === 'manager' && role !== 'manager')
+      setQuestion({ step: 'demote', about: known, onYes: send });
+    else send();
   }
 
-  async function remove(leaver: TeamMember): Promise<void> {
-    if (!(await confirm('remove', leaver))) return;
+  function remove(leaver: TeamMember): void {
     grant.reset();
-    withdraw.mutate({ params: { id: leaver.id } }, { onSuccess: () => finish(t('team.removed')) });
+    const onYes = (): void =>
+      withdraw.mutate({ params: { id: leaver.id } }, { onSuccess: () => finish(t('team.removed')) });
+    setQuestion({ step: 'remove', about: leaver, onYes });
   }
 
-  const title = member ? member.name || leftToRight(formatIdentifier(member.identifier)) : t('team.add');
+  // Asked in the sheet itself, since iOS shows no dialog over one.
+  if (question)
+    return (
+      <Sheet title={t(`team.${question.step}Question`, { name: nameOf(question.about) })} onClose={onClose}>
+        <Text tone="muted">{t(`team.${question.step}Effect`)}</Text>
+        {error && <Notice kind="error" message={error.message} />}
+        <Button
+          look="danger"
+          label={t(`team.${question.step}Confirm`)}
+          busy={grant.isPending || withdraw.isPending}
+          onPress={question.onYes}
+        />
+        <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+      </Sheet>
+    );
+
+  const title = member ? nameOf(member) : t('team.add');
   return (
     <Sheet title={title} onClose={onClose}>
       {!member && (
@@ -83,14 +105,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
       />
       {error && <Notice kind="error" message={error.message} />}
       <Button label={t('common.save')} busy={grant.isPending} onPress={save} />
-      {member && (
-        <Button
-          look="dangerLink"
-          label={t('team.remove')}
-          busy={withdraw.isPending}
-          onPress={() => remove(member)}
-        />
-      )}
+      {member && <Button look="dangerLink" label={t('team.remove')} onPress={() => remove(member)} />}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { OrderLine } from '@dental/core/api/orders';
 import { fromDecimal } from '@dental/core/money';
 import { unitsLeft } from '@dental/core/orders/lines';
 import { useState, type ReactElement } from 'react';
+import { tellAffected } from '@/components/orders/tell-affected';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +10,7 @@ import { PanelRow } from '@/components/ui/Panel';
 import { showToast } from '@/components/ui/toast';
 import type { Shorts, useSetShorts } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
-import { tellAffected, tellFailure } from '../tell';
+import { tellFailure } from '../tell';
 import { UnitsRow } from '../UnitsRow';
 
 export interface ShortFormProps {

@@ -1,5 +1,6 @@
 import { TAKE_OUT_CAUSES, type TakeOutCause } from '@dental/core/api/stock';
 import { useState, type ReactElement } from 'react';
+import { tellAffected } from '@/components/orders/tell-affected';
 import { Button } from '@/components/ui/Button';
 import { Choice, Choices } from '@/components/ui/Choice';
 import { Labelled } from '@/components/ui/Field';
@@ -8,7 +9,6 @@ import { showToast } from '@/components/ui/toast';
 import { useTakeOut } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import { ItemSheet } from '../ItemSheet';
-import { tellAffected } from '../tell';
 import { UnitsRow } from '../UnitsRow';
 
 const MOST_UNITS = 999;
