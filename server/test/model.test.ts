@@ -1,6 +1,7 @@
 import type { Order } from '@dental/core/api/orders';
 import { DAY } from '@dental/core/duration';
 import { fromDecimal } from '@dental/core/money';
+import { withDeltas } from '@dental/core/orders/lines';
 import { isOpen, type OrderStatus } from '@dental/core/orders/status';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -20,11 +21,15 @@ const FAIR_REFUSALS = [
   'invalid_input',
   'slot_unavailable',
   'cash_mismatch',
+  'edited_elsewhere',
+  'not_found',
 ];
 
 const action = fc.record({
   kind: fc.constantFrom(
-    ...'place place place advance advance advance advance advance cancel move short count receive'.split(' '),
+    ...'place place place advance advance advance advance advance cancel move change short count receive'.split(
+      ' ',
+    ),
   ),
   picks: fc.array(fc.nat(1000), { minLength: 4, maxLength: 4 }),
 });
@@ -92,6 +97,11 @@ test.for([1, 2, 3])(
           at([known.owner, manager], b).send('POST /orders/:id/cancel', { params, body: { reason: 'Test' } }),
           moved('cancelled'),
         ];
+      if (kind === 'change') {
+        const lines = withDeltas(known.seen.lines, [{ variantId: at(variants, b), qty: (c % 4) - 1 }]);
+        const body = { lines, seen: known.seen };
+        return [at([known.owner, manager], d).send('PUT /orders/:id/lines', { params, body })];
+      }
       if (kind === 'short') {
         const body = {
           variantId: at(known.seen.lines, b).variantId,
@@ -101,9 +111,10 @@ test.for([1, 2, 3])(
         return [manager.send('POST /orders/:id/short', { params, body })];
       }
       const status = NEXT[known.seen.status] ?? 'preparing';
+      const seenStatus = known.seen.status;
       const cashReceived = known.seen.totalEgp;
       return [
-        manager.send('PATCH /orders/:id/status', { params, body: { status, cashReceived } }),
+        manager.send('PATCH /orders/:id/status', { params, body: { status, seenStatus, cashReceived } }),
         moved(status, status === 'collected' ? fromDecimal(cashReceived) : 0),
       ];
     }
@@ -139,7 +150,7 @@ test.for([1, 2, 3])(
     for (const { seen, moves, cash } of model) {
       const statuses = seen.history
         .map(({ kind }) => kind)
-        .filter((kind) => kind !== 'short' && kind !== 'rescheduled');
+        .filter((kind) => !['short', 'rescheduled', 'changed'].includes(kind));
       expect(new Set(statuses).size).toBe(statuses.length);
       expect(statuses.sort()).toEqual(
         ['placed', ...moves, ...(seen.status === 'no_show' ? ['no_show'] : [])].sort(),
@@ -154,7 +165,7 @@ test.for([1, 2, 3])(
     expect(cashTaken).toBeGreaterThan(0);
     expect(FAIR_REFUSALS).toEqual(expect.arrayContaining([...refusals]));
     // A run that never met a limit, or never ended an order in each way, would prove nothing about it.
-    expect(succeeded.size).toBe(7);
+    expect(succeeded.size).toBe(8);
     expect([...refusals]).toEqual(expect.arrayContaining(['slot_full', 'stock_short']));
     expect(model.map(({ seen }) => seen.status)).toEqual(
       expect.arrayContaining(['collected', 'cancelled', 'no_show']),

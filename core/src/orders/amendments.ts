@@ -58,12 +58,20 @@ function netBranchChanges({ history }: Changed): LineChange[] {
 export function amendmentsOf(order: Changed): Amendment[] {
   const left = quantitiesOf(order.lines.map((line) => ({ ...line, qty: unitsLeft(line) })));
   const declined = quantitiesOf(order.lines.map((line) => ({ ...line, qty: line.declinedQty })));
-  const changes = netBranchChanges(order).map((change) => {
+  const net = netBranchChanges(order);
+  const changes = net.map((change) => {
     const { variantId } = change.item;
     const inBag = Math.min(change.qty - (declined.get(variantId) ?? 0), left.get(variantId) ?? 0);
     return change.qty < 0 ? change : { ...change, qty: Math.max(0, inBag) };
   });
-  const missing = order.lines.map((item): Amendment => ({ kind: 'missing', item, qty: item.missingQty }));
+  // The customer never asked for what the branch added, so they don't miss it.
+  const added = quantitiesOf(
+    net.map(({ item, qty }) => ({ variantId: item.variantId, qty: Math.max(0, qty) })),
+  );
+  const missing = order.lines.map((item): Amendment => {
+    const asked = item.qty - (added.get(item.variantId) ?? 0);
+    return { kind: 'missing', item, qty: Math.min(item.missingQty, asked) };
+  });
   return spellOut(changes, missing);
 }
 

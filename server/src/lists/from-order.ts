@@ -15,3 +15,19 @@ export async function saveOrderAsList(
     .onConflict((conflict) => conflict.columns(['userId', 'linesHash']).doUpdateSet({ usedAt: now }))
     .execute();
 }
+
+/** After its customer has changed an order. The list that it made gives way, unless they have named it. */
+export async function resaveOrderAsList(
+  change: Change,
+  user: { id: string },
+  order: { id: string },
+  lines: Line[],
+): Promise<void> {
+  await change.tx
+    .deleteFrom('savedLists')
+    .where('userId', '=', user.id)
+    .where('fromOrderId', '=', order.id)
+    .where('name', 'is', null)
+    .execute();
+  await saveOrderAsList(change, user, order, lines);
+}

@@ -7,6 +7,7 @@ import {
   quantitiesOf,
   totalOf,
   unitsLeft,
+  withDeltas,
   type Line,
 } from '@dental/core/orders/lines';
 import { canChangeLines, type Party } from '@dental/core/orders/status';
@@ -16,6 +17,7 @@ import { oneOf } from '../db/one-of';
 import type { Db } from '../db/tables';
 import type { OrderLineRow, OrderRow } from '../db/tables/orders';
 import { found, refusal } from '../http/refusal';
+import { resaveOrderAsList } from '../lists/from-order';
 import { lockStock } from '../stock/ledger';
 import { freezeLines, repricing, reserveUnits, toItem } from './goods';
 import { checkLimits } from './limits';
@@ -140,8 +142,8 @@ export async function changeLines(
   }
   const [before, after] = [edits.map((edit) => edit.before), edits.map((edit) => edit.after)];
 
-  const lineCount = quantitiesOf([...lines, ...after]).size - after.filter(({ qty }) => qty === 0).length;
-  if (lineCount === 0 || lineCount > MAX_LINES) throw orderRefusal('order_changed');
+  const wanted = withDeltas(lines, deltas);
+  if (wanted.length === 0 || wanted.length > MAX_LINES) throw orderRefusal('order_changed');
   const cost = totalOf(after) - totalOf(before);
   // What the user agreed to is the cost of their own change, on top of the total that they saw.
   const agreedBase = seen?.totalEgp ?? order.total;
@@ -155,6 +157,8 @@ export async function changeLines(
   const resizings = edits.filter((edit) => growthOf(edit) !== 0);
   const detail = { byBranch: party === 'branch', changes: recordOf(resizings, replaced) };
   const changed = await amendOrder(change, order, { total }, 'changed', detail);
+  if (party === 'customer' && order.userId)
+    await resaveOrderAsList(change, { id: order.userId }, order, wanted);
   await moveStock(change, order.id, edits);
   return changed;
 }

@@ -78,3 +78,17 @@ test("another customer can't see, cancel, move or page from the order", async ()
   expect(refusals.map((refusal) => refusal.http)).toEqual([404, 404, 404, 404]);
   expect((await stranger.call('GET /orders')).orders).toEqual([]);
 });
+
+test('staff move a Ready order, but not one that a colleague has moved since they saw it', async () => {
+  const { branch, manager, params } = await placedOrder();
+  await branch.makeReady(params);
+  const moveTo = (slotStart: string) =>
+    manager.outcome('POST /orders/:id/reschedule', { params, body: { slotStart, seenSlotStart: NOON } });
+
+  expect(await moveTo(TWO_PM)).toBe('ok');
+  expect(await moveTo('2027-01-10T15:00:00+02:00')).toBe('edited_elsewhere');
+  expect(await manager.call('GET /orders/:id', { params })).toMatchObject({
+    status: 'ready',
+    collectBy: { date: '2027-01-11', time: '14:30' },
+  });
+});
