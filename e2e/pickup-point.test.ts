@@ -73,3 +73,40 @@ test.for(LANGUAGES)(
     expect(await account.call('GET /orders/:id', { params: order })).toMatchObject({ status: 'placed' });
   },
 );
+
+test.for(LANGUAGES)(
+  'two managers: both holidays stand, and a real collision is asked about (%s)',
+  async (language) => {
+    const branch = await openBranch();
+    const [account, colleague] = [await branch.signIn('manager', { language }), await branch.manager()];
+    const phone = await openPhone(branch, { language, account, path: 'admin/branch' });
+    const { t, locale } = phone;
+    const save = async (label: string = t('common.save')): Promise<void> => {
+      await phone.tap(label);
+      await phone.seesNo(phone.page.getByRole('dialog'));
+    };
+
+    await phone.tap(t('branch.addException'));
+    await phone.field(t('branch.firstDate')).fill('25/4');
+    await colleague.call('PUT /admin/branch', { body: { exceptions: [{ date: '2027-01-25', spans: [] }] } });
+    await save();
+    expect((await account.call('GET /branch')).exceptions.map(({ date }) => date)).toEqual([
+      '2027-01-25',
+      '2027-04-25',
+    ]);
+
+    await phone.tapTab(t('branch.capacity'));
+    await phone.tap(new RegExp(`^${locale.time('20:00').replace(/\s/, '\\s')}`));
+    await save();
+    await phone.tap(new RegExp(`^${t('branch.usualCapacity')}`));
+    await phone.field(t('branch.ordersPerSlot')).fill('4');
+    await colleague.call('PUT /admin/branch', { body: { slotCapacity: 7 } });
+    await phone.tap(t('common.save'));
+    await phone.sees(t('branch.collision'));
+    await phone.look('branch-collision');
+    expect(await account.call('GET /branch')).toMatchObject({ slotCapacity: 7 });
+    await save(t('branch.saveMine'));
+    const { slots } = await account.call('GET /slots');
+    expect(new Set(slots.map(({ capacity }) => capacity))).toEqual(new Set([4]));
+  },
+);

@@ -14,7 +14,7 @@ const STEPS = 250;
 const CAPACITY = 6;
 const SLOTS = [12, 13, 14, 15, 16, 17, 18].map((hour) => `2027-01-10T${hour}:00:00+02:00`);
 const KINDS =
-  'place place place change change change change change short short short count reprice reprice move advance advance advance back cancel';
+  'place place place change change change change change short short short count receive receive sell offSale reprice reprice move advance advance advance back cancel';
 const NEXT: Partial<Record<OrderStatus, OrderStatus>> = {
   placed: 'preparing',
   preparing: 'ready',
@@ -54,6 +54,19 @@ test.for([1, 2, 3])(
         return [
           model.count(variantId, c % 40),
           await manager.outcome('PUT /admin/stock', { body: { variantId, onHand: c % 40 } }),
+        ];
+      if (kind === 'receive') {
+        model.onHand.set(variantId, model.onHand.get(variantId)! + 15);
+        return ['ok', await manager.outcome('PUT /admin/stock', { body: { variantId, received: 15 } })];
+      }
+      if (kind === 'sell') {
+        const body = { variantId, qty: 1 + (c % 6), cause: 'sold' } as const;
+        return [model.takeOut(variantId, body.qty), await manager.outcome('POST /stock/take-out', { body })];
+      }
+      if (kind === 'offSale')
+        return [
+          model.takeOffSale(variantId),
+          await manager.outcome('POST /stock/off-sale', { body: { variantId } }),
         ];
       const open = [...model.orders].filter(([, order]) => model.isOpen(order));
       if (kind === 'place' || open.length === 0) {

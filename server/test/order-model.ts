@@ -7,6 +7,7 @@ interface ModelLine {
   declined: number;
   /** Missing units that a count has already taken off the books. */
   gone: number;
+  isPicked?: boolean;
 }
 
 export interface ModelOrder {
@@ -43,7 +44,7 @@ export class ShopModel {
     return sum(this.holds(variantId).map(({ qty }) => qty));
   }
 
-  private takeOut(variantId: number, units: number): void {
+  private remove(variantId: number, units: number): void {
     this.onHand.set(variantId, Math.max(0, this.onHand.get(variantId)! - units));
   }
 
@@ -75,10 +76,17 @@ export class ShopModel {
       const qty = wanted.get(id) ?? 0;
       const missing = Math.min(old.missing, qty);
       const gone = Math.min(old.gone, missing);
-      this.takeOut(id, old.missing - old.gone - (missing - gone));
+      this.remove(id, old.missing - old.gone - (missing - gone));
       if (qty === 0) order.lines.delete(id);
       else
-        order.lines.set(id, { ...old, qty, missing, gone, declined: Math.min(old.declined, qty - missing) });
+        order.lines.set(id, {
+          ...old,
+          isPicked: old.isPicked && qty <= old.qty,
+          qty,
+          missing,
+          gone,
+          declined: Math.min(old.declined, qty - missing),
+        });
     }
     return 'ok';
   }
@@ -90,6 +98,7 @@ export class ShopModel {
       const owed = sum(this.holds(variantId).map(({ qty, gone }) => qty - gone));
       line.gone = Math.min(units, line.gone + Math.max(0, owed - this.onHand.get(variantId)!));
     }
+    if (units < line[reason]) line.isPicked = false;
     line[reason] = units;
     return 'ok';
   }
@@ -98,6 +107,17 @@ export class ShopModel {
     this.onHand.set(variantId, units);
     for (const line of this.holds(variantId)) line.gone = line.missing;
     return 'ok';
+  }
+
+  takeOut(variantId: number, units: number): string {
+    if (units > this.onHand.get(variantId)!) return 'invalid_input';
+    this.remove(variantId, units);
+    return 'ok';
+  }
+
+  takeOffSale(variantId: number): string {
+    const inBags = this.holds(variantId).filter(({ isPicked, missing }) => isPicked || missing > 0);
+    return this.count(variantId, Math.min(this.onHand.get(variantId)!, sum(inBags.map(left))));
   }
 
   move(order: ModelOrder, slot: string): string {
@@ -109,9 +129,10 @@ export class ShopModel {
   setStatus(order: ModelOrder, status: OrderStatus): string {
     if (status === 'ready' && this.total(order) === 0) return 'wrong_status';
     order.status = status;
+    if (status === 'ready') for (const line of order.lines.values()) line.isPicked = true;
     if (this.isOpen(order)) return 'ok';
     for (const [id, line] of order.lines)
-      this.takeOut(id, (status === 'collected' ? left(line) : 0) + line.missing - line.gone);
+      this.remove(id, (status === 'collected' ? left(line) : 0) + line.missing - line.gone);
     return 'ok';
   }
 }

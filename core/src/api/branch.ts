@@ -50,7 +50,11 @@ export type SlotTime = z.output<typeof slotTime>;
 export const slot = slotTime.extend({ capacity: z.int(), booked: z.int(), bookable: z.boolean() });
 export type Slot = z.output<typeof slot>;
 
-const slotDay = z.object({ date, slots: z.array(slot) });
+const slotDay = z.object({
+  date,
+  closed: z.boolean().describe('The date has no hours of its own; the night before may still give it slots'),
+  slots: z.array(slot),
+});
 export type SlotDay = z.output<typeof slotDay>;
 
 const slotCapacity = z.object({ start: instantInput, capacity: capacity.nullable() });

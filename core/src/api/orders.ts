@@ -57,7 +57,7 @@ const lineChange = z.object({
 export type LineChange = z.output<typeof lineChange>;
 
 export const orderEvent = z.object({
-  kind: z.enum([...ORDER_STATUSES, 'rescheduled', 'short', 'changed', 'swapped', 'cash_corrected']),
+  kind: z.enum([...ORDER_STATUSES, 'rescheduled', 'short', 'changed', 'cash_corrected']),
   when: moment,
   by: z.string().nullable().describe('Shown to staff only'),
   changes: z.array(lineChange).optional().describe('Of a `changed` event'),

@@ -28,6 +28,10 @@ export function lastDateOf({ date, lastDate = date }: HoursException): string {
   return lastDate;
 }
 
+export function datesKey(exception: HoursException): string {
+  return `${exception.date} ${lastDateOf(exception)}`;
+}
+
 /** The shortest exception wins, so a holiday can fall inside Ramadan; of two alike, the later in the list. */
 export function spansOn(hours: OpeningHours, date: string): OpeningSpan[] {
   const length = (exception: HoursException): number =>

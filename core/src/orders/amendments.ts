@@ -1,5 +1,6 @@
 import type { LineChange, Order, PricedItem } from '../api/orders';
-import { quantitiesOf, unitsLeft, withDeltas, type Line } from './lines';
+import { fromDecimal, type Piastres } from '../money';
+import { quantitiesOf, totalOf, unitsLeft, withDeltas, type Line } from './lines';
 
 /** One sentence about an order's contents, such as "2 of this instead of that". */
 export type Amendment = { qty: number; item: PricedItem } & (
@@ -79,4 +80,14 @@ export function amendmentsOf(order: Changed): Amendment[] {
 export function linesAskedFor(order: Changed): Line[] {
   const undone = netBranchChanges(order).map(({ item, qty }) => ({ variantId: item.variantId, qty: -qty }));
   return withDeltas(order.lines, undone);
+}
+
+/** What the customer's own lines came to; undefined where the bag is just that. */
+export function totalAskedFor(order: Changed): Piastres | undefined {
+  const changes = netBranchChanges(order);
+  if (changes.length === 0 && order.lines.every(({ shortQty }) => shortQty === 0)) return undefined;
+  const undone = changes.map(({ item, qty }) => ({ ...item, qty: -qty }));
+  return totalOf(
+    [...order.lines, ...undone].map(({ priceSnapshot, qty }) => ({ price: fromDecimal(priceSnapshot), qty })),
+  );
 }

@@ -12,7 +12,13 @@ const [past, full, free] = [slot('09:00', 2, false), slot('12:00', 10), slot('17
 
 test('a day is open, closed, full or over', () => {
   const days = [[past, full, free], [], [past, full], [full, { ...free, bookable: false }]];
-  expect(days.map((slots) => dayState({ date, slots }))).toEqual(['open', 'closed', 'full', 'over']);
+  expect(days.map((slots) => dayState({ date, slots, closed: false }))).toEqual([
+    'open',
+    'closed',
+    'full',
+    'over',
+  ]);
+  expect(dayState({ date, slots: [slot('00:30')], closed: true })).toBe('closed');
 });
 
 test('only a nearly full slot that can be booked says how many places remain', () => {
@@ -31,7 +37,7 @@ test('slots after midnight are a group of their own', () => {
 });
 
 test('a slot chosen earlier is still there, has filled, or is gone', () => {
-  const days = [{ date, slots: [past, full, free] }];
+  const days = [{ date, slots: [past, full, free], closed: false }];
   expect(earliestSlot(days)).toBe(free);
   expect([free.start, full.start, past.start, 'last week'].map((start) => standingOf(start, days))).toEqual([
     'bookable',
@@ -41,10 +47,16 @@ test('a slot chosen earlier is still there, has filled, or is gone', () => {
   ]);
 });
 
-test('the week reads from Saturday, with like days on one line', () => {
-  const usual = [{ open: '09:00', close: '21:00' }];
-  expect(hoursInRuns([usual, usual, usual, usual, usual, [], usual], [6, 0, 1, 2, 3, 4, 5])).toEqual([
-    { first: 6, last: 4, spans: usual },
-    { first: 5, last: 5, spans: [] },
+test('the week shows the hours that really apply, with like days on one line', () => {
+  const [usual, late] = [[{ open: '09:00', close: '21:00' }], [{ open: '20:00', close: '02:00' }]];
+  const exceptions = [
+    { date: '2027-01-12', lastDate: '2027-02-10', spans: late },
+    { date: '2027-01-14', spans: [] },
+  ];
+  expect(hoursInRuns({ weeklyHours: Array(7).fill(usual), exceptions }, date)).toEqual([
+    { date, lastDate: '2027-01-11', spans: usual },
+    { date: '2027-01-12', lastDate: '2027-01-13', spans: late },
+    { date: '2027-01-14', lastDate: '2027-01-14', spans: [] },
+    { date: '2027-01-15', lastDate: '2027-01-16', spans: late },
   ]);
 });

@@ -1,5 +1,6 @@
 import type { Slot, SlotDay } from '../api/branch';
-import type { OpeningSpan } from '../branch/hours';
+import { BOOKING_DAYS, spansOn, type OpeningHours, type OpeningSpan } from '../branch/hours';
+import { addDays } from '../calendar';
 import { groupBy } from '../group-by';
 
 const NEARLY_FULL = 3;
@@ -12,9 +13,9 @@ export function isFull({ booked, capacity }: Slot): boolean {
 }
 
 /** Slots pass in order, so a day is over once its last slot has room and still can't be booked. */
-export function dayState({ slots }: SlotDay): DayState {
+export function dayState({ slots, closed }: SlotDay): DayState {
   const last = slots.at(-1);
-  if (!last) return 'closed';
+  if (closed || !last) return 'closed';
   if (slots.some((slot) => slot.bookable)) return 'open';
   return isFull(last) ? 'full' : 'over';
 }
@@ -47,19 +48,20 @@ export function standingOf(start: string, days: readonly SlotDay[]): 'bookable' 
 }
 
 export interface HoursRun {
-  first: number;
-  last: number;
+  date: string;
+  lastDate: string;
   spans: OpeningSpan[];
 }
 
-/** The week as a shop door gives it: neighbouring weekdays with the same hours share a line. */
-export function hoursInRuns(weeklyHours: readonly OpeningSpan[][], weekdays: readonly number[]): HoursRun[] {
+/** The hours that apply over the seven days from a date. Neighbouring days with the same hours share a line. */
+export function hoursInRuns(hours: OpeningHours, firstDate: string): HoursRun[] {
   const runs: HoursRun[] = [];
-  for (const weekday of weekdays) {
-    const spans = weeklyHours[weekday] ?? [];
+  for (let days = 0; days < BOOKING_DAYS; days += 1) {
+    const date = addDays(firstDate, days);
+    const spans = spansOn(hours, date);
     const run = runs.at(-1);
-    if (run && JSON.stringify(run.spans) === JSON.stringify(spans)) run.last = weekday;
-    else runs.push({ first: weekday, last: weekday, spans });
+    if (run && JSON.stringify(run.spans) === JSON.stringify(spans)) run.lastDate = date;
+    else runs.push({ date, lastDate: date, spans });
   }
   return runs;
 }

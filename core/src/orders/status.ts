@@ -1,3 +1,5 @@
+import { isStaff, type Role } from '../accounts';
+
 export const OPEN_STATUSES = ['placed', 'preparing', 'ready'] as const;
 export const ORDER_STATUSES = [...OPEN_STATUSES, 'collected', 'cancelled', 'no_show'] as const;
 export type OpenStatus = (typeof OPEN_STATUSES)[number];
@@ -28,6 +30,15 @@ export function canMove(from: OrderStatus, to: OrderStatus, party: Party): boole
 
 export function isOpen(status: OrderStatus): status is OpenStatus {
   return status in TRANSITIONS;
+}
+
+/** Staff are customers of their own orders, for as long as a customer may change one. */
+export function partyOf(
+  user: { id: string; role: Role },
+  order: { userId: string | null; status: OrderStatus },
+): Party {
+  const isOwnPlaced = order.userId === user.id && order.status === 'placed';
+  return isStaff(user.role) && !isOwnPlaced ? 'branch' : 'customer';
 }
 
 export function canChangeLines(status: OrderStatus, party: Party): boolean {

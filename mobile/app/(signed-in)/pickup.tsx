@@ -5,6 +5,7 @@ import { BranchPanel } from '@/components/branch/BranchPanel';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
 import { backToCart } from '@/components/checkout/steps-back';
+import { AddToOrder } from '@/components/orders/AddToOrder';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
@@ -41,6 +42,7 @@ export default function PickupScreen(): ReactElement {
       <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>
+            <AddToOrder />
             <BranchPanel />
             <SlotPicker days={days} selected={selected} onSelect={chosenSlot.set} onEarliest={review} />
           </ScrollBody>

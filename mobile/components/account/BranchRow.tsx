@@ -3,7 +3,6 @@ import { BranchPanel } from '@/components/branch/BranchPanel';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/states';
-import { Text } from '@/components/ui/Text';
 import { useBranch } from '@/data/branch';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -17,9 +16,6 @@ export function BranchRow(): ReactElement {
       {isOpen && (
         <Sheet title={t('profile.branch')} onClose={() => setOpen(false)}>
           <Loaded query={query}>{() => <BranchPanel />}</Loaded>
-          <Text size="detail" tone="muted">
-            {t('profile.specialHours')}
-          </Text>
         </Sheet>
       )}
     </>

@@ -3,12 +3,12 @@ import { leftToRight } from '@dental/core/language';
 import { hoursInRuns } from '@dental/core/orders/pickup';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeSpans, WEEK } from './describe-hours';
+import { describeSpans } from './describe-hours';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { useBranch } from '@/data/branch';
+import { useBranch, useToday } from '@/data/branch';
 import { useLocale } from '@/i18n/use-locale';
 
 function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElement {
@@ -22,18 +22,27 @@ function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElemen
   );
 }
 
+/** The hours that apply over the next seven days, holidays and Ramadan included. */
+export function WeekHours(): ReactElement | null {
+  const locale = useLocale();
+  const branch = useBranch().data;
+  const today = useToday();
+  if (!branch || !today) return null;
+  const lines = hoursInRuns(branch, today).map(({ date, lastDate, spans }) => {
+    const days = [...new Set([date, lastDate])].map(locale.day).join(' – ');
+    return `${days}: ${describeSpans(locale, spans)}`;
+  });
+  return <Fact icon="time" lines={lines} />;
+}
+
 export function BranchPanel(): ReactElement | null {
   const locale = useLocale();
   const branch = useBranch().data;
   if (!branch) return null;
-  const hours = hoursInRuns(branch.weeklyHours, WEEK).map(({ first, last, spans }) => {
-    const days = [...new Set([first, last])].map(locale.weekday).join(' – ');
-    return `${days}: ${describeSpans(locale, spans)}`;
-  });
   return (
     <Panel title={locale.name(branch)}>
       <Fact icon="location" lines={[locale.pick(branch.addressAr, branch.addressEn)]} />
-      <Fact icon="time" lines={hours} />
+      <WeekHours />
       {branch.phone !== '' && <Fact icon="call" lines={[leftToRight(branch.phone)]} />}
     </Panel>
   );

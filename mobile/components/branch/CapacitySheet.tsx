@@ -21,18 +21,19 @@ export function CapacitySheet({ branch, slot, onClose }: CapacitySheetProps): Re
   const { t, number, slot: slotName } = useLocale();
   const [typed, setTyped] = useState(number(slot?.capacity ?? branch.slotCapacity));
   const capacity = capacitySchema.safeParse(parseWholeNumber(typed)).data;
+  // A slot that is given the usual number goes on following it.
   const change = slot
-    ? { slot: { start: slot.start, capacity: capacity ?? null } }
+    ? { slot, capacity: capacity === branch.slotCapacity ? null : (capacity ?? null) }
     : { branch: { slotCapacity: capacity } };
   return (
     <ChangeSheet
-      typed={typed}
+      typed={capacity ?? typed}
       title={slot ? slotName(slot) : t('branch.usualCapacity')}
       change={capacity === undefined ? null : change}
       removal={
         slot && {
           label: t('branch.useUsual', { capacity: branch.slotCapacity }),
-          change: { slot: { start: slot.start, capacity: null } },
+          change: { slot, capacity: null },
         }
       }
       onClose={onClose}

@@ -1,12 +1,11 @@
-import type { StrandedSlot } from '@dental/core/api/branch';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
-import { useBranchChange, type BranchChange } from '@/data/branch';
+import { useBranchChange, type BranchChange, type Warning } from '@/data/branch-changes';
 import { useLocale } from '@/i18n/use-locale';
-import { StrandedSlots } from './StrandedSlots';
+import { ChangeWarning } from './ChangeWarning';
 
 interface ChangeSheetProps {
   title: string;
@@ -21,7 +20,7 @@ interface ChangeSheetProps {
   children: (showsFaults: boolean) => ReactNode;
 }
 
-/** Edits one part of the pickup point, and shows the bookings that the change would strand before saving it. */
+/** Edits one part of the pickup point, and asks first where that would undo a colleague's change or strand bookings. */
 export function ChangeSheet({
   title,
   typed,
@@ -32,11 +31,12 @@ export function ChangeSheet({
 }: ChangeSheetProps): ReactElement {
   const { t } = useLocale();
   const [showsFaults, setShowsFaults] = useState(false);
-  const [warning, setWarning] = useState<{ slots: StrandedSlot[]; answer: (saves: boolean) => void }>();
+  const [question, setQuestion] = useState<{ warning: Warning; answer: (saves: boolean) => void }>();
   const [untouched] = useState(JSON.stringify(typed));
   const [isLeaving, setLeaving] = useState(false);
-  const saving = useBranchChange((slots) =>
-    new Promise<boolean>((answer) => setWarning({ slots, answer })).finally(() => setWarning(undefined)),
+  const isUntouched = JSON.stringify(typed) === untouched;
+  const saving = useBranchChange((warning) =>
+    new Promise<boolean>((answer) => setQuestion({ warning, answer })).finally(() => setQuestion(undefined)),
   );
 
   function save(wanted: BranchChange | null): void {
@@ -60,23 +60,18 @@ export function ChangeSheet({
     );
   }
   return (
-    <Sheet
-      key="form"
-      title={title}
-      onClose={JSON.stringify(typed) === untouched ? onClose : () => setLeaving(true)}
-    >
-      {warning ? (
-        <>
-          <Notice kind="warning" message={t('branch.wouldStrand')} />
-          <StrandedSlots slots={warning.slots} />
-          <Button label={t('branch.saveAnyway')} onPress={() => warning.answer(true)} />
-          <Button look="outline" label={t('common.keepEditing')} onPress={() => warning.answer(false)} />
-        </>
+    <Sheet key="form" title={title} onClose={isUntouched ? onClose : () => setLeaving(true)}>
+      {question ? (
+        <ChangeWarning warning={question.warning} onAnswer={question.answer} />
       ) : (
         <>
           {children(showsFaults)}
           {saving.error && <Notice kind="error" message={saving.error.message} />}
-          <Button label={t('common.save')} busy={saving.isPending} onPress={() => save(change)} />
+          <Button
+            label={t('common.save')}
+            busy={saving.isPending}
+            onPress={() => (change && isUntouched ? onClose() : save(change))}
+          />
           {removal && (
             <Button
               look="dangerLink"

@@ -1,5 +1,5 @@
 import type { Branch } from '@dental/core/api/branch';
-import { lastDateOf, type HoursException } from '@dental/core/branch/hours';
+import { datesKey, type HoursException } from '@dental/core/branch/hours';
 import { parseSpans } from '@dental/core/branch/typed-spans';
 import { parseDate } from '@dental/core/branch/typed-times';
 import { useState, type ReactElement } from 'react';
@@ -17,8 +17,6 @@ interface ExceptionSheetProps {
   exception?: HoursException;
   onClose: () => void;
 }
-
-export const datesKey = (exception: HoursException): string => `${exception.date} ${lastDateOf(exception)}`;
 
 export function ExceptionSheet({ branch, today, exception, onClose }: ExceptionSheetProps): ReactElement {
   const locale = useLocale();

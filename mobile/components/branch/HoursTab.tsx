@@ -1,5 +1,5 @@
 import type { Branch } from '@dental/core/api/branch';
-import { lastDateOf, type HoursException } from '@dental/core/branch/hours';
+import { datesKey, lastDateOf, type HoursException } from '@dental/core/branch/hours';
 import { addDays } from '@dental/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import { describeDates, describeSpans, WEEK } from './describe-hours';
-import { datesKey, ExceptionSheet } from './ExceptionSheet';
+import { ExceptionSheet } from './ExceptionSheet';
 import { SettingRow } from './SettingRow';
 import { WeekdaySheet } from './WeekdaySheet';
 

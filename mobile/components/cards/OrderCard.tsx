@@ -1,5 +1,6 @@
 import type { Order } from '@dental/core/api/orders';
 import { leftToRight } from '@dental/core/language';
+import { amendmentsOf } from '@dental/core/orders/amendments';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from './StatusPill';
@@ -27,9 +28,9 @@ export function OrderCard({ order, onPress }: { order: Order; onPress: () => voi
       <Text size="detail" tone="muted" numberOfLines={1}>
         {list(order.lines.slice(0, LINES_PREVIEWED).map(name))}
       </Text>
-      {order.lines.some((line) => line.shortQty > 0) && (
+      {(order.slotClosed || amendmentsOf(order).length > 0) && (
         <Text size="detail" bold tone="danger">
-          {t('orders.revisedShort')}
+          {t(order.slotClosed ? 'orders.needsNewTime' : 'orders.revisedShort')}
         </Text>
       )}
       <View className="flex-row items-center justify-between gap-gap">

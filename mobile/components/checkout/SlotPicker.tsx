@@ -62,8 +62,12 @@ export function SlotPicker({ days, selected, onSelect, onEarliest }: SlotPickerP
         <>
           <DayStrip days={days} selected={day.date} onSelect={setOpenedDate} />
           <Heading>{locale.day(day.date)}</Heading>
-          {day.slots.length === 0 ? (
-            <Notice message={locale.t('checkout.closedDay')} />
+          {day.closed || day.slots.length === 0 ? (
+            <Notice
+              message={locale.t(
+                day.slots.length === 0 ? 'checkout.closedDay' : 'branch.closedAfterLateNight',
+              )}
+            />
           ) : (
             <SpecialHours date={day.date} />
           )}

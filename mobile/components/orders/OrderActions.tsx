@@ -1,5 +1,6 @@
 import type { Order } from '@dental/core/api/orders';
 import type { Catalog } from '@dental/core/catalog/catalog';
+import { linesAskedFor } from '@dental/core/orders/amendments';
 import { canMove } from '@dental/core/orders/status';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { useOnline } from '@/data/connection';
 import { useCancelOrder } from '@/data/orders';
 import { useLocale } from '@/i18n/use-locale';
 
-/** Moving and cancelling, until the branch starts on the order. A failure stays in view after that. */
+/** Changing, moving and cancelling, until the branch starts on the order. A failure stays in view after that. */
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { t } = useLocale();
   const online = useOnline();
@@ -34,6 +35,15 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
       {cancel.error && order.status !== 'cancelled' && <Notice kind="error" message={cancel.error.message} />}
       {canMove(order.status, 'cancelled', 'customer') && (
         <View className="flex-row flex-wrap gap-2">
+          <Button
+            compact
+            look="outline"
+            icon="create-outline"
+            label={t('editOrder.title')}
+            disabled={!online}
+            onPress={() => router.navigate(`/edit-order/${order.id}`)}
+            className="grow"
+          />
           <Button
             compact
             look="outline"
@@ -69,7 +79,7 @@ export function ReorderOrderButton({ catalog, order, ...button }: ReorderProps):
       {...button}
       icon="repeat"
       label={t('orders.reorder')}
-      onPress={() => addToCart(order.lines, 'reorder')}
+      onPress={() => addToCart(linesAskedFor(order), 'reorder')}
     />
   );
 }

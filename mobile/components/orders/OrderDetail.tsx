@@ -1,42 +1,46 @@
 import type { Order, OrderLine } from '@dental/core/api/orders';
 import { fromDecimal } from '@dental/core/money';
-import { totalBeforeShorts } from '@dental/core/orders/progress';
+import { totalAskedFor } from '@dental/core/orders/amendments';
+import { unitsLeft } from '@dental/core/orders/lines';
 import { isOpen } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Arrival } from './show-placed';
-import { CardList } from '@/components/ui/CardList';
+import { LINE_PICTURE_SIZE, LineCard } from '@/components/cards/LineCard';
+import { ProductPicture } from '@/components/products/ProductPicture';
+import { LineList } from '@/components/ui/CardList';
 import { PanelRow } from '@/components/ui/Panel';
 import { Heading } from '@/components/ui/Text';
 import { useCatalog } from '@/data/catalog';
 import { useLocale } from '@/i18n/use-locale';
-import { LineRow } from './LineRow';
 import { OrderActions, ReorderOrderButton } from './OrderActions';
 import { OrderNews } from './OrderNews';
 import { PickupPass } from './PickupPass';
 import { Timeline } from './Timeline';
 
 function OrderedLine({ line }: { line: OrderLine }): ReactElement {
-  const { t, name } = useLocale();
-  const notes = [
-    ...(line.missingQty > 0 ? [t('orders.missing', { qty: line.missingQty, asked: line.qty })] : []),
-    ...(line.declinedQty > 0 ? [t('orders.declined', { qty: line.declinedQty, asked: line.qty })] : []),
-  ];
+  const { t, name, label, number, price } = useLocale();
+  const product = useCatalog()?.offerByVariantId.get(line.variantId)?.product;
+  const { qty: asked, missingQty, declinedQty } = line;
+  const [left, each] = [unitsLeft(line), fromDecimal(line.priceSnapshot)];
   return (
-    <LineRow
+    <LineCard
       name={name(line)}
-      brand={line.brand}
-      label={line.label}
-      qty={line.qty - line.shortQty}
-      price={fromDecimal(line.priceSnapshot)}
-      notes={notes}
+      details={[label(line.label), line.brand]}
+      picture={product && <ProductPicture product={product} size={LINE_PICTURE_SIZE} />}
+      amount={price(each * left)}
+      caption={`${number(left)} × ${price(each)}`}
+      notes={[
+        missingQty > 0 && { text: t('orders.missing', { qty: missingQty, asked }), tone: 'danger' },
+        declinedQty > 0 && { text: t('orders.declined', { qty: declinedQty, asked }), tone: 'danger' },
+      ]}
     />
   );
 }
 
 function Totals({ order }: { order: Order }): ReactElement {
   const { t, price } = useLocale();
-  const before = totalBeforeShorts(order);
+  const before = totalAskedFor(order);
   return (
     <View className="gap-2 pt-gap">
       {before !== undefined && <PanelRow label={t('orders.firstTotal')} value={price(before)} />}
@@ -68,7 +72,7 @@ export function OrderDetail({ order, arrival }: { order: Order; arrival?: Arriva
     </View>
   );
   return (
-    <CardList
+    <LineList
       data={shortsFirst}
       keyExtractor={(line) => String(line.variantId)}
       ListHeaderComponent={top}

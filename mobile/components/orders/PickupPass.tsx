@@ -4,7 +4,7 @@ import { isOpen } from '@dental/core/orders/status';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { BranchRows } from '@/components/branch/BranchPanel';
+import { BranchRows, WeekHours } from '@/components/branch/BranchPanel';
 import { Divider, Panel, PanelRow } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
@@ -35,11 +35,20 @@ export function PickupPass({ order }: { order: Order }): ReactElement {
         )}
       </View>
       <Divider />
-      <PanelRow label={t('checkout.time')} value={slot(order.slot)} />
+      <PanelRow
+        label={t('checkout.time')}
+        value={order.slotClosed ? t('orders.needsNewTime') : slot(order.slot)}
+      />
       {isPending && <PanelRow label={t('orders.collectBy')} value={slot(order.collectBy)} />}
       <BranchRows />
       {isPending && <PanelRow isTotal label={t('orders.cashToBring')} value={price(order.totalEgp)} />}
       {order.cashReceived && <PanelRow isTotal label={t('orders.paid')} value={price(order.cashReceived)} />}
+      {isPending && (
+        <>
+          <Divider />
+          <WeekHours />
+        </>
+      )}
     </Panel>
   );
 }

@@ -1,4 +1,5 @@
 import type { Order } from '@dental/core/api/orders';
+import { spellOut } from '@dental/core/orders/amendments';
 import { timelineOf, type Step } from '@dental/core/orders/progress';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/use-locale';
 import type { ColorName } from '@/theme';
+import { amendmentWords } from './amendment-words';
 
 const REACHED = { icon: 'checkmark-circle', color: 'accent' } as const;
 const STOPPED = { icon: 'close-circle', color: 'danger' } as const;
@@ -23,12 +25,18 @@ const STEPS = {
   rescheduled: { ...CHANGED, label: 'orders.rescheduled' },
   short: { ...CHANGED, label: 'orders.short' },
   changed: { ...CHANGED, label: 'orders.changed' },
-  swapped: { ...CHANGED, label: 'orders.swapped' },
   cash_corrected: { ...CHANGED, label: 'orders.cash_corrected' },
 } as const satisfies Record<Step['kind'], { icon: IconName; color: ColorName; label: string }>;
 
-function StepRow({ step: { kind, when }, isLast }: { step: Step; isLast: boolean }): ReactElement {
-  const { t, slot } = useLocale();
+function StepRow({
+  step: { kind, when, changes = [], byBranch },
+  isLast,
+}: {
+  step: Step;
+  isLast: boolean;
+}): ReactElement {
+  const locale = useLocale();
+  const { t, slot } = locale;
   const { icon, color } = when ? STEPS[kind] : AHEAD;
   return (
     <View role="listitem" className="flex-row gap-gap">
@@ -38,8 +46,13 @@ function StepRow({ step: { kind, when }, isLast }: { step: Step; isLast: boolean
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-gap'}`}>
         <Text size="detail" bold={Boolean(when)} tone={when ? 'ink' : 'muted'}>
-          {t(STEPS[kind].label)}
+          {t(byBranch ? 'orders.changedByBranch' : STEPS[kind].label)}
         </Text>
+        {spellOut(changes).map((amendment) => (
+          <Text key={amendment.item.variantId} size="detail">
+            {amendmentWords(locale, amendment)}
+          </Text>
+        ))}
         <Text size="caption" tone="muted">
           {when ? slot(when) : t('orders.notYet')}
         </Text>

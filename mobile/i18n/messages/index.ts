@@ -9,6 +9,7 @@ export { closing } from './closing';
 export { common } from './common';
 export { counter } from './counter';
 export { faculty } from './faculty';
+export { editOrder } from './edit-order';
 export { home } from './home';
 export { kits } from './kits';
 export { lists } from './lists';

@@ -5,7 +5,6 @@ export const profile = defineMessages(
     edit: 'Edit my details',
     saved: 'Details saved',
     branch: 'Pickup point and hours',
-    specialHours: 'Hours may differ on holidays. The pickup times on offer allow for that.',
     delete: 'Delete my account',
     deleteQuestion: 'Delete your account?',
     deleteHint:
@@ -19,7 +18,6 @@ export const profile = defineMessages(
     edit: 'تعديل بياناتي',
     saved: 'تم حفظ البيانات',
     branch: 'الفرع ومواعيده',
-    specialHours: 'قد تختلف المواعيد في الإجازات، ومواعيد الاستلام المعروضة تراعي ذلك.',
     delete: 'حذف حسابي',
     deleteQuestion: 'هل تريد حذف حسابك؟',
     deleteHint:

@@ -157,3 +157,16 @@ test('changes to different parts made at once all stand; bad ones and other role
     slotCapacity: 4,
   });
 });
+
+test('a save with a stale stamp is refused, and changes nothing', async () => {
+  const { manager } = await withCustomer();
+  const { stamp } = await manager.call('GET /branch');
+  const saved = await manager.call('PUT /admin/branch', {
+    body: { exceptions: [{ date: TODAY, spans: [] }], stamp },
+  });
+
+  expect(await manager.outcome('PUT /admin/branch', { body: { exceptions: [], stamp } })).toBe(
+    'edited_elsewhere',
+  );
+  expect(await manager.call('GET /branch')).toEqual(saved);
+});

@@ -1,4 +1,5 @@
 import type { Branch, SlotDay, SlotTime } from '@dental/core/api/branch';
+import { spansOn } from '@dental/core/branch/hours';
 import { bookingWindow, isWithin, SLOT_LENGTH, slotStartsOn, type Period } from '@dental/core/branch/slots';
 import { cairoDay, toMoment } from '@dental/core/cairo';
 import type { Db } from '../db/tables';
@@ -39,6 +40,7 @@ export function toSlotDays({ branch, dates, window, rows }: SlotFacts): SlotDay[
   const rowByStart = new Map(rows.map((row) => [row.start, row]));
   return dates.map((date) => ({
     date,
+    closed: spansOn(branch, date).length === 0,
     slots: slotStartsOn(branch, date).map((start) => {
       const row = rowByStart.get(start);
       const capacity = row?.capacity ?? branch.slotCapacity;

@@ -79,7 +79,11 @@ async function markMissing(
   if (!line || isResized || unitsLeft({ ...line, missingQty }) < 0)
     throw refusal('invalid_input', { fields: ['missingQty'] });
   if (missingQty === line.missingQty) return;
-  edits.push({ before: line, after: { ...line, ...(await missingFields(change, line, missingQty)) } });
+  const picked = missingQty < line.missingQty ? 0 : line.picked;
+  edits.push({
+    before: line,
+    after: { ...line, ...(await missingFields(change, line, missingQty)), picked },
+  });
 }
 
 async function saveEdits(tx: Db, orderId: string, edits: Edit[]): Promise<void> {

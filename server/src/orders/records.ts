@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@dental/core/accounts';
 import type { OrderEvent } from '@dental/core/api/orders';
-import type { Party } from '@dental/core/orders/status';
 import { sql } from 'kysely';
 import type { User } from '../db/tables/accounts';
 import type { Change } from '../db/change';
@@ -33,12 +32,6 @@ export async function lockOrder({ tx }: Change, id: string): Promise<OrderRow> {
 export function visibleTo(user: User, order: OrderRow | undefined): OrderRow {
   if (order && (order.userId === user.id || isStaff(user.role))) return order;
   throw refusal('not_found');
-}
-
-/** Staff are customers of their own orders, for as long as a customer may change one. */
-export function partyOf(user: User, order: OrderRow): Party {
-  const isOwnPlaced = order.userId === user.id && order.status === 'placed';
-  return isStaff(user.role) && !isOwnPlaced ? 'branch' : 'customer';
 }
 
 export function readLines(db: Db, orderId: string): Promise<OrderLineRow[]> {

@@ -1,4 +1,5 @@
 import { isStaff } from '@dental/core/accounts';
+import { partyOf } from '@dental/core/orders/status';
 import { updateBranch, viewBranch } from '../branch/details';
 import type { Context } from '../context';
 import type { Router } from '../http/router';
@@ -9,7 +10,7 @@ import { readCollected, readOwnOrders } from './history';
 import { tellOfNewHours } from './hours-changed';
 import { lockCustomerOf } from './limits';
 import { placeOrder } from './place';
-import { findOrder, partyOf, visibleTo } from './records';
+import { findOrder, visibleTo } from './records';
 import { sendOrderMessages } from './send-messages';
 import { cancelForBranch, moveOrder, rescheduleOrder } from './transitions';
 import { viewNewOrder, viewOrder, viewPage } from './view';

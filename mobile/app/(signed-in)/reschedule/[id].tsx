@@ -1,5 +1,6 @@
 import type { SlotTime } from '@dental/core/api/branch';
 import type { Order } from '@dental/core/api/orders';
+import { canReschedule, partyOf } from '@dental/core/orders/status';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { SlotBar } from '@/components/checkout/SlotBar';
@@ -11,6 +12,7 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { showToast } from '@/components/ui/toast';
 import { useSlotWeek } from '@/data/branch';
 import { useOrder, useReschedule } from '@/data/orders';
+import { useProfile } from '@/data/session';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -21,7 +23,9 @@ export default function RescheduleScreen(): ReactElement {
   const week = useSlotWeek();
   const move = useReschedule();
   const [selected, setSelected] = useState<SlotTime | null>(null);
-  const backToOrder = (): void => router.dismissTo(`/order/${id}`);
+  const user = useProfile();
+  const isOwn = !order || order.userId === user?.id;
+  const backToOrder = (): void => (isOwn ? router.dismissTo(`/order/${id}`) : router.back());
   const band = <TitleBand back={backToOrder} title={t('checkout.changeTime')} />;
 
   function select(next: SlotTime): void {
@@ -36,10 +40,13 @@ export default function RescheduleScreen(): ReactElement {
   }
 
   function confirm(): void {
-    if (selected) move.mutate({ params: { id }, body: { slotStart: selected.start } }, { onSuccess: finish });
+    if (!selected) return;
+    const body = { slotStart: selected.start, seenSlotStart: order?.slotStart };
+    move.mutate({ params: { id }, body }, { onSuccess: finish });
   }
 
-  if (order && order.status !== 'placed')
+  // A move ends the right to move that a closed slot gave, a moment before the screen closes.
+  if (order && user && !canReschedule(order, partyOf(user, order)) && !move.isPending && !move.isSuccess)
     return (
       <Screen band={band}>
         <EmptyState
@@ -63,7 +70,11 @@ export default function RescheduleScreen(): ReactElement {
       <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>
-            {order && <Notice message={t('orders.moveHelp', { slot: slot(order.slot) })} />}
+            {order && (
+              <Notice
+                message={t(isOwn ? 'orders.moveHelp' : 'orders.moveHelpStaff', { slot: slot(order.slot) })}
+              />
+            )}
             <SlotPicker days={days} selected={selected} onSelect={select} />
           </ScrollBody>
         )}

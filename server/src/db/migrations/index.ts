@@ -12,6 +12,7 @@ import * as priceLists from './010-price-lists';
 import * as faculties from './011-faculties';
 import * as writeKeys from './012-write-keys';
 import * as outbox from './013-outbox';
+import * as changedLines from './014-changed-lines';
 import * as counter from './015-counter';
 import * as setAside from './016-set-aside';
 import * as guards from './017-guards';
@@ -30,6 +31,7 @@ export const migrations: Record<string, Migration> = {
   '011-faculties': faculties,
   '012-write-keys': writeKeys,
   '013-outbox': outbox,
+  '014-changed-lines': changedLines,
   '015-counter': counter,
   '016-set-aside': setAside,
   '017-guards': guards,
