@@ -1,34 +1,37 @@
-import { MAX_CSV_MEGABYTES, MEGABYTE, PRODUCT_PHOTO_EDGE, type ImportReport } from '@dental/core/api/admin';
+import { PRODUCT_PHOTO_EDGE, type ManagedProduct } from '@dental/core/api/admin';
 import type { Answer, Sent } from '@dental/core/api/contract';
 import { MINUTE } from '@dental/core/duration';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { csvForm, type CsvFile } from '@/device/csv-file';
-import { handOverCsv } from '@/device/hand-over';
+import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { choosePhoto, photoForm, shrinkPhoto, type PhotoSource } from '@/device/photo';
 import { i18n } from '@/i18n';
 import { api } from './api';
 import { syncShop } from './stock';
 import { LIVE, refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
 
-const SLOW_TRANSFER = { timeout: 5 * MINUTE };
-const UPLOAD = { ...SLOW_TRANSFER, headers: { 'Content-Type': 'multipart/form-data' } };
+export const SLOW_TRANSFER = { timeout: 5 * MINUTE };
+export const UPLOAD = { ...SLOW_TRANSFER, headers: { 'Content-Type': 'multipart/form-data' } };
 
 /** Creates a row or, given an id, replaces it. */
-type Save<K extends 'PUT /admin/products/:id' | 'PUT /admin/kits/:id' | 'PUT /admin/categories/:id'> =
-  UseMutationResult<Answer<K>, Error, Sent<K>['body']>;
+type Save<K extends 'PUT /admin/products/:id' | 'PUT /admin/categories/:id'> = UseMutationResult<
+  Answer<K>,
+  Error,
+  Sent<K>['body']
+>;
 
 export function useManagedProduct(id: number): Query<'GET /admin/products/:id'> {
   return useApiQuery('GET /admin/products/:id', { params: { id } }, LIVE);
+}
+
+function keepProduct(product: ManagedProduct): void {
+  remember('GET /admin/products/:id', { params: { id: product.id } }, product);
+  void syncShop();
 }
 
 export function useSaveProduct(id?: number): Save<'PUT /admin/products/:id'> {
   return useMutation({
     mutationFn: (body) =>
       id ? api('PUT /admin/products/:id', { params: { id }, body }) : api('POST /admin/products', { body }),
-    onSuccess: (product) => {
-      remember('GET /admin/products/:id', { params: { id: product.id } }, product);
-      void syncShop();
-    },
+    onSuccess: keepProduct,
   });
 }
 
@@ -41,23 +44,19 @@ export function useChangeStock(): Mutation<'PUT /admin/stock'> {
   });
 }
 
-export function useAllKits(): Query<'GET /admin/kits'> {
-  return useApiQuery('GET /admin/kits', {});
+/** The kinds that a name may mean; undefined until the server has said. */
+export function useLikelyKinds(name: string, brand: string): Answer<'GET /admin/kinds'> | undefined {
+  const options = { enabled: name !== '', staleTime: Infinity, placeholderData: keepPreviousData };
+  const { data } = useApiQuery('GET /admin/kinds', { query: { name, brand } }, options);
+  return name === '' ? undefined : data;
 }
 
-export function useSaveKit(id?: number): Save<'PUT /admin/kits/:id'> {
-  return useMutation({
-    mutationFn: (body) =>
-      id ? api('PUT /admin/kits/:id', { params: { id }, body }) : api('POST /admin/kits', { body }),
-    onSuccess: async () => {
-      // Fetched before the form closes, so that opening it again never starts from the old kit.
-      await api('GET /admin/kits', {}).then(
-        (answer) => remember('GET /admin/kits', {}, answer),
-        () => refresh('GET /admin/kits'),
-      );
-      void syncShop();
-    },
-  });
+export function useSetKind(): Mutation<'PUT /admin/products/:id/kind'> {
+  return useApiMutation('PUT /admin/products/:id/kind', { onSuccess: keepProduct });
+}
+
+export function useRemoveCategory(): Mutation<'DELETE /admin/categories/:id'> {
+  return useApiMutation('DELETE /admin/categories/:id', { onSuccess: () => void syncShop() });
 }
 
 export function useSaveCategory(id?: number): Save<'PUT /admin/categories/:id'> {
@@ -80,43 +79,11 @@ export function useAddPhoto(): UseMutationResult<string | null, Error, PhotoSour
       const chosen = await choosePhoto(source).catch(refuse);
       if (chosen === 'cancelled') return null;
       if (chosen === 'denied') throw new Error(i18n.t('admin.photoDenied'));
-      const photo = await shrinkPhoto(chosen, { longEdge: PRODUCT_PHOTO_EDGE }).catch(refuse);
+      const photo = await shrinkPhoto(chosen, {
+        longEdge: PRODUCT_PHOTO_EDGE,
+        keepsTransparency: true,
+      }).catch(refuse);
       return (await api('POST /admin/photos', {}, { ...UPLOAD, data: await photoForm(photo) })).url;
-    },
-  });
-}
-
-export function useExportProducts(): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: async () => {
-      // Bytes, since decoding them as text would drop the byte-order mark that Excel needs.
-      const bytes: unknown = await api(
-        'GET /admin/export',
-        {},
-        { ...SLOW_TRANSFER, responseType: 'arraybuffer' },
-      );
-      await handOverCsv('products.csv', bytes as ArrayBuffer);
-    },
-  });
-}
-
-export function useImportProducts(): UseMutationResult<
-  ImportReport,
-  Error,
-  { file: CsvFile; dryRun: boolean }
-> {
-  return useMutation({
-    mutationFn: ({ file, dryRun }) => {
-      if ((file.size ?? 0) > MAX_CSV_MEGABYTES * MEGABYTE)
-        throw new Error(i18n.t('admin.fileTooLarge', { megabytes: MAX_CSV_MEGABYTES }));
-      return api(
-        'POST /admin/import',
-        { query: { dryRun: String(dryRun) } },
-        { ...UPLOAD, data: csvForm(file) },
-      );
-    },
-    onSuccess: (_, { dryRun }) => {
-      if (!dryRun) void syncShop();
     },
   });
 }

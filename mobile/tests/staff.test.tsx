@@ -69,7 +69,8 @@ test.each([
   ['/admin/edit-kit', 'admin.addItem'],
   ['/admin/categories', 'admin.newGroup'],
   ['/admin/edit-product', 'admin.addVariant'],
-  ['/admin/csv', 'admin.exportFile'],
+  ['/admin/import', 'priceList.xlsx'],
+  ['/admin/kinds', 'admin.doubts'],
 ])("a manager's %s opens", async (path, message) => {
   await signInAs('manager');
   await openApp(path);

@@ -3,6 +3,11 @@ import type { Catalog } from '../catalog/catalog';
 import { searchEngineFor } from '../search/engine';
 import { normalise } from '../search/text';
 
+/** A product whose kind is unknown or only guessed, unless it has been discontinued. */
+export function needsKind({ item, kindDoubtful, active }: Product): boolean {
+  return active && (kindDoubtful || item === '');
+}
+
 const searchTexts = new WeakMap<Product, string>();
 
 function searchTextOf(product: Product): string {

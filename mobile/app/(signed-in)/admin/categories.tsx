@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CategoryList } from '@/components/admin/CategoryList';
+import { CategoryList } from '@/components/admin/categories/CategoryList';
 import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CategoryForm } from '@/components/admin/CategoryForm';
-import { AwaitedForm } from '@/components/admin/FormScreen';
+import { CategoryForm } from '@/components/admin/categories/CategoryForm';
+import { AwaitedForm } from '@/components/admin/form/FormScreen';
 import { useCatalogState } from '@/data/catalog';
 import { syncShop } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AwaitedForm } from '@/components/admin/FormScreen';
-import { ProductForm } from '@/components/admin/ProductForm';
+import { AwaitedForm } from '@/components/admin/form/FormScreen';
+import { ProductForm } from '@/components/admin/product/ProductForm';
 import { useManagedProduct } from '@/data/admin';
 import { useLocale } from '@/i18n/use-locale';
 

@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { KitList } from '@/components/admin/KitList';
+import { KitList } from '@/components/admin/kits/KitList';
+import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { BottomBar, Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
-import { useAllKits } from '@/data/admin';
+import { useAllKits } from '@/data/admin-kits';
 import { useLocale } from '@/i18n/use-locale';
 
 export default function ManageKitsScreen(): ReactElement {
   const { t } = useLocale();
+  const query = useAllKits();
   const bar = (
     <BottomBar>
       <Button icon="add" label={t('admin.newKit')} onPress={() => router.push('/admin/edit-kit')} />
@@ -17,7 +19,11 @@ export default function ManageKitsScreen(): ReactElement {
   );
   return (
     <Screen band={<TitleBand title={t('admin.kits')} back />} bar={bar}>
-      <Loaded query={useAllKits()}>{({ kits }) => <KitList kits={kits} />}</Loaded>
+      <WithCatalog>
+        {(catalog) => (
+          <Loaded query={query}>{({ kits }) => <KitList catalog={catalog} kits={kits} />}</Loaded>
+        )}
+      </WithCatalog>
     </Screen>
   );
 }

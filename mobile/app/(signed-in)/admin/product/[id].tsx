@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StockList } from '@/components/admin/StockList';
+import { StockList } from '@/components/admin/stock/StockList';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { BottomBar, Screen } from '@/components/ui/Screen';

@@ -1,1 +1,0 @@
-export { CsvTransfer as default } from '@/components/admin/CsvTransfer';

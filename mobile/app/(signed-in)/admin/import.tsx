@@ -1,0 +1,1 @@
+export { ListTransfer as default } from '@/components/admin/import/ListTransfer';
