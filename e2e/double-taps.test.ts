@@ -38,3 +38,18 @@ test.for(LANGUAGES)(
     expect(await savedCart(student)).toEqual([{ variantId: ids[1], qty: 1 }]);
   },
 );
+
+test('a double tap neither closes the sheet that it opened, nor presses what lies under its Save', async () => {
+  const branch = await openBranch();
+  const lines = [{ variantId: await branch.variant('DS001-01', 20), qty: 1 }];
+  const student = await openCart(branch, await branch.signIn(), lines);
+  const { t, locale } = student;
+
+  await tapQuickly(student, student.button(/^Cotton Rolls/), 2);
+  await student.tap(student.control('radio', locale.label('No. 2')));
+  await tapQuickly(student, student.button(t('common.save')), 2);
+
+  await student.tap(/^One more/);
+  expect(await savedCart(student)).toEqual([{ variantId: await branch.variant('DS001-02'), qty: 2 }]);
+  expect(student.page.url()).toMatch(/cart$/);
+});

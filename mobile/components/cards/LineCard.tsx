@@ -123,7 +123,7 @@ export function LineCard({ amount, corner, control, children, ...body }: LineCar
       {/* Under large text the amount drops below the name, so that no word is cut. */}
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
         <Body {...body} />
-        <View className="items-end">
+        <View className="items-end self-start">
           {corner}
           {amount ? (
             <Text size="detail" bold tone="deep" className="px-1 leading-5">

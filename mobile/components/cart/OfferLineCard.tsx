@@ -11,6 +11,8 @@ interface OfferLineCardProps extends Partial<LineCardProps> {
 /** A `LineCard` of something in the catalog, at today's price. */
 export function OfferLineCard({ line, ...card }: OfferLineCardProps): ReactElement {
   const { t, name, label, price } = useLocale();
+  // A note takes the unit price's row.
+  const hasNote = card.notes?.some(Boolean);
   const { product, variant, qty, onSale } = line;
   return (
     <LineCard
@@ -18,7 +20,7 @@ export function OfferLineCard({ line, ...card }: OfferLineCardProps): ReactEleme
       details={[label(variant.label), product.brand]}
       picture={<ProductPicture product={product} size={LINE_PICTURE_SIZE} />}
       amount={onSale ? price(line.price * qty) : undefined}
-      caption={onSale && qty > 1 ? t('cart.each', { price: price(line.price) }) : undefined}
+      caption={onSale && qty > 1 && !hasNote ? t('cart.each', { price: price(line.price) }) : undefined}
       {...card}
     />
   );

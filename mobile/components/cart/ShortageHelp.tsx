@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openProduct } from '@/components/products/links';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCartLines } from '@/data/cart';
 import { useStockLevels } from '@/data/stock';
@@ -21,7 +21,7 @@ function Substitute({ line, offer }: { line: Priced; offer: Offer }): ReactEleme
   const brand = leftToRight(offer.product.brand);
   const difference = (offer.price - line.price) * line.qty;
   return (
-    <View className="flex-row items-center gap-2 rounded-box bg-page p-gap">
+    <View className="my-1 flex-row items-center gap-2 rounded-box bg-page px-2 py-1">
       <View className="flex-1">
         <Text size="detail" bold>
           {t('cart.substitute', { brand })}
@@ -53,19 +53,32 @@ export function ShortageHelp({ catalog, line }: { catalog: Catalog; line: Priced
   const substitute = findSubstitute(catalog, line, useCartLines(), useStockLevels());
   const { available } = line;
   return (
-    <Notice kind="warning" message={shortageOf(locale, line)}>
-      {substitute && <Substitute line={line} offer={substitute} />}
-      <View className="flex-row flex-wrap gap-x-2">
+    <View className="rounded-box bg-warning-tint px-2 py-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Icon name="warning" size={20} color="warning" />
+        <Text role="alert" size="detail" className="shrink grow">
+          {shortageOf(locale, line)}
+        </Text>
         <Button
           compact
           look="outline"
           label={available ? t('cart.reduceTo', { available }) : t('cart.remove')}
           onPress={() => (available ? edits.reduce([line]) : edits.remove([line]))}
         />
-        {!substitute && line.product.active && (
-          <Button compact look="link" label={t('cart.otherOptions')} onPress={() => openProduct(line)} />
-        )}
       </View>
-    </Notice>
+      {substitute ? (
+        <Substitute line={line} offer={substitute} />
+      ) : (
+        line.product.active && (
+          <Button
+            compact
+            look="link"
+            label={t('cart.otherOptions')}
+            onPress={() => openProduct(line)}
+            className="self-end"
+          />
+        )
+      )}
+    </View>
   );
 }
