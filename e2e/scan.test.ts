@@ -1,8 +1,9 @@
 import { SCAN_PATIENCE } from '@dental/core/api/scans';
 import { LANGUAGES } from '@dental/core/language';
+import type { WrittenLine } from '@dental/core/list-reading/rows';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { ReadingFailed, type ReadLine } from '../server/src/scans/list-reader';
+import { ReadingFailed } from '../server/src/scans/list-reader';
 import { photoReader } from '../server/src/scans/photo-reader';
 import { openBranch } from '../server/test/branch';
 import { FIVE_LINE_LIST } from '../server/test/scans';
@@ -26,7 +27,7 @@ test.for(LANGUAGES)(
       account,
       path: 'scan',
       permissions: ['camera'],
-      viewport: { width: 390, height: 1400 },
+      viewport: { width: 390, height: 844 },
     });
     const { t, page } = phone;
     await phone.sees(t('scan.invite'));
@@ -38,14 +39,15 @@ test.for(LANGUAGES)(
     // On a busy machine the app's 30 seconds can pass first; its retry then picks the same scan up.
     await branch.context.background.finished();
     await phone
-      .text(t('scan.reviewHelp'))
+      .text(t('scan.reviewTitle'))
       .or(phone.button(t('common.retry')))
       .click();
     await expect.poll(() => page.getByRole('checkbox', { checked: true }).count()).toBe(5);
     await phone.look('scan-review');
     expect(await savedCartLines(phone)).toEqual([]);
 
-    await phone.tap(t('common.remove', { name: 'Wax carver x2' }));
+    // The next line's bin moves under the second tap.
+    await phone.button(t('common.remove', { name: 'Wax carver x2' })).dblclick();
     await phone.tap(t('common.back'));
     await phone.sees(t('common.unsaved'));
     await phone.tap(t('common.keepEditing'));
@@ -74,8 +76,8 @@ test('acceptance check 5: with the camera denied, the screen explains and the ga
 
 test('a cropped photo is kept through a failure and a slow reading, and only confirmed lines are added', async () => {
   const photos: Buffer[] = [];
-  let answer: (lines: ReadLine[]) => void = () => undefined;
-  const read = (photo: Buffer): Promise<ReadLine[]> =>
+  let answer: (lines: WrittenLine[]) => void = () => undefined;
+  const read = (photo: Buffer): Promise<WrittenLine[]> =>
     photos.push(photo) === 1
       ? Promise.reject(new ReadingFailed('busy'))
       : new Promise((resolve) => (answer = resolve));
@@ -107,7 +109,7 @@ test('a cropped photo is kept through a failure and a slow reading, and only con
   answer([
     { rawText: 'كمبوزيت A2 عدد ٣', qty: 3 },
     { rawText: 'بنج عدد ٢', qty: 2, query: 'qqqq' },
-    { rawText: 'لفائف قطن عدد ١٠', qty: 10, isQtyDoubtful: true },
+    { rawText: 'ألجينات عدد ١٠', qty: 10, isQtyDoubtful: true },
   ]);
   await phone.tap(t('common.retry'));
   await phone.sees(t('scan.notFound'));
@@ -124,8 +126,8 @@ test('a cropped photo is kept through a failure and a slow reading, and only con
     .getByRole('button', { name: /هون|هاون/ })
     .first()
     .click();
-  await phone.tap(phone.control('checkbox', t('scan.include', { name: 'لفائف قطن عدد ١٠' })));
+  await phone.tap(phone.control('checkbox', t('scan.include', { name: 'ألجينات عدد ١٠' })));
   await phone.tap(t('scan.add'));
   await phone.sees(t('cart.choosePickup'));
-  expect(await savedCartLines(phone)).toMatchObject([{ qty: 3 }, { qty: 2 }, { qty: 10 }]);
+  expect(await savedCartLines(phone)).toMatchObject([{ qty: 3 }, { qty: 10 }, { qty: 2 }]);
 });

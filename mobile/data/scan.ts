@@ -1,10 +1,14 @@
-import { SCAN_PATIENCE, type Scan } from '@dental/core/api/scans';
+import { SCAN_PATIENCE, type ListReading, type Scan } from '@dental/core/api/scans';
+import type { Catalog } from '@dental/core/catalog/catalog';
 import { SECOND } from '@dental/core/duration';
+import { isTooLong, readList } from '@dental/core/list-reading/read-list';
+import { MAX_LINES } from '@dental/core/orders/lines';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { photoForm, shrinkPhoto, type Crop, type Photo } from '@/device/photo';
 import { i18n } from '@/i18n';
 import { api } from './api';
+import { stockOf } from './stock';
 
 const POLL_EVERY = 0.7 * SECOND;
 
@@ -18,7 +22,7 @@ async function upload(photo: Photo, crop: Crop, signal: AbortSignal): Promise<Sc
 }
 
 /** Sends a photo and waits for its lines. A retry first asks whether the last attempt has finished meanwhile. */
-export function useListReading(photo: Photo): UseMutationResult<Scan, Error, Crop> {
+export function usePhotoReading(photo: Photo): UseMutationResult<Scan, Error, Crop> {
   const last = useRef<{ id: string; crop: Crop }>(undefined);
   const attempt = useRef<AbortController>(undefined);
   useEffect(() => () => attempt.current?.abort(), []);
@@ -54,4 +58,18 @@ export function useListReading(photo: Photo): UseMutationResult<Scan, Error, Cro
 /** Only the branch's record depends on this, so a failure needn't trouble the user. */
 export function markScanDone(id: string): void {
   api('POST /scans/:id/done', { params: { id } }).catch(() => undefined);
+}
+
+/** Reads a pasted list on the device, so it works offline. */
+export function useTextReading(
+  catalog: Catalog,
+  onSuccess: (reading: ListReading, text: string) => void,
+): UseMutationResult<ListReading, Error, string> {
+  return useMutation({
+    onSuccess,
+    mutationFn: async (text) => {
+      if (isTooLong(text)) throw new Error(i18n.t('scan.tooLong', { most: MAX_LINES }));
+      return readList(text, catalog, stockOf);
+    },
+  });
 }

@@ -115,6 +115,7 @@ const SAMPLES: { [K in RouteKey]?: Sample<K> } = {
     body: { name: 'Renamed' },
   }),
   'DELETE /lists/:id': onList,
+  'POST /lists/read': () => ({ body: { text: 'Alginate x2' } }),
   'POST /scans': async () => ({ form: await photoForm() }),
   'GET /scans/:id': onScan,
   'GET /scans/:id/photo': onScan,

@@ -35,6 +35,7 @@ export function asQuantity(count: number): Pick<ListLine, 'qty' | 'isQtyDoubtful
 function tidy(text: string): string {
   return text
     .replace(/\( *\)|\( *$/g, '')
+    .replace(/^([^(]*)\)/, '$1')
     .replace(/ +/g, ' ')
     .replace(/^[ ,،:–—-]+|[ ,،:–—-]+$/g, '');
 }

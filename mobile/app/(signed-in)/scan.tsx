@@ -1,13 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { PhotoStep } from '@/components/scan/PhotoStep';
-import { ReadStep } from '@/components/scan/ReadStep';
-import type { Photo } from '@/device/photo';
+import type { ReactElement } from 'react';
+import { WithCatalog } from '@/components/products/WithCatalog';
+import { ListToCart } from '@/components/scan/ListToCart';
 
 export default function ScanScreen(): ReactElement {
-  const [photo, setPhoto] = useState<Photo>();
-  return photo ? (
-    <ReadStep photo={photo} onDiscard={() => setPhoto(undefined)} />
-  ) : (
-    <PhotoStep onChosen={setPhoto} />
-  );
+  return <WithCatalog>{(catalog) => <ListToCart catalog={catalog} />}</WithCatalog>;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ShopBand } from '@/components/catalog/ShopBand';
 import { WithCatalog } from '@/components/products/WithCatalog';
+import { openPastedList } from '@/components/scan/handed-text';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchBody } from '@/components/search/SearchBody';
 import { useTypedQuery } from '@/components/search/use-typed-query';
@@ -11,7 +12,11 @@ export default function SearchScreen(): ReactElement {
   const typed = useTypedQuery();
   const band = (
     <ShopBand>
-      <SearchField typed={typed} onSubmit={() => rememberSearch(typed.text.trim())} />
+      <SearchField
+        typed={typed}
+        onLines={openPastedList}
+        onSubmit={() => rememberSearch(typed.text.trim())}
+      />
     </ShopBand>
   );
   return (

@@ -13,6 +13,7 @@ import { BottomBar, Screen } from '@/components/ui/Screen';
 import { rememberSize, useCartLines } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
 import { KitIntro } from './KitIntro';
+import { ShareKitButton } from './ShareKitButton';
 import { useAddKit, type KitProps } from './use-kit';
 import { useKitDraft, type DraftLine } from './use-kit-draft';
 
@@ -57,7 +58,7 @@ export function KitDetail({ catalog, kit }: KitProps): ReactElement {
 
   return (
     <Screen
-      band={<TitleBand back title={pick(kit.titleAr, kit.titleEn)} />}
+      band={<TitleBand back title={pick(kit.titleAr, kit.titleEn)} actions={<ShareKitButton kit={kit} />} />}
       bar={<KitBar catalog={catalog} kit={kit} lines={draft.lines} />}
     >
       <LineList

@@ -1,127 +1,150 @@
-import type { Scan } from '@dental/core/api/scans';
-import type { Catalog } from '@dental/core/catalog/catalog';
-import { totalOf } from '@dental/core/orders/lines';
-import { confirmedLines, rematch, startReview, type ReviewLine } from '@dental/core/scan-review';
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useAddToCart } from '@/components/cart/use-add-to-cart';
+import type { Catalog, Offer } from '@dental/core/catalog/catalog';
+import {
+  missedLine,
+  needsSize,
+  rematch,
+  settle,
+  tagOf,
+  type ReviewLine,
+  type Wearer,
+} from '@dental/core/list-reading/review';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { offerUndo } from '@/components/cart/offer-undo';
 import { ProductPicker } from '@/components/search/ProductPicker';
 import { TitleBand } from '@/components/ui/Band';
-import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/CardList';
-import { Notice } from '@/components/ui/Notice';
-import { PanelRow } from '@/components/ui/Panel';
-import { BottomBar, Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/states';
-import { showToast } from '@/components/ui/toast';
-import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
-import { markScanDone } from '@/data/scan';
+import { LineList } from '@/components/ui/CardList';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { rememberSize } from '@/data/cart';
 import { useLocale } from '@/i18n/use-locale';
+import { MendSheet } from './MendSheet';
+import { withLinesBack, type Review } from './review';
+import { ReviewFooter, ReviewHeader, SetAsideRow } from './review-parts';
 import { ScanLineCard } from './ScanLineCard';
+import { SourceSheet } from './SourceSheet';
 
 interface ReviewStepProps {
   catalog: Catalog;
-  scan: Scan;
-  onBack: () => void;
-  onRestart: () => void;
+  wearer: Wearer;
+  review: Review;
+  onChange: (edit: (review: Review) => Review) => void;
+  back: true | (() => void);
+  bar: ReactNode;
 }
 
-const goToCart = (): void => router.dismissTo('/cart');
+/** What lies over the review. A search without a line is for one that was missed. */
+type Overlay =
+  { show: 'source' } | { show: 'line'; line: ReviewLine } | { show: 'search'; line?: ReviewLine };
 
-export function ReviewStep({ catalog, scan, onBack, onRestart }: ReviewStepProps): ReactElement {
-  const { t, price } = useLocale();
-  const addToCart = useAddToCart(catalog);
-  const [lines, setLines] = useState(() => startReview(scan.lines));
-  const [searched, setSearched] = useState<ReviewLine>();
-  const [added, setAdded] = useState<'none' | 'some' | 'all'>('none');
-  const [isEdited, setEdited] = useState(false);
-  const askThen = useUnsavedQuestion(isEdited && lines.some((line) => added === 'none' || line.isConfirmed));
-  // After the render that lifts the question, so that a finished review doesn't ask.
-  useEffect(() => {
-    if (added === 'all') goToCart();
-  }, [added]);
-  const hasAdded = added !== 'none';
-  const confirmed = confirmedLines(lines);
-  const total = totalOf(
-    confirmed.map(({ variantId, qty }) => ({
-      qty,
-      price: catalog.offerByVariantId.get(variantId)?.price ?? 0,
-    })),
-  );
+export function ReviewStep({ catalog, wearer, review, onChange, back, bar }: ReviewStepProps): ReactElement {
+  const { t } = useLocale();
+  const [overlay, setOverlay] = useState<Overlay>();
+  const [isUnfolded, setUnfolded] = useState(false);
+  // Past every position so far, since a removed line may come back to its own.
+  const nextPosition = useRef(review.lines.length);
+  const items = review.lines.filter((line) => !line.isSetAside);
+  const setAside = review.lines.filter((line) => line.isSetAside);
+  const offerOf = (line: ReviewLine): Offer | undefined =>
+    catalog.offerByVariantId.get(line.matchedVariantId ?? 0);
+  const close = (): void => setOverlay(undefined);
 
-  function update(changed: ReviewLine): void {
-    setEdited(true);
-    setLines((all) => all.map((line) => (line.position === changed.position ? changed : line)));
+  function replace(position: number, ...lines: ReviewLine[]): void {
+    onChange((now) =>
+      withLinesBack({ ...now, lines: now.lines.filter((line) => line.position !== position) }, lines),
+    );
+    close();
   }
 
-  function remove(removed: ReviewLine): void {
-    setEdited(true);
-    setLines((all) => all.filter((line) => line.position !== removed.position));
-    showToast(t('scan.removed'), {
-      label: t('common.undo'),
-      onPress: () => setLines((all) => [...all, removed].sort((a, b) => a.position - b.position)),
-    });
+  function tick(line: ReviewLine): void {
+    if (line.isConfirmed) replace(line.position, { ...line, isConfirmed: false });
+    else if (needsSize(line)) setOverlay({ show: 'line', line });
+    else replace(line.position, settle(line));
   }
 
-  function add(): void {
-    addToCart(confirmed, 'scan');
-    markScanDone(scan.id);
-    const leftOver = lines.filter((line) => !line.isConfirmed);
-    setLines(leftOver);
-    setAdded(leftOver.length === 0 ? 'all' : 'some');
+  function remove(line: ReviewLine): void {
+    replace(line.position);
+    offerUndo(t('scan.removed'), () => replace(line.position, line));
   }
 
-  return (
-    <Screen
-      band={<TitleBand back={hasAdded || (() => void askThen(onBack))} title={t('scan.title')} />}
-      bar={
-        <BottomBar problem={confirmed.length === 0 && lines.length > 0 && !hasAdded && t('scan.tickSome')}>
-          {confirmed.length > 0 && (
-            <PanelRow isTotal label={t('common.items', { count: confirmed.length })} value={price(total)} />
-          )}
-          {hasAdded && confirmed.length === 0 ? (
-            <Button label={t('scan.goToCart')} onPress={goToCart} />
-          ) : (
-            <Button icon="cart" label={t('scan.add')} disabled={confirmed.length === 0} onPress={add} />
-          )}
-        </BottomBar>
-      }
-    >
-      <CardList
-        data={lines}
-        keyExtractor={(line) => String(line.position)}
-        ListHeaderComponent={
-          <View className="pb-gap">
-            {lines.length > 0 && <Notice message={t(hasAdded ? 'scan.leftOver' : 'scan.reviewHelp')} />}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="document-text"
-            title={t('scan.noLines')}
-            action={{ label: t('scan.otherPhoto'), onPress: onRestart }}
-          />
-        }
-        renderItem={({ item }) => (
-          <ScanLineCard
-            line={item}
-            offer={catalog.offerByVariantId.get(item.matchedVariantId ?? 0)}
-            onChange={update}
-            onSearch={() => setSearched(item)}
-            onRemove={() => remove(item)}
-          />
-        )}
+  function confirm(line: ReviewLine, offer: Offer, qty: number): void {
+    if (wearer !== 'anyone' && line.sizeDoubt === 'missing') rememberSize(offer);
+    replace(line.position, settle(line, { variantId: offer.variant.id, qty }));
+  }
+
+  function pick(line: ReviewLine | undefined, { variant }: Offer): void {
+    const picked = line ? rematch(line, variant.id) : missedLine(variant.id, nextPosition.current++);
+    replace(picked.position, picked);
+  }
+
+  function renderRow(row: ReviewLine | 'footer'): ReactElement {
+    if (row === 'footer')
+      return (
+        <ReviewFooter
+          setAside={setAside.length}
+          isUnfolded={isUnfolded}
+          onFold={() => setUnfolded(!isUnfolded)}
+          onAdd={() => setOverlay({ show: 'search' })}
+        />
+      );
+    if (row.isSetAside)
+      return (
+        <SetAsideRow
+          text={row.rawText}
+          onBringBack={() => replace(row.position, { ...row, isSetAside: false })}
+        />
+      );
+    return (
+      <ScanLineCard
+        line={row}
+        offer={offerOf(row)}
+        onTick={() => tick(row)}
+        onEdit={() => setOverlay({ show: tagOf(row) === 'notFound' ? 'search' : 'line', line: row })}
+        onRemove={() => remove(row)}
       />
-      {searched && (
+    );
+  }
+
+  const sourceButton = (
+    <IconButton
+      icon={'text' in review.source ? 'document-text' : 'images'}
+      label={t('scan.showSource')}
+      onPress={() => setOverlay({ show: 'source' })}
+      className="-me-2"
+    />
+  );
+  const edited = overlay?.show === 'line' && overlay.line;
+  const editedOffer = edited && offerOf(edited);
+  return (
+    <Screen band={<TitleBand back={back} title={t('scan.reviewTitle')} actions={sourceButton} />} bar={bar}>
+      <LineList
+        data={[...items, 'footer' as const, ...(isUnfolded ? setAside : [])]}
+        keyExtractor={(row) => String(row === 'footer' ? row : row.position)}
+        getItemType={(row) => (row === 'footer' ? row : Number(row.isSetAside ?? 0))}
+        ListHeaderComponent={<ReviewHeader review={review} items={items} />}
+        renderItem={({ item }) => renderRow(item)}
+      />
+      {overlay?.show === 'source' && <SourceSheet source={review.source} onClose={close} />}
+      {edited && editedOffer && (
+        <MendSheet
+          catalog={catalog}
+          line={edited}
+          offer={editedOffer}
+          onConfirm={(offer, qty) => confirm(edited, offer, qty)}
+          onSearch={(qty) =>
+            setOverlay({
+              show: 'search',
+              line: qty === edited.qty ? edited : { ...edited, qty, isQtyDoubtful: false },
+            })
+          }
+          onClose={close}
+        />
+      )}
+      {overlay?.show === 'search' && (
         <ProductPicker
           title={t('scan.pickTitle')}
-          initialQuery={searched.query}
-          onPick={(offer) => {
-            update(rematch(searched, offer.variant.id));
-            setSearched(undefined);
-          }}
-          onClose={() => setSearched(undefined)}
+          initialQuery={overlay.line?.query}
+          onPick={(offer) => pick(overlay.line, offer)}
+          onClose={close}
         />
       )}
     </Screen>

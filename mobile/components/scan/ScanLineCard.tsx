@@ -1,86 +1,90 @@
 import type { Offer } from '@dental/core/catalog/catalog';
-import { tagOf, type ReviewLine } from '@dental/core/scan-review';
+import { needsSize, tagOf, type ReviewLine } from '@dental/core/list-reading/review';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/cards/Card';
-import { OfferSummary } from '@/components/products/OfferSummary';
-import { StockBadge } from '@/components/products/StockBadge';
-import { Button } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
+import { LineCard } from '@/components/cards/LineCard';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
-import { Stepper } from '@/components/ui/Stepper';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useStock } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
+import { doubtsOf } from './doubts';
+import { asWritten } from './review';
 
 const TAG_COLORS = { sure: 'success', check: 'warning', notFound: 'muted' } as const;
+/** A longer row, such as a paragraph of items, is shown by the part that this line came from. */
+const LONGEST_SHOWN = 70;
 
 interface ScanLineCardProps {
   line: ReviewLine;
   offer: Offer | undefined;
-  onChange: (line: ReviewLine) => void;
-  onSearch: () => void;
+  onTick: () => void;
+  onEdit: () => void;
   onRemove: () => void;
 }
 
-export function ScanLineCard({ line, offer, onChange, onSearch, onRemove }: ScanLineCardProps): ReactElement {
-  const { t, price } = useLocale();
-  const { rawText: name } = line;
+export function ScanLineCard({ line, offer, onTick, onEdit, onRemove }: ScanLineCardProps): ReactElement {
+  const locale = useLocale();
+  const { t, number, label } = locale;
+  const stock = useStock(offer?.variant.id ?? 0);
   const tag = tagOf(line);
-  return (
-    <Card>
-      <View className="-mt-2 flex-row items-center gap-2">
-        <Text size="detail" tone="muted" className="flex-1">
-          {/* Isolated, so that it keeps its own direction in either language. */}
-          {`\u2068${name}\u2069`}
-        </Text>
-        <Pill label={t(`scan.${tag}`)} color={TAG_COLORS[tag]} />
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          className="-me-2"
-          label={t('common.remove', { name })}
-          onPress={onRemove}
-        />
-      </View>
-      {offer && (
-        <Checkbox
-          label={t('scan.include', { name })}
-          checked={line.isConfirmed}
-          onChange={(isConfirmed) => onChange({ ...line, isConfirmed })}
+  const written = line.rawText.length > LONGEST_SHOWN ? line.query : line.rawText;
+  const name = written || (offer ? locale.name(offer.product) : line.rawText);
+  const times = `×${number(line.qty)}`;
+
+  const corner = <Pill label={t(`scan.${tag}`)} color={TAG_COLORS[tag]} />;
+  const control = (
+    <View className="flex-row items-center">
+      {offer ? (
+        <Tappable
+          role="button"
+          aria-label={`${times} ${t('scan.changeLine', { name })}`}
+          onPress={onEdit}
+          className="min-h-touch min-w-touch flex-row items-center justify-center gap-1 active:opacity-60"
         >
-          <OfferSummary product={offer.product} variant={offer.variant}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <StockBadge variantId={offer.variant.id} />
-              <Text bold tone="deep">
-                {price(offer.price * line.qty)}
-              </Text>
-            </View>
-          </OfferSummary>
-        </Checkbox>
+          <Text bold tone="deep">
+            {times}
+          </Text>
+          <Icon name="pencil" size={16} />
+        </Tappable>
+      ) : (
+        <IconButton icon="search" label={t('scan.searchLine', { name })} onPress={onEdit} />
       )}
-      {offer && line.isQtyDoubtful && (
-        <Text size="detail" bold>
-          {t('scan.checkQty')}
-        </Text>
-      )}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {offer && (
-          <Stepper
-            name={name}
-            value={line.qty}
-            onChange={(qty) => onChange({ ...line, qty, isQtyDoubtful: false })}
-          />
-        )}
-        <Button
-          compact
-          look="outline"
-          icon="search"
-          label={t(offer ? 'scan.change' : 'scan.search')}
-          spokenLabel={t(offer ? 'scan.changeLine' : 'scan.searchLine', { name })}
-          onPress={onSearch}
-        />
-      </View>
-    </Card>
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('common.remove', { name })}
+        onPress={onRemove}
+      />
+    </View>
+  );
+  if (!offer) {
+    const caption = line.query && line.query !== written ? asWritten(written) : undefined;
+    return (
+      <LineCard
+        name={asWritten(line.query || name)}
+        caption={caption}
+        onPress={onEdit}
+        corner={corner}
+        control={control}
+      />
+    );
+  }
+  const hasSize = !needsSize(line);
+  return (
+    <LineCard
+      name={locale.name(offer.product)}
+      details={[hasSize ? label(offer.variant.label) : '', offer.product.brand]}
+      caption={asWritten(written)}
+      notes={[
+        ...doubtsOf(locale, line).map((text) => ({ text, tone: 'ink' as const })),
+        hasSize && (stock === 0 || !offer.onSale) && { text: t('browse.outOfStock'), tone: 'danger' },
+      ]}
+      tick={{ label: t('scan.include', { name }), checked: line.isConfirmed, onChange: onTick }}
+      corner={corner}
+      control={control}
+    />
   );
 }

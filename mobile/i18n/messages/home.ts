@@ -4,8 +4,8 @@ export const home = defineMessages(
   {
     greeting: 'Hello, {{name}}',
     question: 'What do you need today?',
-    scan: 'Scan a list',
-    scanHint: 'Photograph a college or clinic list, and review the cart it makes.',
+    scan: 'Paste or scan a list',
+    scanHint: 'Turn a college or clinic list into a cart, from a message or a photo.',
     categories: 'Shop by category',
     emptyShop: 'Nothing is on sale yet',
     emptyShopHint: 'The branch is filling its shelves. Look again soon.',
@@ -16,8 +16,8 @@ export const home = defineMessages(
   {
     greeting: 'أهلًا، {{name}}',
     question: 'ماذا تحتاج اليوم؟',
-    scan: 'صوّر قائمة',
-    scanHint: 'صوّر قائمة الكلية أو العيادة، وراجع أصنافها قبل إضافتها للسلة.',
+    scan: 'الصق قائمة أو صوّرها',
+    scanHint: 'حوّل قائمة الكلية أو العيادة إلى سلة، من رسالة أو صورة.',
     categories: 'تسوّق حسب القسم',
     emptyShop: 'لا توجد أصناف للبيع بعد',
     emptyShopHint: 'الفرع يجهّز أصنافه. عُد إلينا قريبًا.',

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Scan, ScanLine } from '@dental/core/api/scans';
+import type { Catalog } from '@dental/core/catalog/catalog';
 import { HOUR, SECOND } from '@dental/core/duration';
 import type { Language } from '@dental/core/language';
+import type { StockOf } from '@dental/core/list-reading/match';
+import { matchLines } from '@dental/core/list-reading/read-list';
 import type { Context } from '../context';
 import type { Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import { ReadingFailed, type ListReader } from './list-reader';
-import { matchLines } from './match';
 import { READING_DEADLINE } from './photo-reader';
 import { SCAN_FAILURES, scanRefusal } from './refusals';
 import type { ScanJob } from '../db/tables/scans';
@@ -19,6 +21,7 @@ export const SCANS_AT_ONCE = 3;
 export const PHOTOS_KEPT = 5;
 /** By then a live instance has given its answer, so the one that had the scan must have died. */
 const ABANDONED_AFTER = READING_DEADLINE + 15 * SECOND;
+const NOTHING_READ = { lines: '[]', setAside: '[]', isCutShort: 0 } as const;
 
 function isBeingRead(job: Pick<ScanJob, 'status' | 'createdAt'>, now: number): boolean {
   return job.status === 'recognising' && now - job.createdAt < ABANDONED_AFTER;
@@ -60,22 +63,30 @@ export async function createJob(change: Change, userId: string, photo: UploadedP
     .execute();
   return tx
     .insertInto('scanJobs')
-    .values({ id: randomUUID(), userId, imageRef, status: 'recognising', lines: '[]', createdAt })
+    .values({ id: randomUUID(), userId, imageRef, status: 'recognising', ...NOTHING_READ, createdAt })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** What lines are matched against. */
+export async function currentShop(context: Context): Promise<[Catalog, StockOf]> {
+  const [catalog, { stock }] = await Promise.all([currentCatalog(context), currentStock(context)]);
+  return [catalog, (variantId) => stock[variantId] ?? 0];
 }
 
 export async function runJob(context: Context, reader: ListReader, id: string, photo: Buffer): Promise<void> {
   const { db, log } = context;
   let outcome: Partial<ScanJob>;
   try {
-    const lines = await matchLines(
-      await reader.read(photo),
-      await currentCatalog(context),
-      await currentStock(context),
-    );
-    if (lines.length === 0) throw new ReadingFailed('no_text');
-    outcome = { status: 'review', lines: JSON.stringify(lines) };
+    const written = await reader.read(photo);
+    if (written.length === 0) throw new ReadingFailed('no_text');
+    const { lines, setAside, isCutShort } = await matchLines(written, ...(await currentShop(context)));
+    outcome = {
+      status: 'review',
+      lines: JSON.stringify(lines),
+      setAside: JSON.stringify(setAside),
+      isCutShort: isCutShort ? 1 : 0,
+    };
   } catch (err) {
     if (!(err instanceof ReadingFailed)) log.error({ err }, 'reading a list failed');
     outcome = { status: 'failed', failure: err instanceof ReadingFailed ? err.reason : 'interrupted' };
@@ -89,6 +100,8 @@ export function toScan(job: ScanJob, now: number, language: Language): Scan {
     id: job.id,
     status: error ? 'failed' : job.status,
     lines: JSON.parse(job.lines) as ScanLine[],
+    setAside: JSON.parse(job.setAside) as ScanLine[],
+    isCutShort: job.isCutShort === 1,
     failure: error && { error, message: SCAN_FAILURES[error][language] },
   };
 }

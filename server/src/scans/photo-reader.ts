@@ -2,10 +2,11 @@ import type { ChildProcess } from 'node:child_process';
 import type { ScanFailure } from '@dental/core/api/scans';
 import { MINUTE, SECOND } from '@dental/core/duration';
 import { forkProcess } from '../fork-process';
+import type { WrittenLine } from '@dental/core/list-reading/rows';
 import { STOP_SIGNALS } from '../stop-signals';
-import { ReadingFailed, type ListReader, type ReadLine } from './list-reader';
+import { ReadingFailed, type ListReader } from './list-reader';
 
-export type ReaderAnswer = { lines: ReadLine[] } | { failure: ScanFailure };
+export type ReaderAnswer = { lines: WrittenLine[] } | { failure: ScanFailure };
 
 /** From handing a photo in, so the wait in the queue counts. */
 export const READING_DEADLINE = MINUTE;

@@ -1,12 +1,12 @@
 import { STOP_SIGNALS } from '../stop-signals';
 import { ReadingFailed } from './list-reader';
-import { toListLines } from './list-lines';
 import { readPage } from './ocr/read-page';
+import { linesOfPage } from './page-lines';
 import type { ReaderAnswer } from './photo-reader';
 
 async function answer(photo: Uint8Array): Promise<ReaderAnswer> {
   try {
-    return { lines: toListLines(await readPage(photo)) };
+    return { lines: linesOfPage(await readPage(photo)) };
   } catch (error) {
     if (error instanceof ReadingFailed) return { failure: error.reason };
     throw error;

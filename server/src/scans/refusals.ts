@@ -1,5 +1,7 @@
 import type { ScanFailure } from '@dental/core/api/scans';
+import { formatDigits } from '@dental/core/digits';
 import type { Bilingual } from '@dental/core/language';
+import { MAX_LINES } from '@dental/core/orders/lines';
 import { defineRefusals } from '../http/refusal';
 
 export const SCAN_FAILURES: Record<ScanFailure, Bilingual> = {
@@ -33,6 +35,11 @@ export const scanRefusal = defineRefusals({
   still_reading: {
     en: 'Your earlier photos are still being read. Try again in a minute.',
     ar: 'ما زلنا نقرأ صورك السابقة. حاول بعد دقيقة.',
+  },
+  list_too_long: {
+    code: 'too_large',
+    en: `That list is too long. Send it in parts of ${MAX_LINES} lines at most.`,
+    ar: `القائمة طويلة جدًا. أرسلها على أجزاء لا يزيد كل منها على ${formatDigits(MAX_LINES, 'ar')} سطر.`,
   },
   bad_image: SCAN_FAILURES.bad_image,
 });

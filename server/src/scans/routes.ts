@@ -1,11 +1,13 @@
 import { MAX_PHOTO_MEGABYTES } from '@dental/core/api/scans';
+import { isTooLong, readList } from '@dental/core/list-reading/read-list';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
 import { readUpload } from '../http/upload';
-import { createJob, runJob, toScan } from './jobs';
+import { createJob, currentShop, runJob, toScan } from './jobs';
 import type { ListReader } from './list-reader';
 import { asPhoto } from './photo-type';
+import { scanRefusal } from './refusals';
 import type { ScanJob } from '../db/tables/scans';
 
 export function serveScans(route: Router, context: Context, reader: ListReader): void {
@@ -21,6 +23,11 @@ export function serveScans(route: Router, context: Context, reader: ListReader):
         .executeTakeFirst(),
     );
   }
+
+  route('POST /lists/read', async ({ body: { text } }) => {
+    if (isTooLong(text)) throw scanRefusal('list_too_long');
+    return readList(text, ...(await currentShop(context)));
+  });
 
   route('POST /scans', async ({ commit, request, user, language }) => {
     const photo = asPhoto(await readUpload(request, 'photo', MAX_PHOTO_MEGABYTES));

@@ -1,38 +1,43 @@
 import { DAY, HOUR, MINUTE } from '@dental/core/duration';
+import type { WrittenLine } from '@dental/core/list-reading/rows';
 import { expect, onTestFinished, test } from 'vitest';
 import { openBranch, TestBranch } from '../../test/branch';
 import { Client } from '../../test/client';
 import { finishedScan, FIVE_LINE_LIST, scanPhoto } from '../../test/scans';
 import { uploadOf } from '../../test/uploads';
 import { PHOTOS_KEPT, SCANS_AN_HOUR, SCANS_AT_ONCE } from './jobs';
-import type { ListReader, ReadLine } from './list-reader';
+import type { ListReader } from './list-reader';
 import { tidyScans } from './upkeep';
 import { currentCatalog } from '../catalog/cache';
 
 const JPEG_START = FIVE_LINE_LIST.subarray(0, 100);
 const GLOVES = { rawText: 'Latex gloves medium x4', qty: 4 };
 
-function fixedReader(...lines: ReadLine[]): ListReader {
+function fixedReader(...lines: WrittenLine[]): ListReader {
   return { read: async () => lines, close: async () => undefined };
 }
 
 /** Answers nothing until the server stops. */
 function stuckReader(): ListReader {
-  let release: (lines: ReadLine[]) => void;
-  const lines = new Promise<ReadLine[]>((resolve) => (release = resolve));
+  let release: (lines: WrittenLine[]) => void;
+  const lines = new Promise<WrittenLine[]>((resolve) => (release = resolve));
   return { read: () => lines, close: async () => release([]) };
 }
 
-test('lines are matched with their size, doubts are tagged, and remarks are left out', async () => {
+test('lines are matched with their size, doubts are tagged, and remarks are set aside', async () => {
   const reader = fixedReader(
-    { rawText: 'Second shelf', qty: 1, mayBeRemark: true },
+    { rawText: 'Second shelf', qty: 1, looksLike: 'stray' },
     { rawText: 'K-file #15 25mm x2', qty: 2 },
     { ...GLOVES, isQtyDoubtful: true },
     { rawText: 'Paper points - 25', qty: 25 },
-    { rawText: 'Zebra saddlecloth qqq', qty: 1 },
+    { rawText: 'Zebra saddlecloth qqq', qty: 1, isCutAfter: true },
   );
   const branch = await openBranch({}, { reader });
-  const { lines } = await scanPhoto(await branch.signIn(), JPEG_START);
+  const { lines, setAside, isCutShort } = await scanPhoto(await branch.signIn(), JPEG_START);
+  expect({ setAside, isCutShort }).toMatchObject({
+    setAside: [{ rawText: 'Second shelf' }],
+    isCutShort: true,
+  });
   expect(lines.map((line) => line.confidence >= 0.6)).toEqual([true, false, false, false]);
   const { offerByVariantId } = await currentCatalog(branch.context);
   expect(offerByVariantId.get(lines[0]!.matchedVariantId!)?.variant.label).toMatch(/15\D+25/);
@@ -108,4 +113,16 @@ test('a second instance shares the limit, and fails the scans of one that never 
   });
   const retried = await scanPhoto(atSecond, JPEG_START);
   expect(await student.call('GET /scans/:id', { params: retried })).toMatchObject({ lines: [GLOVES] });
+});
+
+test('a pasted list of 500 lines is read, and a longer one is refused with the limit', async () => {
+  const student = await (await openBranch()).signIn();
+  const body = (lines: number) => ({ body: { text: 'Alginate x2\n\n'.repeat(lines) } });
+  const { lines } = await student.call('POST /lists/read', body(500));
+  expect(lines).toHaveLength(500);
+  expect(lines[499]).toMatchObject({ rawText: 'Alginate x2', qty: 2, matchedVariantId: expect.any(Number) });
+  expect(await student.refused('POST /lists/read', body(501))).toMatchObject({
+    error: 'too_large',
+    message: expect.stringContaining('500'),
+  });
 });

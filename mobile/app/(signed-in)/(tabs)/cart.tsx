@@ -6,6 +6,7 @@ import { useCartEdits } from '@/components/cart/use-cart-edits';
 import { WithCatalog } from '@/components/products/WithCatalog';
 import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { SaveCartButton } from '@/components/lists/SaveCartButton';
+import { ShareLinesButton } from '@/components/lists/ShareLinesButton';
 import { TitleBand } from '@/components/ui/Band';
 import { Button } from '@/components/ui/Button';
 import { RestsWhileCovered } from '@/components/ui/RestsWhileCovered';
@@ -20,6 +21,7 @@ export default function CartScreen(): ReactElement {
   const hasLines = cart.lines.length > 0;
   const actions = hasLines && (
     <>
+      <ShareLinesButton title={t('common.sharedCart')} lines={cart.lines} />
       <SaveCartButton iconOnly lines={cart.lines} />
       <Button
         compact

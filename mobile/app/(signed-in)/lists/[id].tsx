@@ -6,6 +6,7 @@ import { WithCatalog } from '@/components/products/WithCatalog';
 import { listOffers, totalToday } from '@/components/lists/list-offers';
 import { ListActions } from '@/components/lists/ListActions';
 import { ReorderButton } from '@/components/lists/ReorderButton';
+import { ShareLinesButton } from '@/components/lists/ShareLinesButton';
 import { TitleBand } from '@/components/ui/Band';
 import { LineList } from '@/components/ui/CardList';
 import { PanelRow } from '@/components/ui/Panel';
@@ -22,9 +23,13 @@ export default function ListScreen(): ReactElement {
   const catalog = useCatalog();
   const offers = list && catalog ? listOffers(catalog, list.lines) : [];
 
-  const band = (
-    <TitleBand back title={list?.name ?? t('lists.title')} actions={list && <ListActions list={list} />} />
+  const actions = list && (
+    <>
+      <ShareLinesButton title={list.name} lines={list.lines} />
+      <ListActions list={list} />
+    </>
   );
+  const band = <TitleBand back title={list?.name ?? t('lists.title')} actions={actions} />;
   const bar = list && catalog && (
     <BottomBar>
       <PanelRow isTotal label={t('lists.totalToday')} value={price(totalToday(offers))} />

@@ -6,6 +6,7 @@ import type { Arrival } from '@/components/orders/show-placed';
 import { backToOrders } from '@/components/checkout/steps-back';
 import { OrderDetail } from '@/components/orders/OrderDetail';
 import { ReorderBar } from '@/components/orders/ReorderBar';
+import { SharePassButton } from '@/components/orders/SharePassButton';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';
 import { Loaded } from '@/components/ui/states';
@@ -20,7 +21,11 @@ export default function OrderScreen(): ReactElement {
   return (
     <Screen
       band={
-        <TitleBand back={backToOrders} title={t('orders.order', { code: leftToRight(order?.code ?? '') })} />
+        <TitleBand
+          back={backToOrders}
+          title={t('orders.order', { code: leftToRight(order?.code ?? '') })}
+          actions={order && isOpen(order.status) && <SharePassButton order={order} />}
+        />
       }
       bar={order && !isOpen(order.status) && <ReorderBar order={order} />}
     >

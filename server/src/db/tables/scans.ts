@@ -1,4 +1,5 @@
 import type { Scan, ScanFailure } from '@dental/core/api/scans';
+import type { Flag } from './flag';
 
 export interface ScanJob {
   id: string;
@@ -9,6 +10,9 @@ export interface ScanJob {
   failure: ScanFailure | null;
   /** JSON: ScanLine[] */
   lines: string;
+  /** JSON: ScanLine[] */
+  setAside: string;
+  isCutShort: Flag;
   createdAt: number;
 }
 

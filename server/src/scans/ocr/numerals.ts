@@ -11,6 +11,8 @@ const KNOWN_SHAPES = Object.entries(glyphShapes).flatMap(([glyph, shapes]) =>
 );
 const LEAST_LIKENESS = 0.8;
 const SURE_LIKENESS = 0.88;
+/** Over the next likest digit: a blurred ٣ is nearly a ٢. */
+const SURE_LEAD = 0.02;
 /** As shares of a digit's height. */
 const SPACE = 0.36;
 const WIDEST_DIGIT_GAP = 0.75;
@@ -19,26 +21,28 @@ interface Glyph extends Box {
   marks: Mark[];
   /** Empty for anything that can't be part of a number. */
   text: string;
-  likeness: number;
+  isSure: boolean;
 }
 
 export interface Numeral extends Word {
   marks: Mark[];
 }
 
-const isDigit = (glyph: Glyph): boolean => /[٠-٩]/.test(glyph.text);
+const isDigit = (glyph: Pick<Glyph, 'text'>): boolean => /[٠-٩]/.test(glyph.text);
 
 function recognise(page: Raster, marks: Mark[], unit: number): Glyph {
-  const glyph = { ...boxAround(marks), marks, text: '', likeness: 0 };
+  const glyph = { ...boxAround(marks), marks, text: '', isSure: false };
   if (marks.length > 1 || heightOf(glyph) < 0.55 * unit || widthOf(glyph) > 1.1 * heightOf(glyph))
     return glyph;
   const shape = shapeOf(page, marks[0]!);
-  for (const known of KNOWN_SHAPES) {
-    const score = likeness(shape, known.shape);
-    if (score > Math.max(glyph.likeness, LEAST_LIKENESS))
-      Object.assign(glyph, { text: known.glyph, likeness: score });
-  }
-  return glyph;
+  const [best, ...others] = KNOWN_SHAPES.map((known) => ({
+    text: known.glyph,
+    score: likeness(shape, known.shape),
+  })).sort((a, b) => b.score - a.score);
+  if (!best || best.score <= LEAST_LIKENESS) return glyph;
+  const rival = others.find(({ text }) => text !== best.text && isDigit({ text }));
+  const isSure = best.score >= SURE_LIKENESS && best.score - (rival?.score ?? 0) >= SURE_LEAD;
+  return { ...glyph, text: best.text, isSure };
 }
 
 /** A small mark beside a digit: a zero floats, a full stop sits on the line, and a dash is long. */
@@ -73,7 +77,7 @@ export function findNumerals(page: Raster, cell: Mark[], unit: number): Numeral[
     const standsAlone = gapBefore(end) >= SPACE * size && (isNumbering || gapBefore(start) >= SPACE * size);
     if (standsAlone) {
       const parts = glyphs.slice(start, end);
-      const isSure = parts.filter(isDigit).every((part) => part.likeness >= SURE_LIKENESS);
+      const isSure = parts.filter(isDigit).every((part) => part.isSure);
       const marks = parts.flatMap((part) => part.marks);
       numerals.push({ ...boxAround(parts), marks, text: digits + sign, confidence: isSure ? 90 : 50 });
     }

@@ -15,10 +15,18 @@ export interface TextRow {
   cells: Word[][];
 }
 
+export interface Page {
+  rows: TextRow[];
+  /** The height of a tall letter, in the pixels that words are placed in. */
+  unit: number;
+  /** It has more rows than are read. */
+  isCutShort: boolean;
+}
+
 const SURE = 80;
 const LEGIBLE = 55;
 const MOST_ROWS = 80;
-const MOST_CELLS = 6;
+const MOST_CELLS = 10;
 
 let models: Promise<[Model, Model]> | undefined;
 
@@ -36,7 +44,7 @@ async function readCell({ page, unit }: Layout, cell: Mark[]): Promise<Word[]> {
   if (rest.length === 0)
     return /^\d+$/.test(asEnglish[0]?.text ?? '') && meanConfidence(asEnglish) >= SURE ? asEnglish : numbers;
   if (widthOf(boxAround(cell)) < 1.8 * unit && !/\d/.test(asEnglish[0]?.text ?? '')) {
-    const asNumber = await english(whole, '0123456789');
+    const asNumber = await english(whole, { isRaw: true, onlyThese: '0123456789' });
     if (asNumber.length > 0) return asNumber;
   }
 
@@ -45,7 +53,8 @@ async function readCell({ page, unit }: Layout, cell: Mark[]): Promise<Word[]> {
     arabic(strip),
     strip === whole ? asEnglish : english(strip),
   ]);
-  const words = mergeReadings(restAsEnglish, asArabic);
+  const isUnread = asArabic.length + restAsEnglish.length === 0;
+  const words = isUnread ? await arabic(strip, { isRaw: true }) : mergeReadings(restAsEnglish, asArabic);
   // In an English line, what looks like ١ or ٥ is an l or an o, unless it numbers the line.
   const isEnglish = !words.some(isArabic) && !numerals.some(({ text }) => /[-.]$/.test(text));
   return isEnglish ? asEnglish : joinLoneAlefs(inReadingOrder([...words, ...numbers]));
@@ -65,11 +74,12 @@ function rowReader(layout: Layout): (row: Mark[][]) => Promise<TextRow> {
 }
 
 /** The text of a photo, row by row. A page that lies on its side or its head is turned until it reads. */
-export async function readPage(photo: Uint8Array): Promise<TextRow[]> {
+export async function readPage(photo: Uint8Array): Promise<Page> {
   let ink = findInk(await decodePhoto(photo));
   for (let turns = 0; ink && turns < 4; turns++, ink = quarterTurn(ink)) {
     const layout = findLayout(ink);
-    const rows = layout.rows.filter((row) => row.length <= MOST_CELLS).slice(0, MOST_ROWS);
+    const written = layout.rows.filter((row) => row.length <= MOST_CELLS);
+    const rows = written.slice(0, MOST_ROWS);
     const readRow = rowReader(layout);
     const sample: Word[] = [];
     for (const row of rows.toSorted((a, b) => b.flat().length - a.flat().length).slice(0, 4))
@@ -78,7 +88,8 @@ export async function readPage(photo: Uint8Array): Promise<TextRow[]> {
 
     const text: TextRow[] = [];
     for (const row of rows) text.push(await readRow(row));
-    return text.filter((row) => row.cells.length > 0);
+    const isCutShort = written.length > MOST_ROWS;
+    return { rows: text.filter((row) => row.cells.length > 0), unit: layout.unit, isCutShort };
   }
   throw new ReadingFailed('no_text');
 }

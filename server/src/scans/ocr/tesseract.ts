@@ -12,7 +12,8 @@ export interface Strip {
   toPage: (x: number) => number;
 }
 
-export type Model = (strip: Strip, onlyThese?: string) => Promise<Word[]>;
+/** `isRaw` skips Tesseract's own search for the line, which can find none in a short strip. */
+export type Model = (strip: Strip, options?: { isRaw?: boolean; onlyThese?: string }) => Promise<Word[]>;
 
 const LETTER_HEIGHT = 30;
 const MARGIN = 14;
@@ -45,10 +46,10 @@ export async function loadModel(language: 'eng' | 'ara'): Promise<Model> {
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
   });
-  return async ({ png, toPage }, onlyThese = '') => {
+  return async ({ png, toPage }, { isRaw, onlyThese = '' } = {}) => {
     await worker.setParameters({
       tessedit_char_whitelist: onlyThese,
-      tessedit_pageseg_mode: onlyThese ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+      tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
     });
     const { data } = await worker.recognize(png, {}, { text: false, blocks: true });
     return (data.blocks ?? [])
