@@ -8,6 +8,7 @@ import { QueueTools } from '@/components/counter/queue/QueueTools';
 import { ScanBar } from '@/components/counter/queue/ScanBar';
 import { Split } from '@/components/counter/queue/Split';
 import { useQueueScreen } from '@/components/counter/queue/use-queue-screen';
+import { ShopAlerts } from '@/components/team/ShopAlerts';
 import { TitleBand } from '@/components/ui/Band';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
@@ -44,6 +45,7 @@ export default function QueueScreen(): ReactElement {
         </Split>
       }
     >
+      <ShopAlerts />
       <Split detail={isWide && detail} className="flex-1">
         {sought ? <LookupResults text={sought} selectedId={visit?.id} onOpen={open} /> : null}
         <QueueTabs isHidden={sought !== ''} selectedId={visit?.id} onOpen={open} />

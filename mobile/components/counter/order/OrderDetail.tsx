@@ -16,6 +16,7 @@ import { DroppedTicks } from '../DroppedTicks';
 import { ShelfList } from '../ShelfList';
 import { AddItem } from './AddItem';
 import { BackToPreparing } from './BackToPreparing';
+import { BlockCustomer } from './BlockCustomer';
 import { CancelOrder } from './CancelOrder';
 import { CorrectCash } from './CorrectCash';
 import { LineSheet, type LineTab } from './LineSheet';
@@ -74,6 +75,7 @@ export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: 
         />
       )}
       {canEdit && <CancelOrder order={order} />}
+      <BlockCustomer order={order} />
       <OrderHistory order={order} />
     </>
   );
