@@ -58,8 +58,8 @@ export async function readStoredCatalog(db: Db, pause?: () => Promise<void>): Pr
   const shelves = await db.selectFrom('categories').selectAll().where('parentId', 'is not', null).execute();
   const codes = new Map(shelves.map(({ id, code }) => [id, code]));
   const products = rows.map(({ categoryId, ...product }) => ({
-    ...product,
     shelf: codes.get(categoryId) ?? '',
+    ...product,
   }));
   return { shelves, products, variants };
 }

@@ -50,7 +50,7 @@ async function shelfIdsFor(tx: Db, products: PlannedProduct[]): Promise<Map<stri
 async function writeProducts(tx: Db, products: PlannedProduct[]): Promise<Map<string, number>> {
   const shelfIds = await shelfIdsFor(tx, products);
   const rowsOf = (batch: PlannedProduct[]) =>
-    batch.map(({ shelf, ...product }) => ({ ...product, categoryId: found(shelfIds.get(shelf)) }));
+    batch.map(({ shelf, ...product }) => ({ categoryId: found(shelfIds.get(shelf)), ...product }));
   await inBatches(
     products.filter((product) => !isNew(product)),
     (batch) =>
@@ -85,7 +85,7 @@ async function writeCatalog(
   await inBatches(links, (batch) => insertMany(tx, 'relatedLinks', batch).execute());
   return writeVariants(
     tx,
-    variants.map(({ productCode, ...variant }) => ({ ...variant, productId: idOf(productCode) })),
+    variants.map(({ productCode, ...variant }) => ({ productId: idOf(productCode), ...variant })),
   );
 }
 

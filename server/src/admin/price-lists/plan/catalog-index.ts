@@ -44,7 +44,7 @@ export class CatalogIndex {
     groupBy(
       this.stored.variants.flatMap((variant) => {
         const listed = this.listedNames.get(variant.id);
-        return listed ? { ...listed, variant } : [];
+        return listed ? { nameKey: listed.nameKey, brandKey: listed.brandKey, variant } : [];
       }),
       ({ nameKey }) => nameKey,
     ),

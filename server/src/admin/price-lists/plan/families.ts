@@ -31,10 +31,11 @@ interface Sized {
 }
 
 export function recognise({ wording, cells }: Item): Recognition {
-  const listing = { brand: cells.brand, category: cells.category ?? cells.item };
-  const first = recogniseKind({ ...listing, name: wording });
+  const kindOf = (name: string): Recognition =>
+    recogniseKind({ name, brand: cells.brand, category: cells.category ?? cells.item });
+  const first = kindOf(wording);
   const otherName = [cells.name_ar, cells.name_en].find((name) => name && name !== wording);
-  const second = otherName && !first.sure ? recogniseKind({ ...listing, name: otherName }) : first;
+  const second = otherName && !first.sure ? kindOf(otherName) : first;
   return second.sure || !first.kind ? second : first;
 }
 
@@ -55,7 +56,9 @@ function labelForms(group: Sized[], sizing: Sizing | undefined): Set<Form> {
   const present = new Set(group.flatMap(({ sizes }) => sizes.map(({ form }) => form)));
   const saidAs = (form: Form, { sizes }: Sized): string =>
     sizeKeys(sizes.filter((size) => size.form === form)).join();
-  const differing = [...present].filter((form) => new Set(group.map((one) => saidAs(form, one))).size > 1);
+  const differing = [...present].filter(
+    (form) => group.length > 1 && new Set(group.map((one) => saidAs(form, one))).size > 1,
+  );
   if (group.some(({ item }) => item.cells.variant)) return new Set(differing);
   const forms = [...differing, ...FITTING[sizing ?? 'none'].filter((form) => present.has(form))];
   const isMeasuredToo = forms.length === 0 || sizing === 'iso' || sizing === 'gauge';
@@ -66,7 +69,7 @@ function newFamilies(group: Sized[], recognition: Recognition, isBesideStored = 
   const forms = labelForms(group, recognition.kind?.sizing);
   const labelled = group.map(({ item, sizes }) => {
     const inLabel = sizes.filter(({ form }) => forms.has(form));
-    return { ...memberOf({ item, sizes: inLabel }), name: without(item.wording, inLabel) };
+    return { item, label: memberOf({ item, sizes: inLabel }).label, name: without(item.wording, inLabel) };
   });
   // A row with no size, or with a size that another SKU has too, can't be told from the others as a variant.
   const taken = new Set(['']);
@@ -139,8 +142,15 @@ function* groupByWording(items: Item[], catalog: CatalogIndex, onStep?: OnStep):
   const taken = new Set(
     items.flatMap(({ variant }) => (variant ? placeOf(variant.productId, variant.label) : [])),
   );
-  const sized = items.map((item) => ({ item, sizes: sizesIn(item.wording) }));
-  const byStem = groupBy(sized, ({ item, sizes }) => `${item.brandKey} ${stemKey(item.wording, sizes)}`);
+  const sized = items.map((item) => {
+    const sizes = sizesIn(item.wording);
+    return {
+      item,
+      sizes,
+      stem: sizes.length > 0 || item.cells.variant ? stemKey(item.wording, sizes) : item.nameKey,
+    };
+  });
+  const byStem = groupBy(sized, ({ item, stem }) => `${item.brandKey} ${stem}`);
 
   for (const [, [stem, alike]] of withSteps([...byStem], 'Telling the kind of name', onStep)) {
     const firstNew = alike.find(({ item }) => !item.variant)?.item;
@@ -148,14 +158,19 @@ function* groupByWording(items: Item[], catalog: CatalogIndex, onStep?: OnStep):
     // Only the kind says whether "A2" or "25" is a size.
     const recognition = recognise(firstNew);
     const narrow = (sizes: Size[]): Size[] => possibleSizes(sizes, recognition.kind?.sizing);
-    const narrowed = alike.map(({ item, sizes }) => ({ item, sizes: narrow(sizes) }));
+    const narrowed = alike.map((one) => {
+      const sizes = narrow(one.sizes);
+      return sizes.length === one.sizes.length
+        ? one
+        : { item: one.item, sizes, stem: stemKey(one.item.wording, sizes) };
+    });
     const hosts = new Map(
       storedByStem()
         .get(stem)
         ?.map(({ name, product }) => [stemKey(name, narrow(sizesIn(name))), product]),
     );
 
-    for (const [key, group] of groupBy(narrowed, ({ item, sizes }) => stemKey(item.wording, sizes))) {
+    for (const [key, group] of groupBy(narrowed, (one) => one.stem)) {
       const fresh = group.filter(({ item }) => !item.variant);
       if (!fresh[0]) continue;
       const sibling = group.find(({ item }) => item.variant)?.item.variant;

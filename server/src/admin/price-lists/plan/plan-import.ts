@@ -21,7 +21,22 @@ type Named = Pick<PlannedProduct, 'nameEn' | 'nameAr'>;
 function entryOf({ item, label }: Member, { nameEn, nameAr }: Named, sku: string): Entry {
   const { id, row, sheet, variant } = item;
   const priceEgp = priceOrNull(variant?.price ?? priceOf(item) ?? NO_PRICE);
-  return { id, row, sheet, sku, nameEn, nameAr, label: variant?.label ?? label, priceEgp };
+  // With every field in place, the many copies that fill one in share a shape, which saves much time and memory.
+  const unsaid = undefined;
+  return {
+    id,
+    row,
+    sheet,
+    sku,
+    nameEn,
+    nameAr,
+    label: variant?.label ?? label,
+    priceEgp,
+    units: unsaid,
+    change: unsaid,
+    kinds: unsaid,
+    note: unsaid,
+  };
 }
 
 /** A new item that may be a stored one, mistyped, comes in only on a yes. */

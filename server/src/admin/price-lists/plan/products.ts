@@ -57,10 +57,8 @@ export class ProductPlanner {
     const { item } = found(family.members[0]);
     const values = this.valuesOf(family);
     const named = family.members.find((member) => member.item.wording)?.item ?? item;
-    const { name_en: nameEn, name_ar: nameAr } = {
-      ...namesIn(family.worded?.name ?? named.wording),
-      ...values,
-    };
+    const worded = namesIn(family.worded?.name ?? named.wording);
+    const [nameEn, nameAr] = [values.name_en ?? worded.name_en, values.name_ar ?? worded.name_ar];
     const mend = this.plan.decisions.kinds?.[item.id];
     const told = dictionary().kindByCode.get(mend ?? values.item ?? '') ?? null;
     const recognition =
@@ -75,7 +73,8 @@ export class ProductPlanner {
     const { description = '', category = '' } = named.cells;
     const ofKind = kindColumns(kind, sure);
     const product: PlannedProduct = {
-      ...ofKind,
+      item: ofKind.item,
+      kindDoubtful: ofKind.kindDoubtful,
       code: item.cells.product ?? item.cells.sku ?? this.freeCode(nameEn ?? kind?.code ?? ''),
       shelf:
         values.shelf ??
@@ -122,11 +121,11 @@ export class ProductPlanner {
     return code;
   }
 
-  /** What one row says of its product. */
-  private saidBy({ item, label }: Member, { stored, worded }: Family): Values {
+  /** What a row means by those of its cells that can't be taken as they stand. */
+  private meantBy({ item, label }: Member, { stored, worded }: Family): Values {
     const { cells, variant, wording, brandKey } = item;
     const meaning = meaningOf(item, this.catalog);
-    if (meaning === 'as_given') return { ...cells, shelf: this.shelfOf(item) };
+    if (meaning === 'as_given') return { shelf: this.shelfOf(item) };
 
     const size = variant?.label ?? label;
     const nameFrom = (cell?: string): string | undefined => {
@@ -138,7 +137,6 @@ export class ProductPlanner {
       ? [brandKeyOf(stored.brand), this.catalog.listedNames.get(variant?.id ?? 0)?.brandKey]
       : [];
     return {
-      ...cells,
       name_en: nameFrom(cells.name_en) ?? renamed.name_en,
       name_ar: nameFrom(cells.name_ar) ?? renamed.name_ar,
       brand: knownBrands.includes(brandKey) ? undefined : cells.brand,
@@ -147,17 +145,21 @@ export class ProductPlanner {
 
   /** A product's columns may be filled in any of its rows, as long as the rows agree. */
   private valuesOf(family: Family): Values {
-    const said = family.members.map((member) => ({ item: member.item, values: this.saidBy(member, family) }));
     const values: Record<string, unknown> = {};
-    for (const column of PRODUCT_COLUMNS) {
-      const source = said.find((one) => one.values[column] !== undefined);
-      if (!source) continue;
-      values[column] = source.values[column];
-      const differing = said.find((one) => (one.values[column] ?? values[column]) !== values[column])?.item;
-      // Rows that were grouped by their wording never claimed to agree in spelling.
-      if (differing && meaningOf(differing, this.catalog) === 'as_given') {
-        const { row, sheet } = differing;
-        this.plan.problems.push({ kind: 'rows_disagree', row, sheet, column, other: source.item.row });
+    const sources: Partial<Record<ProductColumn, Item | null>> = {};
+    for (const member of family.members) {
+      const { item } = member;
+      const meant = this.meantBy(member, family);
+      for (const column of PRODUCT_COLUMNS) {
+        const [value, source] = [column in meant ? meant[column] : item.cells[column], sources[column]];
+        if (value === undefined || source === null) continue;
+        if (!source) [values[column], sources[column]] = [value, item];
+        // Rows that were grouped by their wording never claimed to agree in spelling.
+        else if (value !== values[column] && meaningOf(item, this.catalog) === 'as_given') {
+          const { row, sheet } = item;
+          this.plan.problems.push({ kind: 'rows_disagree', row, sheet, column, other: source.row });
+          sources[column] = null;
+        }
       }
     }
     return values;

@@ -31,6 +31,7 @@ const FORMS = {
   number: BARE_NUMBER,
 };
 export type Form = keyof typeof FORMS;
+const FORM_NAMES = Object.keys(FORMS) as Form[];
 
 // A size stands alone: it is no part of a word, or of a model's code such as HW-5L, I-Flow or 1.310.
 const BEFORE = String.raw`(?<![\p{L}\d'’]|[\p{L}\d][-.&]|\d[,/:])`;
@@ -73,7 +74,7 @@ export interface Size {
 /** All that may be a size in a name. */
 export function sizesIn(name: string): Size[] {
   return [...toLatinDigits(name).matchAll(ANY_SIZE)].map(({ groups = {}, index, 0: text }) => ({
-    form: (Object.keys(FORMS) as Form[]).find((form) => groups[form]) ?? 'number',
+    form: FORM_NAMES.find((form) => groups[form]) ?? 'number',
     text,
     start: index,
   }));

@@ -108,7 +108,13 @@ function readTable(
         isNamed ? { kind: 'no_name', ...place } : { kind: 'no_sku', ...place, column: 'sku' },
       );
     else if (problems.length > 0) read.problems.push(...problems);
-    else read.rows.push({ ...place, cells, priceIfSplit: priceWithNextCell(record, columns, table) });
+    else
+      read.rows.push({
+        row: place.row,
+        sheet,
+        cells,
+        priceIfSplit: priceWithNextCell(record, columns, table),
+      });
   }
 }
 
