@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { change, type Records } from '../db/change';
 import { republishStock } from '../stock/ledger';
-import { copyDatabase } from './copy';
+import { copyDatabase, type OnStep } from './copy';
 import { isPostgres } from '../db/engine';
 import { makePrivateFolder, withScratchFile } from '../db/folder';
 import { openSqliteFile } from '../db/open';
@@ -17,25 +17,26 @@ export function backupName(folder: string, kind: string, now: number): string {
   return join(folder, `${kind}-${new Date(now).toISOString().replace(/[:.]/g, '-')}.sqlite`);
 }
 
-async function copyToFile(db: Db, file: string): Promise<void> {
+async function copyToFile(db: Db, file: string, onStep?: OnStep): Promise<void> {
   const copy = await openSqliteFile(file);
   try {
     // A write-ahead log is moved into the file on closing, which keeps quiet about a full disk.
     await sql`pragma journal_mode = delete`.execute(copy);
-    await copy.transaction().execute((tx) => copyDatabase(db, tx));
+    await copy.transaction().execute((tx) => copyDatabase(db, tx, onStep));
   } finally {
     await copy.destroy();
   }
 }
 
 /** A backup of either database is one SQLite file. It gets its name only once it is whole and on the disk. */
-export async function writeBackup(db: Db, file: string): Promise<void> {
+export async function writeBackup(db: Db, file: string, onStep?: OnStep): Promise<void> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
   makePrivateFolder(dirname(file), 'Check the file’s name and BACKUP_DIR.');
   await withScratchFile(dirname(file), async (partial) => {
-    if (isPostgres(db)) await copyToFile(db, partial);
+    if (isPostgres(db)) await copyToFile(db, partial, onStep);
     else await sql`vacuum into ${partial}`.execute(db);
     chmodSync(partial, 0o600);
+    onStep?.('Checking the backup');
     if (!checkSqliteFile(partial)) throw new Error('The backup came out damaged, and was not kept.');
     const handle = await open(partial, 'r+');
     await handle.sync().finally(() => handle.close());
@@ -72,9 +73,9 @@ export async function holdsData(db: Db): Promise<boolean> {
 }
 
 /** Whole or not at all. The revisions then move on, so that every phone fetches catalog and stock afresh. */
-export function replaceData(context: Records, source: Db): Promise<void> {
+export function replaceData(context: Records, source: Db, onStep?: OnStep): Promise<void> {
   return change(context, null, async (current) => {
-    await copyDatabase(source, current.tx);
+    await copyDatabase(source, current.tx, onStep);
     const afterwards = { ...current, now: context.clock() };
     await nextRevision(afterwards, 'catalog');
     await republishStock(afterwards);

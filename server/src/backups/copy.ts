@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely';
 import { isPostgres } from '../db/engine';
 import type { Db } from '../db/tables';
 
+export type OnStep = (step: string) => void;
 type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;
 
@@ -59,7 +60,7 @@ async function resumeNumbering(tx: AnyTables): Promise<void> {
  * Replaces all that the transaction `into` holds with one snapshot of `from`, whatever the tables are.
  * Both have today's schema, and at least one is SQLite.
  */
-export async function copyDatabase(from: Db, into: Db): Promise<void> {
+export async function copyDatabase(from: Db, into: Db, onStep?: OnStep): Promise<void> {
   const tables = await listTables(isPostgres(from) ? into : from);
   const target = into as unknown as AnyTables;
   const everyTable = sql.join(tables.map(({ name }) => sql.table(name)));
@@ -78,7 +79,9 @@ export async function copyDatabase(from: Db, into: Db): Promise<void> {
       // A snapshot from before a restore's commit would see every table empty, so wait for that first.
       if (isPostgres(source)) await sql`lock table ${everyTable} in access share mode`.execute(source);
       for (const table of tables) {
+        let copied = 0;
         for await (const rows of readBatches(source, table)) {
+          onStep?.(`Copying ${table.name}: ${(copied += rows.length).toLocaleString('en')} rows`);
           await target.insertInto(table.name).values(rows).execute();
           // SQLite never yields to the event loop, where Ctrl-C is handled.
           await setImmediate();

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { backupName, holdsData, writeBackup } from '../backups/backups';
 import { SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
+import { progressPrinter } from './progress';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 
@@ -18,7 +19,7 @@ export const backupCommand = new Command('backup')
     const target = file ?? backupName(BACKUP_DIR, 'branch', Date.now());
     await withDatabase(async ({ db }) => {
       if (!(await holdsData(db))) throw new Error('The database is empty. Check DATA_DIR and DATABASE_URL.');
-      await writeBackup(db, target);
+      await writeBackup(db, target, progressPrinter());
     });
     console.log(`Backed up to ${target}`);
   });

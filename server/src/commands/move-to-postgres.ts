@@ -5,6 +5,7 @@ import { holdsData, replaceData, withoutServers } from '../backups/backups';
 import { openDatabase, openSqliteFile, SQLITE_FILE } from '../db/open';
 import { readSettings } from '../settings';
 import { noteMove } from '../db/moved';
+import { progressPrinter } from './progress';
 
 export const moveCommand = new Command('move-to-postgres')
   .description('copy the embedded database into an empty PostgreSQL database')
@@ -20,7 +21,7 @@ export const moveCommand = new Command('move-to-postgres')
       if (await holdsData(db)) throw new Error('That database already holds data. Create an empty one.');
       const source = await openSqliteFile(file);
       const move = async (): Promise<void> => {
-        await replaceData({ db, clock: Date.now }, source);
+        await replaceData({ db, clock: Date.now }, source, progressPrinter());
         noteMove(settings.DATA_DIR, url);
       };
       await withoutServers(source, () => withoutServers(db, move)).finally(() => source.destroy());

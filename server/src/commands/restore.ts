@@ -7,6 +7,7 @@ import {
   withoutServers,
   writeBackup,
 } from '../backups/backups';
+import { progressPrinter } from './progress';
 import { typedPath } from './typed-path';
 import { withDatabase } from './with-database';
 
@@ -17,6 +18,7 @@ export const restoreCommand = new Command('restore')
   .action((file: string, { replace }: { replace?: boolean }) =>
     withDatabase(async (context) => {
       const { db, settings, clock } = context;
+      const onStep = progressPrinter();
       await withBackup(file, settings.DATA_DIR, async (backup) => {
         const isReplacing = await holdsData(db);
         if (isReplacing && !replace)
@@ -24,10 +26,10 @@ export const restoreCommand = new Command('restore')
         await withoutServers(db, async () => {
           if (isReplacing) {
             const kept = backupName(settings.BACKUP_DIR, 'before-restore', clock());
-            await writeBackup(db, kept);
+            await writeBackup(db, kept, onStep);
             console.log(`What the database held until now is in ${kept}`);
           }
-          await replaceData(context, backup);
+          await replaceData(context, backup, onStep);
         });
       });
       console.log(`Restored ${file}`);
