@@ -79,7 +79,7 @@ test.for(LANGUAGES)(
     await staff.look('counter-short');
     await staff.tap(t('common.save'));
     await staff.sees(t('counter.takenOffSale'));
-    await staff.sees(t('counter.affected'));
+    await staff.sees(t('goods.affected'));
     await staff.tap(t('common.close'));
     expect(await branch.stockOf(cotton)).toMatchObject({ stock: 0 });
 
@@ -87,7 +87,7 @@ test.for(LANGUAGES)(
     await staff.tapTab(t('counter.replaceTab'));
     await staff.look('counter-swap');
     await staff.tap(staff.page.getByRole('radio').filter({ hasText: locale.label('Men L') }));
-    await staff.sees(t('counter.changeSaved', { total: '' }).slice(0, -1));
+    await staff.sees(t('goods.changeSaved', { total: '' }).slice(0, -1));
     await staff.look('counter-amended');
     const slip = await printed(staff, t('counter.printSlip'));
     for (const text of [order.code, MARKUP, locale.label('Men L'), locale.price((await current()).totalEgp)])

@@ -12,7 +12,7 @@ import {
   useMutation,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { api } from './api';
 import { isRefusal } from './api-error';
 import { isOnline, useOnline } from './connection';
@@ -109,19 +109,21 @@ export function useLookupNow(): UseMutationResult<Awaited<ReturnType<typeof look
   return useMutation({ mutationFn: lookUpNow });
 }
 
-export function useCounterOrder(id: string | undefined): Query<'GET /queue/:id'> {
+export function useCounterOrder(id: string | undefined): Reading<CounterOrder> {
   // Not kept once closed: with a connection, an order must never open with an old status or total.
-  const query = useApiQuery(
+  const { data, error, refetch } = useApiQuery(
     'GET /queue/:id',
     { params: { id: id ?? '' } },
     { ...LIVE, enabled: id !== undefined, gcTime: 0 },
   );
-  const copy = useOfflineCopies()?.orders.find((order) => order.id === id);
-  const { data } = query;
-  useEffect(() => {
-    if (copy && !data) remember('GET /queue/:id', { params: { id: copy.id } }, copy);
-  }, [copy, data]);
-  return query;
+  // A copy that is on screen stays there until the server has answered, also once the connection is back.
+  const [copiedId, setCopiedId] = useState<string>();
+  const online = useOnline();
+  const isFromCopies = !data && id !== undefined && (!online || copiedId === id);
+  const shownId = isFromCopies ? id : undefined;
+  if (shownId !== copiedId) setCopiedId(shownId);
+  const copy = useCopies((copies) => copies?.orders.find((order) => order.id === shownId));
+  return { data: data ?? copy, error, refetch, isFromCopies };
 }
 
 export function rememberAtCounter(order: Order & Partial<CounterOrder>): void {

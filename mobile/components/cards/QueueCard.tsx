@@ -29,7 +29,7 @@ export function QueueCard({
   const { t, price, slot, list } = useLocale();
   const warnings = [
     soundsAlike && t('counter.soundsAlike'),
-    order.shortOfStock && t('counter.shortOfStock'),
+    order.shortOfStock && t('goods.shortOfStock'),
     order.otherBags > 0 && t('counter.otherBags', { count: order.otherBags }),
   ].filter((warning) => warning !== false && warning !== undefined);
   return (

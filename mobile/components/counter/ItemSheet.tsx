@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { syncShop, useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
+import { NeedsServer } from './NeedsServer';
 
 interface ItemSheetProps {
   title: string;
@@ -26,6 +27,7 @@ export function ItemSheet({ title, onClose, children }: ItemSheetProps): ReactEl
       <OfferSummary product={offer.product} variant={offer.variant}>
         <Text size="detail">{t('counter.inStock', { units: stock[offer.variant.id] ?? 0 })}</Text>
       </OfferSummary>
+      <NeedsServer />
       {children(offer)}
     </Sheet>
   );

@@ -16,8 +16,8 @@ export function itemCode({ sku, brand }: Pick<Item, 'sku' | 'brand'>): string {
 }
 
 export function priceChangeText({ t, price }: Locale, difference: Piastres): string {
-  if (difference === 0) return t('counter.samePrice');
-  return t(difference > 0 ? 'counter.costsMore' : 'counter.costsLess', {
+  if (difference === 0) return t('goods.samePrice');
+  return t(difference > 0 ? 'goods.costsMore' : 'goods.costsLess', {
     amount: price(Math.abs(difference)),
   });
 }

@@ -11,7 +11,7 @@ export function tellAffected(orders: AffectedOrder[]): void {
     list([leftToRight(order.code), order.customerName || t('counter.noName'), slot(order.slot)]),
   );
   void ask({
-    title: t('counter.affected'),
-    message: [t('counter.affectedHint'), ...new Set(rows)].join('\n'),
+    title: t('goods.affected'),
+    message: [t('goods.affectedHint'), ...new Set(rows)].join('\n'),
   });
 }

@@ -10,6 +10,7 @@ export { common } from './common';
 export { counter } from './counter';
 export { faculty } from './faculty';
 export { editOrder } from './edit-order';
+export { goods } from './goods';
 export { home } from './home';
 export { kits } from './kits';
 export { lists } from './lists';

@@ -38,23 +38,21 @@ function AddForm({ catalog, order, offer: picked, onDone }: AddFormProps): React
         onError: syncShop,
         onSuccess: ({ totalEgp }) => {
           onDone();
-          showToast(t('counter.changeSaved', { total: price(totalEgp) }));
+          showToast(t('goods.changeSaved', { total: price(totalEgp) }));
         },
       },
     );
   }
 
   if (room === 0 && !change.isPending)
-    return (
-      <Notice kind="warning" message={t(stock[variantId] ? 'counter.cantGrow' : 'counter.noneOnSale')} />
-    );
+    return <Notice kind="warning" message={t(stock[variantId] ? 'goods.cantGrow' : 'goods.noneOnSale')} />;
   return (
     <>
-      <UnitsRow name={t('counter.units')} max={room} value={qty} onChange={setQty} />
-      <PanelRow label={t('counter.adds')} value={price(offer.price * qty)} />
-      <PanelRow isTotal label={t('counter.newTotal')} value={price(totalAfter(order, catalog, added))} />
+      <UnitsRow name={t('goods.units')} max={room} value={qty} onChange={setQty} />
+      <PanelRow label={t('goods.adds')} value={price(offer.price * qty)} />
+      <PanelRow isTotal label={t('goods.newTotal')} value={price(totalAfter(order, catalog, added))} />
       {change.error && <Notice kind="error" message={change.error.message} />}
-      <Button label={t('counter.addToOrder')} busy={change.isPending} onPress={add} />
+      <Button label={t('goods.addToOrder')} busy={change.isPending} onPress={add} />
     </>
   );
 }
@@ -67,9 +65,9 @@ export function AddItem({ order }: { order: Order }): ReactElement {
   const close = (): void => setAdding(false);
   return (
     <>
-      <Button compact look="link" icon="add" label={t('counter.addItem')} onPress={() => setAdding(true)} />
+      <Button compact look="link" icon="add" label={t('goods.addItem')} onPress={() => setAdding(true)} />
       {isAdding && (
-        <ItemSheet title={t('counter.addItem')} onClose={close}>
+        <ItemSheet title={t('goods.addItem')} onClose={close}>
           {(offer) => catalog && <AddForm catalog={catalog} order={order} offer={offer} onDone={close} />}
         </ItemSheet>
       )}

@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { statusCall, useOrderAction } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import { NoteField } from '../fields';
+import { NeedsServer } from '../NeedsServer';
 
 export function CancelOrder({ order }: { order: Order }): ReactElement {
   const { t } = useLocale();
@@ -16,6 +17,7 @@ export function CancelOrder({ order }: { order: Order }): ReactElement {
       <Button look="dangerLink" label={t('counter.cancel')} onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet title={t('counter.cancel')} onClose={() => setAsking(false)}>
+          <NeedsServer />
           <NoteField
             multiline
             label={t('counter.reason')}

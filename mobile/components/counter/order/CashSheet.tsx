@@ -12,6 +12,7 @@ import { isRefusal } from '@/data/api-error';
 import { statusCall, useOrderAction } from '@/data/counter';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
+import { NeedsServer } from '../NeedsServer';
 import { BagChanges } from './BagChanges';
 import { CashFields } from './CashFields';
 import { Figure } from './Figure';
@@ -75,6 +76,7 @@ export function CashSheet({ order, onConfirm, onClose }: CashSheetProps): ReactE
       )}
       {isEmpty && <Notice kind="error" message={t('counter.nothingLeft')} />}
       {collection.error && !isExplainedByTotal && <Notice kind="error" message={collection.error.message} />}
+      <NeedsServer />
       <Settling isNew on={total}>
         <Button
           label={t('counter.collect')}

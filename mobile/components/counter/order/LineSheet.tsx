@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { syncShop } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
+import { NeedsServer } from '../NeedsServer';
 import { itemName } from '../wording';
 import { ReplaceForm } from './ReplaceForm';
 import { ShortForm, type ShortFormProps } from './ShortForm';
@@ -27,6 +28,7 @@ export function LineSheet({ order, line, firstTab, shorts, onClose }: LineSheetP
   useEffect(() => void syncShop(), []);
   return (
     <Sheet title={itemName(locale, line)} onClose={onClose}>
+      <NeedsServer />
       <UnderlineTabs
         tabs={TABS.map((value) => ({ value, label: locale.t(`counter.${value}Tab`) }))}
         selected={tab}

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Text';
+import { useOnline } from '@/data/connection';
 import { useSetShorts } from '@/data/counter';
 import { setTicks, usePicks } from '@/data/counter-ticks';
 import { useProfile } from '@/data/session';
@@ -29,6 +30,7 @@ import { PackingLine } from './PackingLine';
 
 export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: Arrival }): ReactElement {
   const { t } = useLocale();
+  const online = useOnline();
   const picks = usePicks(order);
   // Kept here, since its undo is offered after the sheet has gone.
   const shorts = useSetShorts(order.id);
@@ -71,6 +73,7 @@ export function OrderDetail({ order, arrival }: { order: CounterOrder; arrival: 
           look="outline"
           icon="calendar-outline"
           label={t('counter.move')}
+          disabled={!online}
           onPress={() => router.push(`/reschedule/${order.id}`)}
         />
       )}

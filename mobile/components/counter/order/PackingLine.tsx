@@ -72,7 +72,7 @@ export function PackingLine({
       )}
       {lacking !== undefined && (
         <Text bold size="detail" tone="warning">
-          {locale.t('counter.lacking', { units: lacking })}
+          {locale.t('goods.lacking', { units: lacking })}
         </Text>
       )}
       {line.shortQty > 0 && (
@@ -86,7 +86,7 @@ export function PackingLine({
               look="outline"
               icon="swap-horizontal"
               label={locale.t('counter.replaceTab')}
-              spokenLabel={locale.t('counter.replaceLine', { name })}
+              spokenLabel={locale.t('goods.replaceLine', { name })}
               onPress={onReplace}
             />
           )}

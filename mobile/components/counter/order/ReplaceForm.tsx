@@ -51,20 +51,20 @@ export function ReplaceForm({ catalog, order, line, onDone }: ReplaceFormProps):
     // A swap of every unit removes the line, and this form with it, before `mutate` would call back.
     change.mutateAsync({ params: { id: order.id }, body }).then(({ totalEgp }) => {
       onDone();
-      showToast(t('counter.changeSaved', { total: price(totalEgp) }));
+      showToast(t('goods.changeSaved', { total: price(totalEgp) }));
     }, syncShop);
   }
 
-  if (most === 0) return <Notice message={t('counter.nothingToReplace')} />;
+  if (most === 0) return <Notice message={t('goods.nothingToReplace')} />;
   return (
     <>
-      {most > 1 && <UnitsRow name={t('counter.unitsToReplace')} max={most} value={qty} onChange={setQty} />}
+      {most > 1 && <UnitsRow name={t('goods.unitsToReplace')} max={most} value={qty} onChange={setQty} />}
       {change.error && <Notice kind="error" message={change.error.message} />}
       <Settling on={[...substitutes, ...sizes].map(({ variant }) => variant.id).join()}>
         <View className="gap-gap">
-          <Labelled label={t('counter.substitutes')}>
+          <Labelled label={t('goods.substitutes')}>
             <Text size="detail" tone="muted">
-              {t(substitutes.length > 0 ? 'counter.substitutesHint' : 'counter.noSubstitutes')}
+              {t(substitutes.length > 0 ? 'goods.substitutesHint' : 'goods.noSubstitutes')}
             </Text>
             {substitutes.map((offer) => (
               <Card key={offer.variant.id} className="!py-2" onPress={() => replace(offer, false)}>
@@ -77,8 +77,8 @@ export function ReplaceForm({ catalog, order, line, onDone }: ReplaceFormProps):
             ))}
           </Labelled>
           {sizes.length > 0 && (
-            <Labelled label={t('counter.otherSizes')}>
-              <Choices label={t('counter.otherSizes')}>
+            <Labelled label={t('goods.otherSizes')}>
+              <Choices label={t('goods.otherSizes')}>
                 {sizes.map((offer) => (
                   <Choice
                     key={offer.variant.id}

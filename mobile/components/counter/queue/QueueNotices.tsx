@@ -20,14 +20,12 @@ export function QueueNotices({ isFromCopies, shortOfStock = [] }: QueueNoticesPr
   if (!isFromCopies && shortOfStock.length === 0 && dropped.length === 0) return null;
   const codes = shortOfStock.slice(0, MOST_CODES).map(leftToRight);
   if (shortOfStock.length > MOST_CODES)
-    codes.push(t('counter.andMore', { more: shortOfStock.length - MOST_CODES }));
+    codes.push(t('goods.andMore', { more: shortOfStock.length - MOST_CODES }));
   return (
     <View className="gap-2 pb-gap">
       <DroppedTicks />
       {isFromCopies && <Notice message={t('counter.copiesOnly')} />}
-      {codes.length > 0 && (
-        <Notice kind="warning" message={t('counter.shortOrders', { codes: list(codes) })} />
-      )}
+      {codes.length > 0 && <Notice kind="warning" message={t('goods.shortOrders', { codes: list(codes) })} />}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function QueueTools({ withLabels }: { withLabels: boolean }): ReactElemen
   const isManager = useProfile()?.role === 'manager';
   const [isTakingOut, setTakingOut] = useState(false);
   const tools = [
-    { icon: 'storefront' as const, label: t('counter.takeOut'), onPress: () => setTakingOut(true) },
+    { icon: 'storefront' as const, label: t('goods.takeOut'), onPress: () => setTakingOut(true) },
     ...REPORTS.filter((report) => isManager || !report.isForManagers).map(({ path, icon, title }) => ({
       icon,
       label: t(title),

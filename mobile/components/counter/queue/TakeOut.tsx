@@ -25,7 +25,7 @@ function TakeOutForm({ variantId, onDone }: { variantId: number; onDone: () => v
       {
         onSuccess: ({ stock, affectedOrders }) => {
           onDone();
-          showToast(t('counter.takenOut', { units: qty, left: stock }));
+          showToast(t('goods.takenOut', { units: qty, left: stock }));
           tellAffected(affectedOrders);
         },
       },
@@ -34,14 +34,14 @@ function TakeOutForm({ variantId, onDone }: { variantId: number; onDone: () => v
 
   return (
     <>
-      <UnitsRow name={t('counter.units')} max={MOST_UNITS} value={qty} onChange={setQty} />
+      <UnitsRow name={t('goods.units')} max={MOST_UNITS} value={qty} onChange={setQty} />
       <Labelled label={t('counter.reason')}>
         <Choices label={t('counter.reason')}>
           {TAKE_OUT_CAUSES.map((value) => (
             <Choice
               key={value}
               className="grow"
-              label={t(`counter.cause_${value}`)}
+              label={t(`goods.cause_${value}`)}
               selected={value === cause}
               onPress={() => setCause(value)}
             />
@@ -49,7 +49,7 @@ function TakeOutForm({ variantId, onDone }: { variantId: number; onDone: () => v
         </Choices>
       </Labelled>
       {takeOut.error && <Notice kind="error" message={takeOut.error.message} />}
-      <Button label={t('counter.takeOutConfirm')} busy={takeOut.isPending} onPress={save} />
+      <Button label={t('goods.takeOutConfirm')} busy={takeOut.isPending} onPress={save} />
     </>
   );
 }
@@ -57,7 +57,7 @@ function TakeOutForm({ variantId, onDone }: { variantId: number; onDone: () => v
 /** For units that leave the shelves without an order. */
 export function TakeOut({ onClose }: { onClose: () => void }): ReactElement {
   return (
-    <ItemSheet title={useLocale().t('counter.takeOut')} onClose={onClose}>
+    <ItemSheet title={useLocale().t('goods.takeOut')} onClose={onClose}>
       {({ variant }) => <TakeOutForm variantId={variant.id} onDone={onClose} />}
     </ItemSheet>
   );
