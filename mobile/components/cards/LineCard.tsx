@@ -1,6 +1,6 @@
 import { leftToRight } from '@dental/core/language';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text, type Tone } from '@/components/ui/Text';
@@ -67,13 +67,17 @@ function Summary({ name, details = [], caption, notes = [], offersChoice }: Summ
   );
 }
 
+const LEAST_TEXT_WIDTH = 170;
 const ROW = 'min-h-touch flex-row items-center';
 
 /** The part of the card that can be ticked or pressed. */
 function Body({ tick, onPress, picture, ...words }: LineCardProps): ReactElement {
   const summary = <Summary {...words} />;
   return (
-    <View className={`${ROW} shrink grow basis-[170px] self-stretch`}>
+    <View
+      className={`${ROW} shrink grow self-stretch`}
+      style={{ flexBasis: LEAST_TEXT_WIDTH * PixelRatio.getFontScale() }}
+    >
       {tick && (
         <Tappable
           repeats
