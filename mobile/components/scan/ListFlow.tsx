@@ -14,11 +14,10 @@ interface ListFlowProps {
   title: string;
   confirmLabel: string;
   onConfirm: (lines: Line[]) => void;
-  onClose: () => void;
 }
 
 /** Turns a pasted or photographed list into lines for many people, as a kit's are. It leaves the cart alone. */
-export function ListFlow({ title, confirmLabel, onConfirm, onClose }: ListFlowProps): ReactElement {
+export function ListFlow({ title, confirmLabel, onConfirm }: ListFlowProps): ReactElement {
   const { t } = useLocale();
   const [review, setReview] = useState<Review>();
 
@@ -46,7 +45,6 @@ export function ListFlow({ title, confirmLabel, onConfirm, onClose }: ListFlowPr
           wearer="anyone"
           review={review}
           onReview={setReview}
-          onClose={onClose}
           bar={
             review && (
               <ReviewBar

@@ -28,8 +28,6 @@ interface ListStepsProps {
   onReview: Dispatch<SetStateAction<Review | undefined>>;
   /** The review's `BottomBar`. */
   bar: ReactNode;
-  /** Without it, closing goes back to the screen before. */
-  onClose?: () => void;
 }
 
 /** From a text or a photo to its review. Going back a step keeps the text, the photo and its crop. */
@@ -41,7 +39,6 @@ export function ListSteps({
   review,
   onReview,
   bar,
-  onClose,
 }: ListStepsProps): ReactElement {
   const [entry, setEntry] = useState({ text: initialText ?? '', isTyped: false });
   const [picture, setPicture] = useState<{ photo: Photo; crop: Crop }>();
@@ -97,7 +94,6 @@ export function ListSteps({
         readText(text);
       }}
       onPhoto={(photo) => setPicture({ photo, crop: WHOLE_PHOTO })}
-      back={onClose ? () => void askThen(onClose) : true}
     />
   );
 }

@@ -28,7 +28,6 @@ interface SourceStepProps {
   onType: (text: string) => void;
   onText: (text: string) => void;
   onPhoto: (photo: Photo) => void;
-  back: true | (() => void);
 }
 
 /** Takes a list as pasted or typed text, or as a photo. */
@@ -40,7 +39,6 @@ export function SourceStep({
   onType,
   onText,
   onPhoto,
-  back,
 }: SourceStepProps): ReactElement {
   const { t } = useLocale();
   const isOnline = useOnline();
@@ -73,7 +71,7 @@ export function SourceStep({
   const hasText = text.trim() !== '';
   return (
     <Screen
-      band={<TitleBand back={back} title={title} />}
+      band={<TitleBand back title={title} />}
       bar={
         <BottomBar problem={error ?? (isClipboardEmpty && !hasText && t('scan.nothingCopied'))}>
           {hasText ? (

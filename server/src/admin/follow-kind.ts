@@ -53,7 +53,7 @@ export async function followKind(tx: Db, form: Given, stored?: Product): Promise
     form.item === undefined ? tellKind(form) : { ...form, item: form.item };
   const given = stored && stored.item !== item ? await withoutOldKind(tx, form, stored) : form;
   const kind = kindOf(item);
-  const made = kind ? madeNames(given, kind) : given;
+  const made = kind && !kindDoubtful ? madeNames(given, kind) : given;
   return {
     item,
     kindDoubtful: toFlag(kindDoubtful),

@@ -52,10 +52,11 @@ test('a mended kind takes along the shelf and the name that the old one gave, an
   const { branch, manager } = await openEmptyShop();
   const body = { ...BARE, nameEn: 'Zorblax', item: GLOVES.code, kindDoubtful: true };
   const guessed = await manager.call('POST /admin/products', { body });
-  const mend = (id: number) =>
-    manager.call('PUT /admin/products/:id/kind', { params: { id }, body: { item: COTTON.code } });
+  const mend = (id: number, item = COTTON.code) =>
+    manager.call('PUT /admin/products/:id/kind', { params: { id }, body: { item } });
   const edited = await manager.call('PUT /admin/products/:id', { params: guessed, body: guessed });
-  expect(edited.kindDoubtful).toBe(true);
+  expect(edited).toMatchObject({ kindDoubtful: true, nameAr: '' });
+  expect((await mend(guessed.id, GLOVES.code)).nameAr).toContain(GLOVES.nameAr);
 
   const mended = await mend(guessed.id);
 

@@ -3,6 +3,7 @@ import { DAY } from '@dental/core/duration';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openBranch, orderOf, type TestBranch } from '../../test/branch';
+import { handOver } from '../../test/counter';
 import { uploadOf } from '../../test/uploads';
 import { currentCatalog } from '../catalog/cache';
 
@@ -126,6 +127,11 @@ test('text that looks like a number, JSON or a list comes back from the form and
   const saved = await manager.call('PUT /admin/products/:id', { params: { id: created.id }, body: created });
   const lines = saved.variants.map(({ id }) => ({ variantId: id, qty: 1 }));
   for (const text of texts) await branch.variant(text, 1);
+  // Only a customer who has collected an order may order this much.
+  await handOver(
+    branch,
+    await manager.call('POST /orders', orderOf([{ variantId: form.variants[0]!.id, qty: 1 }])),
+  );
   const { id } = await manager.call('POST /orders', orderOf(lines));
 
   expect(saved.variants).toMatchObject(variants);
@@ -140,7 +146,7 @@ test('a product that does not fit the catalog is refused whole', async () => {
   const variant = valid.variants[0]!;
   const cases: [Partial<typeof valid>, string][] = [
     [{ variants: [{ ...variant, sku: ' ds001-01' }] }, 'sku_taken'],
-    [{ variants: [variant, { ...variant, sku: 'new-1' }] }, 'sku_taken'],
+    [{ variants: [variant, { ...variant, sku: 'new-1', label: 'No. 6' }] }, 'sku_taken'],
     [{ variants: [{ ...variant, id: variantId }] }, 'invalid_input'],
     [{ variants: [{ ...variant, priceEgp: '0' }] }, 'invalid_input'],
     [{ categoryId: categories.find(({ parentId }) => parentId === null)!.id }, 'invalid_input'],

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { KitList } from '@/components/admin/kits/KitList';
 import { WithCatalog } from '@/components/products/WithCatalog';
 import { TitleBand } from '@/components/ui/Band';
@@ -14,7 +15,20 @@ export default function ManageKitsScreen(): ReactElement {
   const query = useAllKits();
   const bar = (
     <BottomBar>
-      <Button icon="add" label={t('admin.newKit')} onPress={() => router.push('/admin/edit-kit')} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          look="outline"
+          label={t('admin.newKit')}
+          onPress={() => router.push('/admin/edit-kit')}
+          className="grow"
+        />
+        <Button
+          icon="clipboard"
+          label={t('admin.kitFromList')}
+          onPress={() => router.push('/admin/kit-from-list')}
+          className="grow"
+        />
+      </View>
     </BottomBar>
   );
   return (

@@ -22,13 +22,14 @@ export interface Form<Draft> {
 export function useForm<Draft extends object>(
   start: Draft,
   validate: (draft: Draft) => z.ZodSafeParseResult<unknown>,
+  { isStartUnsaved = false } = {},
 ): Form<Draft> {
   const { t } = useLocale();
   const [initial] = useState(start);
   const [draft, setDraft] = useState(start);
   const [hasTried, setTried] = useState(false);
   const [saved, setSaved] = useState<{ leave: () => void }>();
-  const isChanged = !saved && JSON.stringify(draft) !== JSON.stringify(initial);
+  const isChanged = !saved && (isStartUnsaved || JSON.stringify(draft) !== JSON.stringify(initial));
   const faults = (hasTried && validate(draft).error?.issues.map(({ path }) => `${path.join('.')}.`)) || [];
 
   useEffect(() => (isChanged ? warnBeforeClosing() : undefined), [isChanged]);

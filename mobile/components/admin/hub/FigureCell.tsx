@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import { SELECT_ON_FOCUS } from '@/device/select-on-focus';
 import { useLocale } from '@/i18n/use-locale';
 import type { Cursor } from './use-cursor';
 import type { FigureEdits } from './use-figure-edits';
@@ -42,7 +43,7 @@ export function FigureCell(props: FigureCellProps): ReactElement {
         aria-label={`${t(`admin.${figure}`)}: ${name}`}
         aria-invalid={isWrong}
         leftToRight
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         blurOnSubmit={false}
         readOnly={value === undefined}
         inputMode={figure === 'price' ? 'decimal' : 'numeric'}

@@ -59,22 +59,31 @@ function SampleColumn({ heading, cells, meaning, onPress }: SampleColumnProps): 
 
 interface ColumnsStepProps {
   layout: ListLayout;
-  /** Why the last choice could not be used. */
-  problem?: string;
+  /** What the layout still needs. */
+  lack?: string;
+  /** Why the last choice could not be sent. */
+  error?: string;
   isBusy: boolean;
   onChoose: (choice: LayoutChoice) => void;
   onBack: () => void;
 }
 
 /** The manager says what each column holds, above a few of its rows. */
-export function ColumnsStep({ layout, problem, isBusy, onChoose, onBack }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({
+  layout,
+  lack,
+  error,
+  isBusy,
+  onChoose,
+  onBack,
+}: ColumnsStepProps): ReactElement {
   const { t } = useLocale();
   const isWide = useIsWide();
   const [columns, setColumns] = useState(layout.columns);
   const [open, setOpen] = useState<number>();
   const headingOf = (at: number): string => layout.headings[at] || t('priceList.column', { number: at + 1 });
   const bar = (
-    <BottomBar problem={problem}>
+    <BottomBar problem={error ?? (String(columns) === String(layout.columns) && lack)}>
       <Button
         label={t('priceList.showPreview')}
         busy={isBusy}

@@ -63,9 +63,8 @@ export function PreviewSteps({ fileName, first, onSaved, onDrop }: PreviewStepsP
       <ColumnsStep
         key={layout.sheet}
         layout={layout}
-        problem={
-          again.error?.message ?? (status === 'needs_columns' ? preview.problems[0]?.message : undefined)
-        }
+        lack={status === 'needs_columns' ? preview.problems[0]?.message : undefined}
+        error={again.error?.message}
         isBusy={again.isPending}
         onChoose={chooseLayout}
         onBack={status === 'needs_columns' ? drop : close}

@@ -19,7 +19,6 @@ function KindRow({ kind, onPress }: { kind: Kind; onPress: () => void }): ReactE
   return (
     <Tappable
       role="button"
-      aria-label={name(kind)}
       onPress={onPress}
       className="min-h-touch flex-row items-center gap-gap active:opacity-60"
     >

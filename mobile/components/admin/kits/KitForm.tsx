@@ -51,12 +51,16 @@ interface KitFormProps {
   start?: KitStart;
   /** The kit to replace. Without it, the form makes one. */
   stored?: ManagedKit;
+  /** `start` is the manager's own work, which leaving would lose. */
+  isStartUnsaved?: boolean;
 }
 
-export function KitForm({ start, stored }: KitFormProps): ReactElement {
+export function KitForm({ start, stored, isStartUnsaved }: KitFormProps): ReactElement {
   const { t } = useLocale();
   const catalog = useCatalog();
-  const form = useForm(draftOf(start, stored?.stamp), (draft) => kitInput.safeParse(bodyOf(draft, true)));
+  const form = useForm(draftOf(start, stored?.stamp), (draft) => kitInput.safeParse(bodyOf(draft, true)), {
+    isStartUnsaved,
+  });
   const save = useSaveKit(stored?.id);
   const { draft, change } = form;
 
