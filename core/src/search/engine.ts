@@ -45,7 +45,7 @@ export class SearchEngine {
 
   constructor(private readonly catalog: Searchable) {
     this.index = indexProducts(catalog);
-    this.matcher = new WordMatcher(this.index.vocabulary);
+    this.matcher = new WordMatcher(this.index.vocabulary, (word) => !this.index.unsoldWords.has(word));
     for (const entry of this.index.entries) {
       for (const variant of entry.product.variants) {
         const sku = variant.sku.toUpperCase();

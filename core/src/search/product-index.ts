@@ -1,9 +1,10 @@
 import type { CatalogSnapshot, Product, Variant } from '../api/catalog';
 import { groupBy } from '../group-by';
 import type { Kind } from '../kinds/kind';
-import { phraseReader, type Phrase } from './phrases';
+import { phraseReader, type Field, type Phrase } from './phrases';
 import { rangeReader, type Range } from './ranges';
 import { SPOKEN_FORMS } from './spoken';
+import { sizeShape } from './text';
 import { addTo, Vocabulary } from './vocabulary';
 
 export type Searchable = Pick<CatalogSnapshot, 'products' | 'categories' | 'kinds'>;
@@ -14,6 +15,8 @@ export interface Family {
   kind: Kind | undefined;
   /** The words of the kind's English name. */
   nameWords: string[];
+  /** The words of the kind's names and terms, but for trade names and sizes, which tell its products apart. */
+  plainWords: Set<string>;
   /** Its products' kind is doubtful. */
   isGuess: boolean;
   /** Positions in `entries`. */
@@ -38,11 +41,13 @@ export interface ProductIndex {
   entries: Entry[];
   families: Family[];
   familiesByWord: Map<string, { family: Family; phrases: Phrase[] }[]>;
-  /** Positions in `entries`, by the words of their own phrases and by those of their labels. */
+  /** Positions in `entries`, by the words of their own phrases that aren't plain in their family, and by those of their labels. */
   entriesByWord: Map<string, number[]>;
   entriesByLabelWord: Map<string, number[]>;
   brandWords: Set<string>;
   kindNameWords: Set<string>;
+  /** Those that only kinds not sold here have. */
+  unsoldWords: Set<string>;
   vocabulary: Vocabulary;
 }
 
@@ -67,7 +72,15 @@ export function indexProducts({ products, categories, kinds }: Searchable): Prod
   function addFamily(item: string, isGuess = false, categoryId = 0): Family {
     const kind = kindByCode.get(item);
     const nameWords = read('name', [kind?.nameEn ?? ''])[0]?.words ?? [];
-    const family: Family = { id: families.length, kind, nameWords, isGuess, members: [], staple: 0 };
+    const family: Family = {
+      id: families.length,
+      kind,
+      nameWords,
+      plainWords: new Set(),
+      isGuess,
+      members: [],
+      staple: 0,
+    };
     families.push(family);
     const shelf = categoryById.get(categoryId);
     const group = categoryById.get(shelf?.parentId ?? 0);
@@ -82,7 +95,11 @@ export function indexProducts({ products, categories, kinds }: Searchable): Prod
     ];
     const byWord = new Map<string, Phrase[]>();
     for (const phrase of phrases) for (const word of phrase.words) addTo(byWord, word, phrase);
-    byWord.forEach((having, word) => addTo(familiesByWord, word, { family, phrases: having }));
+    byWord.forEach((having, word) => {
+      addTo(familiesByWord, word, { family, phrases: having });
+      const has = (field: Field): boolean => having.some((phrase) => phrase.field === field);
+      if (has('name') || (has('term') && !has('trade') && !sizeShape(word))) family.plainWords.add(word);
+    });
     return family;
   }
 
@@ -111,7 +128,13 @@ export function indexProducts({ products, categories, kinds }: Searchable): Prod
       (family.nameWords.length || 1);
     const position = entries.push({ product, family, phrases, typical, variants, range }) - 1;
     family.members.push(position);
-    for (const { words } of phrases) fileUnder(entriesByWord, words, position);
+    // Under a word of its kind it is found with its family.
+    for (const { words } of phrases)
+      fileUnder(
+        entriesByWord,
+        words.filter((word) => !family.plainWords.has(word)),
+        position,
+      );
     fileUnder(entriesByLabelWord, range.words, position);
   }
 
@@ -133,7 +156,15 @@ export function indexProducts({ products, categories, kinds }: Searchable): Prod
   const vocabulary = new Vocabulary(common, familiesByWord.keys());
   const brandWords = new Set(brands.flatMap(({ words }) => words));
   const kindNameWords = new Set(families.flatMap(({ nameWords }) => nameWords));
+  const spoken = new Set(SPOKEN_FORMS.map(({ form }) => form));
+  const isSold = (word: string): boolean =>
+    spoken.has(word) ||
+    entriesByWord.has(word) ||
+    entriesByLabelWord.has(word) ||
+    familiesByWord.get(word)!.some(({ family }) => family.members.length > 0);
+  const unsoldWords = new Set([...familiesByWord.keys()].filter((word) => !isSold(word)));
   return {
+    unsoldWords,
     entries,
     families,
     familiesByWord,

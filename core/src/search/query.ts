@@ -14,6 +14,8 @@ export interface Meaning {
   isSize: boolean;
   isNeeded: boolean;
   isInKindName: boolean;
+  /** It merely begins with the one or two letters that were typed. */
+  isFaint: boolean;
   /** Whatever has it is worth scoring. Other words only add to what these have found. */
   isLeading: boolean;
 }
@@ -55,6 +57,7 @@ function meaningsOf({ kindNameWords }: ProductIndex, terms: Term[], needed: Term
           isSize,
           isNeeded,
           isLeading,
+          isFaint: term.word.length < 3 && word.length > 2 && !isSize && term.shape === undefined,
           isInKindName: kindNameWords.has(word),
         });
       } else if (quality === known.quality) {

@@ -23,7 +23,7 @@ export function readLabel(label: string): Label {
   // A range such as #15-40 is an assorted box.
   if (/\d-[1-9]/.test(label) && !all.includes('assorted')) all.push('assorted');
   const words = all.filter((word) => !FILLER.has(word) && word !== 'x');
-  return { words, size: words.filter((word) => !COLOURS.has(word)).join(' ') || label };
+  return { words, size: words.filter((word) => !COLOURS.has(word)).join(' ') };
 }
 
 export function rangeReader(): (variants: Variant[]) => Range {

@@ -7,6 +7,7 @@ import type { Query } from './query';
 const OWN_WORD = 0.05;
 /** About what `ranking.ts` adds for a name that is all query. */
 const OWN_NAME = 0.4;
+const TYPICAL = 0.01;
 /** Products that seem under this share of the best are left out. */
 const LEAST_SHARE = 0.45;
 /** A rough score and a position make one number, which sorts without a comparing function. */
@@ -30,7 +31,7 @@ export function shortlist(
 
   const credit = (byWord: Map<string, number[]>, isLeading: boolean, mayAdd: boolean): void =>
     query.meanings.forEach((meaning, word) => {
-      if (meaning.isLeading !== isLeading) return;
+      if (meaning.isLeading !== isLeading || (meaning.isFaint && !isLeading)) return;
       const positions = byWord.get(word) ?? [];
       const { mask, quality } = meaning;
       const [place, share] = [meaning.places[0]!, meaning.weight / quality / query.weight];
@@ -67,7 +68,8 @@ export function shortlist(
   for (let i = 0; i < found.length; i++) {
     const position = found[i]!;
     if (accepts !== undefined && !accepts(position)) continue;
-    const rough = gains[position]! + (familyScores[entries[position]!.family.id] ?? 0);
+    const entry = entries[position]!;
+    const rough = gains[position]! + familyScores[entry.family.id]! + TYPICAL * entry.typical;
     keys[count++] = (((4 - rough) * STEPS) | 0) * POSITIONS + position;
   }
   return keys.subarray(0, count).sort();

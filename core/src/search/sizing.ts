@@ -17,14 +17,14 @@ export function fittingVariants({ entry: { variants }, tally: { fit } }: Ranked)
   return fit ? fit.places.map((place) => variants[place]!) : variants;
 }
 
-/** A size in the query of a sort that the product has, such as a shade, but not one of its own. */
-function sizeNotSold({ entry, tally }: Ranked, terms: Term[]): string | undefined {
+/** A size in the query of a sort that the product has, such as a shade, that its fitting labels lack. */
+function sizeLacking({ entry, tally }: Ranked, terms: Term[]): Term | undefined {
   for (let at = 0; at < terms.length; at++) {
-    const { shape, word } = terms[at]!;
+    const { shape } = terms[at]!;
     if (shape === undefined || tally.candidate.qualities[at]! > 0 || tally.fit?.qualities[at]) continue;
     const isInName = (): boolean =>
       shape !== 'number' && entry.phrases[0]!.words.some((own) => sizeShape(own) === shape);
-    if (entry.range.shapes.has(shape) || isInName()) return word;
+    if (entry.range.shapes.has(shape) || isInName()) return terms[at];
   }
   return undefined;
 }
@@ -46,17 +46,22 @@ export function chooseVariant(
     entry: { variants, range, family },
     tally: { fit },
   } = ranked;
-  const unsoldSize = sizeNotSold(ranked, terms);
-  if (variants.length === 1 && !unsoldSize) return { variant: variants[0]!, size: 'only' };
+  const lacking = sizeLacking(ranked, terms);
+  if (variants.length === 1 && !lacking) return { variant: variants[0]!, size: 'only' };
 
   const fitting = fit?.places ?? range.labels.map((_, place) => place);
   const stocked = fitting.filter((place) => isInStock(variants[place]!));
   const open = stocked.length > 0 ? stocked : fitting;
   const variant = variants[open[0]!]!;
-  if (unsoldSize) return { variant, size: 'notSold', unsoldSize };
+  if (lacking) {
+    // "Upper and lower" asks for two sizes, and both are sold.
+    const isSecond = terms.some((term) => term !== lacking && term.shape === lacking.shape);
+    const isSold = isSecond && [...lacking.matches.keys()].some((word) => range.words.has(word));
+    return isSold ? { variant, size: 'missing' } : { variant, size: 'notSold', unsoldSize: lacking.word };
+  }
   const isOneSize = (places: number[]): boolean =>
     places.every((place) => range.labels[place]!.size === range.labels[places[0]!]!.size);
-  if (fit && isOneSize(fitting)) return { variant, size: 'named' };
+  if (isOneSize(fitting)) return { variant, size: fit ? 'named' : 'usual' };
 
   const words = wordsOfUsual(family.kind?.usualSize ?? '');
   const usual =

@@ -24,7 +24,10 @@ export function unsoldKindMeant(unsold: Tally[], sold: Tally[]): Tally | undefin
   if (meant.score < rival.score + lead) return undefined;
   // A half-typed word fits the shorter name better, which says nothing of what is coming.
   const isSpeltOut = meant.worst >= SAME_WORD || meant.mean > rival.mean + 0.04;
-  return isSpeltOut && (meant.candidate.hasWholePhrase || meant.candidate.isNamed) ? meant : undefined;
+  const isSoundAlike = rival.best < SAME_WORD && meant.worst >= SAME_WORD;
+  return isSpeltOut && (meant.candidate.hasWholePhrase || meant.candidate.isNamed || isSoundAlike)
+    ? meant
+    : undefined;
 }
 
 /** Plain "Gauze" may be the sterile gauze that was asked for, but "Latex Gloves" are not nitrile. */

@@ -53,7 +53,7 @@ export class Vocabulary {
   readonly bySoundStart = new Map<string, Sounded[]>();
   private readonly byClue = new Map<string, Spelling[]>();
 
-  /** A `rare` word is not completed from its start, and hides no other reading of what was typed. */
+  /** A `rare` word is not completed from its start, and hides no misheard reading of what was typed. */
   constructor(common: Iterable<string>, rare: Iterable<string> = []) {
     this.common = new Set(common);
     this.words = new Set([...this.common, ...rare]);

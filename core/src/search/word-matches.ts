@@ -13,6 +13,7 @@ const QUALITY = {
   shortSize: 0.7,
   sizeSynonym: 0.9,
   least: 0.6,
+  leastIfRare: 0.82,
 };
 /** A reading this far behind the best one is noise. */
 const SPREAD = 0.22;
@@ -58,15 +59,21 @@ function matchSize(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
 }
 
 /** `isLast` says that the user may still be typing this word. Sizes never match by typo or sound. */
-function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matches {
+function matchWord(
+  vocabulary: Vocabulary,
+  typed: string,
+  isLast: boolean,
+  isSold: (word: string) => boolean,
+): Matches {
   if (isSize(typed)) return matchSize(vocabulary, typed, isLast);
   const matches = sameWords(vocabulary, typed);
-  const isKnown = matches.size > 0;
+  // A word of some kind that isn't sold may as well be a slip for one that is.
+  const isKnown = [...matches.keys()].some(isSold);
   const sizeWord = SIZE_LETTERS.get(typed);
   if (sizeWord) offer(matches, sizeWord, 0.9);
   if (isLast || typed.length >= 4)
     addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? QUALITY.halfTyped : QUALITY.shortened);
-  const isSpeltRight = isKnown || (isLast && typed.length >= 4 && matches.size > 0);
+  const isSpeltRight = isKnown || (isLast && typed.length >= 4 && [...matches.keys()].some(isSold));
   if (typed.length > (isArabic(typed) ? 1 : 2)) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
   if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
   const isSettled = [...matches].some(
@@ -77,7 +84,7 @@ function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
   const least = Math.max(QUALITY.least, bestQuality(matches) - SPREAD);
   const kept: Matches = new Map();
   matches.forEach((quality, word) => {
-    if (quality < least) return;
+    if (quality < (vocabulary.common.has(word) ? least : QUALITY.leastIfRare)) return;
     offer(kept, word, quality);
     // The other forms of a word that two letters begin are here already.
     if (typed.length < 3 && quality < QUALITY.stem && word !== sizeWord) return;
@@ -93,7 +100,10 @@ function matchWord(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
 export class WordMatcher {
   private readonly known = new Map<string, Matches>();
 
-  constructor(private readonly vocabulary: Vocabulary) {}
+  constructor(
+    private readonly vocabulary: Vocabulary,
+    private readonly isSold: (word: string) => boolean,
+  ) {}
 
   sameWords(typed: string): Matches {
     return sameWords(this.vocabulary, typed);
@@ -110,7 +120,7 @@ export class WordMatcher {
     const key = isLast ? `${typed}…` : typed;
     let matches = this.known.get(key);
     if (this.known.size > MOST_REMEMBERED) this.known.clear();
-    if (!matches) this.known.set(key, (matches = matchWord(this.vocabulary, typed, isLast)));
+    if (!matches) this.known.set(key, (matches = matchWord(this.vocabulary, typed, isLast, this.isSold)));
     return matches;
   }
 }
