@@ -1,9 +1,11 @@
 import { offer, type Matches } from './matches';
-import { keysOneEditFrom, soundDistance, soundKey, soundsOf } from './sound';
+import { keysOneEditFrom, soundDistance, soundKey, soundsOf, VOWEL_GAP } from './sound';
 import { isArabic, singular, withoutPrefixes } from './text';
 import { SOUND_START, type Vocabulary } from './vocabulary';
 
 const SAME_SOUND = 0.9;
+/** What a consonant's distance takes off, shared among a word's consonants. */
+const COST = 0.55;
 
 /** Sounds that English lacks: a word that has one is Arabic, and its other spellings have the sound too. */
 const NATIVE_SOUNDS = /[عحخضقطص]|\d/;
@@ -15,7 +17,7 @@ function mayBeSameWord(typed: string, word: string): boolean {
 
 /** The fewer the consonants, the more the vowels must agree. */
 function soundQuality(sound: string, other: string, key: string): number {
-  return SAME_SOUND - (0.55 * soundDistance(sound, other)) / Math.max(key.length, 1.5);
+  return SAME_SOUND - (COST * soundDistance(sound, other)) / Math.max(key.length, 1.5);
 }
 
 /** With each heavy consonant as its light twin, since borrowed words are written with either: بونض, بوند. */
@@ -38,12 +40,13 @@ function doubtAbout(typed: string, word: string, key: string): number {
   return dropsLetter ? 0.12 : 0;
 }
 
-/** Words with the same consonants, in either script. */
+/** Words with the same consonants, in either script. Those that would match under `least` may be left out. */
 export function addSoundAlikes(
   matches: Matches,
   vocabulary: Vocabulary,
   typed: string,
   isKnown: boolean,
+  least = 0,
 ): void {
   const bare = isArabic(typed) ? withoutPrefixes(typed) : [typed.replace(/^[ea]l(?=...)|^l[ei]l/, '')];
   const spellings = new Set([typed, ...bare].flatMap((word) => [word, singular(word)]));
@@ -54,12 +57,15 @@ export function addSoundAlikes(
   for (const spelling of spellings) {
     for (const sound of soundsOf(spelling)) {
       const key = soundKey(sound);
+      const mostGaps = ((SAME_SOUND - least) * Math.max(key.length, 1.5)) / (COST * VOWEL_GAP);
       for (const other of vocabulary.bySoundKey.get(key) ?? []) {
+        // Each letter more or less is at least a vowel's gap.
+        if (Math.abs(other.sound.length - sound.length) > mostGaps) continue;
         // A word that the catalog has is not a misspelling of another, but it may be its other script.
         if ((isKnown && isArabic(other.word) === isArabic(typed)) || !mayBeSameWord(typed, other.word))
           continue;
-        const doubt = (spelling === typed ? 0 : 0.05) + doubtAbout(spelling, other.word, key);
-        offer(matches, other.word, soundQuality(sound, other.sound, key) - doubt);
+        const quality = soundQuality(sound, other.sound, key) - (spelling === typed ? 0 : 0.05);
+        if (quality >= least) offer(matches, other.word, quality - doubtAbout(spelling, other.word, key));
       }
     }
   }

@@ -81,34 +81,41 @@ export function keysOneEditFrom(key: string): string[] {
   return keys;
 }
 
-const VOWEL_GAP = 0.25;
+export const VOWEL_GAP = 0.25;
 const VOWEL_SWAP = 0.4;
-const isVowel = (letter: string | undefined): boolean => letter === 'a' || letter === 'i' || letter === 'u';
 
-function gapCost(sound: string, at: number): number {
-  if (!isVowel(sound[at])) return 1;
-  // Arabic leaves out short vowels inside a word, but writes the ones at its ends.
-  return at === 0 || at === sound.length - 1 ? 2 * VOWEL_GAP : VOWEL_GAP;
+/** What it costs to leave out each letter of a sound. */
+function gapCosts(sound: string): number[] {
+  const costs: number[] = [];
+  for (let at = 0, last = sound.length - 1; at <= last; at++) {
+    const letter = sound[at];
+    // Arabic leaves out short vowels inside a word, but writes the ones at its ends.
+    const vowelGap = at === 0 || at === last ? 2 * VOWEL_GAP : VOWEL_GAP;
+    costs[at] = letter === 'a' || letter === 'i' || letter === 'u' ? vowelGap : 1;
+  }
+  return costs;
 }
 
 /** An edit distance in which a vowel costs a fraction of a consonant. */
 export function soundDistance(a: string, b: string): number {
-  const gaps: number[] = [];
+  if (a === b) return 0;
+  const gapsInA = gapCosts(a);
+  const gaps = gapCosts(b);
   const row = [0];
-  for (let j = 0; j < b.length; j++) {
-    gaps.push(gapCost(b, j));
-    row.push(row[j]! + gaps[j]!);
-  }
-  for (let i = 0; i < a.length; i++) {
-    const gap = gapCost(a, i);
+  for (let j = 0; j < gaps.length; j++) row[j + 1] = row[j]! + gaps[j]!;
+  for (let i = 0; i < gapsInA.length; i++) {
+    const gap = gapsInA[i]!;
+    const letter = a[i];
     let diagonal = row[0]!;
-    row[0] = diagonal + gap;
-    for (let j = 0; j < b.length; j++) {
-      const swap = a[i] === b[j] ? 0 : gap < 1 && gaps[j]! < 1 ? VOWEL_SWAP : 1;
-      const best = Math.min(diagonal + swap, row[j + 1]! + gap, row[j]! + gaps[j]!);
-      diagonal = row[j + 1]!;
-      row[j + 1] = best;
+    let left = (row[0] = diagonal + gap);
+    for (let j = 0; j < gaps.length; j++) {
+      const other = gaps[j]!;
+      const above = row[j + 1]!;
+      const swapped = diagonal + (letter === b[j] ? 0 : gap < 1 && other < 1 ? VOWEL_SWAP : 1);
+      const skipped = above + gap < left + other ? above + gap : left + other;
+      left = row[j + 1] = swapped < skipped ? swapped : skipped;
+      diagonal = above;
     }
   }
-  return row[b.length]!;
+  return row[gaps.length]!;
 }

@@ -58,6 +58,10 @@ function matchSize(vocabulary: Vocabulary, typed: string, isLast: boolean): Matc
   return matches;
 }
 
+function leastBeside(matches: Matches): number {
+  return Math.max(QUALITY.least, bestQuality(matches) - SPREAD);
+}
+
 /** `isLast` says that the user may still be typing this word. Sizes never match by typo or sound. */
 function matchWord(
   vocabulary: Vocabulary,
@@ -74,14 +78,15 @@ function matchWord(
   if (isLast || typed.length >= 4)
     addCompletions(matches, vocabulary, typed, isLast && !sizeWord ? QUALITY.halfTyped : QUALITY.shortened);
   const isSpeltRight = isKnown || (isLast && typed.length >= 4 && [...matches.keys()].some(isSold));
-  if (typed.length > (isArabic(typed) ? 1 : 2)) addSoundAlikes(matches, vocabulary, typed, isSpeltRight);
+  if (typed.length > (isArabic(typed) ? 1 : 2))
+    addSoundAlikes(matches, vocabulary, typed, isSpeltRight, leastBeside(matches));
   if (!isSpeltRight && !hasDigit(typed)) addTypos(matches, vocabulary, typed);
   const isSettled = [...matches].some(
     ([word, quality]) => quality >= 0.85 && (quality > SAME_WORD || vocabulary.common.has(word)),
   );
   if (!isSettled) addLooseSounds(matches, vocabulary, typed, isLast);
 
-  const least = Math.max(QUALITY.least, bestQuality(matches) - SPREAD);
+  const least = leastBeside(matches);
   const kept: Matches = new Map();
   matches.forEach((quality, word) => {
     if (quality < (vocabulary.common.has(word) ? least : QUALITY.leastIfRare)) return;

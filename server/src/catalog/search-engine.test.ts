@@ -3,7 +3,7 @@ import { openCatalog, type Catalog, type Offer } from '@dental/core/catalog/cata
 import { searchEngineFor, type SearchOptions } from '@dental/core/search/engine';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { accuracyByKind, readQueries } from '../../../bench/search/queries';
+import { accuracyByKind, isRight, readQueries } from '../../../bench/search/queries';
 import { withDatabase } from '../../../bench/support/branch';
 import { readSnapshot } from './snapshot';
 
@@ -179,7 +179,7 @@ test('any text gives each product at most once, with a confidence from 0 to 1', 
 test.for(['sample', 'tuned', 'held-out'] as const)(
   'accuracy on the %s queries is 90%, and 75% in every kind',
   (set) => {
-    const accuracy = accuracyByKind(readQueries(set), (query) => find(query)[0]);
+    const accuracy = accuracyByKind(readQueries(set), (query) => isRight(query, find(query.q)[0]));
 
     expect(accuracy.all).toBeGreaterThanOrEqual(0.9);
     expect(Object.entries(accuracy).filter(([, share]) => share < 0.75)).toEqual([]);
