@@ -112,7 +112,7 @@ export function isConvincing({ neededCount, isFirm }: Query, total: Tally): bool
   const isMostOfQuery = mean >= 0.52;
   const isSalient = candidate.hasWholePhrase || candidate.isNamed;
   // A lone word has no neighbour to bear it out.
-  if (neededCount === 1) return best >= (isSalient ? 0.755 : isFirm ? SURE : HALF_TYPED);
+  if (neededCount === 1) return best >= (isSalient ? 0.765 : isFirm ? SURE : HALF_TYPED);
   if (!isSalient) return isMostOfQuery && total.meanOfFound >= SURE;
   return isMostOfQuery && (best >= 0.8 || (total.worst > 0 && mean >= 0.72));
 }
