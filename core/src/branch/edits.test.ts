@@ -11,6 +11,7 @@ const seen: Branch = {
   addressEn: 'Alexandria',
   phone: '',
   slotCapacity: 10,
+  newCustomerLimitEgp: '200000.00',
   weeklyHours: Array(7).fill(usual),
   exceptions: [holiday('2027-01-07')],
 };

@@ -1,7 +1,7 @@
-import type { Branch } from '../api/branch';
+import { branch as branchSchema, type Branch } from '../api/branch';
 import { datesKey, type HoursException, type OpeningSpan } from './hours';
 
-const FIELDS = ['nameAr', 'nameEn', 'addressAr', 'addressEn', 'phone', 'slotCapacity'] as const;
+const FIELDS = branchSchema.omit({ weeklyHours: true, exceptions: true }).keyof().options;
 
 /** The smallest piece of the pickup point that a manager edits. Edits of different parts don't collide. */
 export type BranchPart =

@@ -10,8 +10,19 @@ const details = branchSchema.pick({
   addressAr: true,
   addressEn: true,
   phone: true,
+  newCustomerLimitEgp: true,
 });
 const FIELDS = details.keyof().options;
+
+const TEXT = { inputMode: 'text', fault: 'branch.required' } as const;
+const KINDS = {
+  nameAr: TEXT,
+  nameEn: TEXT,
+  addressAr: TEXT,
+  addressEn: TEXT,
+  phone: { inputMode: 'tel', fault: 'branch.notAPhone' },
+  newCustomerLimitEgp: { inputMode: 'decimal', fault: 'branch.notAnAmount' },
+} as const;
 
 export function DetailsSheet({ branch, onClose }: { branch: Branch; onClose: () => void }): ReactElement {
   const { t } = useLocale();
@@ -21,7 +32,7 @@ export function DetailsSheet({ branch, onClose }: { branch: Branch; onClose: () 
   function faultOf(field: (typeof FIELDS)[number]): string | undefined {
     const issue = error?.issues.find(({ path }) => path[0] === field);
     if (issue?.code === 'too_big') return t('branch.tooLong', { most: Number(issue.maximum) });
-    return issue && t(field === 'phone' ? 'branch.notAPhone' : 'branch.required');
+    return issue && t(KINDS[field].fault);
   }
 
   return (
@@ -39,7 +50,8 @@ export function DetailsSheet({ branch, onClose }: { branch: Branch; onClose: () 
             value={typed[field]}
             onChangeText={(text) => setTyped({ ...typed, [field]: text })}
             leftToRight={!field.endsWith('Ar')}
-            inputMode={field === 'phone' ? 'tel' : 'text'}
+            inputMode={KINDS[field].inputMode}
+            hint={field === 'newCustomerLimitEgp' ? t('branch.newCustomerLimitHelp') : undefined}
             error={showsFaults && faultOf(field)}
           />
         ))

@@ -1,8 +1,7 @@
 import type { SlotTime } from '@dental/core/api/branch';
-import type { Order } from '@dental/core/api/orders';
 import { canReschedule, partyOf } from '@dental/core/orders/status';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
 import { TitleBand } from '@/components/ui/Band';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { showToast } from '@/components/ui/toast';
+import { isUnconfirmed } from '@/data/api-error';
 import { useSlotWeek } from '@/data/branch';
 import { useOrder, useReschedule } from '@/data/orders';
 import { useProfile } from '@/data/session';
@@ -25,7 +25,10 @@ export default function RescheduleScreen(): ReactElement {
   const [selected, setSelected] = useState<SlotTime | null>(null);
   const user = useProfile();
   const isOwn = !order || order.userId === user?.id;
-  const backToOrder = (): void => (isOwn ? router.dismissTo(`/order/${id}`) : router.back());
+  const backToOrder = useCallback(
+    () => (isOwn ? router.dismissTo(`/order/${id}`) : router.back()),
+    [id, isOwn],
+  );
   const band = <TitleBand back={backToOrder} title={t('checkout.changeTime')} />;
 
   function select(next: SlotTime): void {
@@ -33,20 +36,24 @@ export default function RescheduleScreen(): ReactElement {
     setSelected(next);
   }
 
-  function finish(moved: Order): void {
+  // Where no reply came, the order itself shows that it has moved.
+  const isMoved = move.isSuccess || (isUnconfirmed(move.error) && order?.slot.start === selected?.start);
+  const newTime = isMoved && selected && slot(selected);
+  useEffect(() => {
+    if (!newTime) return;
     feelSuccess();
-    showToast(t('orders.moved', { slot: slot(moved.slot) }));
+    showToast(t('orders.moved', { slot: newTime }));
     backToOrder();
-  }
+  }, [newTime, backToOrder, t]);
 
   function confirm(): void {
     if (!selected) return;
     const body = { slotStart: selected.start, seenSlotStart: order?.slotStart };
-    move.mutate({ params: { id }, body }, { onSuccess: finish });
+    move.mutate({ params: { id }, body });
   }
 
   // A move ends the right to move that a closed slot gave, a moment before the screen closes.
-  if (order && user && !canReschedule(order, partyOf(user, order)) && !move.isPending && !move.isSuccess)
+  if (order && user && !canReschedule(order, partyOf(user, order)) && !move.isPending && !isMoved)
     return (
       <Screen band={band}>
         <EmptyState
