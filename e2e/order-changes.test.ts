@@ -31,6 +31,7 @@ test.for(LANGUAGES)(
     const phone = await openPass();
     const { t, locale } = phone;
     const [cottonName, gauzeName] = order.lines.map(locale.name);
+    await seesPass(phone);
     await phone.look('order-placed');
     await phone.tap(t('editOrder.title'));
     await phone.tap(t('common.increase', { name: cottonName }));

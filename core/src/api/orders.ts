@@ -164,7 +164,7 @@ export const orderRoutes = {
       seenSlotStart: instantInput.optional().describe('The slot in which the user saw the order'),
     }),
     response: order,
-    refuses: ['slot_full', 'slot_unavailable', 'order_too_large', 'wrong_status', 'edited_elsewhere'],
+    refuses: ['slot_full', 'slot_unavailable', 'wrong_status', 'edited_elsewhere'],
   },
   'PUT /orders/:id/lines': {
     summary: "Change the lines of one's own Placed order or, as staff, of any open one",
@@ -177,6 +177,7 @@ export const orderRoutes = {
       'discontinued',
       'price_changed',
       'order_too_large',
+      'account_blocked',
       'wrong_status',
       'edited_elsewhere',
     ],

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { BranchPanel } from '@/components/branch/BranchPanel';
+import { LastAttemptNotice } from '@/components/checkout/LastAttemptNotice';
 import { SlotBar } from '@/components/checkout/SlotBar';
 import { SlotPicker } from '@/components/checkout/SlotPicker';
 import { backToCart } from '@/components/checkout/steps-back';
@@ -42,6 +43,7 @@ export default function PickupScreen(): ReactElement {
       <Loaded query={week}>
         {({ days }) => (
           <ScrollBody>
+            <LastAttemptNotice />
             <AddToOrder />
             <BranchPanel />
             <SlotPicker days={days} selected={selected} onSelect={chosenSlot.set} onEarliest={review} />

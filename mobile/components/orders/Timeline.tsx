@@ -10,6 +10,9 @@ import { useLocale } from '@/i18n/use-locale';
 import type { ColorName } from '@/theme';
 import { amendmentWords } from './amendment-words';
 
+/** A customer may add a whole kit, and knows what they did. */
+const MOST_OWN_CHANGES = 4;
+
 const REACHED = { icon: 'checkmark-circle', color: 'accent' } as const;
 const STOPPED = { icon: 'close-circle', color: 'danger' } as const;
 const CHANGED = { icon: 'information-circle', color: 'warning' } as const;
@@ -37,6 +40,8 @@ function StepRow({
 }): ReactElement {
   const locale = useLocale();
   const { t, slot } = locale;
+  const amendments = spellOut(changes);
+  const shown = byBranch ? amendments : amendments.slice(0, MOST_OWN_CHANGES);
   const { icon, color } = when ? STEPS[kind] : AHEAD;
   return (
     <View role="listitem" className="flex-row gap-gap">
@@ -48,11 +53,14 @@ function StepRow({
         <Text size="detail" bold={Boolean(when)} tone={when ? 'ink' : 'muted'}>
           {t(byBranch ? 'orders.changedByBranch' : STEPS[kind].label)}
         </Text>
-        {spellOut(changes).map((amendment) => (
+        {shown.map((amendment) => (
           <Text key={amendment.item.variantId} size="detail">
             {amendmentWords(locale, amendment)}
           </Text>
         ))}
+        {amendments.length > shown.length && (
+          <Text size="detail">{t('orders.moreChanges', { more: amendments.length - shown.length })}</Text>
+        )}
         <Text size="caption" tone="muted">
           {when ? slot(when) : t('orders.notYet')}
         </Text>

@@ -1,10 +1,10 @@
-import type { Order, PricedItem } from '@dental/core/api/orders';
+import type { Order } from '@dental/core/api/orders';
 import type { Moment } from '@dental/core/cairo';
-import { labelIn } from '@dental/core/catalog/labels';
 import { formatDigits } from '@dental/core/digits';
-import { leftToRight, nameIn, type Language } from '@dental/core/language';
+import { leftToRight, type Language } from '@dental/core/language';
 import { formatPrice, fromDecimal } from '@dental/core/money';
 import { amendmentsOf, type Amendment } from '@dental/core/orders/amendments';
+import { itemWords } from '@dental/core/orders/item-words';
 
 /** A text message is paid for by its length, and the pass has the whole list. */
 const MOST_AMENDMENTS = 3;
@@ -21,28 +21,14 @@ export interface Words {
   amendments: string;
 }
 
-function isolated(text: string, language: Language): string {
-  return language === 'ar' ? leftToRight(text) : text;
-}
-
 function dayAndTime({ date, time }: Pick<Moment, 'date' | 'time'>, language: Language): string {
   const day = `${Number(date.slice(8))}/${Number(date.slice(5, 7))}`;
   return formatDigits(`${day} ${language === 'ar' ? 'الساعة' : 'at'} ${time}`, language);
 }
 
-function itemWords(item: PricedItem, language: Language): string {
-  const details = [
-    item.brand && isolated(item.brand, language),
-    language === 'ar' ? labelIn(language, item.label) : item.label,
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return details ? `${nameIn(language, item)} (${details})` : nameIn(language, item);
-}
-
 function amendmentWords({ kind, qty, item, insteadOf }: Amendment, language: Language): string {
-  const units = `${formatDigits(qty, language)} × ${itemWords(item, language)}`;
-  const former = insteadOf && itemWords(insteadOf, language);
+  const units = `${formatDigits(qty, language)} × ${itemWords(language, item)}`;
+  const former = insteadOf && itemWords(language, insteadOf);
   return {
     replaced: { en: `${units} instead of ${former}. `, ar: `${units} بدلًا من ${former}. ` },
     added: { en: `Added: ${units}. `, ar: `أضفنا: ${units}. ` },
@@ -63,7 +49,7 @@ function amendmentsWords(order: Order, language: Language): string {
 
 export function wordsFor(order: Order, branchName: string, language: Language): Words {
   return {
-    code: isolated(order.code, language),
+    code: language === 'ar' ? leftToRight(order.code) : order.code,
     branch: branchName,
     total: formatPrice(fromDecimal(order.totalEgp), language),
     slot: dayAndTime(order.slot, language),
