@@ -44,7 +44,7 @@ test('a name that fits several kinds offers the others, and the heading over it 
   });
 });
 
-test.each(['', '???', '12345', 'Delivery fee', 'x'.repeat(100_000)])(
+test.each(['', '???', '12345', 'Delivery fee', 'Widget 9000', 'x'.repeat(100_000)])(
   'what names nothing has no kind (%#)',
   (name) => {
     expect(recogniseKind({ name })).toMatchObject({ kind: null, sure: false });

@@ -74,6 +74,10 @@ function describesSomeKind(name: ReadName, { main }: NameWord): boolean {
 
 function isLikely(name: ReadName, best: Evidence): boolean {
   if (best.score < LEAST_SCORE) return false;
+  // Among thousands of trade names, any short Latin word is nearly one of them.
+  const isNearMiss = ({ text, senses }: NameWord, at: number): boolean =>
+    !(best.explained & (1 << at)) || (/^[a-z]{1,6}$/.test(text) && Math.max(...senses.values()) < 1);
+  if (!best.matches.some(({ phrase }) => !phrase.isTradeName) && name.words.every(isNearMiss)) return false;
   return best.matches.length > 0 || shareExplained(name, best, () => true) > LEAST_SHARE;
 }
 

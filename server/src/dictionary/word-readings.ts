@@ -54,7 +54,8 @@ function corrections(word: string): [string, number][] {
     addSoundAlikes(sounds, vocabulary, word, known);
     for (const [other, quality] of sounds) {
       // Two English words that share their consonants are seldom one: starter, straighter.
-      if (isArabic(word) || isArabic(other) || quality >= QUALITY.sameScript) offer(matches, other, quality);
+      const isClear = word.length > 4 && quality >= QUALITY.sameScript;
+      if (isArabic(word) || isArabic(other) || isClear) offer(matches, other, quality);
     }
   }
   if (!known && matches.size === 0 && isArabic(word)) addLooseSounds(matches, vocabulary, word, false);
