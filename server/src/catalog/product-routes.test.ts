@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { openBranch } from '../../test/branch';
 import { change } from '../db/change';
 import { nextRevision } from '../db/revisions';
+import { dictionary } from '../dictionary/dictionary';
 
 async function openComposite() {
   const branch = await openBranch();
@@ -24,7 +25,8 @@ test('a composite comes with its other shades, the same shade from other brands,
   const rivals = products.filter(({ id, item }) => item === product.item && id !== product.id);
   expect(answer.otherBrands.map(({ productId }) => productId)).toEqual(rivals.map(({ id }) => id));
   expect(answer.otherBrands[0].label).toBe('A2');
-  expect(answer.usedWith.map(({ productId }) => productId)).toEqual(product.related.used_with);
+  const itemOf = ({ productId }) => products.find(({ id }) => id === productId).item;
+  expect(answer.usedWith.map(itemOf)).toEqual(dictionary().kindByCode.get(product.item).usedWith);
 });
 
 test('a discontinued product leaves the rows of others, and still points to its replacements', async () => {

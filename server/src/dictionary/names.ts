@@ -18,7 +18,8 @@ function longestTradeName(name: ReadName, tradeNames: Phrase[]): Match | undefin
 
 /** Whether the kind's own name says this word, or says the same in other words. */
 function isImplied({ text, senses, main, role }: NameWord, { names, described }: Profile): boolean {
-  if (role === 'filler' || names.some((name) => name.some((sense) => senses.has(sense)))) return true;
+  if (role === 'filler' || role === 'aside' || names.some((name) => name.some((sense) => senses.has(sense))))
+    return true;
   return (
     described.has(main) && (role === 'thing' || role === 'device' || (role === 'plain' && isArabic(text)))
   );
@@ -48,19 +49,24 @@ export function missingName(language: Language, kind: Kind | null, { name, brand
   if (!indexed) return name;
   const read = readName(name, brand);
   const tradeName = longestTradeName(read, indexed.tradeNames);
-  const said = new Set([...spelledWords(brand), spelledWords(brand).join('')]);
-  read.words.forEach((word, at) => {
-    if ((tradeName?.places ?? 0) & (1 << at) || isImplied(word, indexed.profile)) said.add(word.text);
-  });
+  const inTradeName = read.words
+    .filter((_, at) => (tradeName?.places ?? 0) & (1 << at))
+    .map(({ text }) => text);
+  // A trade name in Latin letters stands as the shop spelt it.
+  const isTransliterated = inTradeName.some(isArabic);
+  const kept = new Set(isTransliterated ? [] : inTradeName);
+  const said = new Set([...spelledWords(brand), spelledWords(brand).join(''), ...inTradeName]);
+  for (const word of read.words) if (isImplied(word, indexed.profile)) said.add(word.text);
   const details = name.split(/[\s()]+/).flatMap((token) => {
     const words = spelledWords(token);
+    if (words.some((word) => kept.has(word))) return token;
     return words.every((word) => said.has(word)) ? [] : translated(token, words, language);
   });
 
   const kindName = nameIn(language, kind);
   const kindWords = spelledWords(kindName);
   // "Zetaplus Kit" before "Condensation Silicone Kit" says one word twice.
-  const line = (tradeName?.phrase.text.split(' ') ?? []).filter(
+  const line = (tradeName && isTransliterated ? tradeName.phrase.text.split(' ') : []).filter(
     (word, at) => at === 0 || !kindWords.includes(word.toLowerCase()),
   );
   return [...(language === 'ar' ? [kindName, ...line] : [...line, kindName]), ...details].join(' ');

@@ -23,9 +23,10 @@ const MOST_ALTERNATIVES = 5;
 /** Scores are in words: about 1.2 for each that a kind explains. */
 const LEAST_SCORE = 0.6;
 const SURE_SCORE = 0.95;
-const SURE_LEAD = 0.3;
+const SURE_LEAD = 0.45;
 const SURE_SPELLING = 0.8;
-const SURE_SHARE = 0.55;
+const SURE_TRADE_NAME = 0.83;
+const SURE_SHARE = 0.68;
 const LEAST_SHARE = 0.5;
 /** A word is an everyday one if more kinds than this use it. */
 const COMMON_WORD = 3;
@@ -90,10 +91,34 @@ function leads(best: Evidence, next: Evidence): boolean {
   return best.score - next.score >= (saysMore ? SURE_LEAD / 3 : SURE_LEAD);
 }
 
+/** In "Foo Resin Cement" the unknown word may be all that tells one resin cement from its neighbour on the shelf. */
+function mayBeNeighbour(name: ReadName, { profile, matches, explained }: Evidence): boolean {
+  const isStated = profile.names.some((senses) => senses.every((sense) => name.mentions.has(sense)));
+  if (isStated || matches.some(({ phrase, quality }) => phrase.isTradeName && quality >= SURE_TRADE_NAME))
+    return false;
+  const hasUnknownWord = name.words.some(
+    ({ text, role, isAside }, at) =>
+      role === 'plain' && !isAside && !(explained & (1 << at)) && /^\D{3}/.test(text),
+  );
+  const said = matches.flatMap(({ phrase }) => (phrase.isTradeName ? [] : phrase.senses));
+  const [first] = said;
+  if (first === undefined) return true;
+  return (
+    hasUnknownWord &&
+    [...(name.mentions.get(first)?.kinds ?? [])].some(
+      (other) =>
+        other !== profile &&
+        other.kind.shelf === profile.kind.shelf &&
+        said.every((sense) => other.described.has(sense)),
+    )
+  );
+}
+
 function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boolean {
   const [match] = best.matches;
   if (!match || best.score < SURE_SCORE || (next && !leads(best, next))) return false;
   if (match.quality < SURE_SPELLING && match.phrase.senses.length === 1) return false;
+  if (mayBeNeighbour(name, best)) return false;
   const namesAnotherThing = name.words.some(
     ({ role, isAside }, at) =>
       !isAside && !(best.explained & (1 << at)) && (role === 'thing' || role === 'device' || role === 'set'),
