@@ -16,15 +16,16 @@ export interface SentCode {
   isNew: boolean;
   /** Today the shop sends no more SMS to numbers without an account. */
   newNumbersPaused?: boolean;
+  isDelayed?: boolean;
 }
 
 async function requestCode(identifier: string): Promise<SentCode> {
   const after = (seconds: number): number => Date.now() + seconds * SECOND;
   try {
-    const { resendAfterSeconds, newNumbersPaused } = await api('POST /auth/request-code', {
+    const { resendAfterSeconds, ...doubts } = await api('POST /auth/request-code', {
       body: { identifier },
     });
-    return { identifier, resendAt: after(resendAfterSeconds), isNew: true, newNumbersPaused };
+    return { identifier, resendAt: after(resendAfterSeconds), isNew: true, ...doubts };
   } catch (error) {
     // These leave an earlier code that works, so they lead on to the code step like a success.
     if (!isRefusal(error, 'too_soon', 'too_many_codes')) throw error;

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
@@ -21,12 +22,25 @@ function matchesLockFile() {
   );
 }
 
+/** @param {string[]} args */
+function npm(args) {
+  run('npm', args, { shell: process.platform === 'win32' });
+}
+
+/** The addon is compiled for one major version of Node. */
+function rebuildSqliteIfStale() {
+  const probe = spawnSync(process.execPath, ['-e', "new (require('better-sqlite3'))()"], { cwd: ROOT });
+  if (probe.status === 0) return;
+  console.error(`Rebuilding SQLite for Node ${process.versions.node}.`);
+  npm(['rebuild', 'better-sqlite3']);
+}
+
 export function installPackages() {
-  const npmIsInstalling = ['ci', 'install'].includes(process.env.npm_command ?? '');
-  if (npmIsInstalling || matchesLockFile()) return;
-  console.error('Installing packages. The first time takes a few minutes.');
-  const command = existsSync(INSTALLED) ? ['install', '--no-save'] : ['ci'];
-  run('npm', [...command, '--include=dev', '--no-dry-run', '--no-audit', '--no-fund'], {
-    shell: process.platform === 'win32',
-  });
+  if (['ci', 'install'].includes(process.env.npm_command ?? '')) return;
+  if (!matchesLockFile()) {
+    console.error('Installing packages. The first time takes a few minutes.');
+    const command = existsSync(INSTALLED) ? ['install', '--no-save'] : ['ci'];
+    npm([...command, '--include=dev', '--no-dry-run', '--no-audit', '--no-fund']);
+  }
+  rebuildSqliteIfStale();
 }

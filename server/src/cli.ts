@@ -9,11 +9,13 @@ import { codeCommand } from './commands/code';
 import { demoCommand } from './commands/demo';
 import { staffCommand } from './commands/staff';
 import { startCommand } from './commands/start';
+import { testMessageCommand } from './commands/test-message';
 
 program.name('dental-supplies').description('The server of a dental supplies branch');
 program.addCommand(startCommand);
 program.addCommand(staffCommand);
 program.addCommand(codeCommand);
+program.addCommand(testMessageCommand);
 program.addCommand(importCommand);
 program.addCommand(exportCommand);
 program.addCommand(backupCommand);

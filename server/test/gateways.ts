@@ -12,6 +12,8 @@ export interface Gateway<Message> {
   host: string;
   behaviour: Behaviour;
   received: Message[];
+  /** An SMS gateway's body, in place of the quoted request. */
+  answer?: string;
 }
 
 async function listenOnLoopback(server: Server): Promise<string> {
@@ -34,7 +36,7 @@ export async function startSmsGateway(): Promise<Gateway<SmsRequest>> {
     if (gateway.behaviour === 'hang') return;
     response
       .writeHead({ accept: 202, refuse: 500, redirect: 307 }[gateway.behaviour], { location: '/moved' })
-      .end(url);
+      .end(gateway.answer ?? url);
   });
   gateway.host = await listenOnLoopback(server);
   onTestFinished(() => server.close().closeAllConnections());
@@ -47,12 +49,16 @@ interface Mail {
   source: string;
 }
 
-export async function startMailServer(): Promise<Gateway<Mail>> {
+/** Given a certificate, it takes a password only over TLS. */
+export async function startMailServer(tls?: {
+  key: Buffer;
+  cert: Buffer;
+  secure: boolean;
+}): Promise<Gateway<Mail>> {
   const gateway: Gateway<Mail> = { host: '', behaviour: 'accept', received: [] };
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { disabledCommands: ['STARTTLS'], allowInsecureAuth: true }),
     disableReverseLookup: true,
-    allowInsecureAuth: true,
     closeTimeout: 1,
     onAuth: ({ username, password }, _session, done) => done(null, { user: `${username} ${password}` }),
     onData: async (stream, { user, envelope }, done) => {

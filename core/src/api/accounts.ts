@@ -40,6 +40,7 @@ export const accountRoutes = {
     body: z.object({ identifier }),
     response: z.object({
       resendAfterSeconds: z.int(),
+      isDelayed: z.boolean().describe('The gateway has not confirmed the code, which works if it comes'),
       newNumbersPaused: z.boolean().describe('Today no more SMS go to numbers without an account'),
     }),
     refuses: [

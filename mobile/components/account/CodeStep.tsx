@@ -66,6 +66,7 @@ export function CodeStep({ sent, onSentAgain, onLeaving, onChangeIdentifier }: C
       </Text>
       {!sent.isNew && !error && <Notice message={t('account.useEarlierCode')} />}
       {sent.newNumbersPaused && <Notice kind="warning" message={t('account.newNumbersPaused')} />}
+      {sent.isDelayed && <Notice kind="warning" message={t('account.codeDelayed')} />}
       <CodeBoxes code={code} onChange={enter} />
       {error && <Notice kind="error" message={error.message} />}
       <Button

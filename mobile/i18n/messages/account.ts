@@ -9,6 +9,7 @@ export const account = defineMessages(
     identifier: 'Mobile number or e-mail',
     identifierInvalid: 'Enter an Egyptian mobile number or an e-mail address.',
     sendCode: 'Send code',
+    codeDelayed: 'Messages are slow right now. Enter the code when it comes, or ask for a new one.',
     haveCode: 'I have a code from the branch',
     issuedCode: 'Twelve-digit code',
     newNumbersPaused:
@@ -49,6 +50,7 @@ export const account = defineMessages(
     identifier: 'رقم الموبايل أو البريد الإلكتروني',
     identifierInvalid: 'أدخل رقم موبايل مصريًا أو بريدًا إلكترونيًا صحيحًا.',
     sendCode: 'أرسل الرمز',
+    codeDelayed: 'الرسائل بطيئة الآن. أدخل الرمز عندما يصلك، أو اطلب رمزًا جديدًا.',
     haveCode: 'معي رمز من الفرع',
     issuedCode: 'الرمز المكوّن من ١٢ رقمًا',
     newNumbersPaused:

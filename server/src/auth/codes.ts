@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { change, crowdedChange, type Change } from '../db/change';
 import { lockingRows } from '../db/engine';
 import type { Refusal } from '../http/refusal';
+import { SendFailure } from '../senders/send-failure';
 import { codeHash, randomCode } from './code-hash';
 import {
   countForIdentifier,
@@ -31,7 +32,7 @@ export async function sendCode(
   identifier: string,
   language: Language,
   ipAddress: string,
-): Promise<{ newNumbersPaused: boolean }> {
+): Promise<{ newNumbersPaused: boolean; isDelayed: boolean }> {
   const { CODES_PER_IP, UNUSED_SMS_PER_DAY } = context.settings;
   const channel = channelOf(identifier);
   if (!context.sender.channels.includes(channel)) throw signInRefusal(`no_${channel}`);
@@ -51,10 +52,14 @@ export async function sendCode(
       : channel === 'sms' && (await isSmsCeilingReached(tx, now, UNUSED_SMS_PER_DAY));
     return { isNew, newNumbersPaused };
   });
-  if (isNew && newNumbersPaused) return { newNumbersPaused };
+  if (isNew && newNumbersPaused) return { newNumbersPaused, isDelayed: false };
   try {
     await context.sender.sendCode(identifier, code, language);
   } catch (cause) {
+    if (cause instanceof SendFailure && cause.mayStillArrive) {
+      context.log.error({ err: cause }, 'a code may not have been sent');
+      return { newNumbersPaused, isDelayed: true };
+    }
     await change(context, null, async (current) => {
       await uncountForIdentifier(current, identifier);
       await current.tx
@@ -66,7 +71,7 @@ export async function sendCode(
     });
     throw Object.assign(signInRefusal('send_failed'), { cause });
   }
-  return { newNumbersPaused };
+  return { newNumbersPaused, isDelayed: false };
 }
 
 /** Null if the code was right. A refusal is returned, not thrown, since the wrong try has to be committed. */

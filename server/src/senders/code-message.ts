@@ -2,7 +2,7 @@ import { CODE_LIFETIME_MINUTES } from '@dental/core/accounts';
 import type { Language } from '@dental/core/language';
 import type { Notice } from './code-sender';
 
-/** An Arabic text message holds 70 characters. The code keeps Latin digits, which phones offer to fill in. */
+/** A text message in Unicode holds 70 characters. The code keeps Latin digits, which phones offer to fill in. */
 export function codeMessage(code: string, language: Language): Notice {
   return language === 'ar'
     ? {
@@ -11,6 +11,6 @@ export function codeMessage(code: string, language: Language): Notice {
       }
     : {
         subject: 'Your Dental Supplies sign-in code',
-        text: `Your Dental Supplies code: ${code}\nIt lasts ${CODE_LIFETIME_MINUTES} minutes. Do not share it.`,
+        text: `Your Dental Supplies code: ${code}\nIt lasts ${CODE_LIFETIME_MINUTES} minutes. Tell no one.`,
       };
 }

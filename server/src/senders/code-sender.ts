@@ -13,5 +13,5 @@ export interface CodeSender {
   sendNotice(identifier: string, notice: Notice): Promise<void>;
 }
 
-/** Carries messages over one channel. Its errors are logged, so they hold no message, recipient or secret. */
+/** Carries messages over one channel. It fails with a `SendFailure`. */
 export type Deliver = (identifier: string, notice: Notice) => Promise<void>;

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 import type { Deliver } from './code-sender';
+import { SendFailure } from './send-failure';
 
 export function mailDelivery(url: string, { MAIL_FROM, SEND_TIMEOUT_MS }: Settings): Deliver {
   const transport = createTransport(url);
@@ -9,9 +10,9 @@ export function mailDelivery(url: string, { MAIL_FROM, SEND_TIMEOUT_MS }: Settin
     await transport
       .sendMail({ from: MAIL_FROM, to: { name: '', address }, subject, text, signal })
       .catch((error: Error & { code?: string; responseCode?: number }) => {
-        // A mail server's own words may quote the recipient or the message.
         const reason = [error.code ?? error.name, error.responseCode].filter(Boolean).join(' ');
-        throw new Error(`The mail server did not take the message (${reason})`);
+        const details = { answer: error.message, mayStillArrive: signal.aborted };
+        throw new SendFailure(`The mail server did not take the message (${reason})`, details);
       });
   };
 }

@@ -1,33 +1,38 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { senderVariables } from './senders';
+import { hasSmsPlaceholders, senderVariables } from './senders';
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
   error: 'Must list the proxies’ IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
 });
 
-const variables = z.object({
-  NODE_ENV: z.string().default('development'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z
-    .string()
-    .default('./data')
-    .transform((path) => resolve(path)),
-  BACKUP_DIR: z
-    .string()
-    .default('./backups')
-    .transform((path) => resolve(path)),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
-    .pipe(z.array(proxyAddress))
-    .optional(),
-  CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
-  ...senderVariables,
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
-});
+const variables = z
+  .object({
+    NODE_ENV: z.string().default('development'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z
+      .string()
+      .default('./data')
+      .transform((path) => resolve(path)),
+    BACKUP_DIR: z
+      .string()
+      .default('./backups')
+      .transform((path) => resolve(path)),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(',').map((address) => address.trim()))
+      .pipe(z.array(proxyAddress))
+      .optional(),
+    CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+    ...senderVariables,
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  })
+  .refine(hasSmsPlaceholders, {
+    path: ['SMS_URL'],
+    error: 'It or SMS_JSON must hold {to} or {digits}, and {text} or {hex}',
+  });
 
 export type Settings = z.output<typeof variables>;
 
