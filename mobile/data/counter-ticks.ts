@@ -77,7 +77,7 @@ export function setTicks({ id: orderId, code }: Order, lines: OrderLine[], picke
   void sendTicks();
 }
 
-export interface Picks {
+interface Picks {
   isPicked(line: OrderLine): boolean;
   /** Waiting for a connection, rather than just on its way. */
   isUnsent(line: OrderLine): boolean;

@@ -6,7 +6,7 @@ import type { Db } from '../db/tables';
 import { unitsInBag } from './bags';
 import { missingAlreadyGone, readHolds, type Hold } from './holds';
 
-export interface Shortage {
+interface Shortage {
   variantId: number;
   /** How many more units the open orders are to get than there are. */
   lacking: number;

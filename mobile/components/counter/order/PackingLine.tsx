@@ -66,12 +66,12 @@ export function PackingLine({
         )}
       </View>
       {isUnsent && (
-        <Text bold size="detail" tone="warning">
+        <Text bold size="detail" tone="deep">
           {locale.t('counter.unsent')}
         </Text>
       )}
       {lacking !== undefined && (
-        <Text bold size="detail" tone="warning">
+        <Text bold size="detail" tone="danger">
           {locale.t('goods.lacking', { units: lacking })}
         </Text>
       )}
