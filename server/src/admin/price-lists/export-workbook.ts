@@ -1,5 +1,5 @@
 import type { ListColumn } from '@dental/core/api/price-lists';
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import type { Cell } from 'write-excel-file/node';
 import type { Db } from '../../db/tables';
 import { EXPORTED, exportedRows, isNumeric } from './export';
 import { wouldBeMisread } from './guard';
@@ -17,6 +17,8 @@ function cellOf(text: string, column: ListColumn): Cell {
 }
 
 export async function exportWorkbook(db: Db): Promise<Buffer> {
+  // Loaded late, since the server itself never needs it.
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   const header = EXPORTED.map((value): Cell => ({ value, fontWeight: 'bold' }));
   const rows = [header, ...exportedRows(await readStoredCatalog(db), cellOf)];
   const columns = EXPORTED.map((column) => ({ width: column.startsWith('name') ? 44 : 16 }));

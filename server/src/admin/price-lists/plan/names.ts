@@ -6,16 +6,16 @@ export interface Names {
   name_ar?: string;
 }
 
-const LATIN_PART = String.raw`[^ء-ي]*[a-z]{2}[^ء-ي]* [^ء-ي]*[a-z]{2}[^ء-ي]*`;
-const ARABIC_PART = String.raw`[ء-ي][^a-z]* [^a-z]*[ء-ي][^a-z]*`;
-const ENGLISH_FIRST = new RegExp(`^(?<en>${LATIN_PART})(?<ar>${ARABIC_PART})$`, 'i');
-const ARABIC_FIRST = new RegExp(`^(?<ar>${ARABIC_PART}) [-–/|] (?<en>${LATIN_PART})$`, 'i');
+const ENGLISH_FIRST = /^(?<en>[^ء-ي]+)(?<ar>[ء-ي][^a-z]*)$/i;
+const ARABIC_FIRST = /^(?<ar>[^a-z]+) [-–/|] (?<en>[^ء-ي]+)$/i;
+
+const hasTwoWords = (text: string): boolean => (text.match(/\p{L}{2,}/gu)?.length ?? 0) > 1;
 
 /** A name under its language. One that is written out in both is two, unlike an Arabic one with a Latin brand. */
 export function namesIn(name: string): Names {
   if (!isArabicText(name)) return { name_en: name };
-  const { en, ar } = (ENGLISH_FIRST.exec(name) ?? ARABIC_FIRST.exec(name))?.groups ?? {};
-  if (!en || !ar) return { name_ar: name };
+  const { en = '', ar = '' } = (ENGLISH_FIRST.exec(name) ?? ARABIC_FIRST.exec(name))?.groups ?? {};
+  if (!hasTwoWords(en) || !hasTwoWords(ar)) return { name_ar: name };
   const opensBracket = /\(\s*$/.test(en);
   return {
     name_en: en.replace(/[\s(/|–-]+$/, ''),

@@ -144,7 +144,7 @@ test('“item” and “product” are codes in an export, and names in a shop�
 
 test('ditto marks and merged cells stand for the row above, and a total is no item', () => {
   const { rows, problems } = readSheet(
-    'Item,Brand,Size,Price\nCoat,Misr,S,5\n,,M,6\nCap,"""",,〃\nTotal,,,17',
+    'Item,Brand,Size,Price\nCoat,Misr,S,5\n,,M,6\nCap,"""",,〃\n-----,,,\nTotal,,,17',
   );
 
   expect(problems).toEqual([]);

@@ -81,7 +81,8 @@ function readTable(
   for (const [offset, record] of withSteps(table.records, 'Reading row', onStep)) {
     const place = { row: table.firstRow + offset, sheet };
     const plain = textsOf(record);
-    if (!plain.some(Boolean)) continue;
+    // A ruled line is as empty as a blank one.
+    if (!plain.some((cell) => /[\p{L}\p{N}"]/u.test(cell))) continue;
     const hasNoNumber = !plain.some((cell) => /^[\d٠-٩]/.test(cell));
     if (hasNoNumber && plain.every((cell, index) => headingKey(cell) === (headerKeys[index] ?? ''))) continue;
     if (hasNoNumber && looksLikeAHeader(plain.filter((_, index) => columns[index]))) {

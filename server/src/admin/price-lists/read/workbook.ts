@@ -1,8 +1,7 @@
-import { buffer } from 'node:stream/consumers';
 import { MEGABYTE } from '@dental/core/api/admin';
 import { LIST_LIMITS } from '@dental/core/api/price-lists';
 import { zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
+
 import yauzl from 'yauzl';
 import { UnreadableList } from '../problems';
 import { findStart, MOST_ROWS_ABOVE_HEADER, tableFrom, textsOf, type Cell, type Table } from './table';
@@ -10,8 +9,9 @@ import { findStart, MOST_ROWS_ABOVE_HEADER, tableFrom, textsOf, type Cell, type 
 const MOST_PARTS = 1000;
 /** Formatting can reach Excel's last row, and the reader makes every row up to the last that is named. */
 const MOST_ROWS_NAMED = 2 * 1_048_576;
-const PLACED_TAG = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br\s*=\s*["']([^"'<>]*)["'][^<>]*>/g;
-const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=)"e"/g;
+const PLACED_TAG = /<(?:\w+:)?(?:c|row)\s[^<]*/g;
+const ADDRESS = /\sr\s*=\s*["']([A-Z]{0,3})(\d+)["']|\sr\s*=/g;
+const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]{0,100}?\bt=)"e"/g;
 const UNCALCULATED = /(<c r="\w+")(?: [st]="(?!str)\w+")*><f[^<>]*>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 
 export function isWorkbook(bytes: Buffer): boolean {
@@ -28,8 +28,13 @@ async function unpack(bytes: Buffer): Promise<Map<string, Buffer>> {
   if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > limit * MEGABYTE)
     throw new UnreadableList({ kind: 'too_large_unpacked', limit });
   const parts = new Map<string, Buffer>();
-  for (const entry of entries)
-    parts.set(entry.fileName, await buffer(await zip.openReadStreamPromise(entry)));
+  for (const entry of entries) {
+    const part = Buffer.alloc(entry.uncompressedSize);
+    let filled = 0;
+    for await (const chunk of await zip.openReadStreamPromise(entry))
+      filled += (chunk as Buffer).copy(part, filled);
+    parts.set(entry.fileName, part);
+  }
   return parts;
 }
 
@@ -40,13 +45,16 @@ function columnNumber(letters: string): number {
 /** The reader fills in every cell up to the farthest, so one far-off cell in a tiny file could take all memory. */
 function measure(xml: string): { rowsUsed: number; rowsNamed: number } {
   let [rowsUsed, rowsNamed] = [0, 0];
-  for (const [tag, address = ''] of xml.matchAll(PLACED_TAG)) {
-    const [, letters = '', row = Infinity] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
-    rowsNamed = Math.max(rowsNamed, Number(row));
-    if (!letters || tag.endsWith('/>')) continue;
-    rowsUsed = Math.max(rowsUsed, Number(row));
-    if (columnNumber(letters) > LIST_LIMITS.columns)
-      throw new UnreadableList({ kind: 'too_many_columns', limit: LIST_LIMITS.columns });
+  for (const [tag] of xml.matchAll(PLACED_TAG)) {
+    const isEmpty = tag.trimEnd().endsWith('/>') && tag.indexOf('>') === tag.lastIndexOf('>');
+    // An address that can't be read could be anywhere.
+    for (const [, letters = '', row = Infinity] of tag.matchAll(ADDRESS)) {
+      rowsNamed = Math.max(rowsNamed, Number(row));
+      if (!letters || isEmpty) continue;
+      rowsUsed = Math.max(rowsUsed, Number(row));
+      if (columnNumber(letters) > LIST_LIMITS.columns)
+        throw new UnreadableList({ kind: 'too_many_columns', limit: LIST_LIMITS.columns });
+    }
   }
   return { rowsUsed, rowsNamed };
 }
@@ -81,6 +89,8 @@ function cellOf(value: unknown): Cell {
 
 /** A table for each sheet that has one. */
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
+  // Loaded late, since the server itself never needs it.
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   const sheets = await checkedCopy(bytes)
     .then((copy) => readXlsxFile(copy))
     .catch((error: unknown) => {
