@@ -7,7 +7,7 @@ Nitrile gloves L,Nile,200,5
 Alginate impression material,Cavex,,3
 Mouth mirror,,20,1
 Mouth mirror,,25,1
-Widget 9000,,5,1`;
+Gizmo 9000,,5,1`;
 
 test('a workbook of names, prices and quantities opens an empty shop', async () => {
   const shop = await openEmptyShop();
@@ -20,7 +20,7 @@ test('a workbook of names, prices and quantities opens an empty shop', async () 
   expect(entriesOf(report, 'two_prices')).toMatchObject([
     { row: 5, note: expect.stringContaining('25.00 in row 6') },
   ]);
-  expect(entriesOf(report, 'unknown_kind')).toMatchObject([{ nameEn: 'Widget 9000' }]);
+  expect(entriesOf(report, 'unknown_kind')).toMatchObject([{ nameEn: 'Gizmo 9000' }]);
   expect(rowsOf(await exported(shop))).toMatchObject([
     {
       sku: 'P0001-01',
@@ -60,7 +60,7 @@ test('a later list finds its items by name and size, even after they were rename
     { name_en: 'Our best gloves', sku: 'P0001-03', variant: 'XL' },
     { price_egp: '300.00', active: 'yes' },
     { price_egp: '22.00', active: 'yes' },
-    { name_en: 'Widget 9000' },
+    { name_en: 'Gizmo 9000' },
   ]);
 });
 

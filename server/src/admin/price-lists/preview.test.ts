@@ -29,7 +29,7 @@ test('unknown columns are shown with sample rows, and read as the manager says',
   const branch = await openBranch();
   const manager = await branch.manager();
 
-  const first = await previewing(branch, 'Ware;Einkauf;Verkauf\nWidget 9000;3;5\nGizmo 77;4;6');
+  const first = await previewing(branch, 'Ware;Einkauf;Verkauf\nGizmo 9000;3;5\nGizmo 77;4;6');
   const chosen = await manager.call('PUT /admin/imports/:id', {
     params: first,
     body: { columns: ['name', null, 'price_egp'] },
@@ -40,31 +40,31 @@ test('unknown columns are shown with sample rows, and read as the manager says',
     layout: {
       headings: ['Ware', 'Einkauf', 'Verkauf'],
       samples: [
-        ['Widget 9000', '3', '5'],
+        ['Gizmo 9000', '3', '5'],
         ['Gizmo 77', '4', '6'],
       ],
     },
   });
-  const [widget, gizmo] = entriesOf(chosen.report, 'unknown_kind');
-  expect([widget, gizmo]).toMatchObject([
-    { nameEn: 'Widget 9000', priceEgp: '5.00' },
+  const [mended, unknown] = entriesOf(chosen.report, 'unknown_kind');
+  expect([mended, unknown]).toMatchObject([
+    { nameEn: 'Gizmo 9000', priceEgp: '5.00' },
     { nameEn: 'Gizmo 77' },
   ]);
-  expect(await stored(branch, widget!.sku)).toBeUndefined();
+  expect(await stored(branch, mended!.sku)).toBeUndefined();
 
-  await manager.call('POST /admin/imports/:id/save', saving(chosen, { kinds: { [widget!.id]: 'lab-coat' } }));
+  await manager.call('POST /admin/imports/:id/save', saving(chosen, { kinds: { [mended!.id]: 'lab-coat' } }));
 
-  expect(await stored(branch, widget!.sku)).toMatchObject({
+  expect(await stored(branch, mended!.sku)).toMatchObject({
     item: 'lab-coat',
     personal_size: 'yes',
     name_ar: expect.stringMatching(/[ء-ي]/),
   });
-  expect(await stored(branch, gizmo!.sku)).toMatchObject({ item: '', price_egp: '6.00' });
+  expect(await stored(branch, unknown!.sku)).toMatchObject({ item: '', price_egp: '6.00' });
 });
 
 test('a list with no header loses no row', async () => {
   const branch = await openBranch();
-  const { id } = await previewing(branch, 'Widget 9000,5\nGizmo 77,6');
+  const { id } = await previewing(branch, 'Gizmo 9000,5\nGizmo 77,6');
 
   const chosen = await (
     await branch.manager()
