@@ -68,7 +68,7 @@ export type EntrySort = z.output<typeof entrySort>;
 
 const kindChoice = z.object({ code: z.string(), nameEn: z.string(), nameAr: z.string() });
 
-export const previewEntry = z.object({
+const previewEntry = z.object({
   id: z.string().describe('Unique in its group. The key of a question’s answer, or of a kind’s mend'),
   row: z.int().describe('As a spreadsheet numbers it'),
   sheet: z.string().optional().describe('Where several sheets of a workbook are read'),
@@ -95,7 +95,7 @@ const entryGroup = z.object({
 });
 export type EntryGroup = z.output<typeof entryGroup>;
 
-export const importReport = z.object({
+const importReport = z.object({
   rows: z.int(),
   newProducts: z.int(),
   newVariants: z.int(),
@@ -126,7 +126,7 @@ export type ImportProblems = z.output<typeof importProblems>;
 
 const columns = z.array(listColumn.nullable()).max(LIST_LIMITS.columns);
 
-export const listLayout = z.object({
+const listLayout = z.object({
   sheets: z.array(z.string()).describe('Of a workbook; empty for CSV'),
   sheet: z.string().optional(),
   headings: z.array(z.string()).describe('One for each column; all empty if the file has no header'),
@@ -135,7 +135,7 @@ export const listLayout = z.object({
 });
 export type ListLayout = z.output<typeof listLayout>;
 
-export const importPreview = importProblems.extend({
+const importPreview = importProblems.extend({
   id: uuid,
   status: z.enum(['needs_columns', 'faulty', 'ready']),
   layout: listLayout,
@@ -144,7 +144,7 @@ export const importPreview = importProblems.extend({
 });
 export type ImportPreview = z.output<typeof importPreview>;
 
-export const layoutChoice = z.object({
+const layoutChoice = z.object({
   sheet: text(TEXT_LIMITS.short).optional(),
   columns: columns.optional().describe('Several `variant` columns are joined; any other is used once'),
 });
@@ -152,7 +152,7 @@ export type LayoutChoice = z.output<typeof layoutChoice>;
 
 const entryId = text(TEXT_LIMITS.name);
 
-export const importDecisions = z.object({
+const importDecisions = z.object({
   answers: z
     .partialRecord(
       questionSort,

@@ -33,7 +33,7 @@ export const PRODUCT_FIELDS = {
 export const VARIANT_FIELDS = { variant: 'label', price_egp: 'price', active: 'active' } as const;
 
 export type ProductColumn = keyof typeof PRODUCT_FIELDS;
-export type VariantColumn = keyof typeof VARIANT_FIELDS;
+type VariantColumn = keyof typeof VARIANT_FIELDS;
 export type FieldColumn = ProductColumn | VariantColumn;
 export const PRODUCT_COLUMNS = Object.keys(PRODUCT_FIELDS) as ProductColumn[];
 export const VARIANT_COLUMNS = Object.keys(VARIANT_FIELDS) as VariantColumn[];

@@ -13,7 +13,7 @@ export const DELIVERY_MEMORY = 2 * DAY;
 
 export type ListedName = PriceListTables['listedNames'];
 
-export interface Namesake {
+interface Namesake {
   variant: StoredVariant;
   brandKey: string;
 }

@@ -3,7 +3,7 @@ import { exportedMark, markOf } from '../stamps';
 import { cellText, type FieldColumn } from '../stored';
 import type { Entry, Plan } from './plan';
 
-export interface FieldChange {
+interface FieldChange {
   column: FieldColumn;
   before: string | number;
   after: string | number;

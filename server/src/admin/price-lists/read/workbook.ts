@@ -97,7 +97,9 @@ export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
       throw error instanceof UnreadableList ? error : new UnreadableList({ kind: 'not_a_list' });
     });
   return sheets.flatMap(({ sheet, data }) => {
-    const rows = data.map((row) => row.map(cellOf));
+    // In place, since a large sheet would otherwise be held twice.
+    for (const row of data) row.forEach((value, index) => (row[index] = cellOf(value)));
+    const rows = data as Cell[][];
     const start = findStart(rows.slice(0, MOST_ROWS_ABOVE_HEADER).map(textsOf));
     return start ? { ...tableFrom(rows.slice(start.index), start.index + 1, start), sheet } : [];
   });
