@@ -1,5 +1,4 @@
 import type { Catalog, Offer } from '@dental/core/catalog/catalog';
-import { leftToRight } from '@dental/core/language';
 import type { Priced } from '@dental/core/orders/pricing';
 import { findSubstitute } from '@dental/core/orders/substitutes';
 import type { ReactElement } from 'react';
@@ -11,20 +10,20 @@ import { Text } from '@/components/ui/Text';
 import { useCartLines } from '@/data/cart';
 import { useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
-import { lineName, shortageOf } from './line-words';
+import { brandOrName, lineName, shortageOf } from './line-words';
 import { useCartEdits } from './use-cart-edits';
 
 function Substitute({ line, offer }: { line: Priced; offer: Offer }): ReactElement {
   const locale = useLocale();
   const { t, price } = locale;
   const { substitute } = useCartEdits();
-  const brand = leftToRight(offer.product.brand);
+  const brand = brandOrName(locale, offer.product);
   const difference = (offer.price - line.price) * line.qty;
   return (
     <View className="my-1 flex-row items-center gap-2 rounded-box bg-page px-2 py-1">
       <View className="flex-1">
         <Text size="detail" bold>
-          {t('cart.substitute', { brand })}
+          {offer.product.brand ? t('cart.substitute', { brand }) : t('cart.unbrandedSubstitute')}
         </Text>
         <Text size="caption" tone="muted">
           {lineName(locale, offer)}

@@ -1,3 +1,4 @@
+import { leftToRight } from '@dental/core/language';
 import type { Priced } from '@dental/core/orders/pricing';
 import type { Locale } from '@/i18n/use-locale';
 
@@ -9,6 +10,11 @@ export function lineName(
   return variant.label && product.variants.length > 1
     ? `${name(product)} (${label(variant.label)})`
     : name(product);
+}
+
+/** What tells a substitute from the line that it replaces. Many lists name no brands. */
+export function brandOrName({ name }: Locale, product: Priced['product']): string {
+  return product.brand ? leftToRight(product.brand) : name(product);
 }
 
 /** Why a line can't be ordered as it is. */

@@ -1,11 +1,10 @@
 import type { Offer } from '@dental/core/catalog/catalog';
-import { leftToRight } from '@dental/core/language';
 import { excessOf, type Priced } from '@dental/core/orders/pricing';
 import { showToast } from '@/components/ui/toast';
 import { rememberSize, removeFromCart, swapCartLine, type Undo } from '@/data/cart';
 import { feelTap } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
-import { lineName } from './line-words';
+import { brandOrName, lineName } from './line-words';
 import { offerUndo } from './offer-undo';
 
 interface CartEdits {
@@ -38,7 +37,7 @@ export function useCartEdits(): CartEdits {
     },
     substitute: (line, { product, variant }) =>
       report(
-        t('cart.swapped', { brand: leftToRight(product.brand) }),
+        t('cart.swapped', { brand: brandOrName(locale, product) }),
         swapCartLine(line.variantId, variant.id),
       ),
     resize: (line, offer) => {

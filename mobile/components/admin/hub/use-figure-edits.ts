@@ -44,7 +44,8 @@ export function useFigureEdits(): FigureEdits {
     rebase: (cell, seen) =>
       setByCell((old) => {
         const edit = old[cellKey(cell)];
-        return { ...old, [cellKey(cell)]: edit && { ...edit, seen, hasMoved: true } };
+        const rebased = edit && { ...edit, seen, hasMoved: true };
+        return { ...old, [cellKey(cell)]: rebased && isChange(rebased) ? rebased : undefined };
       }),
   };
 }
