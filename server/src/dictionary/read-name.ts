@@ -40,9 +40,14 @@ const ROLE_WEIGHTS: Record<Role, number> = {
 };
 /** A wire's two sides in thousandths of an inch, which is all that many rows say of its shape: 16x22, .017 x .025. */
 const TWO_SIDES = /(?:^|[^\d.])(?:0?\.0|0)?(?:1[4-9]|2[01]) ?[x*] ?(?:0?\.0|0)?(?:1[6-9]|2[0-8])(?! ?[\dcm])/;
+/** Brackets that end a name and open with a count list what is in the box: (18pcs & 3 drills). */
+const CONTENTS = /\((?= ?\d[^()]*\) *$)/;
 
 function writtenWords(name: string): string[] {
-  const text = writeSpeltWords(normalise(name.slice(0, MOST_WORDS * LONGEST_WORD)), isKnown);
+  const text = writeSpeltWords(
+    normalise(name.slice(0, MOST_WORDS * LONGEST_WORD).replace(CONTENTS, ' with ')),
+    isKnown,
+  );
   return wordsOf(TWO_SIDES.test(text) ? `rectangular ${text}` : text)
     .filter((word) => word.length <= LONGEST_WORD)
     .slice(0, MOST_WORDS);
@@ -73,7 +78,7 @@ function nameWords(name: string, brand: string): NameWord[] {
 
 /** What neighbouring words mean as one: "hand piece", "Z.O.E", "زيتا بلس". */
 function joinedSenses(joined: string, first: NameWord, count: number): [string, number][] {
-  if (joined.length < 4 && count < 3 && !hasDigit(joined)) return [];
+  if (joined.length < 4 && joined.length > count && count < 3 && !hasDigit(joined)) return [];
   if (isKnown(joined)) return [[senseOf(joined), 1]];
   const mayBeBorrowed = count === 2 && first.role !== 'thing' && /^[ء-ي]+$/.test(joined);
   return mayBeBorrowed ? soundedTogether(joined) : [];

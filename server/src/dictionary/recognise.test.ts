@@ -20,14 +20,21 @@ test.each([
   ['battery for light cure', 'device-battery'],
   ['Amelogen flow', 'flowable'],
   ['niti 16x22 lower', 'niti-rect'],
+  ['G.P. solvent', 'gp-solvent'],
+  ['endomotor wireless', 'endo-motor'],
+  ['Fiber posts (10 pcs & 2 drills)', 'fibre-post'],
 ])('%s is surely %s', (name, code) => {
   expect(recogniseKind({ name })).toMatchObject({ kind: { code }, sure: true });
 });
 
-test.each(['curette holder', 'burnisher kit', 'car oil', 'light cure 4g', 'Qwertycem'])(
-  'a guess at %s is not called sure',
-  (name) => expect(recogniseKind({ name }).sure).toBe(false),
-);
+test.each([
+  'curette holder',
+  'burnisher kit',
+  'car oil',
+  'light cure 4g',
+  'Qwertycem',
+  'light cure and caries detector',
+])('a guess at %s is not called sure', (name) => expect(recogniseKind({ name }).sure).toBe(false));
 
 test('a name that fits several kinds offers the others, and the heading over it chooses among them', () => {
   const bare = recogniseKind({ name: 'polishing paste' });

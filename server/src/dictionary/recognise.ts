@@ -84,9 +84,7 @@ function isLikely(name: ReadName, best: Evidence): boolean {
 
 /** A narrow lead is enough for a phrase that holds the other's and more: "round diamond bur" over "diamond bur". */
 function leads(best: Evidence, next: Evidence): boolean {
-  const [own = 0, other = 0] = [best, next].map(({ matches }) =>
-    matches.reduce((all, { places }) => all | places, 0),
-  );
+  const [own, other] = [placesOf(best), placesOf(next)];
   const saysMore = own !== other && (own & other) === other;
   return best.score - next.score >= (saysMore ? SURE_LEAD / 3 : SURE_LEAD);
 }
@@ -114,11 +112,32 @@ function mayBeNeighbour(name: ReadName, { profile, matches, explained }: Evidenc
   );
 }
 
-function isSure(name: ReadName, best: Evidence, next: Evidence | undefined): boolean {
+function placesOf({ matches }: Evidence): number {
+  return matches.reduce((all, { places }) => all | places, 0);
+}
+
+/** "Endo ruler metal" holds both "endo ruler" and "metal ruler", and only a trade name could settle it. */
+function isContested(name: ReadName, best: Evidence, others: Evidence[]): boolean {
+  if (best.matches.some(({ phrase }) => phrase.isTradeName)) return false;
+  const asides = name.words.reduce((all, { isAside }, at) => (isAside ? all | (1 << at) : all), 0);
+  const claimed = placesOf(best) | best.inFamily;
+  return others.some(({ matches }) =>
+    matches.some(
+      ({ phrase, places, quality }) =>
+        quality === 1 &&
+        (phrase.isTradeName || phrase.senses.length > 1) &&
+        !(places & asides) &&
+        places & ~claimed,
+    ),
+  );
+}
+
+function isSure(name: ReadName, best: Evidence, others: Evidence[]): boolean {
+  const [next] = others;
   const [match] = best.matches;
   if (!match || best.score < SURE_SCORE || (next && !leads(best, next))) return false;
   if (match.quality < SURE_SPELLING && match.phrase.senses.length === 1) return false;
-  if (mayBeNeighbour(name, best)) return false;
+  if (mayBeNeighbour(name, best) || isContested(name, best, others)) return false;
   const namesAnotherThing = name.words.some(
     ({ role, isAside }, at) =>
       !isAside && !(best.explained & (1 << at)) && (role === 'thing' || role === 'device' || role === 'set'),
@@ -136,7 +155,7 @@ export function recogniseKind({ name, brand = '', category = '' }: Listing): Rec
   const headed = kindsUnder(category);
   const candidates = weighKinds(read);
   favourHeading(candidates, headed);
-  const [best, next] = candidates;
+  const [best, ...rivals] = candidates;
   const isFound = best !== undefined && isLikely(read, best);
   const kind = (isFound ? best : headed[0])?.profile.kind ?? null;
   const others = new Set(
@@ -144,7 +163,7 @@ export function recogniseKind({ name, brand = '', category = '' }: Listing): Rec
   );
   return {
     kind,
-    sure: isFound && isSure(read, best, next),
+    sure: isFound && isSure(read, best, rivals),
     alternatives: [...others].filter((other) => other !== kind).slice(0, MOST_ALTERNATIVES),
   };
 }

@@ -19,6 +19,8 @@ export interface Evidence {
   matches: Match[];
   /** The places of the words that the kind accounts for. */
   explained: number;
+  /** The places of another kind's trade name, which covers this kind too. */
+  inFamily: number;
   score: number;
 }
 
@@ -94,7 +96,8 @@ function score(name: ReadName, evidence: Evidence, tradeName: Match | undefined)
   };
   matches.sort((a, b) => b.score - a.score);
   matches.forEach((match, rank) => credit(match.places, match.credit * (rank ? CREDIT.furtherPhrase : 1)));
-  if (tradeName) credit(familyPlaces(name, evidence, tradeName), CREDIT.family * tradeName.credit);
+  if (tradeName)
+    credit((evidence.inFamily = familyPlaces(name, evidence, tradeName)), CREDIT.family * tradeName.credit);
   for (const [sense, { places, quality, kinds }] of name.mentions) {
     const loose = quality * (CREDIT.loose + CREDIT.rare / (kinds?.size ?? Infinity));
     if (profile.described.has(sense)) credit(places, loose);
@@ -126,7 +129,8 @@ export function weighKinds(name: ReadName): Evidence[] {
   const found = new Map<Profile, Evidence>();
   const evidenceOf = (profile: Profile): Evidence => {
     let evidence = found.get(profile);
-    if (!evidence) found.set(profile, (evidence = { profile, matches: [], explained: 0, score: 0 }));
+    if (!evidence)
+      found.set(profile, (evidence = { profile, matches: [], explained: 0, inFamily: 0, score: 0 }));
     return evidence;
   };
   let tradeName: Match | undefined;
