@@ -23,6 +23,8 @@ export interface Mention {
 export interface ReadName {
   words: NameWord[];
   mentions: Map<string, Mention>;
+  /** The places of the things that come after "with": they are in the box, and are not the product. */
+  extras: number;
   isSet: boolean;
   /** It is sold by weight or volume. */
   isWeighed: boolean;
@@ -109,9 +111,14 @@ export function readName(name: string, brand: string): ReadName {
       }
     }
   });
+  const withAt = words.findIndex(({ main, isAside }) => isAside && main === senseOf('with'));
   return {
     words,
     mentions,
+    extras: words.reduce(
+      (all, { role }, at) => (withAt >= 0 && at > withAt && role === 'thing' ? all | (1 << at) : all),
+      0,
+    ),
     isSet: words.some(({ role }) => role === 'set'),
     isWeighed: words.some(({ text }) => /^[\d.]+(?:g|ml)$/.test(text)),
   };

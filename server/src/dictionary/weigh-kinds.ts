@@ -54,7 +54,7 @@ export function matchOf(name: ReadName, phrase: Phrase): Match | null {
     qualities += mention.quality;
   }
   const isWhole = adjoin(mentions, places);
-  if (!isWhole && phrase.mustAdjoin) return null;
+  if (!isWhole && (phrase.mustAdjoin || mentions.some((one) => !(one.places & ~name.extras)))) return null;
   const spelling = qualities / mentions.length;
   // Coined names lie close together, so a slip counts twice against one.
   const credit =
