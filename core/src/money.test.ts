@@ -34,9 +34,9 @@ test('a total is exact to the piastre, shorts included', () => {
   const line = fc.record({ price: amount, qty, short: fc.nat(MAX_QTY) });
   fc.assert(
     fc.property(fc.array(line, { maxLength: 500, size: 'medium' }), (drawn) => {
-      const lines = drawn.map((each) => ({ ...each, shortQty: Math.min(each.short, each.qty) }));
+      const lines = drawn.map((each) => ({ ...each, missingQty: Math.min(each.short, each.qty) }));
       const exact = lines.reduce(
-        (sum, each) => sum + BigInt(each.price) * BigInt(each.qty - each.shortQty),
+        (sum, each) => sum + BigInt(each.price) * BigInt(each.qty - each.missingQty),
         0n,
       );
       expect(BigInt(totalOf(lines))).toBe(exact);
