@@ -29,12 +29,12 @@ const LEAST_SHARE_OF_BEST = 0.63;
 /** Scores the products that account for enough of the query. They are in no order. */
 export function rank(index: ProductIndex, query: Query, { accepts, isInStock, limit }: Selection): Ranked[] {
   const families = findFamilies(index, query);
-  const familyScores = new Array<number>(index.families.length).fill(0);
+  const familyScores = new Map<number, number>();
   const [sold, unsold]: [Tally[], Tally[]] = [[], []];
   families.forEach((candidate, id) => {
     const total = tally(query, candidate, null);
     const isSold = candidate.family.members.length > 0;
-    if (isSold) familyScores[id] = total.score;
+    if (isSold) familyScores.set(id, total.score);
     if (isConvincing(query, total)) (isSold ? sold : unsold).push(total);
   });
 

@@ -52,6 +52,8 @@ export function addTypos(matches: Matches, vocabulary: Vocabulary, typed: string
       for (let i = 0; i < spellings.length; i++) {
         const { word, mask: other } = spellings[i]!;
         if (!hasFewBits(other & ~mask, edits) || !hasFewBits(mask & ~other, edits)) continue;
+        // One that begins rightly was met under the first clue.
+        if (clue !== clues[0] && word[0] === first) continue;
         const distance = editDistance(typed, word, edits);
         if (distance <= edits) offer(matches, word, typoQuality(typed, word, distance));
       }
