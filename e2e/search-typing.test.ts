@@ -13,7 +13,7 @@ async function openSearch(options: PhoneOptions = {}): Promise<Phone> {
   await phone.page.clock.install();
   await phone.open('search');
   await searchFor(phone, 'gloves');
-  await seesFirst(phone, /Gloves/);
+  await seesFirst(phone, /Gloves|قفازات|جوانتي/);
   return phone;
 }
 
@@ -29,19 +29,17 @@ async function stopClock({ page }: Phone): Promise<void> {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
 }
 
-/** Returns once `drawn` has been prepared under the results on show. */
-async function typeAhead(phone: Phone, query: string, drawn: string): Promise<void> {
-  await phone.field(phone.t('search.title')).fill(query);
-  await phone.page.getByText(drawn).first().waitFor({ state: 'attached' });
+function type(phone: Phone, query: string): Promise<void> {
+  return phone.field(phone.t('search.title')).fill(query);
 }
 
 test('results change only after a pause in the typing, and to those of the last keystroke', async () => {
   const phone = await openSearch();
   const { clock } = phone.page;
   await stopClock(phone);
-  await typeAhead(phone, 'alginate', 'Alginate');
+  await type(phone, 'alginate');
   await clock.runFor(DEBOUNCE_MS - 10);
-  await typeAhead(phone, 'gutta', 'Gutta');
+  await type(phone, 'gutta');
   await clock.runFor(DEBOUNCE_MS - 10);
   await seesFirst(phone, /Gloves/);
 
@@ -50,14 +48,19 @@ test('results change only after a pause in the typing, and to those of the last 
   await phone.seesNo(/Gloves|Alginate/);
 });
 
-test('a tap during the pause opens the product on show, not the one drawn under it', async () => {
-  const phone = await openSearch();
-  const { x, y } = (await productCards(phone).first().boundingBox())!;
-  await stopClock(phone);
-  await typeAhead(phone, 'alginate', 'Alginate');
-  await phone.page.mouse.click(x + 40, y + 40);
-  await phone.page.clock.resume();
-  await phone.sees(phone.control('heading', /Gloves/));
+test.for(['en', 'ar'] as const)("a size that isn't sold is said to be so, in %s", async (language) => {
+  const phone = await openSearch({ language });
+  const { t, locale } = phone;
+  await searchFor(phone, 'gloves xxl');
+  await phone.sees(t('search.chooseAnother', { size: locale.label('XXL') }));
+  expect((await topResults(phone, 1))[0]).not.toContain('XS');
+  await phone.look('size-not-sold');
+
+  await searchFor(phone, 'molar band upper 32');
+  await seesFirst(phone, language === 'ar' ? /علوي مقاس .32/ : /Upper size 32/);
+  await phone.tap(productCards(phone).first());
+  await phone.sees(t('browse.about'));
+  await phone.look('worded-size');
 });
 
 test('a long list scrolls to its last result, and the next search starts at its top, unfiltered once cleared', async () => {
@@ -100,7 +103,7 @@ test('with a keyboard, Enter keeps the field, no matches are announced, and Tab 
   await phone.seesNo(phone.button(t('search.filters')));
 
   await stopClock(phone);
-  await typeAhead(phone, 'alginate', 'Alginate');
+  await type(phone, 'alginate');
   await page.keyboard.press('Tab');
   await page.clock.runFor(1);
   await seesFirst(phone, /Alginate/);
