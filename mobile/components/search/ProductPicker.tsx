@@ -12,8 +12,7 @@ import { EmptyState } from '@/components/ui/states';
 import { useLocale } from '@/i18n/use-locale';
 import { OfferList } from './OfferList';
 import { SearchField } from './SearchField';
-import { SearchLayers } from './SearchLayers';
-import { useSearchAhead } from './use-search-ahead';
+import { useSearch } from './use-search';
 import { useTypedQuery, type TypedQuery } from './use-typed-query';
 
 interface CandidatesProps {
@@ -24,22 +23,16 @@ interface CandidatesProps {
 
 function Candidates({ catalog, typed, onOpen }: CandidatesProps): ReactElement {
   const { t } = useLocale();
+  const { query, results } = useSearch(catalog, typed);
+  if (results.length > 0) return <OfferList results={results} onOpen={onOpen} />;
   return (
-    <SearchLayers {...useSearchAhead(catalog, typed)}>
-      {({ query, results }, isShown) =>
-        results.length > 0 ? (
-          <OfferList results={results} isShown={isShown} onOpen={onOpen} />
-        ) : (
-          <ScrollBody>
-            <EmptyState
-              icon="search"
-              title={t(query ? 'search.noMatches' : 'search.title')}
-              message={t(query ? 'search.noMatchesHint' : 'search.hint')}
-            />
-          </ScrollBody>
-        )
-      }
-    </SearchLayers>
+    <ScrollBody>
+      <EmptyState
+        icon="search"
+        title={t(query ? 'search.noMatches' : 'search.title')}
+        message={t(query ? 'search.noMatchesHint' : 'search.hint')}
+      />
+    </ScrollBody>
   );
 }
 

@@ -8,23 +8,22 @@ import { FilterSheet } from './FilterSheet';
 import { NoMatches } from './NoMatches';
 import { OfferList } from './OfferList';
 import { ResultsBar } from './ResultsBar';
-import { SearchLayers } from './SearchLayers';
 import { SearchStart } from './SearchStart';
-import { useSearchAhead } from './use-search-ahead';
+import { useSearch } from './use-search';
 import type { TypedQuery } from './use-typed-query';
 
 /** Everything under the search field. */
 export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQuery }): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setFiltering] = useState(false);
-  const { shown, ahead } = useSearchAhead(catalog, typed, filters);
+  const { query, results } = useSearch(catalog, typed, filters);
   const { add, sheet } = useQuickAdd(catalog);
   const openFilters = useCallback(() => setFiltering(true), []);
   // An emptied field starts afresh.
-  if (!shown.query && filters !== NO_FILTERS) setFilters(NO_FILTERS);
+  if (!query && filters !== NO_FILTERS) setFilters(NO_FILTERS);
 
   const remembering = (act: (offer: Offer) => void) => (offer: Offer) => {
-    rememberSearch(shown.query);
+    rememberSearch(query);
     act(offer);
   };
   const onOpen = useCardHandler(remembering(openProduct));
@@ -33,30 +32,24 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
   return (
     <>
       <ResultsBar
-        found={shown.query ? shown.results.length : undefined}
-        filterCount={countFilters(shown.filters)}
+        found={query ? results.length : undefined}
+        filterCount={countFilters(filters)}
         onFilter={openFilters}
       />
-      <SearchLayers shown={shown} ahead={ahead}>
-        {({ query, results, filters: applied }, isShown) => {
-          if (!query) return <SearchStart catalog={catalog} onSearch={typed.submit} />;
-          if (results.length === 0)
-            return (
-              <NoMatches
-                isFiltered={countFilters(applied) > 0}
-                onClearFilters={() => setFilters(NO_FILTERS)}
-              />
-            );
-          return <OfferList results={results} isShown={isShown} onOpen={onOpen} onAdd={onAdd} />;
-        }}
-      </SearchLayers>
+      {!query ? (
+        <SearchStart catalog={catalog} onSearch={typed.submit} />
+      ) : results.length === 0 ? (
+        <NoMatches isFiltered={countFilters(filters) > 0} onClearFilters={() => setFilters(NO_FILTERS)} />
+      ) : (
+        <OfferList results={results} onOpen={onOpen} onAdd={onAdd} />
+      )}
       {sheet}
       {isFiltering && (
         <FilterSheet
           catalog={catalog}
-          query={shown.query}
+          query={query}
           filters={filters}
-          found={shown.results.length}
+          found={results.length}
           onChange={setFilters}
           onClose={() => setFiltering(false)}
         />
