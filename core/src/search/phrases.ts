@@ -13,6 +13,8 @@ export interface Phrase {
   head: string | undefined;
 }
 
+/** These count, or "mirror with handle" would be the same as "mirror handle". */
+const JOINERS = new Set(['with', 'and']);
 const isTelling = (word: string): boolean => !FILLER.has(word) && !hasDigit(word);
 
 function headOf(text: string, words: string[]): string | undefined {
@@ -33,7 +35,12 @@ export function phraseReader(): (field: Field, texts: string[]) => Phrase[] {
       if (!phrase) {
         const text = normalise(source);
         const words = wordsOf(text);
-        phrase = { field, words, length: words.filter(isTelling).length || 1, head: headOf(text, words) };
+        phrase = {
+          field,
+          words,
+          length: words.filter((word) => isTelling(word) || JOINERS.has(word)).length || 1,
+          head: headOf(text, words),
+        };
         known.set(field + source, phrase);
       }
       return phrase;
