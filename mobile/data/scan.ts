@@ -1,6 +1,7 @@
 import { SCAN_PATIENCE, type ListReading, type Scan } from '@dental/core/api/scans';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { SECOND } from '@dental/core/duration';
+import { LANGUAGES } from '@dental/core/language';
 import { isTooLong, readList } from '@dental/core/list-reading/read-list';
 import { MAX_LINES } from '@dental/core/orders/lines';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -11,6 +12,7 @@ import { api } from './api';
 import { stockOf } from './stock';
 
 const POLL_EVERY = 0.7 * SECOND;
+const WARM_UP_AFTER = 0.1 * SECOND;
 
 async function upload(photo: Photo, crop: Crop, signal: AbortSignal): Promise<Scan> {
   const shrunk = await shrinkPhoto(photo, { crop }).catch(() => {
@@ -65,6 +67,12 @@ export function useTextReading(
   catalog: Catalog,
   onSuccess: (reading: ListReading, text: string) => void,
 ): UseMutationResult<ListReading, Error, string> {
+  // Builds the index and compiles the reader's patterns while the user is still looking at the screen.
+  useEffect(() => {
+    const examples = LANGUAGES.map((lng) => i18n.t('scan.textExample', { lng })).join('\n');
+    const timer = setTimeout(() => void readList(examples, catalog), WARM_UP_AFTER);
+    return () => clearTimeout(timer);
+  }, [catalog]);
   return useMutation({
     onSuccess,
     mutationFn: async (text) => {

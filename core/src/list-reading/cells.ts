@@ -27,8 +27,11 @@ const atBars: Splitter = (row) =>
     .map(tidy);
 const atWideGaps: Splitter = (row) => row.trim().split(/ {2,}/);
 /** Only a table's headings show that these part its cells, since a plain line has them too. */
-const HEADED_SPLITTERS = [splitAt(';'), splitAt(','), splitAt('،'), atWideGaps];
+const DELIMITED = [splitAt(';'), splitAt(','), splitAt('،')];
+const HEADED_SPLITTERS = [...DELIMITED, atWideGaps];
 
+/** With no headings, a number set far from the name still shows a table. */
+const ALIGNED_NUMBER = /\S {3,}[\d٠-٩][\d٠-٩.,]*\s*$/;
 const NUMBER = /^\d[\d.,]*[-.)]?$/;
 const COUNTED_THING = new RegExp(`^(?:${PACKS}|${PIECES}|egp|le|جنيه)$`, 'i');
 const isNumeric = (role: Role | undefined): boolean =>
@@ -87,10 +90,11 @@ function unstack(rows: Row[]): Row[] {
 
 /** Cuts rows of one cell each into their table's cells, in the way that the table's headings are cut. */
 export function asCells(rows: Row[]): Row[] {
-  let splitHeaded: Splitter = (row) => [tidy(row)];
+  let splitHeaded: Splitter = (row) => (ALIGNED_NUMBER.test(row) ? atWideGaps(row) : [tidy(row)]);
   const split = (row: string): string[] => {
-    if (row.includes('\t')) return atTabs(row);
-    if (row.includes('|')) return atBars(row);
+    const isDelimited = DELIMITED.includes(splitHeaded) && splitHeaded(row).length > 1;
+    if (row.includes('\t') && !isDelimited) return atTabs(row);
+    if (row.includes('|') && !isDelimited) return atBars(row);
     const splitter = HEADED_SPLITTERS.find((candidate) => areHeadings(candidate(row)));
     const spaced = splitter ? undefined : spacedHeadings(tidy(row));
     splitHeaded = splitter ?? (spaced ? atNumbers(spaced.map(roleOf)) : splitHeaded);

@@ -3,16 +3,19 @@ import type { Catalog } from '../catalog/catalog';
 import { cleanTyped } from '../digits';
 import { parseListLine, type ListLine } from '../quantities/list-line';
 import { searchEngineFor, type SearchOptions, type SearchResult } from '../search/engine';
+import { withBareCount } from './bare-counts';
+import { namesOf } from './names';
 import { soundsLikeRemark } from './remarks';
 import type { WrittenLine } from './rows';
-import { FULL_FIT, splitItems } from './several-items';
+import { FULL_FIT, splitItems, type Finder, type Item } from './several-items';
 import { readSharedLine } from './shared-text';
+import { offersTwoSizes } from './size-words';
 
 export type StockOf = SearchOptions['stockOf'];
 
 const DOUBTFUL = 0.5;
 /** Search shows a looser match than this without a warning, but there the user chooses it. */
-const LEAST_SURE_FIT = 0.7;
+const LEAST_SURE_FIT = 0.8;
 const BOTH_SIDES =
   /upper\W.*lower|lower\W.*upper|left\W.*right|right\W.*left|علوي.*سفلي|سفلي.*علوي|فوق.*تحت|يمين.*شمال/i;
 
@@ -67,14 +70,16 @@ export class LineMatcher {
     return { items, isRemark };
   }
 
-  private partsOf({ rawText, query, qty, looksLike }: WrittenLine): ListLine[] {
+  private partsOf({ rawText, query, qty, looksLike }: WrittenLine): Item[] {
     const text = query ?? cleanTyped(rawText);
     const parts =
       looksLike === 'heading' ? [parseListLine(text)] : splitItems(text, (part) => this.kindNamedBy(part));
-    if (qty === undefined) return parts;
+    if (qty === undefined)
+      return parts.map((part) => withBareCount(this.catalog, part, (rest) => this.bestHit(rest)));
     // With a column for the quantity, a number in the name is a size.
     const sizeOf = (part: ListLine): string => (query === undefined ? '' : part.possibleSize);
     return parts.map((part) => ({
+      ...part,
       text: `${part.text} ${sizeOf(part)}`.trim(),
       qty,
       hasQty: true,
@@ -99,17 +104,15 @@ export class LineMatcher {
     return best;
   }
 
-  private kindNamedBy(text: string): { kind: string; confidence: number } | undefined {
+  private kindNamedBy(text: string): ReturnType<Finder> {
     const hit = this.bestHit(text);
-    return hit && { ...hit, kind: this.catalog.productById.get(hit.productId)?.item || `#${hit.productId}` };
-  }
-
-  /** "Paper points - 25" names no other size, and 25 is one of that product's. */
-  private countMayBeSize({ text, qty, possibleSize }: ListLine, hit: SearchResult): boolean {
-    if (!possibleSize || hit.size === 'only' || /[x×*]/i.test(possibleSize) || /\d/.test(text) || qty < 6)
-      return false;
-    const variants = this.catalog.productById.get(hit.productId)?.variants ?? [];
-    return variants.some(({ label }) => Number(/\d+/.exec(label)?.[0]) === qty);
+    const product = this.catalog.productById.get(hit?.productId ?? 0);
+    if (!hit || !product) return undefined;
+    return {
+      kind: product.item || `#${product.id}`,
+      confidence: hit.confidence,
+      names: namesOf(this.catalog, product),
+    };
   }
 
   private doubtAboutSize(
@@ -118,7 +121,7 @@ export class LineMatcher {
     part: ListLine,
   ): ScanLine['sizeDoubt'] {
     if (size === 'only') return undefined;
-    if (BOTH_SIDES.test(part.text)) return 'missing';
+    if (BOTH_SIDES.test(part.text) || offersTwoSizes(part.text)) return 'missing';
     if (size === 'missing' || size === 'notSold') return size;
     const product = this.catalog.productById.get(productId);
     // No usual size can stand in for somebody's own, or for the shade of a patient's tooth.
@@ -128,15 +131,13 @@ export class LineMatcher {
     return line.isTextDoubtful ? 'unclear' : undefined;
   }
 
-  private toScanLine(line: WrittenLine, part: ListLine, mayBeRemark: boolean): ScanLine {
+  private toScanLine(line: WrittenLine, part: Item, mayBeRemark: boolean): ScanLine {
     const hit = this.bestHit(part.text);
-    const isQtyDoubtful = Boolean(
-      line.isQtyDoubtful || part.isQtyDoubtful || (hit && this.countMayBeSize(part, hit)),
-    );
+    const isQtyDoubtful = Boolean(line.isQtyDoubtful) || part.isQtyDoubtful;
     const read = { rawText: line.rawText, query: part.text, qty: part.qty, isQtyDoubtful };
     if (!hit) return { ...read, matchedVariantId: null, confidence: 0 };
     const sizeDoubt = this.doubtAboutSize(hit, line, part);
-    const isProductDoubtful = mayBeRemark || hit.confidence < LEAST_SURE_FIT;
+    const isProductDoubtful = mayBeRemark || Boolean(part.isGuessed) || hit.confidence < LEAST_SURE_FIT;
     const isDoubtful = isProductDoubtful || isQtyDoubtful || sizeDoubt;
     return {
       ...read,

@@ -20,6 +20,7 @@ const SYMBOL =
 const LEADING_SYMBOLS = new RegExp(`^(\\s*)${SYMBOL}+\\s*(?=\\S)(?!\\d{1,3}[-.)] )`, 'u');
 const SYMBOLS = new RegExp(`${SYMBOL}+`, 'gu');
 const EMPHASIS = /(^|[\s(])([*_~`]{1,3})([^\s*_~`](?:[^*_~`]{0,200}[^\s*_~`])?)\2(?=$|[\s):.,،])/g;
+const STRUCK_OUT = /^[^a-zء-ي~]*~[^\s~][^~]*~[^a-zء-ي]*$/i;
 const ALL_EMPHASISED = /^([*_]{1,3})[^*_]+\1$/;
 
 export function linesOf(text: string): string[] {
@@ -43,6 +44,7 @@ function undecorate(line: string): Row {
     .normalize('NFKC');
   return {
     cells: [mendLamAlef(plain.replace(EMPHASIS, '$1$3'))],
+    isStruckOut: STRUCK_OUT.test(plain),
     isIndented: /^ {2}/.test(plain),
     standsOut: ALL_EMPHASISED.test(plain.replace(/^\s*• /, '').trim()),
   };

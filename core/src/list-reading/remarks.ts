@@ -24,6 +24,8 @@ const TITLE_WORDS = wordSet(`
   اندو اوبراتيف تقويم جراحة تركيبات ثابتة متحركة اطفال لثة تشريح اسنان طب عيادة معمل عملي ادوات خامات مواد اخرى
   اولى ثانية ثالثة رابعة خامسة خير يا`);
 
+const GROUP_WORDS = wordSet('instruments materials tools supplies requirements ادوات خامات مواد مستلزمات');
+
 /** Words that only describe the item before them, as in "probe, stainless steel". */
 const DESCRIPTIONS = wordSet(`
   stainless steel metal plastic wooden single double ended sided end regular standard assorted disposable reusable
@@ -40,6 +42,8 @@ const LEAD_IN = new RegExp(
 );
 const TAIL =
   /[ ,،](?:please|pls|thanks|thank you|too|as well|asap|(?:for|by) (?:next|this) \w+|for tomorrow|لو سمحت|من فضلك|ضروري|شكرا|كمان)[.!]*$/i;
+const REFUSAL =
+  /(?:^| )(?:no need|(?:don['’]?t|do not) (?:need|buy|get|bring)|not (?:needed|required)|cancel|مش (?:محتاج|عايز|عاوز|مطلوب|لازم)|غير مطلوب|بلاش|الغي)/i;
 const PRICE = /[ (-]+(?:(?:egp|le) ?\d[\d.,]*|\d[\d.,]* ?(?:egp|le|l\.e\.?|جنيه|ج\.م\.?|ج))\)?$/i;
 const TOTAL =
   /^(?:(?:grand |sub ?)?total|(?:ال)?(?:اجمالي|مجموع))(?:[^a-zء-ي]|price|cost|items|about|egp|le|حوالي|جنيه|الكلي)*$/;
@@ -65,10 +69,21 @@ export function isTitle(text: string): boolean {
   return words.length > 0 && words.every((word) => isIn(TITLE_WORDS, word) || isIn(REMARK_WORDS, word));
 }
 
+/** "Impression materials" may head a part of the list. */
+export function namesGroup(text: string): boolean {
+  return wordsIn(text).some((word) => isIn(GROUP_WORDS, word));
+}
+
+export function isRefused(text: string): boolean {
+  return REFUSAL.test(text);
+}
+
 export function isTotal(text: string): boolean {
   return TOTAL.test(normalise(text));
 }
 
 export function onlyDescribes(text: string): boolean {
+  // "N95" and "Z.O.E" are names, though they hold no word.
+  if (/\b[a-wyz]\d\d|\b[a-z]\.[a-z]\b/i.test(text)) return false;
   return wordsIn(text).every((word) => isIn(DESCRIPTIONS, word));
 }

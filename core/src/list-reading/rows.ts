@@ -7,6 +7,7 @@ export interface Row {
   followsGap?: boolean;
   /** It looks unlike an item: all in bold, or hardly legible. */
   standsOut?: boolean;
+  isStruckOut?: boolean;
   /** The app wrote it, so it is neither tidied nor joined to another. */
   isVerbatim?: boolean;
   /** Words of a photo that may have been misread. */

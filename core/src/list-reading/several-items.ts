@@ -1,9 +1,15 @@
 import { parseListLine, type ListLine } from '../quantities/list-line';
+import { normalise } from '../search/text';
 import { onlyDescribes, soundsLikeRemark } from './remarks';
 import { itemWords, sortOfSize } from './size-words';
 
 /** What the catalog makes of a text: the kind of thing that it names, and how well its words fit. */
-export type Finder = (text: string) => { kind: string; confidence: number } | undefined;
+export type Finder = (text: string) => { kind: string; confidence: number; names: string[] } | undefined;
+
+export interface Item extends ListLine {
+  /** It may be only a part of the item beside it. */
+  isGuessed?: boolean;
+}
 
 interface Piece {
   /** What parts it from the piece before. */
@@ -14,7 +20,7 @@ interface Piece {
 /** Every word of the text is accounted for. */
 export const FULL_FIT = 0.85;
 /** Arabic joins "and" to the next word, but these words start with that letter themselves. */
-const OWN_WAW = 'سط|ردي|رق|احد|جه|ير|يدج|اكس|وتر|ايت|يليام|اقي|نص';
+const OWN_WAW = 'سط|ردي|رق|احد|جه|ير|يدج|اكس|وتر|اير|ايت|يليام|اقي|نص';
 const JOINER = new RegExp(
   `( ?(?:[,،;؛\\n] ?(?:and |و )?)+| (?:[+&/]|and|و) | و(?!${OWN_WAW})(?=[ء-ي]{3}))`,
   'i',
@@ -63,39 +69,59 @@ function shareQuantity(run: ListLine[], line: string): ListLine[] {
   return run.map((item) => ({ ...item, qty: only.qty, isQtyDoubtful }));
 }
 
-/** Tells "bowl, spatula" from "mortar and pestle" and "probe, stainless steel" by what the catalog has. */
-function isAnotherItem(
+/** Whether a name has the same two words round its own "and", as "Pit and Fissure Sealant" does. */
+function joins(name: string, item: ListLine, next: ListLine): boolean {
+  const seams = (texts: string[]): string[] =>
+    texts
+      .slice(1)
+      .map((text, at) => normalise(`${texts[at]!.trim().split(' ').at(-1)} ${text.trim().split(' ')[0]}`));
+  return seams(cut(name).map(({ text }) => text)).includes(seams([item.text, next.text])[0]!);
+}
+
+/**
+ * Tells "bowl, spatula" from "mortar and pestle" and "probe, stainless steel" by what the catalog has. "Composite,
+ * light cure" reads as well either way, so it is two items and the user is asked.
+ */
+function countItems(
   item: ListLine,
   next: ListLine,
   joiner: string,
   isList: boolean,
   find: Finder,
-): boolean {
-  if (onlyDescribes(next.text) || onlyDescribes(item.text)) return false;
-  if (item.hasQty && next.hasQty) return true;
+): 'one' | 'two' | 'either' {
+  if (onlyDescribes(next.text) || onlyDescribes(item.text)) return 'one';
+  if (item.hasQty && next.hasQty) return 'two';
   const [own, other, whole] = [item.text, next.text, `${item.text} ${next.text}`].map(find);
   const fits = (found: ReturnType<Finder>): boolean => (found?.confidence ?? 0) >= FULL_FIT;
-  if (joiner.includes('\n')) return fits(own) && fits(other) && !fits(whole) && own?.kind !== other?.kind;
-  if (fits(whole) && (!fits(own) || !fits(other) || whole?.kind === own?.kind)) return false;
-  if (other) return other.kind !== own?.kind || fits(other);
+  const areUnlike = own && other && own.kind !== other.kind;
+  if (whole?.names.some((name) => joins(name, item, next))) return 'one';
+  if (joiner.includes('\n')) return areUnlike && fits(own) && fits(other) && !fits(whole) ? 'two' : 'one';
+  if (areUnlike)
+    return fits(whole) && [own.kind, other.kind].includes(whole!.kind) && !isList ? 'either' : 'two';
+  if (fits(whole)) return 'one';
+  if (other) return !own || fits(other) ? 'two' : 'one';
   // What the shop doesn't sell must still be seen, but a remark is no item.
-  return !soundsLikeRemark(next.text) && Boolean(own) && (isList || /[+&]|and|و /i.test(joiner));
+  return own && !soundsLikeRemark(next.text) && (isList || /[+&]|and|و /i.test(joiner)) ? 'two' : 'one';
 }
 
 /** The items of a line that may name several things, or one thing in several sizes. */
-export function splitItems(line: string, find: Finder): ListLine[] {
+export function splitItems(line: string, find: Finder): Item[] {
   const [first, ...pieces] = cut(line);
-  const items: ListLine[] = [];
+  const items: Item[] = [];
   let written = first?.text ?? '';
-  let run = [parseListLine(written)];
+  let run: Item[] = [parseListLine(written)];
   for (const { joiner, text } of pieces) {
     const next = parseListLine(text);
     const sized = withNextSize(run, next, find);
+    const count = sized
+      ? 'one'
+      : countItems(run.at(-1)!, next, joiner, items.length > 0 || pieces.length > 2, find);
     if (sized) run = sized;
-    else if (isAnotherItem(run.at(-1)!, next, joiner, items.length > 0 || pieces.length > 2, find)) {
-      items.push(...shareQuantity(run, line));
-      [written, run] = [text, [next]];
-    } else if (run.length === 1) run = [parseListLine((written += joiner + text))];
+    else if (count !== 'one') {
+      const isGuessed = count === 'either';
+      items.push(...shareQuantity(run, line).map((item) => (isGuessed ? { ...item, isGuessed } : item)));
+      [written, run] = [text, [{ ...next, isGuessed }]];
+    } else if (run.length === 1) run = [{ ...run[0], ...parseListLine((written += joiner + text)) }];
     else run = run.map((item) => withEnding(item, joiner + text));
   }
   return [...items, ...shareQuantity(run, line)];

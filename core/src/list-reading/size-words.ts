@@ -21,3 +21,11 @@ export function sortOfSize(word: string): string | undefined {
 export function itemWords(text: string): string[] {
   return text.replace(SIZE_WORD, '').replace(SPACED_MEASURE, '$1$2').split(' ');
 }
+
+/** "M or L". */
+export function offersTwoSizes(text: string): boolean {
+  return itemWords(text).some(
+    (word, at, words) =>
+      /^(?:or|[اأ]و)$/i.test(word) && sortOfSize(words[at - 1] ?? '') && sortOfSize(words[at + 1] ?? ''),
+  );
+}

@@ -1,7 +1,7 @@
 import { cleanTyped } from '../digits';
 import { parseListLine, withoutMarker } from '../quantities/list-line';
 import { countIn, countsUp } from './columns';
-import { isTitle, isTotal, soundsLikeRemark, withoutCourtesies } from './remarks';
+import { isRefused, isTitle, isTotal, namesGroup, soundsLikeRemark, withoutCourtesies } from './remarks';
 import type { Row, WrittenLine } from './rows';
 import { itemWords, sortOfSize } from './size-words';
 import { toEntries, type Entry } from './tables';
@@ -60,11 +60,12 @@ function joinWrapped(lines: Marked[]): Marked[] {
 
 function looksLike(line: Marked, usual: Pick<Marked, 'isMarked' | 'standsOut'>): WrittenLine['looksLike'] {
   const { query, isMarked, qty } = line;
-  if (line.looksLike || isTotal(query) || /:$|^#+ \D/.test(query)) return 'heading';
+  if (line.looksLike || line.isStruckOut || isRefused(query) || isTotal(query) || /:$|^#+ \D/.test(query))
+    return 'heading';
   if (qty !== undefined) return undefined;
-  if (!/[a-zء-ي]|\d{3}/i.test(query)) return 'heading';
+  if (!/[a-zء-ي]|^\d{3}$/i.test(query)) return 'heading';
   if (isTitle(query) && (!isMarked || soundsLikeRemark(query))) return 'heading';
-  const isOdd = (line.standsOut && !usual.standsOut) || (usual.isMarked && !isMarked);
+  const isOdd = (line.standsOut && !usual.standsOut) || (!isMarked && (usual.isMarked || namesGroup(query)));
   if (!isOdd || hasQuantity(line)) return undefined;
   return /[a-zء-ي]{3}|\d/i.test(query) ? 'stray' : 'heading';
 }

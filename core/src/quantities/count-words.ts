@@ -11,20 +11,29 @@ const anySpelling = (word: string): string => word.replace(/^ا/, '[اأإ]').re
 
 // The pieces below are sources of regular expressions.
 
-export const NUMBER_WORD = Object.keys(NUMBER_WORDS).map(anySpelling).join('|');
-export const COUNT = `\\d{1,4}|${NUMBER_WORD}`;
+const ONE_WORD = Object.keys(NUMBER_WORDS).map(anySpelling).join('|');
+/** With those of two words: "twenty five", "خمسة عشر", "2 dozen". */
+export const NUMBER_WORD = `(?:${ONE_WORD})(?:[ -]و?(?:${ONE_WORD}))?|\\d (?:dozen|دست[ةه])`;
+export const COUNT = `${NUMBER_WORD}|\\d{1,4}`;
 export const WORD_END = '(?![a-zء-ي\\d])';
 export const PACKS =
   'box(?:es)?|packs?|packets?|pkts?|pks?|bottles?|sets?|kits?|pairs?|rolls?|bags?|tubes?|jars?|syringes?|units?|' +
   'علب[ةه]?|عبو[ةه]|عبوات|باكو|باكي?تات|باكي?ت|[أا]كياس|كيس|[أا]طقم|طقم|لفات|لف[ةه]|زجاجات|زجاج[ةه]|[أا]زواج|زوج|جوز';
-export const PIECES = 'pcs?|pieces?|قطع[ةه]?|حت[ةهت]';
+export const PIECES = 'pcs?|pieces?|قطع[ةه]?|حت[ةهت]|عدد';
 export const MEASURES = 'mm|cm|ml|cc|g|gm|l|m|in|inch|gauge|%|مم|سم|مل|ملي|جم|جرام';
 export const WEIGHTS = 'kg|kilos?|lit(?:er|re)s?|كيلو|كجم|لتر';
 /** Arabic says "two boxes" in one word. */
 export const TWO_PACKS = '(?:علبت|عبوت|كيس|طقم|باكت|لفت|زجاجت|[إا]زازت|قطعت|حتت|جوز|زوج)(?:ين|ان)';
 
+function valueOf(word: string): number {
+  if (/^\d/.test(word)) return Number(word.replace(/[,٫]/, '.'));
+  const plain = word.replace(/^[أإ]/, 'ا').replace(/ة$/, 'ه');
+  return NUMBER_WORDS[plain] ?? NUMBER_WORDS[plain.replace(/^و/, '')] ?? 2;
+}
+
 /** The number that a match of `COUNT` or `TWO_PACKS`, or a fraction such as "1,5", stands for. */
 export function countOf(written: string): number {
-  if (/^\d/.test(written)) return Number(written.replace(/[,٫]/, '.'));
-  return NUMBER_WORDS[written.toLowerCase().replace(/^[أإ]/, 'ا').replace(/ة$/, 'ه')] ?? 2;
+  const [first = 0, second] = written.toLowerCase().replace(/^a /, '').split(/[ -]/).map(valueOf);
+  if (second === undefined) return first;
+  return second === NUMBER_WORDS.dozen ? first * second : first + second;
 }

@@ -18,7 +18,7 @@ const EACH = '(?: (?:of each|each|من كل (?:مقاس|لون|نوع|واحد))
 /** After a leading number, these make it part of the name: "3 way syringe", "2 spill amalgam". */
 const NAMED_BY_NUMBER = 'way|ply|prong|holes?|spill|shade|step|second|coat|طبقات';
 
-const followsSizeWord = (before: string): boolean =>
+export const followsSizeWord = (before: string): boolean =>
   /(?:#|\bno\.?|number|size|taper|spill|type|رقم|مقاس|نمر[ةه]|تيبر) ?$/i.test(before);
 const endsWord = (before: string, match: string): boolean => /^x/i.test(match) && /[a-z]$/i.test(before);
 
@@ -64,7 +64,10 @@ export const QUANTITY_FORMS: QuantityForm[] = [
     pattern: form(`(?:${WORD_START}[x×]? ?|×)(${COUNT}) ?(?:${PACKS})${WORD_END}${EACH}(?: of\\b)?`),
     isSize: (before, match) => followsSizeWord(before) && !/[x×]/i.test(match.slice(0, 2)),
   },
-  { example: '2 x cement spatula', pattern: form('^(\\d{1,3}) ?(?:×|[x*] (?![\\d.]+(?: |$)))') },
+  {
+    example: '2 x cement spatula',
+    pattern: form('^(\\d{1,3}) ?(?:×|x(?=[a-z]{4})|[x*] (?![\\d.]+(?: |$)))'),
+  },
   { example: 'x2 cement spatula', pattern: form('^[x×] ?(\\d{1,3}) |^\\((\\d{1,2})\\) ') },
   {
     example: 'gloves x 150',
@@ -89,7 +92,7 @@ export const QUANTITY_FORMS: QuantityForm[] = [
     pattern: form(`(?:^|[ ,،]|\\((?=[1-5] ))(\\d{1,2}|${NUMBER_WORD}) ?(?:${PIECES})${WORD_END}${EACH}`),
     isSize: followsSizeWord,
     // A large count of pieces is more often the size of the pack.
-    isDoubtful: (qty) => qty > 5,
+    isDoubtful: (qty, match) => qty > 5 || (qty > 1 && match.startsWith('(')),
   },
   {
     example: '2 kg plaster',
@@ -100,7 +103,7 @@ export const QUANTITY_FORMS: QuantityForm[] = [
   {
     example: 'two spoon excavators',
     pattern: form(`^(${COUNT}) (?!(?:${MEASURES}|${NAMED_BY_NUMBER}|x \\d+)${WORD_END})(?=[a-zء-ي#]|3m)`),
-    isDoubtful: (qty, match) => qty > 10 && /\d/.test(match),
+    isDoubtful: (qty, match) => qty > 10 && /^\d+ $/.test(match),
     mayBeSize: true,
   },
   { example: 'علبتين كمبوزيت', pattern: form(`(?:^| )(${TWO_PACKS})(?= |$)`) },

@@ -17,7 +17,7 @@ export interface ListLine {
 const LONGEST_LINE = 300;
 const BULLET = /[-–—•*·▪●○◦■□☐✓>]+ ?/;
 /** "1. ", "(2) ", "3-": but "3-0 suture" and "1.5 packs" start with no numbering. */
-const NUMBER = /\(?\d{1,3} ?[-–.)/:](?!\d)[-.)]? ?|\(?\d{1,3}(?:[.)]| ?[-–]) /;
+const NUMBER = /\(?\d{1,3}\) ?|\(?\d{1,3} ?[-–.)/:](?!\d)[-.)]? ?|\(?\d{1,3}(?:[.)]| ?[-–]) /;
 const LETTER = /\(?(?:[a-z]|[ivx]{2,4})[.)] |[أابجده] ?[-.)] /;
 const MARKER = new RegExp(`^(?:${BULLET.source}|${NUMBER.source}|${LETTER.source})`, 'i');
 
@@ -35,7 +35,7 @@ export function asQuantity(count: number): Pick<ListLine, 'qty' | 'isQtyDoubtful
 function tidy(text: string): string {
   return text
     .replace(/\( *\)|\( *$/g, '')
-    .replace(/^([^(]*)\)/, '$1')
+    .replace(/^([^(]*)\)/, '$1 ')
     .replace(/ +/g, ' ')
     .replace(/^[ ,،:–—-]+|[ ,،:–—-]+$/g, '');
 }

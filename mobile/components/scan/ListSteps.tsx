@@ -10,7 +10,6 @@ import {
   type SetStateAction,
 } from 'react';
 import { useUnsavedQuestion } from '@/components/ui/use-unsaved-question';
-import { useReadyIndex } from '@/data/search';
 import { useTextReading } from '@/data/scan';
 import { WHOLE_PHOTO, type Crop, type Photo } from '@/device/photo';
 import { ReadStep } from './ReadStep';
@@ -49,7 +48,6 @@ export function ListSteps({
   } = useTextReading(catalog, (read, text) => startOn({ text }, read));
   const hasTyped = entry.isTyped && entry.text.trim() !== '' && !review?.isLeftOver;
   const askThen = useUnsavedQuestion(review ? Boolean(review.isEdited) : hasTyped);
-  useReadyIndex(catalog);
 
   function startOn(source: ListSource, read: ListReading): void {
     onReview({ source, lines: startReview(catalog, read, wearer), isCutShort: read.isCutShort });

@@ -36,6 +36,7 @@ test.for([
     '1 alginate, 2 tweezers, 3 floss',
   ],
   ['a price column', 'Item;Price;Qty\nAlginate;45;2\nFloss;7;', '2 alginate, 1 floss?'],
+  ['a tab inside a cell', 'Item,Qty\nDental\tfloss,2\nAlginate,3', '2 floss, 3 alginate'],
   ['columns without headings', '1\tAlginate\t5\t120.00\n2\tFloss\t2\t30.00', '5 alginate, 2 floss'],
   ['numbers that may be prices', 'Alginate\t45\nFloss\t30', '45 alginate?, 30 floss?'],
   [
@@ -53,12 +54,26 @@ test.for([
   ['several items', 'alginate, 2 tweezers and floss', '1 alginate, 2 tweezers, 1 floss'],
   ['one item with "and"', 'mortar and pestle', '1 mortar'],
   ['an item that is not sold beside one that is', 'floss and stapler', '1 floss, 1 -'],
+  ['two items or one', 'mirror and handle', '1 mirror?, 1 mirror-handle?'],
   ['a wrapped line', '1. College tweezers,\n   stainless steel x2\n2. Floss', '2 tweezers, 1 floss'],
   [
     'an item that only looks wrapped',
     '1. Tweezers\nalginate x2\n2. Floss',
     '1 tweezers, 2 alginate, 1 floss',
   ],
+  [
+    'a number at the end',
+    'alginate 2\nmirror 4\nk file 15 3\nprobe 2',
+    '2 alginate, 1 mirror, 3 k-file, 2 probe?',
+  ],
+  [
+    'numbers in words',
+    'twenty five lecron\nخمسة عشر ليكرون\n2 dozen floss\nمرايتين',
+    '25 lecron, 15 lecron, 24 floss, 2 mirror',
+  ],
+  ['columns set with spaces', 'Alginate     2     120.00\nFloss        3     55.00', '2 alginate, 3 floss'],
+  ['what is not wanted', 'no need for alginate\n2. ~Floss x2~\nTweezers', '1 tweezers'],
+  ['a choice of sizes', 'latex gloves M or L', '1 latex-gloves?'],
   ['a fraction', '1,5 packs alginate', '2 alginate?'],
   [
     'a heading without a colon in a numbered list',
@@ -110,7 +125,7 @@ test('the tuning lists meet the aims', async () => {
     outcomes.push(...score(catalog, wanted, await readList(text, catalog)).map(({ outcome }) => outcome));
   expect(summarise(outcomes)).toMatchObject({
     'Right, %': expect.toSatisfy((share) => share >= 95),
-    'Wrong but Matched, %': expect.toSatisfy((share) => share <= 2),
+    'Wrong but Matched, %': expect.toSatisfy((share) => share <= 1),
     'Check for no cause, %': expect.toSatisfy((share) => share <= 15),
     'Set aside': 0,
     Lost: 0,
