@@ -52,6 +52,7 @@ export const entrySort = z.enum([
   'no_price',
   'two_prices',
   'repeated_row',
+  'section_heading',
   'units_shared',
   'stock_ignored',
   'doubtful_kind',

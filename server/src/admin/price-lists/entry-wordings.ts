@@ -16,6 +16,7 @@ export const GROUP_TITLES: Record<EntrySort, Bilingual> = {
   no_price: { en: 'Without a price', ar: 'بدون سعر' },
   two_prices: { en: 'Listed twice with two prices', ar: 'مكررة بسعرين' },
   repeated_row: { en: 'Listed twice', ar: 'أصناف مكررة' },
+  section_heading: { en: 'Read as headings', ar: 'عناوين أقسام' },
   units_shared: { en: 'One quantity for several sizes', ar: 'كمية واحدة لأكثر من مقاس' },
   stock_ignored: { en: 'Quantities that are not applied', ar: 'كميات لا تُطبّق' },
   doubtful_kind: { en: 'Kind to confirm', ar: 'النوع يحتاج تأكيدًا' },
@@ -66,6 +67,10 @@ export const NOTE_WORDINGS = {
   repeated_row: {
     en: 'It is in row {other} too, and is taken once.',
     ar: 'موجود أيضًا في الصف {other}، ويُحسب صنفًا واحدًا.',
+  },
+  section_heading: {
+    en: 'It heads the rows under it. If it is an item, give it a price.',
+    ar: 'عنوان للصفوف التي تحته. إن كان صنفًا فاكتب له سعرًا.',
   },
   units_shared: {
     en: 'The row’s {units} units are shared evenly among its sizes. Count each size.',

@@ -37,6 +37,7 @@ test.for([
   [['Scrub suit (S, M, L)'], ['Scrub suit: S, M, L']],
   [['K-file #15,20,25'], ['K-file: #15, #20, #25']],
   [['K-file 15 25mm', 'K-file 20 25mm'], ['K-file: 15 25 mm, 20 25 mm']],
+  [['Patient bibs (100PCS)', 'Patient bibs 400pcs'], ['Patient bibs: 100 pcs, 400 pcs']],
   [['K-file #15-40'], ['K-file: #15-40']],
   [['NiTi archwire 16x22 upper', 'NiTi archwire 16x22 lower'], ['NiTi archwire: 16x22 upper, 16x22 lower']],
   [['Gracey curette 11/12', 'Gracey curette 13/14'], ['Gracey curette: 11/12, 13/14']],
@@ -72,6 +73,26 @@ test('a name that is written out in both languages becomes two', () => {
   expect(planOf(listOf(['Sealing machine ماكينة لحام'])).writes.products).toMatchObject([
     { nameEn: 'Sealing machine', nameAr: 'ماكينة لحام' },
   ]);
+});
+
+test('a heading in the name column is named and heads its rows, but a lone item stays an item', () => {
+  const plan = planOf(`Item,Price
+Endodontics,
+K-file 25,90
+قسم الحشوات,
+Z250 composite,700
+--- Offers ---,
+Ultradent,
+Zorblax,5
+Mouth mirror,
+Alginate,
+Round diamond bur,20
+2. Gloves,
+Quuxomat,200`);
+
+  expect(plan.entries.get('section_heading')?.map(({ row }) => row)).toEqual([2, 4, 6, 7, 12]);
+  expect(plan.entries.get('no_price')?.map(({ nameEn }) => nameEn)).toEqual(['Mouth mirror', 'Alginate']);
+  expect(plan.writes.products.at(-1)).toMatchObject({ nameEn: 'Quuxomat', shelf: 'gloves' });
 });
 
 test('one quantity for listed sizes is shared among them, and named', () => {

@@ -14,6 +14,7 @@ import { matchItems, type Item } from './items';
 import { namesIn } from './names';
 import { Plan, type Entry, type PlannedProduct } from './plan';
 import { ProductPlanner } from './products';
+import { takeSections, type Section } from './sections';
 import { priceOf, priceOrNull, VariantPlanner } from './variants';
 
 type Named = Pick<PlannedProduct, 'nameEn' | 'nameAr'>;
@@ -37,6 +38,12 @@ function entryOf({ item, label }: Member, { nameEn, nameAr }: Named, sku: string
     kinds: unsaid,
     note: unsaid,
   };
+}
+
+function sectionEntry({ heading: { row, sheet }, title }: Section): Entry {
+  const names = { nameEn: title, nameAr: title };
+  const note = { kind: 'section_heading' as const };
+  return { id: `${sheet ?? ''}!${row}`, row, sheet, sku: '', ...names, label: '', priceEgp: null, note };
 }
 
 /** A new item that may be a stored one, mistyped, comes in only on a yes. */
@@ -85,12 +92,14 @@ function otherBrandsOf(created: { code: string; item?: string }[]): string[][] {
 
 /** Compares a list with the catalog. The plan may be applied only if it has no problems. */
 export function planImport(
-  rows: ListRow[],
+  listed: ListRow[],
   catalog: CatalogIndex,
   decisions: ImportDecisions = {},
   onStep?: OnStep,
 ): Plan {
   const plan = new Plan(decisions);
+  const { rows, sections } = takeSections(listed);
+  for (const section of sections) plan.list('section_heading', sectionEntry(section));
   const items = matchItems(rows, catalog, plan.problems).filter((item) => isWanted(item, plan, catalog));
   const products = new ProductPlanner(plan, catalog, items);
   const variants = new VariantPlanner(plan, catalog, items);

@@ -115,6 +115,7 @@ const IN_ENGLISH: Record<string, string> = {
 const SAID_AS_SIZE = new RegExp(`^${SIZE_WORD} (?!\\d)`, 'i');
 const CODE = new RegExp(`^(?:${SHADE}|${LETTER}|${FORMS.file})$`, 'i');
 
+const IS_PACK = new RegExp(`^${FORMS.pack}$`, 'i');
 const IS_MEASURE = new RegExp(`^(?:${CONTAINER} ?)?${MEASURE}(?: ${CONTAINER})?$`, 'i');
 
 /** "Syringe2gX2" is "Syringe 2 g x 2". A capital G is a needle's gauge, which is written close. */
@@ -133,6 +134,7 @@ export function labelOf(sizes: string[]): string {
       .replace(/^([^(]*)\)/, '$1');
     const english = plain.replace(/[ء-ي]+/g, (word) => IN_ENGLISH[word.replace('أ', 'ا')] ?? word);
     if (CODE.test(english)) return english.toUpperCase();
+    if (IS_PACK.test(english)) return spacedOut(english.toLowerCase());
     return IS_MEASURE.test(english) ? spacedOut(english) : english;
   });
   return words.join(' ').replace(/^[a-z]/, (letter) => letter.toUpperCase());
