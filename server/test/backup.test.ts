@@ -15,6 +15,7 @@ import { connect, openRunningBranch, startBuiltServer, temporaryStorage } from '
 import { sampleCall } from './sample-calls';
 import { runCommand } from './server-process';
 import { openStage } from './stage';
+import { uploadOf } from './uploads';
 
 /** A fingerprint of each table. Revisions are left out, since a restore moves them on. */
 async function contentsOf(db: Db): Promise<Record<string, string>> {
@@ -72,9 +73,13 @@ test('with rows in every table, a restore and a move each bring all of them', as
     const { caller, input } = await sampleCall(stage, key);
     await caller.outcome(key, { ...input, headers: { 'idempotency-key': randomUUID() } });
   }
+  const priceList = (csv: string) => uploadOf('file', Buffer.from(csv));
+  await stage.manager.call('POST /admin/import', priceList('Item,Price\nZorvex gel,10\n'));
+  await stage.manager.call('POST /admin/import', priceList('sku,received\nDS001-01,3\n'));
+  await stage.manager.call('POST /admin/imports', priceList('Item,Price\nZorvex gel,11\n'));
   await stage.close();
   const db = await connect(environment);
-  // These hold only unfinished work.
+  // No sample call leaves a row in these.
   const { id: orderId } = await db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
   await db.insertInto('bagsToUnpack').values({ orderId }).execute();
   const { id: userId } = await db.selectFrom('users').select('id').executeTakeFirstOrThrow();
@@ -86,6 +91,11 @@ test('with rows in every table, a restore and a move each bring all of them', as
   await change({ db, clock: Date.now }, null, (current) => issueCode(current, '+201000000000'));
   await db.insertInto('unusedSmsCodes').values({ date: '2027-01-10', count: 1 }).execute();
   await db.insertInto('pendingScrubs').values({ id: orderId }).execute();
+  await db.insertInto('offSaleInBags').values({ orderId, variantId: 1, units: 1 }).execute();
+  await db
+    .insertInto('relatedLinks')
+    .values({ productId: 1, relatedProductId: 2, kind: 'used_with' })
+    .execute();
   const before = await contentsOf(db);
   expect(Object.keys(before).filter((table) => before[table] === sha256(''))).toEqual([]);
 
