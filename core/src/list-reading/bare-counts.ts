@@ -40,7 +40,10 @@ function withLastNumber(catalog: Catalog, part: ListLine, search: Search): ListL
   }
   const mayBeSize = whole?.size === 'notSold' && rest.size !== 'named';
   const qty = Number(count);
-  if (qty > LARGEST_SURE_COUNT && mayBeSize) return undefined;
+  // A shop may list its files with no sizes, but "k files 25" still names one.
+  const kind = catalog.kindByCode.get(catalog.productById.get(rest.productId)?.item ?? '');
+  const isUnlistedSize = rest.size === 'only' && kind?.sizing === 'iso';
+  if (qty > LARGEST_SURE_COUNT && (mayBeSize || isUnlistedSize)) return undefined;
   return { ...part, text, qty, hasQty: true, isQtyDoubtful: mayBeSize || qty > LARGEST_SURE_COUNT };
 }
 

@@ -3,13 +3,14 @@ import type { Catalog } from '../catalog/catalog';
 import { cleanTyped } from '../digits';
 import { parseListLine, type ListLine } from '../quantities/list-line';
 import { searchEngineFor, type SearchOptions, type SearchResult } from '../search/engine';
+import { normalise } from '../search/text';
 import { withBareCount } from './bare-counts';
 import { namesOf } from './names';
 import { soundsLikeRemark } from './remarks';
 import type { WrittenLine } from './rows';
 import { FULL_FIT, splitItems, type Finder, type Item } from './several-items';
 import { readSharedLine } from './shared-text';
-import { offersTwoSizes } from './size-words';
+import { itemWords, offersTwoSizes, sortOfSize } from './size-words';
 
 export type StockOf = SearchOptions['stockOf'];
 
@@ -115,12 +116,26 @@ export class LineMatcher {
     };
   }
 
+  /** A shop may list a composite with no shade, and then "composite A2" can't be sure of getting one. */
+  private statesSizesOf(productId: number, text: string): boolean {
+    const product = this.catalog.productById.get(productId);
+    if (!product || this.catalog.kindByCode.get(product.item)?.sizing === 'none') return true;
+    const { nameEn, nameAr, variants } = product;
+    const stated = normalise([nameEn, nameAr, ...variants.map(({ label }) => label)].join(' ')).split(
+      /[^\w.]+/,
+    );
+    const sizes = itemWords(normalise(text)).filter((word) =>
+      ['shade', 'number'].includes(sortOfSize(word) ?? ''),
+    );
+    return sizes.every((word) => stated.includes(word.replace('#', '')));
+  }
+
   private doubtAboutSize(
     { productId, size }: SearchResult,
     line: WrittenLine,
     part: ListLine,
   ): ScanLine['sizeDoubt'] {
-    if (size === 'only') return undefined;
+    if (size === 'only') return this.statesSizesOf(productId, part.text) ? undefined : 'unclear';
     if (BOTH_SIDES.test(part.text) || offersTwoSizes(part.text)) return 'missing';
     if (size === 'missing' || size === 'notSold') return size;
     const product = this.catalog.productById.get(productId);

@@ -145,3 +145,12 @@ test.for(['1', ' ', '(', '*a ', 'a,', '1,', '"', '\t', 'و', 'A2 and ', 'x2 ', '
     expect((await readList(text, SHOP)).lines.length).toBeLessThanOrEqual(MAX_LINES);
   },
 );
+
+test('a size that the only variant does not state is doubtful', async () => {
+  const shop = catalogOf([{ nameEn: 'Composite', nameAr: '', brand: '', label: '', sku: 'C' }]);
+  const { lines } = await readList('Composite A2\nComposite x2', shop);
+  expect(lines.map((line) => [line.matchedVariantId, line.confidence >= 0.6])).toEqual([
+    [1, false],
+    [1, true],
+  ]);
+});

@@ -17,7 +17,7 @@ export interface ReviewLine extends ScanLine {
 /** Whose list it is. A kit is for many people, each of whom will choose their own size of what is worn. */
 export type Wearer = OwnSizes | 'anyone';
 
-export type ReviewTag = 'sure' | 'check' | 'notFound';
+type ReviewTag = 'sure' | 'check' | 'notFound';
 
 const ATTENTION: ReviewTag[] = ['check', 'notFound', 'sure'];
 
