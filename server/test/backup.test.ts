@@ -91,7 +91,7 @@ test('with rows in every table, a restore and a move each bring all of them', as
   await change({ db, clock: Date.now }, null, (current) => issueCode(current, '+201000000000'));
   await db.insertInto('unusedSmsCodes').values({ date: '2027-01-10', count: 1 }).execute();
   await db.insertInto('pendingScrubs').values({ id: orderId }).execute();
-  await db.insertInto('offSaleInBags').values({ orderId, variantId: 1, units: 1 }).execute();
+  await db.insertInto('offSaleInBags').values({ orderId, variantId: 1, qty: 1, counts: 0 }).execute();
   await db
     .insertInto('relatedLinks')
     .values({ productId: 1, relatedProductId: 2, kind: 'used_with' })
