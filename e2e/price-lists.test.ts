@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { LANGUAGES } from '@dental/core/language';
 import { expect, test } from 'vitest';
 import { importing, openEmptyShop } from '../server/test/price-lists';
-import { chooseFile, openCatalogTab } from './support/managing';
+import { chooseFile, openCatalogTab, WORKBOOK_WAIT } from './support/managing';
 import { COTTON } from './support/ordering';
 
 test.for(LANGUAGES)(
@@ -29,7 +29,7 @@ test.for(LANGUAGES)(
       ['xlsx', /^PK/],
     ] as const) {
       const [download] = await Promise.all([
-        phone.page.waitForEvent('download'),
+        phone.page.waitForEvent('download', WORKBOOK_WAIT),
         phone.tap(t(`priceList.${format}`)),
       ]);
       expect(download.suggestedFilename()).toBe(`products.${format}`);

@@ -23,3 +23,6 @@ export async function pickProduct(phone: Phone, query: string, name: string): Pr
   await phone.field(phone.t('search.title')).fill(query);
   await phone.tap(phone.page.getByRole('dialog').getByText(name).first());
 }
+
+/** A workbook is read and written in a process of its own, which is slow to start on a busy machine. */
+export const WORKBOOK_WAIT = { timeout: 120_000 };

@@ -27,6 +27,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
       : lowest < Math.max(...prices)
         ? t('admin.fromPrice', { price: price(lowest) })
         : price(lowest);
+  const stock = units > 0 ? t('admin.unitsAvailable', { units }) : t('browse.outOfStock');
   return (
     <Tappable
       role="button"
@@ -46,7 +47,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
           {cost}
         </Text>
         <Text size="caption" tone={isOnSale && units === 0 ? 'danger' : 'muted'}>
-          {isOnSale ? t('admin.unitsAvailable', { units }) : prices.length > 0 && t('admin.inactive')}
+          {isOnSale ? stock : prices.length > 0 && t('admin.inactive')}
         </Text>
       </View>
     </Tappable>

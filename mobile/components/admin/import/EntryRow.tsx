@@ -54,6 +54,8 @@ export function EntryRow({ sort, entry, decisions }: EntryRowProps): ReactElemen
   const locale = useLocale();
   const { t, name, price, list } = locale;
   const { id, row, sheet, label, priceEgp, units, change, note } = entry;
+  // Either may be the list's own wording, with the other made from its kind.
+  const otherName = locale.pick(entry.nameEn, entry.nameAr);
   const facts = [
     locale.label(label),
     units ? t('priceList.units', { units }) : '',
@@ -67,6 +69,7 @@ export function EntryRow({ sort, entry, decisions }: EntryRowProps): ReactElemen
           <Text bold size="detail">
             {name(entry)}
           </Text>
+          {otherName && otherName !== name(entry) ? <Text size="caption">{otherName}</Text> : null}
           <Text size="caption" tone="muted">
             {list(facts.flatMap((fact) => fact || []))}
           </Text>

@@ -3,6 +3,7 @@ import type { Product } from '@dental/core/api/catalog';
 import type { Catalog } from '@dental/core/catalog/catalog';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/cards/Card';
+import { OfferSummary } from '@/components/products/OfferSummary';
 import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';
 import { EmptyState } from '@/components/ui/states';
@@ -17,13 +18,13 @@ function ownName({ nameEn, nameAr }: Product): string {
 
 /** `product` is as the screen found it, so that its name and choices hold still under the manager's thumb. */
 function DoubtCard({ product, now }: { product: Product; now: Product }): ReactElement {
-  const { name, list } = useLocale();
+  const { name } = useLocale();
   const likely = useLikelyKinds(ownName(product), product.brand)?.codes ?? [];
   const { mutate, variables, error, isIdle } = useSetKind();
   const stored = needsKind(now) ? undefined : now.item;
   return (
     <Card>
-      <Text bold>{list([name(product), product.brand].filter(Boolean))}</Text>
+      <OfferSummary product={product} />
       <KindChoices
         subject={name(product)}
         likely={product.item ? [product.item, ...likely] : likely}

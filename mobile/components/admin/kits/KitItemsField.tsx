@@ -4,6 +4,7 @@ import { MAX_LINES } from '@dental/core/orders/lines';
 import { priceLines, type Priced } from '@dental/core/orders/pricing';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shortageOf } from '@/components/cart/line-words';
 import { OfferLineCard } from '@/components/cart/OfferLineCard';
 import { ProductPicker } from '@/components/search/ProductPicker';
 import { Button } from '@/components/ui/Button';
@@ -23,14 +24,15 @@ interface ItemRowProps {
 }
 
 function ItemRow({ line, onChange, onRemove }: ItemRowProps): ReactElement {
-  const { t, name } = useLocale();
+  const locale = useLocale();
   const { product, available } = line;
-  const trouble = line.onSale ? t('admin.unitsAvailable', { units: available ?? 0 }) : t('admin.inactive');
   return (
     <OfferLineCard
       line={line}
-      notes={[available !== undefined && { text: trouble, tone: 'danger' }]}
-      control={<Stepper name={name(product)} value={line.qty} onChange={onChange} onRemove={onRemove} />}
+      notes={[available !== undefined && { text: shortageOf(locale, line), tone: 'danger' }]}
+      control={
+        <Stepper name={locale.name(product)} value={line.qty} onChange={onChange} onRemove={onRemove} />
+      }
     />
   );
 }
