@@ -43,8 +43,8 @@ test.for(LANGUAGES)(
     await phone.tap(/Test manager/);
     await phone.tap(phone.control('radio', t('account.staff')));
     await phone.tap(t('common.save'));
+    phone.expectFailedRequest(/401/);
     await phone.tap(t('team.demoteConfirm'));
-    await phone.sees(phone.control('tab', t('tabs.profile')));
-    await phone.seesNo(phone.control('tab', t('tabs.catalog')));
+    await phone.sees(phone.button(t('account.sendCode')));
   },
 );

@@ -146,8 +146,8 @@ export const admin = defineMessages(
     kitOffers: 'Year kits from your products',
     kitOffersHint:
       'Students see none until you have reviewed and published it. Check each against the faculty’s list.',
-    kindsMissing: 'Kinds that you don’t sell: {{kinds}}',
-    notSold: 'Left out, since you don’t sell them: {{kinds}}',
+    kindsMissing: 'Kinds missing: {{kinds}}',
+    notSold: 'Left out, since no product of yours is known to be one: {{kinds}}',
   },
   {
     find: 'الاسم أو الماركة أو الكود',
@@ -299,7 +299,7 @@ export const admin = defineMessages(
     linesDiscontinued: 'موقوف: {{lines}}',
     kitOffers: 'شنط السنوات من منتجاتك',
     kitOffersHint: 'لا يراها الطلاب حتى تراجعها وتنشرها. قارن كل شنطة بقائمة الكلية.',
-    kindsMissing: 'أنواع لا تبيعها: {{kinds}}',
-    notSold: 'لم تُضف لأنك لا تبيعها: {{kinds}}',
+    kindsMissing: 'أنواع غير موجودة: {{kinds}}',
+    notSold: 'لم تُضف، إذ ليس عندك منتج مؤكد من هذه الأنواع: {{kinds}}',
   },
 );
