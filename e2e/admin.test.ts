@@ -25,7 +25,8 @@ test.for(LANGUAGES)('a manager creates a product with a photograph and stocks it
 
   expect(await phone.field(t('admin.nameAr')).getAttribute('dir')).toBe('rtl');
   await phone.field(t('admin.nameEn')).fill('Acme saliva ejectors');
-  await phone.sees(phone.page.getByRole('radio', { checked: true }));
+  const kind = (await manager.call('GET /catalog')).kinds.find(({ nameEn }) => nameEn === 'Saliva Ejectors')!;
+  await phone.tap(phone.control('radio', phone.locale.name(kind)));
   await phone.look('admin-product-kind');
   let finishUpload = () => {};
   const held = new Promise<void>((resolve) => (finishUpload = resolve));
