@@ -38,6 +38,7 @@ test.for([
   [['K-file #15,20,25'], ['K-file: #15, #20, #25']],
   [['K-file 15 25mm', 'K-file 20 25mm'], ['K-file: 15 25 mm, 20 25 mm']],
   [['Patient bibs (100PCS)', 'Patient bibs 400pcs'], ['Patient bibs: 100 pcs, 400 pcs']],
+  [['EDTA gel 7Gr', 'EDTA gel 14 gms'], ['EDTA gel: 7 g, 14 g']],
   [['K-file #15-40'], ['K-file: #15-40']],
   [['NiTi archwire 16x22 upper', 'NiTi archwire 16x22 lower'], ['NiTi archwire: 16x22 upper, 16x22 lower']],
   [['Gracey curette 11/12', 'Gracey curette 13/14'], ['Gracey curette: 11/12, 13/14']],

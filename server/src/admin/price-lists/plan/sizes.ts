@@ -123,6 +123,7 @@ function spacedOut(measure: string): string {
   return measure
     .replace(/ ?[xX×*] ?(?=[\d.])/g, ' x ')
     .replace(/ ?([&+]) ?/g, ' $1 ')
+    .replace(/(?<=\d) ?(?:gms?|grams?|gr)\b/gi, ' g')
     .replace(/(?<=\d)(?=[a-zA-FH-Z])|(?<=[a-z])(?=\d)/g, ' ');
 }
 
