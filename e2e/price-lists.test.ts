@@ -96,6 +96,7 @@ test.for(LANGUAGES)(
     }
     await phone.look('import-columns');
     await phone.tap(t('priceList.showPreview'));
+    await phone.sees(t('priceList.noUnits'));
     await mend('Zorblax');
     await phone.tap(phone.text(t('priceList.seeAll', { all: 72 })));
     await phone.look('import-group');

@@ -30,6 +30,9 @@ export function ReportPanel({ title, report, children }: ReportPanelProps): Reac
       {IGNORED.filter((part) => report[part].length > 0).map((part) => (
         <Notice key={part} kind="warning" message={t(`priceList.${part}`, { names: list(report[part]) })} />
       ))}
+      {report.newVariants > 0 && report.unitsAdded === 0 && (
+        <Notice kind="warning" message={t('priceList.noUnits')} />
+      )}
       {children}
     </Panel>
   );
