@@ -53,3 +53,14 @@ test('a double tap neither closes the sheet that it opened, nor presses what lie
   expect(await savedCart(student)).toEqual([{ variantId: await branch.variant('DS001-02'), qty: 2 }]);
   expect(student.page.url()).toMatch(/cart$/);
 });
+
+test('a double tap selects no text', async () => {
+  const branch = await openBranch();
+  const lines = [{ variantId: await branch.variant('DS001-01', 20), qty: 1 }];
+  const student = await openCart(branch, await branch.signIn(), lines);
+
+  await student.button(student.t('cart.choosePickup')).dblclick();
+
+  await student.sees(student.t('checkout.earliest'));
+  expect(await student.page.evaluate('getSelection().type')).not.toBe('Range');
+});

@@ -9,11 +9,16 @@ interface TappableProps extends Omit<PressableProps, 'onPress'> {
 }
 
 /** Every control is one of these, so that a double tap counts once. */
-export function Tappable({ onPress, repeats = false, ...props }: TappableProps): ReactElement {
+export function Tappable({
+  onPress,
+  repeats = false,
+  className = '',
+  ...props
+}: TappableProps): ReactElement {
   function press(event?: GestureResponderEvent): void {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     // A keyboard or a screen reader presses no spot.
     if (!x || !y || admitTap({ x, y }, repeats)) onPress?.();
   }
-  return <Pressable {...props} onPress={press} />;
+  return <Pressable {...props} className={`select-none ${className}`} onPress={press} />;
 }

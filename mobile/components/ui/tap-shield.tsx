@@ -49,6 +49,8 @@ export function TapShield(): ReactElement | null {
       <View
         testID="tap-shield"
         onStartShouldSetResponder={() => true}
+        // A browser would take the second tap to select the text beneath, or the whole page.
+        className="select-none"
         style={{
           position: 'absolute',
           left: spot.x - REACH,
