@@ -180,3 +180,20 @@ test.for(LANGUAGES)(
     expect(list.lines).toEqual(await savedCart(student));
   },
 );
+
+test('six lines show, though one has sold out and offers a substitute', async () => {
+  const branch = await openBranch();
+  const manager = await branch.manager();
+  const [{ items }] = (await manager.call('GET /kits', { query: { year: 2 } })).kits;
+  await manager.call('PUT /admin/stock', { body: { variantId: items[0].variantId, onHand: 0 } });
+  const student = await openCart(branch, await branch.signIn(), items, {
+    viewport: { width: 390, height: 844 },
+  });
+  const { t } = student;
+
+  await student.sees(t('cart.swap'));
+  await student.look('cart-sold-out');
+  // The sold-out line has no stepper.
+  const sixth = student.field(new RegExp(`^${t('common.quantityOf', { name: '' })}`)).nth(4);
+  expect(await isWithinReach(sixth)).toBe(true);
+});

@@ -137,7 +137,7 @@ export function LineCard({ amount, corner, control, children, ...body }: LineCar
           {control}
         </View>
       </View>
-      {hasMore && <View className={`gap-1 py-1 ${body.tick ? 'ps-2' : ''}`}>{children}</View>}
+      {hasMore && <View className={`gap-1 pt-1 ${body.tick ? 'ps-2' : ''}`}>{children}</View>}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { variantAlong, variantAxes } from '@dental/core/catalog/variant-axes';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Choice } from '@/components/ui/Choice';
+import { Text } from '@/components/ui/Text';
 import { useStockLevels } from '@/data/stock';
 import { useLocale } from '@/i18n/use-locale';
 
@@ -23,33 +24,38 @@ interface SizeRowProps {
   onPick: (offer: Offer) => void;
 }
 
-/** The sizes of something worn, in one row that scrolls sideways. */
+/** Asks about the size of something worn, in one row that scrolls sideways. */
 export function SizeRow({ catalog, offer, onPick }: SizeRowProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const levels = useStockLevels();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View
-        role="radiogroup"
-        aria-label={t('cart.changeSizeOf', { name: locale.name(offer.product) })}
-        className="flex-row gap-1"
-      >
-        {sizesOf(offer).map(({ label, id = 0 }) => {
-          const size = catalog.offerByVariantId.get(id);
-          return (
-            size && (
-              <Choice
-                key={label}
-                label={locale.label(label)}
-                detail={levels[id] === 0 ? t('browse.outOfStock') : undefined}
-                selected={id === offer.variant.id}
-                onPress={() => onPick(size)}
-              />
-            )
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View className="flex-row items-center gap-2">
+      <Text size="caption" bold tone="danger" className="max-w-[28%]">
+        {t('cart.checkSize', { size: locale.label(offer.variant.label) })}
+      </Text>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+        <View
+          role="radiogroup"
+          aria-label={t('cart.changeSizeOf', { name: locale.name(offer.product) })}
+          className="flex-row gap-1"
+        >
+          {sizesOf(offer).map(({ label, id = 0 }) => {
+            const size = catalog.offerByVariantId.get(id);
+            return (
+              size && (
+                <Choice
+                  key={label}
+                  label={locale.label(label)}
+                  detail={levels[id] === 0 ? t('browse.outOfStock') : undefined}
+                  selected={id === offer.variant.id}
+                  onPress={() => onPick(size)}
+                />
+              )
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
   );
 }

@@ -12,6 +12,18 @@ export function lineName(
     : name(product);
 }
 
+function wordsOf(text: string): string {
+  return ` ${text
+    .toLowerCase()
+    .split(/[^\p{L}\d]+/u)
+    .join(' ')} `;
+}
+
+/** The brand, unless the name already says it, as the names of most price lists do. */
+export function brandBeside({ name }: Locale, product: Priced['product']): string {
+  return wordsOf(name(product)).includes(wordsOf(product.brand)) ? '' : product.brand;
+}
+
 /** What tells a substitute from the line that it replaces. Many lists name no brands. */
 export function brandOrName({ name }: Locale, product: Priced['product']): string {
   return product.brand ? leftToRight(product.brand) : name(product);
