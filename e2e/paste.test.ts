@@ -39,6 +39,7 @@ test.for(LANGUAGES)(
     await phone.tap(t('scan.paste'));
     await phone.sees(t('scan.needAttention', { lines: 2, all: 9 }));
     await phone.look('paste-review');
+    await phone.sees(t('cart.each', { price: '' }).trim());
 
     const bins = page.getByRole('button', { name: new RegExp(`^${t('common.remove', { name: '' })}`) });
     const [sixth, bar] = [await bins.nth(5).boundingBox(), await phone.button(t('scan.add')).boundingBox()];

@@ -117,6 +117,8 @@ export function ReviewStep({ catalog, wearer, review, onChange, back, bar }: Rev
   return (
     <Screen band={<TitleBand back={back} title={t('scan.reviewTitle')} actions={sourceButton} />} bar={bar}>
       <LineList
+        // What is left over is read from the top.
+        key={String(review.isLeftOver)}
         data={[...items, 'footer' as const, ...(isUnfolded ? setAside : [])]}
         keyExtractor={(row) => String(row === 'footer' ? row : row.position)}
         getItemType={(row) => (row === 'footer' ? row : Number(row.isSetAside ?? 0))}

@@ -3,6 +3,7 @@ import { needsSize, tagOf, type ReviewLine } from '@dental/core/list-reading/rev
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineCard } from '@/components/cards/LineCard';
+import { brandBeside } from '@/components/cart/line-words';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -73,14 +74,18 @@ export function ScanLineCard({ line, offer, onTick, onEdit, onRemove }: ScanLine
     );
   }
   const hasSize = !needsSize(line);
+  const price = locale.price(offer.price);
   return (
     <LineCard
       name={locale.name(offer.product)}
-      details={[hasSize ? label(offer.variant.label) : '', offer.product.brand]}
+      details={[hasSize ? label(offer.variant.label) : '', brandBeside(locale, offer.product)]}
       caption={asWritten(written)}
       notes={[
         ...doubtsOf(locale, line).map((text) => ({ text, tone: 'ink' as const })),
-        hasSize && (stock === 0 || !offer.onSale) && { text: t('browse.outOfStock'), tone: 'danger' },
+        hasSize &&
+          (stock === 0 || !offer.onSale
+            ? { text: t('browse.outOfStock'), tone: 'danger' }
+            : { text: line.qty > 1 ? t('cart.each', { price }) : price, tone: 'deep' }),
       ]}
       tick={{ label: t('scan.include', { name }), checked: line.isConfirmed, onChange: onTick }}
       corner={corner}
