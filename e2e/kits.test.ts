@@ -170,3 +170,16 @@ test('a kit with nothing on sale says so, and offers nothing to add', async () =
   await student.sees(student.t('kits.nothingOnSale'));
   await student.seesNo(student.button(student.t('kits.add')));
 });
+
+test('a shop without kits sends nobody to look for one', async () => {
+  const branch = await openBranch();
+  await reviseCatalog(branch, (tx) => tx.updateTable('kits').set({ active: 0 }).execute());
+  const phone = await openPhone(branch, { account: await branch.signIn() });
+  const { t, locale } = phone;
+
+  await phone.sees(t('home.scan'));
+  await phone.seesNo(t('kits.otherYears'));
+  await phone.tapTab(t('tabs.kits'));
+  await phone.sees(t('kits.noKitHelp'));
+  await phone.seesNo(phone.control('heading', studyYearName(locale, 1)));
+});

@@ -70,7 +70,7 @@ export function KitBanner(props: KitProps): ReactElement {
 }
 
 /** The kit of the user's year or another way to fill a cart. Scanning has its own entry, just below. */
-function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement {
+function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement | null {
   const locale = useLocale();
   const { t } = locale;
   const student = useProfile() ?? { studyYear: null };
@@ -86,6 +86,7 @@ function FirstStepBanner({ catalog }: { catalog: Catalog }): ReactElement {
       </Panel>
     );
   if (kit) return <KitBanner catalog={catalog} kit={kit} />;
+  if (year && catalog.kits.length === 0) return null;
   return year ? (
     <ActionBanner
       icon="school"

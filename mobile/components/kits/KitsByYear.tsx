@@ -9,7 +9,7 @@ import { KitCard } from '@/components/cards/KitCard';
 import { CardList } from '@/components/ui/CardList';
 import { Pill } from '@/components/ui/Pill';
 import { EmptyState } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/Text';
 import { useProfile } from '@/data/session';
 import { studyYearName } from '@/i18n/study-year';
 import { useLocale } from '@/i18n/use-locale';
@@ -26,6 +26,18 @@ function OtherKit(props: KitProps): ReactElement {
   );
 }
 
+function NoKit({ title }: { title: string }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon="school"
+      title={title}
+      message={t('kits.noKitHelp')}
+      action={{ icon: 'camera', label: t('kits.scan'), onPress: () => router.push('/scan') }}
+    />
+  );
+}
+
 interface YearProps {
   catalog: Catalog;
   year: number;
@@ -39,15 +51,7 @@ function Year({ catalog, year, kits, isOwn, ownKit }: YearProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const yearName = studyYearName(locale, year);
-  if (isOwn && kits.length === 0)
-    return (
-      <EmptyState
-        icon="school"
-        title={t('kits.noKit', { year: yearName })}
-        message={t('kits.noKitHelp')}
-        action={{ icon: 'camera', label: t('kits.scan'), onPress: () => router.push('/scan') }}
-      />
-    );
+  if (kits.length === 0) return <NoKit title={t('kits.noKit', { year: yearName })} />;
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -56,18 +60,19 @@ function Year({ catalog, year, kits, isOwn, ownKit }: YearProps): ReactElement {
       </View>
       {isOwn && ownKit && <KitBanner catalog={catalog} kit={ownKit} />}
       {kits.map((kit) => kit !== ownKit && <OtherKit key={kit.id} catalog={catalog} kit={kit} />)}
-      {kits.length === 0 && <Text tone="muted">{t('kits.noKitShort')}</Text>}
     </View>
   );
 }
 
 export function KitsByYear({ catalog }: { catalog: Catalog }): ReactElement {
+  const { t } = useLocale();
   const student = useProfile() ?? { studyYear: null };
   const ownYear = student.studyYear;
   const [ownKit] = mustAskFaculty(catalog.kits, student) ? [] : kitsThatFit(catalog.kits, student);
   return (
     <CardList
-      data={kitsByYear(catalog.kits, ownYear)}
+      data={kitsByYear(catalog.kits, ownYear).filter(({ year, kits }) => year === ownYear || kits.length > 0)}
+      ListEmptyComponent={<NoKit title={t('kits.noKitShort')} />}
       keyExtractor={({ year }) => String(year)}
       renderItem={({ item }) => (
         <Year catalog={catalog} {...item} isOwn={item.year === ownYear} ownKit={ownKit} />
