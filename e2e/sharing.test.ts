@@ -45,7 +45,7 @@ test.for(LANGUAGES)(
   },
 );
 
-test('a pass is shared with its code, time, place and cash', async () => {
+test('a pass is shared with its code, time, place and cash, and follows a closure', async () => {
   const branch = await openBranch();
   const account = await branch.signIn();
   const order = await account.call('POST /orders', orderOf([{ variantId: 1, qty: 2 }]));
@@ -55,4 +55,13 @@ test('a pass is shared with its code, time, place and cash', async () => {
   const text = await share(phone, t('common.sharePass'));
   for (const fact of [order.code, slot(order.slot), 'Azarita', price(order.totalEgp)])
     expect(text).toContain(fact);
+
+  const exceptions = [{ date: order.slot.date, spans: [] }];
+  await (await branch.manager()).call('PUT /admin/branch', { body: { exceptions } });
+  await phone.sees(t('orders.needsNewTime'));
+  await phone.text(`${phone.locale.day(order.slot.date)}: ${t('branch.closed')}`).waitFor();
+  await phone.tap(t('common.sharePass'));
+  await expect
+    .poll(() => phone.page.evaluate('navigator.clipboard.readText()'))
+    .toContain(t('orders.needsNewTime'));
 });

@@ -1,11 +1,16 @@
 import { addDays } from '@dental/core/calendar';
-import { DAY } from '@dental/core/duration';
+import { DAY, SECOND } from '@dental/core/duration';
 import { useState } from 'react';
 import { KEPT_OFFLINE, queryClient } from './query-client';
 import { apiQuery, LIVE, useApiQuery, type Query } from './use-api';
 
 export function useBranch(): Query<'GET /branch'> {
   return useApiQuery('GET /branch', {}, KEPT_OFFLINE);
+}
+
+/** For hours on show, which a manager may change meanwhile. */
+export function useFollowedBranch(): Query<'GET /branch'> {
+  return useApiQuery('GET /branch', {}, { ...KEPT_OFFLINE, refetchInterval: 15 * SECOND });
 }
 
 /** So that the hours open offline, also for someone who has never looked at them. */

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { useBranch, useToday } from '@/data/branch';
+import { useBranch, useFollowedBranch, useToday } from '@/data/branch';
 import { useLocale } from '@/i18n/use-locale';
 
 function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElement {
@@ -25,7 +25,7 @@ function Fact({ icon, lines }: { icon: IconName; lines: string[] }): ReactElemen
 /** The hours that apply over the next seven days, holidays and Ramadan included. */
 export function WeekHours(): ReactElement | null {
   const locale = useLocale();
-  const branch = useBranch().data;
+  const branch = useFollowedBranch().data;
   const today = useToday();
   if (!branch || !today) return null;
   const lines = hoursInRuns(branch, today).map(({ date, lastDate, spans }) => {

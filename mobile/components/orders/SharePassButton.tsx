@@ -11,7 +11,7 @@ export function SharePassButton({ order }: { order: Order }): ReactElement {
   const text = (): string =>
     [
       `${t('common.sharedCode')}: ${order.code}`,
-      `${t('checkout.time')}: ${slot(order.slot)}`,
+      `${t('checkout.time')}: ${order.slotClosed ? t('orders.needsNewTime') : slot(order.slot)}`,
       `${t('orders.collectBy')}: ${slot(order.collectBy)}`,
       branch && `${t('checkout.branch')}: ${list([name(branch), pick(branch.addressAr, branch.addressEn)])}`,
       `${t('orders.cashToBring')}: ${price(order.totalEgp)}`,
