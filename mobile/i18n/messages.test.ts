@@ -21,3 +21,8 @@ test('the sign that ends a Latin word stays beside it in an Arabic name', () => 
   expect(LOCALES.ar.name(named)).toBe('سيليكون HD+\u200e خفيف');
   expect(LOCALES.en.name(named)).toBe(named.nameEn);
 });
+
+test('the number that starts a Latin name stays before it in Arabic', () => {
+  expect(LOCALES.ar.name({ nameAr: '', nameEn: '3 in 1 Holder' })).toBe('\u200e3 in 1 Holder');
+  expect(LOCALES.ar.name({ nameAr: '3 قطع Mani', nameEn: '' })).toBe('3 قطع Mani');
+});

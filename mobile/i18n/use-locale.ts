@@ -27,9 +27,9 @@ export interface Locale {
   slot(slot: Pick<SlotTime, 'date' | 'time'>): string;
 }
 
-/** In Arabic text, the sign that ends a Latin word would jump to its other side: "HD+" would show as "+HD". */
+/** In Arabic text, a Latin name's last sign or first number would jump to its other side: "+HD", "in 1 Holder 3". */
 function withSignsInPlace(text: string): string {
-  return text.replace(/[a-z][\d.]*[+#%°™®*!'"]+/gi, '$&\u200e');
+  return text.replace(/[a-z][\d.]*[+#%°™®*!'"]+/gi, '$&\u200e').replace(/^(?=\d\P{L}*[a-z])/iu, '\u200e');
 }
 
 function createLocale(language: Language): Locale {
