@@ -58,6 +58,9 @@ test('a 401 returns to Sign in, and the cart survives for that account only', as
 
   branch.now += 30 * SECOND;
   await signInOnScreen(phone, branch, other.identifier);
+  // The link that the lapsed sign-in could not open.
+  await phone.sees(phone.control('heading', t('kits.myLists')));
+  await phone.tap(t('common.back'));
   await phone.tapTab(t('tabs.cart'));
   await phone.sees(t('cart.empty'));
   await phone.tapTab(t('tabs.profile'));

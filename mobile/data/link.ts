@@ -2,6 +2,8 @@ import { useLinkingURL } from 'expo-linking';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { z } from 'zod';
+import { api } from './api';
+import { isRefusal } from './api-error';
 import { useSession } from './session';
 import { savedStore } from './store';
 
@@ -20,12 +22,21 @@ function pathOf(url: string): string | null {
   return WAYS_IN.test(path) ? null : `/${path}`;
 }
 
-/** Remembers a link that was opened by someone who has yet to sign in or give their name. */
+async function rememberIfShutOut(path: string): Promise<void> {
+  const hasLapsed = (): Promise<boolean> =>
+    api('GET /me', {}).then(
+      () => false,
+      (error: unknown) => isRefusal(error) && error.status === 401,
+    );
+  if (!useSession.getState().profile?.name || (await hasLapsed())) useLink.setState({ path });
+}
+
+/** Remembers a link that was opened by someone who has yet to sign in, to sign in again, or to give their name. */
 export function useRememberLink(isReady: boolean): void {
   const url = useLinkingURL();
   useEffect(() => {
-    const path = isReady && url && !useSession.getState().profile?.name && pathOf(url);
-    if (path) useLink.setState({ path });
+    const path = isReady && url && pathOf(url);
+    if (path) void rememberIfShutOut(path);
   }, [isReady, url]);
 }
 
