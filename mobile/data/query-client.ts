@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { isRefusal } from './api-error';
+import { readKeptAnswers } from './kept-answers';
 import { useSession } from './session';
 
 export const queryClient = new QueryClient({
@@ -13,7 +14,12 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', throttleTime: 200 });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'queries',
+  throttleTime: 200,
+  deserialize: readKeptAnswers,
+});
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
@@ -23,7 +29,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
 };
 
-/** Spread into a query whose last answer should open without a network. */
+/** Spread into a query whose last answer should open without a network. Its schema goes in `kept-answers.ts`. */
 export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: Infinity };
 
 export async function forgetAnswers(): Promise<void> {

@@ -1,14 +1,17 @@
 import type { StockOf } from '@dental/core/catalog/shelves';
 import { sharingRuns } from '@dental/core/shared-runs';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { api } from './api';
 import { updateCatalog, useCatalogState } from './catalog';
 import { largeValue } from './large-value';
+import { readSaved } from './saved-format';
 
 /** Units on sale by variant; a variant is absent until its stock is known. */
 export type StockLevels = Record<string, number | undefined>;
 
 const saved = largeValue<StockLevels>('stock');
+const FORMAT = { schema: z.record(z.string(), z.number()), initial: {} };
 const useStockState = create<{ levels: StockLevels; revision?: number }>(() => ({ levels: {} }));
 
 export function useStockLevels(): StockLevels {
@@ -30,7 +33,7 @@ export function stockOf(variantId: number): number | undefined {
 
 /** The revision is not saved, so each start asks for all the stock once and can't drift from a restored server. */
 export async function loadSavedStock(): Promise<void> {
-  useStockState.setState({ levels: (await saved.load()) ?? {} });
+  useStockState.setState({ levels: readSaved(FORMAT, await saved.load(), 1) });
 }
 
 async function updateStock(): Promise<{ catalogVersion: number }> {

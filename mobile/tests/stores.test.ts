@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { accountStore, forgetAccountOnDevice } from '@/data/account-store';
+import { readKeptAnswers } from '@/data/kept-answers';
 import { attempt } from '@/data/order-attempt';
 import { useSession } from '@/data/session';
 import { loadStores, savedStore, storesWritten } from '@/data/store';
@@ -65,4 +66,14 @@ test('a deleted account leaves a store that no screen has opened, which keeps it
   await loadStores();
   forgetAccountOnDevice('mona');
   expect(await savedAs('account:unopened')).toEqual({ state: { omar: [2] }, version: 4 });
+});
+
+test('a kept answer of the wrong shape is left out, and the others open', () => {
+  const whole = {
+    queryKey: ['GET /orders/collected', {}],
+    state: { data: { collected: [{ variantId: 1, qty: 2 }] } },
+  };
+  const damaged = { queryKey: ['GET /branch', {}], state: { data: { weeklyHours: null } } };
+  const saved = { timestamp: 1, buster: '', clientState: { mutations: [], queries: [damaged, whole] } };
+  expect(readKeptAnswers(JSON.stringify(saved)).clientState.queries).toEqual([whole]);
 });
