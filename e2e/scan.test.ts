@@ -1,12 +1,17 @@
+import { readFileSync } from 'node:fs';
 import { SCAN_PATIENCE } from '@dental/core/api/scans';
 import { LANGUAGES } from '@dental/core/language';
+import { tagOf } from '@dental/core/list-reading/review';
 import type { WrittenLine } from '@dental/core/list-reading/rows';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { labelledPhotos } from '../bench/lists/photos';
+import { score } from '../bench/lists/score';
+import { currentCatalog } from '../server/src/catalog/cache';
 import { ReadingFailed } from '../server/src/scans/list-reader';
 import { photoReader } from '../server/src/scans/photo-reader';
 import { openBranch } from '../server/test/branch';
-import { FIVE_LINE_LIST } from '../server/test/scans';
+import { finishedScan, FIVE_LINE_LIST, PHOTOS } from '../server/test/scans';
 import { savedCartLines } from './support/ordering';
 import { openPhone, type Phone } from './support/phone';
 
@@ -130,4 +135,24 @@ test('a cropped photo is kept through a failure and a slow reading, and only con
   await phone.tap(t('scan.add'));
   await phone.sees(t('cart.choosePickup'));
   expect(await savedCartLines(phone)).toMatchObject([{ qty: 3 }, { qty: 10 }, { qty: 2 }]);
+});
+
+test('a shade survives the JPEG that the app itself makes of a turned photo', async () => {
+  const branch = await openBranch({}, { reader: photoReader({ deadline: 150_000 }) });
+  const account = await branch.signIn();
+  const phone = await openPhone(branch, { account, path: 'scan', permissions: ['camera'] });
+  await pickFromGallery(phone, readFileSync(new URL('tuning/03.jpg', PHOTOS)));
+  const upload = phone.page.waitForResponse(/\/scans$/);
+  await phone.tap(phone.t('scan.read'));
+  const scan = await finishedScan(account, await (await upload).json());
+
+  const { wanted } = labelledPhotos('tuning')[2]!;
+  const catalog = await currentCatalog(branch.context);
+  const results = score(catalog, wanted, scan);
+  expect(
+    results.filter(({ outcome }) => !['right', 'rightButCheck', 'wrongAndTagged'].includes(outcome)),
+  ).toEqual([]);
+  const composite = results[0]!.line!;
+  const { label } = catalog.offerByVariantId.get(composite.matchedVariantId!)!.variant;
+  expect(label.startsWith('A2') || tagOf(composite) === 'check').toBe(true);
 });
