@@ -22,6 +22,8 @@ export function isRefusal<Code extends RefusalCode>(
   ...codes: Code[]
 ): error is ApiError<RefusalBody<Code>> {
   if (!(error instanceof ApiError) || error.status < 400 || error.status >= 500) return false;
+  // An outdated app's request is never looked at, so this says nothing of an earlier attempt at it.
+  if (error.body.error === 'app_outdated') return false;
   return codes.length === 0 || codes.includes(error.body.error);
 }
 

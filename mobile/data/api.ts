@@ -1,8 +1,10 @@
 import type { Answer, RouteKey, Sent } from '@dental/core/api/contract';
 import type { RefusalBody } from '@dental/core/api/refusals';
 import { fillPath, splitRoute } from '@dental/core/api/route';
+import { APP_VERSION_HEADER } from '@dental/core/app-version';
 import { SECOND } from '@dental/core/duration';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import Constants from 'expo-constants';
 import { i18n } from '@/i18n';
 import { ApiError } from './api-error';
 import { useConnection } from './connection';
@@ -32,6 +34,7 @@ function toApiError(error: unknown, token: string | null, mayHaveArrived: boolea
   if (!isAxiosError<RefusalBody | undefined>(error) || error.code === 'ERR_CANCELED') return error;
   const { status = 0, data } = error.response ?? {};
   useConnection.setState({ serverAnswers: !isUnanswered(error) });
+  if (data?.error === 'app_outdated') useConnection.setState({ isAppOutdated: true });
   if (status === 401 && token && token === useSession.getState().token) endSession('lapsed');
   if (data?.error) return new ApiError(status, data);
   const failure = mayHaveArrived ? 'unconfirmed' : 'unreachable';
@@ -72,6 +75,7 @@ export async function api<K extends RouteKey>(
   const url = fillPath(path, params);
   const headers = {
     'Accept-Language': i18n.language,
+    [APP_VERSION_HEADER]: Constants.expoConfig?.version,
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(last && { 'If-None-Match': last.etag }),
     ...config?.headers,
@@ -95,7 +99,7 @@ export async function api<K extends RouteKey>(
       ? sendUntilAnswered<Answer<K>>(request, intention.key)
       : http.request<Answer<K>>(request));
     intention?.fulfil();
-    useConnection.setState({ serverAnswers: true });
+    useConnection.setState({ serverAnswers: true, isAppOutdated: false });
     if (last && response.status === NOT_MODIFIED) return last.data as Answer<K>;
     const etag = String(response.headers.etag);
     // Calls with a `config` carry files or the catalog, which are too big to keep twice.

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
 
-export const useConnection = create(() => ({ hasNetwork: true, serverAnswers: true }));
+export const useConnection = create(() => ({ hasNetwork: true, serverAnswers: true, isAppOutdated: false }));
 
 export function isOnline({ hasNetwork, serverAnswers } = useConnection.getState()): boolean {
   return hasNetwork && serverAnswers;

@@ -23,6 +23,7 @@ const GENERAL_REFUSALS = {
   not_found: refusal(404),
   id_reused: refusal(409, { order: order.optional().describe('The order that did go through') }),
   too_large: refusal(413),
+  app_outdated: refusal(426),
   too_many_calls: refusal(429, wait),
   server_error: refusal(500),
   unavailable: refusal(503, wait),

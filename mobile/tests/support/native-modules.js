@@ -18,7 +18,11 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const expoConfig = { scheme: 'dentalsupplies', extra: { apiUrl: process.env.TEST_SERVER_URL } };
+  const expoConfig = {
+    version: '1.0.0',
+    scheme: 'dentalsupplies',
+    extra: { apiUrl: process.env.TEST_SERVER_URL },
+  };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));

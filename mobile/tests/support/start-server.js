@@ -8,7 +8,7 @@ module.exports = async function startServer() {
   const folder = mkdtempSync(join(tmpdir(), 'dental-jest-'));
   const cli = join(__dirname, '../../../dist/cli.js');
   const server = spawn(process.execPath, [cli, 'start'], {
-    env: { PORT: '0', DATA_DIR: folder },
+    env: { PORT: '0', DATA_DIR: folder, MIN_APP_VERSION: '1.0.0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   globalThis.testServer = server;

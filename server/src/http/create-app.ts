@@ -7,6 +7,7 @@ import { drainOnClose } from './draining';
 import { answerError } from './errors';
 import { validatorCompiler } from './invalid-input';
 import { MAX_JSON_BYTES, readJsonBodies } from './json-bodies';
+import { refuseAppsBefore } from './old-apps';
 import { setSecurityHeaders } from './security-headers';
 
 /** Fastify with all that holds for every route, and no route yet. */
@@ -40,6 +41,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['etag', 'retry-after'],
   });
+  if (settings.MIN_APP_VERSION) refuseAppsBefore(app, settings.MIN_APP_VERSION);
   await app.register(multipart);
   return app;
 }

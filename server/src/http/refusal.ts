@@ -81,6 +81,10 @@ export const refusal = defineRefusals({
     en: 'The file is larger than the limit of {megabytes} MB.',
     ar: 'حجم الملف أكبر من الحد المسموح، وهو {megabytes} ميجابايت.',
   },
+  app_outdated: {
+    en: 'This version of the app is too old. Update the app to continue.',
+    ar: 'هذا الإصدار من التطبيق قديم. حدّث التطبيق للمتابعة.',
+  },
   too_many_calls: {
     en: 'Too many requests from this account. Try again in {retryAfterSeconds} s.',
     ar: 'محاولات كثيرة من هذا الحساب. حاول مرة أخرى بعد {retryAfterSeconds} ث.',

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { VERSION_FORM } from '@dental/core/app-version';
 import { z } from 'zod';
 import { hasSmsPlaceholders, senderVariables } from './senders';
 
@@ -26,6 +27,7 @@ const variables = z
       .pipe(z.array(proxyAddress))
       .optional(),
     CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
+    MIN_APP_VERSION: z.string().regex(VERSION_FORM, 'Must be a version, such as 0.3.0').optional(),
     ...senderVariables,
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
