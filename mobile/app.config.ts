@@ -1,11 +1,24 @@
 // Lets this file import the theme, which is TypeScript too.
 import 'tsx/cjs';
+import { versionNumber } from '@dental/core/app-version';
 import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
 import { systemTexts } from './i18n/system-texts';
 import { colors } from './theme';
 
 const APP_ID = 'eg.dentalsupplies.app';
 const { ar, en } = systemTexts;
+const { API_URL, BUILD_NUMBER, DEVELOPMENT_API_PORT, NODE_ENV, WEB_BASE_URL } = process.env;
+
+// Expo sets NODE_ENV when Gradle or Xcode has it bundle a release.
+const isStoreBuild = NODE_ENV === 'production' && !WEB_BASE_URL && !DEVELOPMENT_API_PORT;
+if (isStoreBuild && !/^https:\/\/[^\s/]/.test(API_URL ?? ''))
+  throw new Error('Set API_URL to the server’s https:// address, in mobile/.env.local. See docs/phones.md.');
+
+/** A store takes each number once, so a release leaves room for 99 more uploads of itself. */
+const buildNumber = BUILD_NUMBER ? Number(BUILD_NUMBER) : versionNumber(version) * 100;
+if (!Number.isInteger(buildNumber) || buildNumber < 1)
+  throw new Error('BUILD_NUMBER must be a whole number above 0.');
 
 function iosTexts(texts: typeof en): Record<string, string> {
   return {
@@ -18,7 +31,7 @@ function iosTexts(texts: typeof en): Record<string, string> {
 const config: ExpoConfig = {
   name: en.name,
   slug: 'dental-supplies',
-  version: '0.1.0',
+  version,
   scheme: 'dentalsupplies',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -30,12 +43,14 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     // A backup would carry the sign-in token off the phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -67,8 +82,8 @@ const config: ExpoConfig = {
       { cameraPermission: en.camera, photosPermission: en.photos, microphonePermission: false },
     ],
   ],
-  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_URL },
-  extra: { apiUrl: process.env.API_URL, developmentApiPort: process.env.DEVELOPMENT_API_PORT },
+  experiments: { typedRoutes: true, baseUrl: WEB_BASE_URL },
+  extra: { apiUrl: API_URL, developmentApiPort: DEVELOPMENT_API_PORT },
 };
 
 export default config;

@@ -22,8 +22,11 @@ export function writeRouteTypes() {
   expo(['customize', 'tsconfig.json']);
 }
 
+/** Proves that both bundles build. They are never run, so any address serves. */
 export function exportPhoneBundles() {
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  expo(['export', '-p', 'android', '-p', 'ios', '--output-dir', '../.cache/phones', ...bytecode]);
+  expo(['export', '-p', 'android', '-p', 'ios', '--output-dir', '../.cache/phones', ...bytecode], {
+    API_URL: 'https://orders.example.com',
+  });
 }
