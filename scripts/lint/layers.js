@@ -12,7 +12,7 @@ export const LAYERS = {
     ['cli.ts'],
     ['commands'],
     ['demo', 'server.ts'],
-    ['jobs', 'routes.ts'],
+    ['jobs', 'public-pages', 'routes.ts'],
     ['accounts', 'admin', 'backups', 'counter', 'scans'],
     ['orders'],
     ['lists'],

@@ -13,6 +13,7 @@ import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
 import { BackgroundWork } from './background';
 import { startJobs } from './jobs/schedule';
+import { servePublicPages } from './public-pages/routes';
 import { serveApi } from './routes';
 import type { ListReader } from './scans/list-reader';
 import { photoReader } from './scans/photo-reader';
@@ -57,6 +58,7 @@ export async function createServer({
 
   await serveOpenApi(app);
   serveHealth(app, context);
+  servePublicPages(app, context);
   await serveWebApp(app);
   serveApi(await createRouter(app, context, (token) => userOfToken(context, token)), context, reader);
 

@@ -10,6 +10,7 @@ import { useLastEnding } from '@/data/session';
 import { useRequestCode, type SentCode } from '@/data/sign-in';
 import { useLocale } from '@/i18n/use-locale';
 import { IdentifierField } from './IdentifierField';
+import { PublicPageLinks } from './PublicPageLinks';
 
 interface IdentifierStepProps {
   typed: string;
@@ -49,6 +50,7 @@ export function IdentifierStep({ typed, onType, onSent, onHasCode }: IdentifierS
       />
       <Button label={t('account.sendCode')} busy={request.isPending} onPress={submit} />
       <Button compact look="link" label={t('account.haveCode')} onPress={() => goOn(onHasCode)} />
+      <PublicPageLinks />
     </ScrollBody>
   );
 }

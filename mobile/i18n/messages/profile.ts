@@ -5,6 +5,8 @@ export const profile = defineMessages(
     edit: 'Edit my details',
     saved: 'Details saved',
     branch: 'Pickup point and hours',
+    privacy: 'Privacy policy',
+    aboutDeleting: 'How deletion works',
     delete: 'Delete my account',
     deleteQuestion: 'Delete your account?',
     deleteHint:
@@ -18,6 +20,8 @@ export const profile = defineMessages(
     edit: 'تعديل بياناتي',
     saved: 'تم حفظ البيانات',
     branch: 'الفرع ومواعيده',
+    privacy: 'سياسة الخصوصية',
+    aboutDeleting: 'كيف يُحذف الحساب',
     delete: 'حذف حسابي',
     deleteQuestion: 'هل تريد حذف حسابك؟',
     deleteHint:

@@ -9,7 +9,7 @@ import { isLive } from '../settings';
 import { backupName, holdsData } from './backups';
 
 const KIND = 'daily';
-const NEWEST_KEPT = 14;
+export const DAILY_BACKUPS_KEPT = 14;
 const RETRY_AFTER = HOUR;
 
 /** In a process of its own, since copying SQLite holds up the one that does it. */
@@ -26,7 +26,7 @@ async function removeOlder(folder: string): Promise<void> {
   const names = (await readdir(folder)).filter((name) =>
     new RegExp(`^${KIND}-\\d{4}-.*Z\\.sqlite$`).test(name),
   );
-  for (const name of names.sort().slice(0, -NEWEST_KEPT)) await rm(join(folder, name));
+  for (const name of names.sort().slice(0, -DAILY_BACKUPS_KEPT)) await rm(join(folder, name));
 }
 
 /** A live shop's checked backup, by one instance. A failure stays on record, for managers to see, until one succeeds. */

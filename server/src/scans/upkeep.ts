@@ -1,12 +1,12 @@
 import { DAY } from '@dental/core/duration';
 import type { Context } from '../context';
 
-const KEPT_FOR = 7 * DAY;
+export const DAYS_SCANS_ARE_KEPT = 7;
 
 export async function tidyScans({ db, clock }: Context): Promise<void> {
   for (const table of ['scanPhotos', 'scanJobs'] as const)
     await db
       .deleteFrom(table)
-      .where('createdAt', '<', clock() - KEPT_FOR)
+      .where('createdAt', '<', clock() - DAYS_SCANS_ARE_KEPT * DAY)
       .execute();
 }

@@ -6,6 +6,7 @@ import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { FacultyRow } from '@/components/account/FacultyRow';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { ProfileSummary } from '@/components/account/ProfileSummary';
+import { PublicPageLinks } from '@/components/account/PublicPageLinks';
 import { TitleBand } from '@/components/ui/Band';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Divider } from '@/components/ui/Panel';
@@ -36,6 +37,7 @@ export default function ProfileScreen(): ReactElement | null {
         <Divider />
         <MenuRow isLeaving icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
         <DeleteAccountRow />
+        <PublicPageLinks />
       </ScrollBody>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { element } from '@dental/core/html';
 import type { Locale } from '@/i18n/use-locale';
 import { colors } from '@/theme';
 
@@ -45,10 +46,6 @@ const STYLE = `
   td:last-child { text-align: end; white-space: nowrap; font-weight: bold }
   .box { width: 12pt }
   .stands-out { font-weight: bold; border-inline-start: 4pt solid }`;
-
-function element(tag: string, text: string): string {
-  return `<${tag}>${text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</${tag}>`;
-}
 
 function paragraphs(texts: string[] = []): string {
   return texts.map((text) => element('p', text)).join('');
