@@ -2,9 +2,10 @@ import { PRODUCT_PHOTO_EDGE, type ManagedProduct } from '@dental/core/api/admin'
 import type { Answer, Sent } from '@dental/core/api/contract';
 import { MINUTE } from '@dental/core/duration';
 import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { choosePhoto, photoForm, shrinkPhoto, type PhotoSource } from '@/device/photo';
+import { photoForm, shrinkPhoto, type Photo, type PhotoSource } from '@/device/photo';
 import { i18n } from '@/i18n';
 import { api } from './api';
+import { usePhotoPicker } from './photo-picker';
 import { syncShop } from './stock';
 import { LIVE, refresh, remember, useApiMutation, useApiQuery, type Mutation, type Query } from './use-api';
 
@@ -70,13 +71,14 @@ export function useSaveCategory(id?: number): Save<'PUT /admin/categories/:id'> 
 }
 
 /** Gives the stored photograph's URL, or null if the user chose none. */
-export function useAddPhoto(): UseMutationResult<string | null, Error, PhotoSource> {
+export function useAddPhoto(): UseMutationResult<string | null, Error, PhotoSource | Photo> {
+  const choosePhoto = usePhotoPicker();
   const refuse = (): never => {
     throw new Error(i18n.t('admin.notAPicture'));
   };
   return useMutation({
     mutationFn: async (source) => {
-      const chosen = await choosePhoto(source).catch(refuse);
+      const chosen = typeof source === 'string' ? await choosePhoto(source).catch(refuse) : source;
       if (chosen === 'cancelled') return null;
       if (chosen === 'denied') throw new Error(i18n.t('admin.photoDenied'));
       const photo = await shrinkPhoto(chosen, {

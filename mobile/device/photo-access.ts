@@ -1,23 +1,20 @@
 import {
   getCameraPermissionsAsync,
-  getMediaLibraryPermissionsAsync,
   PermissionStatus,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
 export type PhotoSource = 'camera' | 'gallery';
 
 /** Whether the user has already said no. Asks nothing. */
-export async function isAccessDenied(source: PhotoSource): Promise<boolean> {
-  const check = source === 'camera' ? getCameraPermissionsAsync : getMediaLibraryPermissionsAsync;
-  return (await check()).status === PermissionStatus.DENIED;
+export async function isCameraDenied(): Promise<boolean> {
+  return (await getCameraPermissionsAsync()).status === PermissionStatus.DENIED;
 }
 
+/** The system's picker hands over only the chosen photo, so the gallery needs no permission. */
 export async function askForAccess(source: PhotoSource): Promise<boolean> {
-  const request = source === 'camera' ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
-  return (await request()).granted;
+  return source === 'gallery' || (await requestCameraPermissionsAsync()).granted;
 }
 
 export function openAccessSettings(): void {

@@ -1,15 +1,12 @@
-import type { PhotoSource } from './photo-access';
-
-/** A browser's file chooser needs no permission, so only the camera can be refused. */
-export async function isAccessDenied(source: PhotoSource): Promise<boolean> {
-  if (source === 'gallery') return false;
+export async function isCameraDenied(): Promise<boolean> {
   // Some browsers have no such query, or know no camera permission.
   const permission = await navigator.permissions?.query({ name: 'camera' }).catch(() => undefined);
   return permission?.state === 'denied';
 }
 
-export async function askForAccess(source: PhotoSource): Promise<boolean> {
-  return !(await isAccessDenied(source));
+/** A file chooser needs no permission. Asking would also outlast the tap, after which WebKit opens no chooser. */
+export async function askForAccess(): Promise<boolean> {
+  return true;
 }
 
 /** Never offered in a browser, where the gallery is always open. */

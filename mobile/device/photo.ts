@@ -1,6 +1,11 @@
 import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from '@dental/core/api/scans';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { askForAccess, toFormPart, type PhotoSource } from './photo-access';
 
 export type { PhotoSource };
@@ -23,15 +28,33 @@ export interface Crop {
 
 export const WHOLE_PHOTO: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 
-/** Opens the camera or the gallery. Rejects if what was chosen is no picture. */
-export async function choosePhoto(source: PhotoSource): Promise<Photo | 'cancelled' | 'denied'> {
+export type PhotoChoice = Photo | 'cancelled' | 'denied';
+
+function photoOf({ uri, width, height, mimeType }: ImagePickerAsset): Photo {
+  if (width === 0) throw new Error('The file is not a picture');
+  return { uri, width, height, mimeType };
+}
+
+/** Opens the camera or the gallery. Call it straight from a tap. Rejects if what was chosen is no picture. */
+export async function choosePhoto(source: PhotoSource): Promise<PhotoChoice> {
   if (!(await askForAccess(source))) return 'denied';
   // The picker's own editor is left off: on iOS it only cuts squares.
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: ['images'], quality: 1 })).assets?.[0];
-  if (!asset) return 'cancelled';
-  if (asset.width === 0) throw new Error('The file is not a picture');
-  return { uri: asset.uri, width: asset.width, height: asset.height, mimeType: asset.mimeType };
+  try {
+    const asset = (await launch({ mediaTypes: ['images'], quality: 1 })).assets?.[0];
+    return asset ? photoOf(asset) : 'cancelled';
+  } catch (error) {
+    // Each system has its own code for a refusal, such as ERR_USER_REJECTED_PERMISSIONS.
+    if ((error as { code?: string }).code?.includes('PERMISSION')) return 'denied';
+    throw error;
+  }
+}
+
+/** The photo that was chosen after Android had ended the app behind the camera or the gallery. Given once. */
+export async function takePendingPhoto(): Promise<Photo | undefined> {
+  const result = await getPendingResultAsync();
+  const asset = result && 'assets' in result && result.assets?.[0];
+  return asset ? photoOf(asset) : undefined;
 }
 
 interface Shrinking {

@@ -8,9 +8,10 @@ import { Divider } from '@/components/ui/Panel';
 import { BottomBar, Screen, ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/data/connection';
+import { usePhotoPicker, useRecoveredPhoto } from '@/data/photo-picker';
 import { readClipboard } from '@/device/clipboard';
-import { choosePhoto, type Photo, type PhotoSource } from '@/device/photo';
-import { isAccessDenied, openAccessSettings } from '@/device/photo-access';
+import type { Photo, PhotoSource } from '@/device/photo';
+import { isCameraDenied, openAccessSettings } from '@/device/photo-access';
 import { useLocale } from '@/i18n/use-locale';
 
 const TEXT_HEIGHT = 160;
@@ -45,11 +46,12 @@ export function SourceStep({
   const [denied, setDenied] = useState({ camera: false, gallery: false });
   const [isUnreadable, setUnreadable] = useState(false);
   const [isClipboardEmpty, setClipboardEmpty] = useState(false);
+  const choosePhoto = usePhotoPicker();
+  useRecoveredPhoto(onPhoto);
 
   // Checked again on coming back from Settings.
   useEffect(() => {
-    const check = async (): Promise<void> =>
-      setDenied({ camera: await isAccessDenied('camera'), gallery: await isAccessDenied('gallery') });
+    const check = async (): Promise<void> => setDenied({ camera: await isCameraDenied(), gallery: false });
     void check();
     const watch = AppState.addEventListener('change', (state) => state === 'active' && void check());
     return () => watch.remove();

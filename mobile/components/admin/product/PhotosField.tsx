@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import type { useAddPhoto } from '@/data/admin';
+import { useRecoveredPhoto } from '@/data/photo-picker';
 import { SERVER_URL } from '@/data/server-address';
 import { useLocale } from '@/i18n/use-locale';
 import type { ProductDraft } from './product-draft';
@@ -28,6 +29,7 @@ export function PhotosField({ form: { draft, change }, add }: PhotosFieldProps):
   const append = (url: string | null): void =>
     change(({ imageUrls }) => ({ imageUrls: url ? [...imageUrls, url] : imageUrls }));
   const without = (url: string): string[] => draft.imageUrls.filter((other) => other !== url);
+  useRecoveredPhoto((photo) => add.mutate(photo, { onSuccess: append }));
 
   return (
     <Labelled
