@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/device/AboveKeyboard';
 import { sizes } from '@/theme';
 import { Column, FullWidth } from './Column';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
@@ -30,7 +31,7 @@ export function Screen({ band, children, bar, fullWidth = false }: ScreenProps):
         className={`flex-1 bg-page ${isHidden ? 'web:invisible' : ''}`}
         style={{ paddingBottom: isAboveTabs ? 0 : insets.bottom }}
       >
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <AboveKeyboard>
           {band}
           <OfflineBanner />
           <Column className="flex-1">
@@ -38,7 +39,7 @@ export function Screen({ band, children, bar, fullWidth = false }: ScreenProps):
             {isFocused && <ToastOutlet />}
           </Column>
           {bar}
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </View>
     </FullWidth>
   );

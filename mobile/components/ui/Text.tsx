@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { directedText } from '@/device/text-direction';
 import { useLocale } from '@/i18n/use-locale';
 
 const SIZES = {
@@ -43,10 +44,7 @@ export const Text = memo(function Text({
 }: TextProps): ReactElement {
   const direction = useLocale().isRtl ? 'rtl' : 'ltr';
   // Left to itself, text takes its direction from its first letter, and a Latin brand would jump sides.
-  const directed =
-    Platform.OS === 'web'
-      ? { dir: direction }
-      : { style: [{ writingDirection: direction } as const, props.style] };
+  const directed = directedText(props, direction);
   return (
     <NativeText
       {...props}

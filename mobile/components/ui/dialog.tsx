@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
+import { TopLayer } from '@/device/TopLayer';
 import { useLocale } from '@/i18n/use-locale';
 import { Button } from './Button';
 import { KEYBOARD_SCROLLABLE } from './keyboard-scrollable';
@@ -38,7 +39,7 @@ export function DialogOutlet(): ReactElement | null {
   if (!open) return null;
   const { title, message, confirmLabel, dismissLabel, destructive, answer } = open;
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+    <TopLayer label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim p-gutter">
         <View className="max-h-[85%] w-full max-w-[400px] gap-gap rounded-card bg-page p-gutter">
           <Heading>{title}</Heading>
@@ -62,6 +63,6 @@ export function DialogOutlet(): ReactElement | null {
         </View>
       </View>
       <TapShield />
-    </Modal>
+    </TopLayer>
   );
 }
