@@ -17,6 +17,10 @@ function forbidImports(files, group, message) {
 
 const SERVER = ['@dental/server', '**/server/**'];
 const MOBILE = ['@dental/mobile', '**/mobile/**'];
+const NO_LOOKBEHIND = {
+  selector: String.raw`:matches(Literal[raw=/\(\?<[=!]/], TemplateElement[value.raw=/\(\?<[=!]/])`,
+  message: 'Safari before 16.4 has no lookbehind, and would not open the app.',
+};
 
 export default defineConfig(
   globalIgnores([
@@ -72,11 +76,17 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { zones: layerZones() }] },
   },
   {
+    files: ['core/src/**', 'mobile/**'],
+    ignores: ['**/*.test.*', 'mobile/tests/**'],
+    rules: { 'no-restricted-syntax': ['error', NO_LOOKBEHIND] },
+  },
+  {
     files: ['mobile/{app,components}/**'],
     ignores: ['mobile/components/ui/Tappable.tsx'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        NO_LOOKBEHIND,
         {
           selector: 'JSXOpeningElement[name.name=/^(Pressable|Touchable)/]',
           message: 'Use Tappable, which counts a double tap once.',

@@ -1,7 +1,9 @@
-// Draws the app's icons into mobile/assets/images: npx tsx scripts/draw-icons.ts
+// Draws the app's icons and writes its web manifest: npx tsx scripts/draw-icons.ts
+import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { TOOTH } from '../mobile/components/drawings/shapes';
+import { systemTexts } from '../mobile/i18n/system-texts';
 import { colors } from '../mobile/theme';
 
 const BAG = 'M12 16h24l2 22q0 3-3 3H13q-3 0-3-3z';
@@ -20,15 +22,36 @@ function ground(radius: number): string {
     <rect width="48" height="48" rx="${radius}" fill="url(#ground)"/>`;
 }
 
-async function draw(name: string, size: number, content: string): Promise<void> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48" width="${size}" height="${size}">${content}</svg>`;
-  await sharp(Buffer.from(svg)).toFile(
-    fileURLToPath(new URL(`../mobile/assets/images/${name}.png`, import.meta.url)),
-  );
+function inApp(path: string): string {
+  return fileURLToPath(new URL(`../mobile/${path}`, import.meta.url));
 }
 
-await draw('icon', 1024, ground(0) + bag(0.95, colors.page));
+async function draw(path: string, size: number, content: string): Promise<void> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48" width="${size}" height="${size}">${content}</svg>`;
+  await sharp(Buffer.from(svg)).toFile(inApp(path));
+}
+
+await draw('assets/images/icon.png', 1024, ground(0) + bag(0.95, colors.page));
 // Android crops an adaptive icon to its middle two thirds.
-await draw('adaptive-icon', 1024, bag(0.62, colors.page));
-await draw('splash-icon', 512, bag(1, colors.accent));
-await draw('favicon', 96, ground(10) + bag(1.1, colors.page));
+await draw('assets/images/adaptive-icon.png', 1024, bag(0.62, colors.page));
+await draw('assets/images/splash-icon.png', 512, bag(1, colors.accent));
+await draw('assets/images/favicon.png', 96, ground(10) + bag(1.1, colors.page));
+
+const icons = [];
+for (const size of [192, 512]) {
+  const src = `icons/${size}.png`;
+  // A home screen may crop these to a circle of four fifths of their width.
+  await draw(`public/${src}`, size, ground(0) + bag(0.8, colors.page));
+  icons.push({ src, sizes: `${size}x${size}`, type: 'image/png', purpose: 'any maskable' });
+}
+const manifest = {
+  name: systemTexts.en.name,
+  name_localized: { ar: systemTexts.ar.name },
+  start_url: './',
+  scope: './',
+  display: 'standalone',
+  theme_color: colors.band,
+  background_color: colors.page,
+  icons,
+};
+await writeFile(inApp('public/manifest.webmanifest'), `${JSON.stringify(manifest, null, 2)}\n`);

@@ -11,8 +11,19 @@ import { buildIfStale } from './stale.js';
 const OUTPUT = join(ROOT, 'dist/web');
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|wasm|svg)$/;
 /** Not the QR decoder's WebAssembly, which only staff need, and only online. */
-const OPENS_OFFLINE = /\.(js|css|html|ttf|ico)$/;
+const OPENS_OFFLINE = /\.(js|css|html|ttf|ico|webmanifest)$/;
 const WORKER = 'service-worker.js';
+const BASE_URL = '/app';
+/** Deferred scripts run in order, so the check comes before the app. */
+const HEAD_TAGS = `<link rel="manifest" href="${BASE_URL}/manifest.webmanifest">
+<link rel="apple-touch-icon" href="${BASE_URL}/icons/192.png">
+<script src="${BASE_URL}/browser-check.js" defer></script>`;
+
+/** Not in a template, where Expo would not put the base URL in front of the addresses. */
+async function completePage() {
+  const page = join(OUTPUT, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</title>', `</title>\n${HEAD_TAGS}`));
+}
 
 /** @param {string} file */
 async function compress(file) {
@@ -36,9 +47,10 @@ async function stampServiceWorker(built) {
 }
 
 export function buildWebApp() {
-  return buildIfStale('web', ['core/src', 'mobile'], async () => {
+  return buildIfStale('web', ['core/src', 'mobile', 'package.json'], async () => {
     console.error('Building the web app.');
-    expo(['export', '-p', 'web', '--output-dir', OUTPUT], { WEB_BASE_URL: '/app' });
+    expo(['export', '-p', 'web', '--output-dir', OUTPUT], { WEB_BASE_URL: BASE_URL });
+    await completePage();
     const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).map((file) =>
       file.replaceAll(sep, '/'),
     );

@@ -1,0 +1,53 @@
+import { fileURLToPath } from 'node:url';
+import { expect, test } from 'vitest';
+import { studyYearName } from '../mobile/i18n/study-year';
+import { LOCALES } from '../mobile/i18n/use-locale';
+import { openBranch } from '../server/test/branch';
+import { hasWebKit, openWebKit } from './support/webkit';
+
+const LIST_PHOTO = fileURLToPath(new URL('../bench/scan-photos/tuning/07.jpg', import.meta.url));
+const locale = LOCALES.en;
+const { t } = locale;
+
+if (!hasWebKit) console.warn('WebKit is not tested. Install the packages webkit2gtk-driver and xvfb.');
+
+test.runIf(hasWebKit)('in WebKit, a new student orders the year kit, and photographs a list', async () => {
+  const branch = await openBranch();
+  const browser = await openWebKit();
+  await browser.open(`${branch.url}/app/`);
+  await browser.type(t('account.identifier'), 'student@example.com');
+  await browser.tap(t('account.sendCode'));
+  await browser.sees(t('account.enterCode'));
+  await browser.type(t('account.code'), branch.lastCodeFor('student@example.com'));
+  await browser.type(t('account.name'), 'Test student');
+  await browser.tap(studyYearName(locale, 2), 'radio');
+  await browser.tap(t('account.continue'));
+  await browser.tap(t('kits.add'));
+  await browser.tap(t('tabs.cart'), 'tab');
+  await browser.tap(t('cart.choosePickup'));
+  await browser.tap(locale.time('12:00'), 'radio');
+  await browser.tap(t('checkout.review'));
+  await browser.tap(t('checkout.place'));
+  const staff = await branch.signIn('staff');
+  const placed = async () => (await staff.call('GET /queue', { query: { status: 'placed' } })).orders;
+  await expect.poll(placed).toHaveLength(1);
+  await browser.sees((await placed())[0].code);
+
+  await browser.open(`${branch.url}/app/scan`);
+  // A driven WebKit cancels each chooser that it opens. The app is kept from hearing so, and waits for the file.
+  await browser.run(() => {
+    window.choosersOpened = 0;
+    const count = (event) => {
+      window.choosersOpened += 1;
+      event.stopPropagation();
+    };
+    document.addEventListener('cancel', count, true);
+  });
+  for (const [before, button] of ['scan.pickPhoto', 'scan.takePhoto'].entries()) {
+    await browser.tap(t(button));
+    await expect.poll(() => browser.run(() => window.choosersOpened)).toBe(before + 1);
+  }
+  await browser.giveFile(LIST_PHOTO);
+  await browser.tap(t('scan.read'));
+  await browser.sees('Wax Carver');
+});
