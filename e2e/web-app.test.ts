@@ -22,6 +22,14 @@ test('the app can be added to a home screen, and asks to keep its storage', asyn
   }
 });
 
+test('the app sends its version, and says so when the server wants a newer one', async () => {
+  const branch = await openBranch({ MIN_APP_VERSION: '99.0.0' });
+  const phone = await openPhone(branch, { language: 'ar', account: await branch.signIn() });
+  phone.expectFailedRequest(/426/);
+  await phone.sees(phone.t('common.outdated'));
+  await phone.look('outdated');
+});
+
 test('a browser that lacks a function, or can’t read the app, is told so in both languages', async () => {
   const phone = await openPhone(await openBranch(), { serviceWorkers: 'block' });
   const { page } = phone;

@@ -8,15 +8,17 @@ import { colors } from './theme';
 
 const APP_ID = 'eg.dentalsupplies.app';
 const { ar, en } = systemTexts;
-const { API_URL, BUILD_NUMBER, DEVELOPMENT_API_PORT, NODE_ENV, WEB_BASE_URL } = process.env;
+const apiUrl = process.env.API_URL;
+const developmentApiPort = process.env.DEVELOPMENT_API_PORT;
+const baseUrl = process.env.WEB_BASE_URL;
 
 // Expo sets NODE_ENV when Gradle or Xcode has it bundle a release.
-const isStoreBuild = NODE_ENV === 'production' && !WEB_BASE_URL && !DEVELOPMENT_API_PORT;
-if (isStoreBuild && !/^https:\/\/[^\s/]/.test(API_URL ?? ''))
+const isStoreBuild = process.env.NODE_ENV === 'production' && !baseUrl && !developmentApiPort;
+if (isStoreBuild && !/^https:\/\/[^\s/]/.test(apiUrl ?? ''))
   throw new Error('Set API_URL to the server’s https:// address, in mobile/.env.local. See docs/phones.md.');
 
 /** A store takes each number once, so a release leaves room for 99 more uploads of itself. */
-const buildNumber = BUILD_NUMBER ? Number(BUILD_NUMBER) : versionNumber(version) * 100;
+const buildNumber = Number(process.env.BUILD_NUMBER || versionNumber(version) * 100);
 if (!Number.isInteger(buildNumber) || buildNumber < 1)
   throw new Error('BUILD_NUMBER must be a whole number above 0.');
 
@@ -82,8 +84,8 @@ const config: ExpoConfig = {
       { cameraPermission: en.camera, photosPermission: en.photos, microphonePermission: false },
     ],
   ],
-  experiments: { typedRoutes: true, baseUrl: WEB_BASE_URL },
-  extra: { apiUrl: API_URL, developmentApiPort: DEVELOPMENT_API_PORT },
+  experiments: { typedRoutes: true, baseUrl },
+  extra: { apiUrl, developmentApiPort },
 };
 
 export default config;

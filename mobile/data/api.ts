@@ -4,7 +4,7 @@ import { fillPath, splitRoute } from '@dental/core/api/route';
 import { APP_VERSION_HEADER } from '@dental/core/app-version';
 import { SECOND } from '@dental/core/duration';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import Constants from 'expo-constants';
+import { appVersion } from '@/device/app-version';
 import { i18n } from '@/i18n';
 import { ApiError } from './api-error';
 import { useConnection } from './connection';
@@ -75,7 +75,7 @@ export async function api<K extends RouteKey>(
   const url = fillPath(path, params);
   const headers = {
     'Accept-Language': i18n.language,
-    [APP_VERSION_HEADER]: Constants.expoConfig?.version,
+    [APP_VERSION_HEADER]: appVersion(),
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(last && { 'If-None-Match': last.etag }),
     ...config?.headers,

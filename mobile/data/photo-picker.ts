@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, usePathname, type Href } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { z } from 'zod';
 import {
   choosePhoto,
@@ -43,9 +43,8 @@ export async function returnToPhoto(): Promise<void> {
 
 /** Hands the reopened screen its photo. */
 export function useRecoveredPhoto(onPhoto: (photo: Photo) => void): void {
-  const handOver = useEffectEvent(onPhoto);
   useEffect(() => {
-    if (recovered) handOver(recovered);
+    if (recovered) onPhoto(recovered);
     recovered = undefined;
-  }, []);
+  }, [onPhoto]);
 }

@@ -14,8 +14,10 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|wasm|svg)$/;
 const OPENS_OFFLINE = /\.(js|css|html|ttf|ico|webmanifest)$/;
 const WORKER = 'service-worker.js';
 const BASE_URL = '/app';
+const { version } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
 /** Deferred scripts run in order, so the check comes before the app. */
-const HEAD_TAGS = `<link rel="manifest" href="${BASE_URL}/manifest.webmanifest">
+const HEAD_TAGS = `<meta name="app-version" content="${version}">
+<link rel="manifest" href="${BASE_URL}/manifest.webmanifest">
 <link rel="apple-touch-icon" href="${BASE_URL}/icons/192.png">
 <script src="${BASE_URL}/browser-check.js" defer></script>`;
 
