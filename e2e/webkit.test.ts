@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { studyYearName } from '../mobile/i18n/study-year';
 import { LOCALES } from '../mobile/i18n/use-locale';
@@ -12,7 +13,12 @@ const { t } = locale;
 if (!hasWebKit) console.warn('WebKit is not tested. Install the packages webkit2gtk-driver and xvfb.');
 
 test.runIf(hasWebKit)('in WebKit, a new student orders the year kit, and photographs a list', async () => {
-  const branch = await openBranch();
+  const photos = [];
+  async function read(photo) {
+    photos.push(await sharp(photo).metadata());
+    return [{ rawText: 'Wax Carver', qty: 1 }];
+  }
+  const branch = await openBranch({}, { reader: { read, close: async () => undefined } });
   const browser = await openWebKit();
   await browser.open(`${branch.url}/app/`);
   await browser.type(t('account.identifier'), 'student@example.com');
@@ -50,4 +56,5 @@ test.runIf(hasWebKit)('in WebKit, a new student orders the year kit, and photogr
   await browser.giveFile(LIST_PHOTO);
   await browser.tap(t('scan.read'));
   await browser.sees('Wax Carver');
+  expect(photos).toMatchObject([{ format: 'jpeg' }]);
 });

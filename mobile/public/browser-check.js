@@ -4,7 +4,7 @@
     '<main role="alert" style="max-width: 30em; margin: 15vh auto; padding: 0 20px; font: 18px/1.6 sans-serif">' +
     '<p lang="ar" dir="rtl"><b>هذا المتصفح قديم ولا يشغّل التطبيق.</b><br>' +
     'حدّثه، أو حدّث نظام الهاتف، ثم افتح الصفحة مرة أخرى.</p>' +
-    '<p lang="en" dir="ltr"><b>This browser is too old to run the app.</b><br>' +
+    '<p lang="en" dir="ltr" style="margin-top: 2em"><b>This browser is too old to run the app.</b><br>' +
     'Update it, or the phone’s system, and open this page again.</p></main>';
 
   function tell() {
