@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 import { openApp, sees, signInAs, t, tap, type } from './support/app';
 
-jest.mock('@/device/photo-access', () => ({ isAccessDenied: async () => false }));
+jest.mock('@/device/photo-access', () => ({ isCameraDenied: async () => false }));
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => '*Lab list*\n1. Alginate x2\n2. Latex gloves',
 }));
