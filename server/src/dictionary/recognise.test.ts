@@ -23,6 +23,9 @@ test.each([
   ['niti 16x22 lower', 'niti-rect'],
   ['G.P. solvent', 'gp-solvent'],
   ['endomotor wireless', 'endo-motor'],
+  ['Filtek Z350 universal composite syringe', 'nanofilled-composite'],
+  ['Langer curette', 'universal-curette'],
+  ['butane torch', 'torch'],
   ['Fiber posts (10 pcs & 2 drills)', 'fibre-post'],
 ])('%s is surely %s', (name, code) => {
   expect(recogniseKind({ name })).toMatchObject({ kind: { code }, sure: true });
@@ -37,7 +40,13 @@ test.each([
   'light cure 4g',
   'Qwertycem',
   'light cure and caries detector',
+  'refill for apex locator',
+  'Kramer',
 ])('a guess at %s is not called sure', (name) => expect(recogniseKind({ name }).sure).toBe(false));
+
+test('a word that is nearly a trade name does not hide what the rest of a name says', () => {
+  expect(recogniseKind({ name: 'Delite dental chair' }).kind?.code).toBe('dental-unit');
+});
 
 test('a name that fits several kinds offers the others, and the heading over it chooses among them', () => {
   const bare = recogniseKind({ name: 'polishing paste' });

@@ -116,10 +116,14 @@ function placesOf({ matches }: Evidence): number {
   return matches.reduce((all, { places }) => all | places, 0);
 }
 
+function asidesOf({ words }: ReadName): number {
+  return words.reduce((all, { isAside }, at) => (isAside ? all | (1 << at) : all), 0);
+}
+
 /** "Endo ruler metal" holds both "endo ruler" and "metal ruler", and only a trade name could settle it. */
 function isContested(name: ReadName, best: Evidence, others: Evidence[]): boolean {
   if (best.matches.some(({ phrase }) => phrase.isTradeName)) return false;
-  const asides = name.words.reduce((all, { isAside }, at) => (isAside ? all | (1 << at) : all), 0);
+  const asides = asidesOf(name);
   const claimed = placesOf(best) | best.inFamily;
   return others.some(({ matches }) =>
     matches.some(
@@ -136,7 +140,10 @@ function isSure(name: ReadName, best: Evidence, others: Evidence[]): boolean {
   const [next] = others;
   const [match] = best.matches;
   if (!match || best.score < SURE_SCORE || (next && !leads(best, next))) return false;
-  if (match.quality < SURE_SPELLING && match.phrase.senses.length === 1) return false;
+  const isOneWord = match.phrase.senses.length === 1 || (match.places & (match.places - 1)) === 0;
+  if (isOneWord && match.quality < SURE_SPELLING) return false;
+  // In "cartridge for turbine" the turbine is only what the product fits.
+  if (!(placesOf(best) & ~asidesOf(name))) return false;
   if (mayBeNeighbour(name, best) || isContested(name, best, others)) return false;
   const namesAnotherThing = name.words.some(
     ({ role, isAside }, at) =>
@@ -155,15 +162,15 @@ export function recogniseKind({ name, brand = '', category = '' }: Listing): Rec
   const headed = kindsUnder(category);
   const candidates = weighKinds(read);
   favourHeading(candidates, headed);
-  const [best, ...rivals] = candidates;
-  const isFound = best !== undefined && isLikely(read, best);
-  const kind = (isFound ? best : headed[0])?.profile.kind ?? null;
+  const best = candidates.find((candidate) => isLikely(read, candidate));
+  const rivals = candidates.filter((candidate) => candidate !== best);
+  const kind = (best ?? headed[0])?.profile.kind ?? null;
   const others = new Set(
     [...candidates.slice(0, MOST_ALTERNATIVES + 1), ...headed].map((one) => one.profile.kind),
   );
   return {
     kind,
-    sure: isFound && isSure(read, best, rivals),
+    sure: best !== undefined && isSure(read, best, rivals),
     alternatives: [...others].filter((other) => other !== kind).slice(0, MOST_ALTERNATIVES),
   };
 }

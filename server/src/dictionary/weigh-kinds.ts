@@ -64,6 +64,23 @@ export function matchOf(name: ReadName, phrase: Phrase): Match | null {
   return { phrase, places, quality, credit, score: credit * weight };
 }
 
+/** The phrases that a name holds, less a trade name that is only part of another kind's longer one. */
+function matchesIn(name: ReadName): Match[] {
+  const matches = [...name.mentions.keys()]
+    .flatMap((sense) => phraseIndex().phrases.get(sense) ?? [])
+    .flatMap((phrase) => matchOf(name, phrase) ?? []);
+  const exact = matches.filter(({ phrase, quality }) => phrase.isTradeName && quality === 1);
+  const isOutgrown = ({ phrase, places }: Match): boolean =>
+    phrase.isTradeName &&
+    exact.some(
+      (other) =>
+        other.phrase.profile !== phrase.profile &&
+        other.places !== places &&
+        (other.places & places) === places,
+    );
+  return matches.filter((match) => !isOutgrown(match));
+}
+
 /**
  * A trade name may cover a family: "Charisma Flow" is no Charisma composite. It counts for another kind too, if
  * that kind has a phrase in the name which says more than the trade name's own kind can.
@@ -134,13 +151,9 @@ export function weighKinds(name: ReadName): Evidence[] {
     return evidence;
   };
   let tradeName: Match | undefined;
-  for (const sense of name.mentions.keys()) {
-    for (const phrase of phraseIndex().phrases.get(sense) ?? []) {
-      const match = matchOf(name, phrase);
-      if (!match) continue;
-      evidenceOf(phrase.profile).matches.push(match);
-      if (phrase.isTradeName && match.score > (tradeName?.score ?? 0)) tradeName = match;
-    }
+  for (const match of matchesIn(name)) {
+    evidenceOf(match.phrase.profile).matches.push(match);
+    if (match.phrase.isTradeName && match.score > (tradeName?.score ?? 0)) tradeName = match;
   }
   const hasPhrase = found.size > 0;
   for (const [sense, { kinds }] of name.mentions) {
