@@ -2,13 +2,26 @@ import type { Branch, CurrentBranch } from '@dental/core/api/branch';
 import type { Received } from '@dental/core/api/contract';
 import { cairoDate } from '@dental/core/cairo';
 import type { Change } from '../db/change';
-import { lockingRows } from '../db/engine';
+import { isPostgres, lockingRows } from '../db/engine';
 import type { Db } from '../db/tables';
 import { sha256 } from '../hash';
 import { branchRefusal } from './refusals';
 
 export async function readBranch(db: Db): Promise<Branch> {
   const { details } = await db.selectFrom('branch').select('details').executeTakeFirstOrThrow();
+  return JSON.parse(details) as Branch;
+}
+
+/**
+ * The pickup point for a booking, which keeps it as it is until commit. New hours therefore either come first and
+ * refuse the booking, or wait and find its customer to tell. Bookings don't wait for each other.
+ */
+export async function holdBranch({ tx }: Change): Promise<Branch> {
+  const { details } = await tx
+    .selectFrom('branch')
+    .select('details')
+    .$if(isPostgres(tx), (query) => query.forShare())
+    .executeTakeFirstOrThrow();
   return JSON.parse(details) as Branch;
 }
 

@@ -11,6 +11,7 @@ import {
   type Line,
 } from '@dental/core/orders/lines';
 import { canChangeLines, type Party } from '@dental/core/orders/status';
+import { readBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { insertMany } from '../db/insert-many';
 import { oneOf } from '../db/one-of';
@@ -156,7 +157,7 @@ export async function changeLines(
   if (edits.length === 0) return order;
 
   const total = order.total + cost;
-  if (cost > 0) await checkLimits(change, { ...order, total });
+  if (cost > 0) await checkLimits(change, await readBranch(change.tx), { ...order, total });
   await saveEdits(change.tx, order.id, edits);
   const resizings = edits.filter((edit) => growthOf(edit) !== 0);
   const detail = { byBranch: party === 'branch', changes: recordOf(resizings, replaced) };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openBranch, type Account } from '../../test/branch';
+import { openBranch, orderOf, type Account } from '../../test/branch';
 import { COTTON, handOver, place } from '../../test/counter';
 import { runJobs } from '../jobs/schedule';
 
@@ -44,6 +44,18 @@ test('a customer whose day is closed is told once, and can move a Ready order af
   expect(await moveTo(at(16, '10:00'))).toBe('ok');
   expect(await seenAt(at(15, '13:00'))).toMatchObject({ status: 'ready', slotClosed: false });
   expect(await moveTo(at(16, '11:00'))).toBe('wrong_status');
+});
+
+test('an order placed as its day is being closed is refused, or its customer is told', async () => {
+  const { branch, manager, lines, messagesTo } = await orderFor(at(14, '12:00'));
+  const students = await Promise.all(Array.from({ length: 8 }, () => branch.signIn()));
+  const [outcomes] = await Promise.all([
+    Promise.all(students.map((student) => student.outcome('POST /orders', orderOf(lines, at(11, '12:00'))))),
+    manager.call('PUT /admin/branch', { body: MONDAY_TO_WEDNESDAY }),
+  ]);
+
+  for (const [index, student] of students.entries())
+    expect(outcomes[index]).toBe((await messagesTo(student)).length === 1 ? 'ok' : 'slot_unavailable');
 });
 
 test('24 hours that run into a closure go on after it, and the customer is told the new time', async () => {

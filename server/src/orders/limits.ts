@@ -3,7 +3,6 @@ import { leftToRight } from '@dental/core/language';
 import { fromDecimal } from '@dental/core/money';
 import { MAX_OPEN_ORDERS, OPEN_STATUSES } from '@dental/core/orders/status';
 import { lockOwnersAccounts, ownersAccounts } from '../auth/users';
-import { readBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { oneOf } from '../db/one-of';
 import type { OrderRow } from '../db/tables/orders';
@@ -30,11 +29,11 @@ function phoneOf({ phone }: Branch): { phone: string; onPhone: string } {
  */
 export async function checkLimits(
   { tx }: Change,
+  branch: Branch,
   order: Pick<OrderRow, 'id' | 'userId' | 'total'>,
 ): Promise<void> {
   if (order.userId === null) return;
   const accounts = await ownersAccounts(tx, order.userId).select(['id', 'blockedAt']).execute();
-  const branch = await readBranch(tx);
   if (accounts.some(({ blockedAt }) => blockedAt !== null))
     throw orderRefusal('account_blocked', phoneOf(branch));
 

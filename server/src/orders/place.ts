@@ -5,7 +5,7 @@ import { linesKey, quantitiesOf, totalOf } from '@dental/core/orders/lines';
 import type { User } from '../db/tables/accounts';
 import { lockUser } from '../auth/users';
 import { bookSlot } from '../branch/bookings';
-import { readBranch } from '../branch/details';
+import { holdBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { insertMany } from '../db/insert-many';
 import type { Db } from '../db/tables';
@@ -57,7 +57,8 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
 
   const lines = await freezeLines(tx, id, request.lines);
   const total = totalOf(lines);
-  await checkLimits(change, { id, userId: user.id, total });
+  const branch = await holdBranch(change);
+  await checkLimits(change, branch, { id, userId: user.id, total });
   if (expectedTotalEgp !== undefined && expectedTotalEgp !== total)
     throw orderRefusal('price_changed', repricing(lines, total, expectedTotalEgp));
   const order = await insertWithFreshCode(tx, {
@@ -71,7 +72,6 @@ export async function placeOrder(change: Change, user: User, request: OrderReque
   await insertMany(tx, 'orderLines', lines).execute();
   await recordEvent(change, id, 'placed');
   await saveOrderAsList(change, user, order, request.lines);
-  const branch = await readBranch(tx);
   // Every customer competes for these two locks, so they are taken last.
   await bookSlot(change, branch, slotStart);
   const stock = await lockStock(change, [...quantitiesOf(lines).keys()]);

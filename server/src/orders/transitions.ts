@@ -2,7 +2,7 @@ import type { Received } from '@dental/core/api/contract';
 import { isSlotStart } from '@dental/core/branch/slots';
 import { canMove, canReschedule, isOpen, type OrderStatus, type Party } from '@dental/core/orders/status';
 import { moveBooking, releaseSlot } from '../branch/bookings';
-import { readBranch } from '../branch/details';
+import { holdBranch } from '../branch/details';
 import type { Change } from '../db/change';
 import { indexCustomerName } from './name-index';
 import { amendOrder } from './records';
@@ -60,7 +60,7 @@ export async function rescheduleOrder(
   { slotStart: to, seenSlotStart }: Received<'POST /orders/:id/reschedule'>['body'],
 ): Promise<OrderRow> {
   const { status, slotStart: from } = order;
-  const branch = await readBranch(change.tx);
+  const branch = await holdBranch(change);
   if (!canReschedule({ status, slotClosed: !isSlotStart(branch, from) }, party))
     throw orderRefusal('wrong_status', { status });
   if (to === from) return order;
