@@ -44,12 +44,18 @@ async function saveSlot(seen: Slot, capacity: number | null, confirm: Confirm): 
     api('GET /slots', { query: { date: seen.date } }),
     api('POST /admin/branch/preview', { body: { slot: body } }),
   ]);
-  const collisions = day.slots
-    .filter((slot) => slot.start === seen.start && ![seen.capacity, capacity].includes(slot.capacity))
-    .map((slot): Collision => ({ theirs: { field: 'slotCapacity', value: slot.capacity } }));
+  const latest = day.slots.find(({ start }) => start === seen.start) ?? seen;
+  const collisions: Collision[] = [seen.capacity, capacity].includes(latest.capacity)
+    ? []
+    : [{ theirs: { field: 'slotCapacity', value: latest.capacity } }];
   if (!(await isAgreed(confirm, collisions, slots))) return false;
-  await api('PUT /admin/slots', { body });
-  return true;
+  try {
+    await api('PUT /admin/slots', { body: { ...body, seenCapacity: latest.capacity } });
+    return true;
+  } catch (error) {
+    if (!isRefusal(error, 'edited_elsewhere')) throw error;
+    return saveSlot(latest, capacity, confirm);
+  }
 }
 
 /** Saves a change to the pickup point as it was when the form opened. Its result is whether it saved. */

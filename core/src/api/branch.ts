@@ -84,9 +84,13 @@ export const branchRoutes = {
   'PUT /admin/slots': {
     summary: "Set one slot's capacity; null restores the branch's default",
     access: 'manager',
-    body: slotCapacity,
+    body: slotCapacity.extend({
+      seenCapacity: capacity
+        .optional()
+        .describe('Refuses the change if the slot has another capacity by now'),
+    }),
     response: slot,
-    refuses: ['slot_unavailable'],
+    refuses: ['slot_unavailable', 'edited_elsewhere'],
   },
   'PUT /admin/branch': {
     summary: 'Change the pickup point; absent fields and all bookings stay as they are',

@@ -1,4 +1,5 @@
 import type { Branch } from '@dental/core/api/branch';
+import type { Received } from '@dental/core/api/contract';
 import { bookingDates, isInBookingWindow, isSlotStart } from '@dental/core/branch/slots';
 import { sql } from 'kysely';
 import type { Change } from '../db/change';
@@ -38,4 +39,22 @@ export async function moveBooking(change: Change, branch: Branch, from: number, 
   if (from < to) await releaseSlot(change, from);
   await bookSlot(change, branch, to);
   if (from >= to) await releaseSlot(change, from);
+}
+
+export async function setSlotCapacity(
+  { tx }: Change,
+  branch: Branch,
+  { start, capacity, seenCapacity }: Received<'PUT /admin/slots'>['body'],
+): Promise<void> {
+  if (!isSlotStart(branch, start)) throw branchRefusal('slot_unavailable');
+  // Writing the row as it is locks it, also where the slot has none yet.
+  const before = await tx
+    .insertInto('slots')
+    .values({ start, booked: 0 })
+    .onConflict((conflict) => conflict.column('start').doUpdateSet({ booked: sql`slots.booked` }))
+    .returning('capacity')
+    .executeTakeFirstOrThrow();
+  if (seenCapacity !== undefined && seenCapacity !== (before.capacity ?? branch.slotCapacity))
+    throw branchRefusal('edited_elsewhere');
+  await tx.updateTable('slots').set({ capacity }).where('start', '=', start).execute();
 }

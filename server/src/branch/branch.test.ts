@@ -170,3 +170,18 @@ test('a save with a stale stamp is refused, and changes nothing', async () => {
   );
   expect(await manager.call('GET /branch')).toEqual(saved);
 });
+
+test("of two managers who change one slot's capacity at once, one is refused", async () => {
+  const { branch, manager } = await withCustomer();
+  const colleague = await branch.signIn('manager');
+  const { slotCapacity: seenCapacity } = await manager.call('GET /branch');
+  const outcomes = await Promise.all(
+    [manager, colleague].map((who, capacity) =>
+      who.outcome('PUT /admin/slots', { body: { start: NOON, capacity, seenCapacity } }),
+    ),
+  );
+
+  expect(outcomes.toSorted()).toEqual(['edited_elsewhere', 'ok']);
+  const { slots } = await manager.call('GET /slots');
+  expect(slots.find(({ time }) => time === '12:00')?.capacity).toBe(outcomes.indexOf('ok'));
+});

@@ -1,11 +1,11 @@
 import type { SlotDay } from '@dental/core/api/branch';
-import { bookingDates, isSlotStart } from '@dental/core/branch/slots';
+import { bookingDates } from '@dental/core/branch/slots';
 import { cairoDate } from '@dental/core/cairo';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Router } from '../http/router';
+import { setSlotCapacity } from './bookings';
 import { readBranch, viewBranch } from './details';
-import { branchRefusal } from './refusals';
 import { readSlotDays, readSlotFacts, toSlotDays } from './slots';
 import { findNewlyStranded, findStranded } from './stranded';
 
@@ -27,17 +27,12 @@ export function serveBranch(route: Router, { db, clock }: Context): void {
     return { days: week.days };
   });
 
-  route('PUT /admin/slots', ({ commit, body: { start, capacity } }) =>
-    commit(async ({ tx, now }) => {
-      const branch = await readBranch(tx);
-      if (!isSlotStart(branch, start)) throw branchRefusal('slot_unavailable');
-      await tx
-        .insertInto('slots')
-        .values({ start, capacity, booked: 0 })
-        .onConflict((conflict) => conflict.column('start').doUpdateSet({ capacity }))
-        .execute();
-      const [day] = await readSlotDays(tx, branch, [cairoDate(start)], now);
-      return found(day?.slots.find((slot) => Date.parse(slot.start) === start));
+  route('PUT /admin/slots', ({ commit, body }) =>
+    commit(async (current) => {
+      const branch = await readBranch(current.tx);
+      await setSlotCapacity(current, branch, body);
+      const [day] = await readSlotDays(current.tx, branch, [cairoDate(body.start)], current.now);
+      return found(day?.slots.find((slot) => Date.parse(slot.start) === body.start));
     }),
   );
 
