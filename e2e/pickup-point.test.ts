@@ -78,6 +78,10 @@ test.for(LANGUAGES)(
     ];
     expect(saved.exceptions).toEqual([{ date: '2027-01-10', lastDate: '2027-01-12', spans }]);
     expect(await account.call('GET /orders/:id', { params: order })).toMatchObject({ status: 'placed' });
+
+    await phone.open('queue');
+    await phone.sees(t('branch.outsideHours'));
+    await phone.look('queue-slot-closed');
   },
 );
 

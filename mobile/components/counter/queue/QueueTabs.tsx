@@ -1,4 +1,5 @@
 import { QUEUE_TABS, type QueueTab, type SlotCount } from '@dental/core/api/counter';
+import { isSlotStart } from '@dental/core/branch/slots';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { QueueCard } from '@/components/cards/QueueCard';
@@ -6,6 +7,7 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/Text';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useBranch } from '@/data/branch';
 import { useQueue } from '@/data/counter';
 import { useLocale } from '@/i18n/use-locale';
 import type { OpenOrder } from '../arrival';
@@ -13,11 +15,17 @@ import { QueueNotices } from './QueueNotices';
 
 function SlotHeading({ slot, orders, today }: SlotCount & { today: string }): ReactElement {
   const { t, list, day, time } = useLocale();
+  const branch = useBranch().data;
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-gap">
       <Heading size="body" bold>
         {list([slot.date === today ? t('calendar.today') : day(slot.date), time(slot.time)])}
       </Heading>
+      {branch && !isSlotStart(branch, Date.parse(slot.start)) && (
+        <Text bold size="detail" tone="danger">
+          {t('branch.outsideHours')}
+        </Text>
+      )}
       <Text size="detail" tone="muted">
         {t('counter.orders', { count: orders })}
       </Text>
