@@ -4,6 +4,7 @@ import { openBranch } from '../server/test/branch';
 import { COTTON, GAUZE, place, setPrice, shortOf } from '../server/test/counter';
 import { markReady, openAtCounter, seesChange, startOrder } from './support/counter';
 import { openPhone, type Phone } from './support/phone';
+import { isWithinReach } from './support/reach';
 import { productCards } from './support/shop';
 
 async function atCounter(language: Language) {
@@ -65,10 +66,12 @@ test.for(LANGUAGES)(
     await staff.tap(t('counter.cash'));
     await staff.sees(t('counter.checkInBag'));
     await staff.look('counter-cash-changes');
+    await expect.poll(() => isWithinReach(staff.button(t('counter.collect')))).toBe(true);
     await staff.tap(new RegExp(`^${t('counter.decline')}.*Nissin`));
     const totalNow = (total: number) =>
       t('counter.totalNow', { total: locale.price(total), before: locale.price(370_00) });
     await staff.sees(totalNow(270_00));
+    await staff.sees(staff.button(new RegExp(`^${t('common.undo')}.*Nissin`)));
 
     // A colleague's short gets in just ahead of the confirmation.
     staff.expectFailedRequest(/409/);
@@ -84,6 +87,7 @@ test.for(LANGUAGES)(
     await staff.tap(t('counter.collect'));
     await staff.sees(totalNow(170_00));
     await staff.look('counter-total-changed');
+    await expect.poll(() => isWithinReach(staff.text(totalNow(170_00)))).toBe(true);
     await staff.tap(t('counter.collect'));
     await seesChange(staff, 130_00);
     expect(await current()).toMatchObject({

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,13 +35,18 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /** Open for as long as it is rendered. The Modal gives it Android's back button, Escape and a focus trap. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const { t } = useLocale();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // The sheet is as tall as what scrolls in it, so that leaves room for the footer, which lies over it.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = sizes.gutter + (footer ? footerHeight : insets.bottom);
   return (
     <Modal
       transparent
@@ -74,7 +79,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             }}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-gap px-gutter" style={{ paddingBottom: insets.bottom + sizes.gutter }}>
+              <View className="gap-gap px-gutter" style={{ paddingBottom }}>
                 <View className="flex-row items-center">
                   <Heading className="flex-1">{title}</Heading>
                   <IconButton icon="close" label={t('common.close')} onPress={onClose} className="-me-3" />
@@ -82,6 +87,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 <InSheet value>{children}</InSheet>
               </View>
             </BottomSheetScrollView>
+            {footer && (
+              <View
+                className="gap-2 border-t border-line bg-page px-gutter pt-gap"
+                style={{ marginTop: -footerHeight, paddingBottom: insets.bottom + sizes.gutter }}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              >
+                {footer}
+              </View>
+            )}
           </BottomSheet>
         </View>
         <TapShield />

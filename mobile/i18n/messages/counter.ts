@@ -111,7 +111,7 @@ export const counter = defineMessages(
     unsent: 'Not sent yet',
     ticksDropped: 'These changed before your ticks arrived, so the ticks were dropped. Check them again:',
     nothingToPickHint: 'Items of open orders show here until they are ticked.',
-    inStock: '{{units}} in stock',
+    inStock: '{{units}} on sale',
     cash: 'Take the cash',
     collect: 'Confirm cash and hand over',
     due: 'To pay',

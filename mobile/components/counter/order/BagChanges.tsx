@@ -1,6 +1,7 @@
 import type { Order, OrderLine } from '@dental/core/api/orders';
 import { linesToPack } from '@dental/core/counter/packing';
 import { amendmentsOf, type Amendment } from '@dental/core/orders/amendments';
+import { itemWords } from '@dental/core/orders/item-words';
 import { unitsLeft } from '@dental/core/orders/lines';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { useSetShorts } from '@/data/counter';
 import { usePicks } from '@/data/counter-ticks';
 import { useLocale } from '@/i18n/use-locale';
-import { itemName } from '../wording';
 
 interface Row {
   text: string;
@@ -35,7 +35,10 @@ export function BagChanges({ order }: { order: Order }): ReactElement {
   }
 
   function declinedRow(line: OrderLine): Row {
-    const text = list([itemName(locale, line), t('counter.declinedUnits', { units: line.declinedQty })]);
+    const text = list([
+      itemWords(locale.language, line),
+      t('counter.declinedUnits', { units: line.declinedQty }),
+    ]);
     return { text, action: { label: t('common.undo'), line, declinedQty: 0 } };
   }
 
@@ -45,7 +48,7 @@ export function BagChanges({ order }: { order: Order }): ReactElement {
   ];
   const toFetch = linesToPack(order.lines)
     .filter((line) => !isPicked(line))
-    .map((line) => `${number(unitsLeft(line))} × ${itemName(locale, line)}`);
+    .map((line) => `${number(unitsLeft(line))} × ${itemWords(locale.language, line)}`);
   return (
     <>
       {rows.length > 0 && (

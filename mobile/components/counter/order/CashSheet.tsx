@@ -51,21 +51,8 @@ export function CashSheet({ order, onConfirm, onClose }: CashSheetProps): ReactE
     if (form.handed.trim() && !looksMistyped) confirm();
   }
 
-  return (
-    <Sheet
-      title={list([leftToRight(order.code), order.customer?.name || t('counter.noName')])}
-      onClose={onClose}
-    >
-      <OtherBags bags={order.otherBags} />
-      <BagChanges order={order} />
-      <Figure label={t('counter.due')} value={price(total)} />
-      <CashFields
-        total={total}
-        form={form}
-        onChange={setForm}
-        problem={hasTried ? cash.problem : undefined}
-        onEnter={confirmTyped}
-      />
+  const footer = (
+    <>
       <Figure label={t('counter.change')} value={cash.problem ? '–' : price(cash.change)} />
       {looksMistyped && <Notice kind="warning" message={t('counter.muchChange')} />}
       {total !== firstTotal && (
@@ -85,6 +72,24 @@ export function CashSheet({ order, onConfirm, onClose }: CashSheetProps): ReactE
           onPress={confirm}
         />
       </Settling>
+    </>
+  );
+  return (
+    <Sheet
+      title={list([leftToRight(order.code), order.customer?.name || t('counter.noName')])}
+      onClose={onClose}
+      footer={footer}
+    >
+      <OtherBags bags={order.otherBags} />
+      <BagChanges order={order} />
+      <Figure label={t('counter.due')} value={price(total)} />
+      <CashFields
+        total={total}
+        form={form}
+        onChange={setForm}
+        problem={hasTried ? cash.problem : undefined}
+        onEnter={confirmTyped}
+      />
     </Sheet>
   );
 }

@@ -39,7 +39,7 @@ export function LookupField({ text, onChange, onEnter }: LookupFieldProps): Reac
         enterKeyHint="search"
         onChangeText={onChange}
         onSubmitEditing={({ nativeEvent }) => onEnter(nativeEvent.text)}
-        className="h-touch min-w-0 flex-1 web:outline-0"
+        className="h-touch min-w-0 flex-1 web:!outline-none"
       />
       {text ? (
         <IconButton icon="close" label={t('counter.clearLookup')} onPress={() => onChange('')} />
