@@ -5,11 +5,19 @@ type Direction = 'rtl' | 'ltr';
 
 const MARKS = { rtl: '\u200f', ltr: '\u200e' };
 const ARABIC_LETTER = /[\u0621-\u064a]/;
-/** A code or size that is set apart, by `leftToRight`, has no say in the direction. */
-const OPENS_IN_ARABIC = /^[^a-z\u2066-\u2068]*[\u0621-\u064a]/i;
+const OPENS_IN_ARABIC = /^[^a-z]*[\u0621-\u064a]/i;
+const INNERMOST_ISOLATE = /[\u2066-\u2068][^\u2066-\u2069]*\u2069/g;
 
-function mayRunBackwards(text: string, direction: Direction): boolean {
-  return direction === 'rtl' ? /\S\s+\S/.test(text) && !OPENS_IN_ARABIC.test(text) : ARABIC_LETTER.test(text);
+/** A code or size that is set apart, as by `leftToRight`, counts as one sign with no direction. */
+function withoutIsolates(text: string): string {
+  const rest = text.replace(INNERMOST_ISOLATE, '\ufffc');
+  return rest === text ? text : withoutIsolates(rest);
+}
+
+function mayRunBackwards(line: string, direction: Direction): boolean {
+  const text = withoutIsolates(line);
+  if (direction === 'ltr') return ARABIC_LETTER.test(text);
+  return /\S\s+\S/.test(text) && !OPENS_IN_ARABIC.test(text);
 }
 
 /** Android ignores `writingDirection` and goes by the first letter of each line, so there a mark comes first. */

@@ -52,6 +52,7 @@ test.each([
   ['ar', `${leftToRight('A2')} ${leftToRight('4 g')}`, `\u200f${leftToRight('A2')} ${leftToRight('4 g')}`],
   ['ar', 'قفازات M\nK-File مقاس', 'قفازات M\n\u200fK-File مقاس'],
   ['en', 'منى, 2 items', '\u200eمنى, 2 items'],
+  ['ar', leftToRight('A2 4 g'), leftToRight('A2 4 g')],
   ['en', 'Gloves M', 'Gloves M'],
 ])('in %s, %j runs in the language’s direction', async (language, text, onAndroid) => {
   await setLanguage(language);
