@@ -21,6 +21,8 @@ test.each([
   ['battery for light cure', 'device-battery'],
   ['Amelogen flow', 'flowable'],
   ['niti 16x22 lower', 'niti-rect'],
+  ['Gloves latex powder free', 'latex-gloves'],
+  ['Zorvex dental alginate', 'alginate'],
   ['G.P. solvent', 'gp-solvent'],
   ['endomotor wireless', 'endo-motor'],
   ['Filtek Z350 universal composite syringe', 'nanofilled-composite'],

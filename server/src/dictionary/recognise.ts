@@ -3,6 +3,7 @@ import { hasDigit } from '@dental/core/search/text';
 import { remembered } from './once';
 import { readName, type NameWord, type ReadName } from './read-name';
 import { weighKinds, type Evidence } from './weigh-kinds';
+import type { Profile } from './phrase-index';
 
 export interface Listing {
   /** In Arabic, English or both. */
@@ -61,6 +62,10 @@ function shareExplained(
   return part / whole;
 }
 
+function statesNameOf(name: ReadName, { names }: Profile): boolean {
+  return names.some((senses) => senses.every((sense) => name.mentions.has(sense)));
+}
+
 /** One everyday word is no proof beside a word that nobody knows: "car oil", "phone holder". */
 function restsOnCommonWord(name: ReadName, best: Evidence): boolean {
   const senses = best.matches[0]?.phrase.senses ?? [];
@@ -91,8 +96,10 @@ function leads(best: Evidence, next: Evidence): boolean {
 
 /** In "Foo Resin Cement" the unknown word may be all that tells one resin cement from its neighbour on the shelf. */
 function mayBeNeighbour(name: ReadName, { profile, matches, explained }: Evidence): boolean {
-  const isStated = profile.names.some((senses) => senses.every((sense) => name.mentions.has(sense)));
-  if (isStated || matches.some(({ phrase, quality }) => phrase.isTradeName && quality >= SURE_TRADE_NAME))
+  if (
+    statesNameOf(name, profile) ||
+    matches.some(({ phrase, quality }) => phrase.isTradeName && quality >= SURE_TRADE_NAME)
+  )
     return false;
   const hasUnknownWord = name.words.some(
     ({ text, role, isAside }, at) =>
@@ -149,7 +156,7 @@ function isSure(name: ReadName, best: Evidence, others: Evidence[]): boolean {
     ({ role, isAside }, at) =>
       !isAside && !(best.explained & (1 << at)) && (role === 'thing' || role === 'device' || role === 'set'),
   );
-  const isStrict = restsOnCommonWord(name, best);
+  const isStrict = restsOnCommonWord(name, best) && !statesNameOf(name, best.profile);
   return (
     !namesAnotherThing &&
     shareExplained(name, best, (word) => isStrict || describesSomeKind(name, word)) > SURE_SHARE

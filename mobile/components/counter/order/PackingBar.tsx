@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { ask } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/Text';
 import { isRefusal } from '@/data/api-error';
-import { statusCall } from '@/data/counter';
+import { statusCall, type useOrderAction } from '@/data/counter';
 import { usePicks } from '@/data/counter-ticks';
-import type { Mutation } from '@/data/use-api';
 import { feelSuccess } from '@/device/haptics';
 import { useLocale } from '@/i18n/use-locale';
 import { ActionBar } from '../ActionBar';
@@ -28,7 +27,7 @@ function Progress({ done, all }: { done: number; all: number }): ReactElement {
 
 interface PackingBarProps {
   order: CounterOrder;
-  packing: Mutation<'PATCH /orders/:id/status'>;
+  packing: ReturnType<typeof useOrderAction<'PATCH /orders/:id/status'>>;
 }
 
 /** Start, then Mark ready, with the ticks counted in view however long the list is. */
