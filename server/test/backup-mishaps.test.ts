@@ -107,7 +107,8 @@ test('a backup of a database that holds nothing fails', async () => {
 test.runIf(inject('postgresUrl')).for(['SIGINT', 'SIGTERM', 'SIGHUP'] as const)(
   'a restore stopped by %s leaves no stray copy of the customers’ data',
   async (signal) => {
-    const { environment, db, backup } = await backedUpBranch();
+    const { environment, server, db, backup } = await backedUpBranch();
+    await server.stop();
     const files = () =>
       [environment.DATA_DIR, environment.BACKUP_DIR].flatMap((folder) => readdirSync(folder));
     const [program = '', ...args] = [...BUILT_CLI, 'restore', backup, '--replace'];

@@ -61,6 +61,7 @@ test('an order placed as its day is being closed is refused, or its customer is 
 test('24 hours that run into a closure go on after it, and the customer is told the new time', async () => {
   const { branch, student, manager, order, seenAt, messagesTo } = await orderFor(at(10, '15:00'));
   await branch.makeReady(order);
+  expect(await messagesTo(student)).toHaveLength(1);
   await manager.call('PUT /admin/branch', { body: MONDAY_TO_WEDNESDAY });
 
   expect((await messagesTo(student))[1]).toContain(`We keep order ${order.code} until 14/1 at 15:30`);
