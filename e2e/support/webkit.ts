@@ -51,9 +51,9 @@ export class WebKit {
     return this.post('/execute/sync', { script: `return (${script})()`, args: [] });
   }
 
-  /** Taps the control whose name starts so. */
+  /** Taps the control whose label starts so, or whose text holds it after an icon. */
   tap(name: string, role = 'button'): Promise<void> {
-    const isNamed = `starts-with(@aria-label, "${name}") or starts-with(., "${name}")`;
+    const isNamed = `starts-with(@aria-label, "${name}") or contains(., "${name}")`;
     return this.act(`//*[@role="${role}"][not(@aria-disabled="true")][${isNamed}]`, 'click');
   }
 

@@ -117,7 +117,8 @@ export function withToken(token: string): AxiosRequestConfig {
 
 export function probeServer(): void {
   http.get('/health').then(
-    () => useConnection.setState({ serverAnswers: true }),
+    // The system doesn't always report that the network is back.
+    () => useConnection.setState({ hasNetwork: true, serverAnswers: true }),
     () => undefined,
   );
 }
