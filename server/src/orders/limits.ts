@@ -1,10 +1,9 @@
 import type { Branch } from '@dental/core/api/branch';
 import { leftToRight } from '@dental/core/language';
 import { fromDecimal } from '@dental/core/money';
-import { MAX_OPEN_ORDERS, OPEN_STATUSES } from '@dental/core/orders/status';
+import { MAX_OPEN_ORDERS, OPEN_STATUSES, type OrderStatus } from '@dental/core/orders/status';
 import { lockOwnersAccounts, ownersAccounts } from '../auth/users';
 import type { Change } from '../db/change';
-import { oneOf } from '../db/one-of';
 import type { OrderRow } from '../db/tables/orders';
 import { orderRefusal } from './refusals';
 
@@ -33,22 +32,22 @@ export async function checkLimits(
   order: Pick<OrderRow, 'id' | 'userId' | 'total'>,
 ): Promise<void> {
   if (order.userId === null) return;
-  const accounts = await ownersAccounts(tx, order.userId).select(['id', 'blockedAt']).execute();
-  if (accounts.some(({ blockedAt }) => blockedAt !== null))
+  const { userId } = order;
+  const withOrders = (statuses: readonly OrderStatus[]) =>
+    ownersAccounts(tx, userId)
+      .leftJoin('orders', (join) => join.onRef('orders.userId', '=', 'users.id').on('status', 'in', statuses))
+      .select(['blockedAt', 'orders.id', 'total']);
+  const open = await withOrders(OPEN_STATUSES).execute();
+  if (open.some(({ blockedAt }) => blockedAt !== null))
     throw orderRefusal('account_blocked', phoneOf(branch));
 
-  const ids = accounts.map(({ id }) => id);
-  const theirs = tx
-    .selectFrom('orders')
-    .select('total')
-    .where('userId', ...oneOf(tx, ids));
-  const others = await theirs.where('status', 'in', OPEN_STATUSES).where('id', '<>', order.id).execute();
+  const others = open.filter(({ id }) => id !== null && id !== order.id);
   if (others.length >= MAX_OPEN_ORDERS)
     throw orderRefusal('too_many_open_orders', { limit: MAX_OPEN_ORDERS });
 
   const limit = fromDecimal(branch.newCustomerLimitEgp);
-  const held = others.reduce((sum, { total }) => sum + total, order.total);
-  if (held > limit && !(await theirs.where('status', '=', 'collected').limit(1).executeTakeFirst()))
+  const held = others.reduce((sum, { total }) => sum + (total ?? 0), order.total);
+  if (held > limit && (await withOrders(['collected']).execute()).every(({ id }) => id === null))
     throw orderRefusal('order_too_large', {
       limitEgp: branch.newCustomerLimitEgp,
       pounds: Math.floor(limit / 100),
