@@ -1,5 +1,5 @@
 import type { Offer } from '@dental/core/catalog/catalog';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { OfferCard } from '@/components/catalog/OfferCard';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/keyboard-scrollable';
@@ -21,21 +21,19 @@ const CARDS_ON_A_SCREEN = 6;
 
 interface OfferListProps {
   results: Found[];
+  isShown: boolean;
   onOpen: (offer: Offer) => void;
   onAdd?: (offer: Offer) => void;
 }
 
-/** A search's results. A FlatList, because FlashList draws its first cards while it measures, which holds up the typing. */
-export const OfferList = memo(function OfferList({ results, onOpen, onAdd }: OfferListProps): ReactElement {
+// A FlatList, because FlashList draws its first cards while it measures, which no keystroke can interrupt.
+const Cards = memo(function Cards({ results, isShown, onOpen, onAdd }: OfferListProps): ReactElement {
   const { t, label } = useLocale();
   const unsoldSize = results[0]?.unsoldSize;
-  const list = useRef<FlatList<Found>>(null);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
   return (
     <FlatList
-      ref={list}
       {...KEYBOARD_SCROLLABLE}
-      data={results}
+      data={isShown ? results : results.slice(0, CARDS_ON_A_SCREEN)}
       keyExtractor={({ offer }) => String(offer.product.id)}
       ListHeaderComponent={
         unsoldSize ? (
@@ -52,3 +50,8 @@ export const OfferList = memo(function OfferList({ results, onOpen, onAdd }: Off
     />
   );
 });
+
+/** A search's results. Cards past the first screen wait until that screen has been shown. */
+export function OfferList(props: OfferListProps): ReactElement {
+  return <Cards {...props} isShown={useDeferredValue(props.isShown)} />;
+}

@@ -12,7 +12,8 @@ import { EmptyState } from '@/components/ui/states';
 import { useLocale } from '@/i18n/use-locale';
 import { OfferList } from './OfferList';
 import { SearchField } from './SearchField';
-import { useSearch } from './use-search';
+import { SearchLayers } from './SearchLayers';
+import { useSearchAhead } from './use-search-ahead';
 import { useTypedQuery, type TypedQuery } from './use-typed-query';
 
 interface CandidatesProps {
@@ -23,16 +24,22 @@ interface CandidatesProps {
 
 function Candidates({ catalog, typed, onOpen }: CandidatesProps): ReactElement {
   const { t } = useLocale();
-  const { query, results } = useSearch(catalog, typed);
-  if (results.length > 0) return <OfferList results={results} onOpen={onOpen} />;
   return (
-    <ScrollBody>
-      <EmptyState
-        icon="search"
-        title={t(query ? 'search.noMatches' : 'search.title')}
-        message={t(query ? 'search.noMatchesHint' : 'search.hint')}
-      />
-    </ScrollBody>
+    <SearchLayers {...useSearchAhead(catalog, typed)}>
+      {({ query, results }, isShown) =>
+        results.length > 0 ? (
+          <OfferList results={results} isShown={isShown} onOpen={onOpen} />
+        ) : (
+          <ScrollBody>
+            <EmptyState
+              icon="search"
+              title={t(query ? 'search.noMatches' : 'search.title')}
+              message={t(query ? 'search.noMatchesHint' : 'search.hint')}
+            />
+          </ScrollBody>
+        )
+      }
+    </SearchLayers>
   );
 }
 

@@ -8,22 +8,23 @@ import { FilterSheet } from './FilterSheet';
 import { NoMatches } from './NoMatches';
 import { OfferList } from './OfferList';
 import { ResultsBar } from './ResultsBar';
+import { SearchLayers } from './SearchLayers';
 import { SearchStart } from './SearchStart';
-import { useSearch } from './use-search';
+import { useSearchAhead } from './use-search-ahead';
 import type { TypedQuery } from './use-typed-query';
 
 /** Everything under the search field. */
 export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQuery }): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setFiltering] = useState(false);
-  const { query, results } = useSearch(catalog, typed, filters);
+  const { shown, ahead } = useSearchAhead(catalog, typed, filters);
   const { add, sheet } = useQuickAdd(catalog);
   const openFilters = useCallback(() => setFiltering(true), []);
   // An emptied field starts afresh.
-  if (!query && filters !== NO_FILTERS) setFilters(NO_FILTERS);
+  if (!shown.query && filters !== NO_FILTERS) setFilters(NO_FILTERS);
 
   const remembering = (act: (offer: Offer) => void) => (offer: Offer) => {
-    rememberSearch(query);
+    rememberSearch(shown.query);
     act(offer);
   };
   const onOpen = useCardHandler(remembering(openProduct));
@@ -32,24 +33,30 @@ export function SearchBody({ catalog, typed }: { catalog: Catalog; typed: TypedQ
   return (
     <>
       <ResultsBar
-        found={query ? results.length : undefined}
-        filterCount={countFilters(filters)}
+        found={shown.query ? shown.results.length : undefined}
+        filterCount={countFilters(shown.filters)}
         onFilter={openFilters}
       />
-      {!query ? (
-        <SearchStart catalog={catalog} onSearch={typed.submit} />
-      ) : results.length === 0 ? (
-        <NoMatches isFiltered={countFilters(filters) > 0} onClearFilters={() => setFilters(NO_FILTERS)} />
-      ) : (
-        <OfferList results={results} onOpen={onOpen} onAdd={onAdd} />
-      )}
+      <SearchLayers shown={shown} ahead={ahead}>
+        {({ query, results, filters: applied }, isShown) => {
+          if (!query) return <SearchStart catalog={catalog} onSearch={typed.submit} />;
+          if (results.length === 0)
+            return (
+              <NoMatches
+                isFiltered={countFilters(applied) > 0}
+                onClearFilters={() => setFilters(NO_FILTERS)}
+              />
+            );
+          return <OfferList results={results} isShown={isShown} onOpen={onOpen} onAdd={onAdd} />;
+        }}
+      </SearchLayers>
       {sheet}
       {isFiltering && (
         <FilterSheet
           catalog={catalog}
-          query={query}
+          query={shown.query}
           filters={filters}
-          found={results.length}
+          found={shown.results.length}
           onChange={setFilters}
           onClose={() => setFiltering(false)}
         />
