@@ -40,6 +40,8 @@ test.runIf(hasWebKit)('in WebKit, a new student orders the year kit, and photogr
   await browser.sees((await placed())[0].code);
 
   await browser.open(`${branch.url}/app/scan`);
+  // The driver can answer before the old page has gone.
+  await browser.sees(t('scan.pickPhoto'));
   // A driven WebKit cancels each chooser that it opens. The app is kept from hearing so, and waits for the file.
   await browser.run(() => {
     window.choosersOpened = 0;
