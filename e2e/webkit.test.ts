@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { studyYearName } from '../mobile/i18n/study-year';
 import { LOCALES } from '../mobile/i18n/use-locale';
 import { openBranch } from '../server/test/branch';
@@ -51,10 +51,17 @@ test.runIf(hasWebKit)('in WebKit, a new student orders the year kit, and photogr
     };
     document.addEventListener('cancel', count, true);
   });
-  for (const [before, button] of ['scan.pickPhoto', 'scan.takePhoto'].entries()) {
-    await browser.tap(t(button));
-    await expect.poll(() => browser.run(() => window.choosersOpened)).toBe(before + 1);
+  const opened = () => browser.run(() => window.choosersOpened);
+  for (const button of ['scan.pickPhoto', 'scan.takePhoto']) {
+    const before = await opened();
+    // The driver clicks where the button was, which misses while the screen is still settling.
+    const tapAndSee = async () => {
+      await browser.tap(t(button));
+      await vi.waitUntil(async () => (await opened()) > before, 8000);
+    };
+    await vi.waitFor(tapAndSee, 60_000);
   }
+  expect(await opened()).toBeGreaterThanOrEqual(2);
   await browser.giveFile(LIST_PHOTO);
   await browser.tap(t('scan.read'));
   await browser.sees('Wax Carver');
